@@ -1,0 +1,124 @@
+import type { Real } from '../exact/real';
+import type { Shape } from '../model/shape';
+import type { MathNode } from '../notation/math-node';
+import type { Measurement } from '../results/measurement';
+
+/** Floating-point coordinates with the y axis up. */
+export interface Point {
+  readonly x: number;
+  readonly y: number;
+}
+
+/** Coordinates that are exact where the shape is, with the y axis up. */
+export interface RealPoint {
+  readonly x: Real;
+  readonly y: Real;
+}
+
+export interface LineEdge {
+  readonly kind: 'line';
+  readonly start: RealPoint;
+  readonly end: RealPoint;
+}
+
+export interface ArcEdge {
+  readonly kind: 'arc';
+  readonly start: RealPoint;
+  readonly end: RealPoint;
+  readonly center: RealPoint;
+  readonly radius: Real;
+  /** Positive is counterclockwise; ±360 is a full circle, whose `start` equals its `end`. */
+  readonly sweepDegrees: Real;
+}
+
+/** A whole ellipse, always the only edge of its contour. */
+export interface EllipseEdge {
+  readonly kind: 'ellipse';
+  readonly center: RealPoint;
+  readonly semiAxisX: Real;
+  readonly semiAxisY: Real;
+  readonly rotationDegrees: Real;
+}
+
+export type Edge = LineEdge | ArcEdge | EllipseEdge;
+
+/** Consecutive edges. Closed contours are filled by the even-odd rule, in either winding order. */
+export interface Contour {
+  readonly edges: readonly Edge[];
+  readonly isClosed: boolean;
+}
+
+export interface Vertex {
+  readonly name: string;
+  readonly position: RealPoint;
+}
+
+interface AnnotationBase {
+  /** The key of the measurement that this annotation shows; also its label key. */
+  readonly key: string;
+  /** The quantity's symbol in forms and steps, such as a, r or θ. */
+  readonly symbol: MathNode;
+  /** A primary annotation is always labelled; another only when it is given or highlighted. */
+  readonly isPrimary: boolean;
+}
+
+/** A straight length: a side on the outline, or a radius, height or diagonal with its own line. */
+export interface LengthAnnotation extends AnnotationBase {
+  readonly kind: 'side' | 'dimension';
+  readonly start: RealPoint;
+  readonly end: RealPoint;
+  /** For a height: the side whose line `end` lies on, for the right-angle mark and extension. */
+  readonly base?: LineEdge;
+}
+
+/** The angle at `vertex`, counterclockwise from the ray through `from` to the ray through `to`. */
+export interface AngleAnnotation extends AnnotationBase {
+  readonly kind: 'angle';
+  readonly vertex: RealPoint;
+  readonly from: RealPoint;
+  readonly to: RealPoint;
+}
+
+export interface ArcAnnotation extends AnnotationBase {
+  readonly kind: 'arc';
+  readonly arc: ArcEdge;
+}
+
+export type Annotation = LengthAnnotation | AngleAnnotation | ArcAnnotation;
+
+/** A point that the user drags in Free mode. */
+export interface Handle {
+  readonly key: string;
+  readonly kind: 'vertex' | 'radius' | 'angle';
+  readonly position: RealPoint;
+}
+
+/** What a shape's definition derives from the stored shape, in local coordinates. */
+export interface ShapeGeometry {
+  readonly contours: readonly Contour[];
+  /** Polygon corners in outline order, the ends of a line segment or arc, or a single point. */
+  readonly vertices: readonly Vertex[];
+  /** The centre of a curved shape or regular polygon, or the centroid of another polygon. */
+  readonly center: RealPoint | null;
+  readonly annotations: readonly Annotation[];
+  readonly handles: readonly Handle[];
+  /** True when the outline depends on assumed values, so its coordinates are not results. */
+  readonly isExample: boolean;
+  /** Where the outline crosses or touches itself. */
+  readonly selfIntersection: Point | null;
+  /** Every measurement, most important first. Memoized, and independent of the transform. */
+  readonly getMeasurements: () => readonly Measurement[];
+}
+
+/** A shape's geometry in world coordinates. */
+export interface Figure extends ShapeGeometry {
+  readonly shape: Shape;
+  readonly bounds: Bounds;
+}
+
+export interface Bounds {
+  readonly minX: number;
+  readonly minY: number;
+  readonly maxX: number;
+  readonly maxY: number;
+}
