@@ -1,0 +1,146 @@
+import { layoutMath } from './layout';
+import type { MathStyle } from './layout';
+import { mergeBoxes } from './math-box';
+import type { MathBox, PositionedBox } from './math-box';
+import { createOperator, createParentheses, createText, isAtom } from './math-builders';
+import type { MathNode } from './math-node';
+
+const LINE_GAP_EM = 0.4;
+/** Continuation lines align with the first relation while it is within this share of the width. */
+const MAX_INDENT_RATIO = 0.25;
+
+type NodeList = readonly MathNode[];
+
+/**
+ * Typesets `node` in lines of at most `maxWidth`. A line breaks before a relation where it can,
+ * then before another operator. Only a single token that is wider than `maxWidth` overflows.
+ */
+export function layoutMathLines(node: MathNode, style: MathStyle, maxWidth: number): MathBox {
+  const singleLine = layoutMath(node, style);
+  if (singleLine.width <= maxWidth) return singleLine;
+
+  const measureWidth = (children: NodeList): number =>
+    layoutMath({ kind: 'row', children }, style).width;
+  const clauses = splitBefore(getChildren(node), isRelation);
+  const subjectWidth = measureWidth(clauses[0] ?? []) + measureOperatorSpace(style);
+  const indent = subjectWidth <= MAX_INDENT_RATIO * maxWidth ? subjectWidth : style.fontSize;
+  const fits = (children: NodeList): boolean => measureWidth(children) <= maxWidth - indent;
+  const chunks = clauses.flatMap((clause) => splitToFit(clause, fits));
+
+  const lines: MathNode[][] = [];
+  for (const chunk of chunks) {
+    const line = lines[lines.length - 1];
+    const lineWidth = lines.length === 1 ? maxWidth : maxWidth - indent;
+    if (line && measureWidth([...line, ...chunk]) <= lineWidth) line.push(...chunk);
+    else lines.push([...chunk]);
+  }
+  const boxes = lines.map((children) => layoutMath({ kind: 'row', children }, style));
+  return stackLines(boxes, indent, LINE_GAP_EM * style.fontSize);
+}
+
+function measureOperatorSpace(style: MathStyle): number {
+  const operator = createOperator('=');
+  return (
+    layoutMath(operator, style).width -
+    layoutMath({ kind: 'row', children: [operator] }, style).width
+  );
+}
+
+function stackLines(boxes: readonly MathBox[], indent: number, gap: number): MathBox {
+  const items: PositionedBox[] = [];
+  for (const box of boxes) {
+    const previous = items[items.length - 1];
+    items.push(
+      previous
+        ? { box, x: indent, y: previous.y + previous.box.descent + gap + box.ascent }
+        : { box, x: 0, y: 0 },
+    );
+  }
+  return mergeBoxes(items);
+}
+
+/** Splits `nodes` into chunks that fit, at the loosest operators first. */
+function splitToFit(nodes: NodeList, fits: (nodes: NodeList) => boolean): NodeList[] {
+  if (fits(nodes)) return [nodes];
+  for (const isBreak of [isAdditive, isOperator]) {
+    const parts = splitBefore(nodes, isBreak);
+    if (parts.length > 1) return parts.flatMap((part) => splitToFit(part, fits));
+  }
+  const overflowIndex = findOverflowIndex(nodes, fits);
+  const overflowNode = nodes[overflowIndex];
+  const inlineNodes = overflowNode && toInlineNodes(overflowNode);
+  if (!inlineNodes) return nodes.length > 2 ? splitInHalf(nodes, fits) : [nodes];
+  return splitToFit(
+    [...nodes.slice(0, overflowIndex), ...inlineNodes, ...nodes.slice(overflowIndex + 1)],
+    fits,
+  );
+}
+
+/** The index of the first compound node that does not fit after a leading operator, or −1. */
+function findOverflowIndex(nodes: NodeList, fits: (nodes: NodeList) => boolean): number {
+  const leadingNodes = nodes.slice(0, 1).filter(isOperator);
+  return nodes.findIndex((node) => toInlineNodes(node) !== null && !fits([...leadingNodes, node]));
+}
+
+function splitInHalf(nodes: NodeList, fits: (nodes: NodeList) => boolean): NodeList[] {
+  const middleIndex = Math.ceil(nodes.length / 2);
+  return [nodes.slice(0, middleIndex), nodes.slice(middleIndex)].flatMap((half) =>
+    splitToFit(half, fits),
+  );
+}
+
+/** An equivalent of `node` whose operators are at the top level, so that it can break. */
+function toInlineNodes(node: MathNode): NodeList | null {
+  switch (node.kind) {
+    case 'row':
+      return node.children;
+    case 'parentheses':
+      return [createText('('), ...getChildren(node.content), createText(')')];
+    case 'absolute':
+      return [createText('|'), ...getChildren(node.content), createText('|')];
+    case 'root':
+      return [createText('√'), createParentheses(node.radicand)];
+    case 'square':
+      return [node.base, createText('²')];
+    case 'fraction':
+      return [toOperand(node.numerator), createText(' / '), toOperand(node.denominator)];
+    case 'emphasis':
+      return (
+        toInlineNodes(node.content)?.map((content) =>
+          isOperator(content) ? content : { kind: 'emphasis', content },
+        ) ?? null
+      );
+    default:
+      return null;
+  }
+}
+
+function toOperand(node: MathNode): MathNode {
+  return isAtom(node) ? node : createParentheses(node);
+}
+
+function splitBefore(nodes: NodeList, isBreak: (node: MathNode) => boolean): NodeList[] {
+  const parts: MathNode[][] = [];
+  for (const node of nodes) {
+    const part = parts[parts.length - 1];
+    if (part && !isBreak(node)) part.push(node);
+    else parts.push([node]);
+  }
+  return parts;
+}
+
+function getChildren(node: MathNode): NodeList {
+  return node.kind === 'row' ? node.children : [node];
+}
+
+function isOperator(node: MathNode): boolean {
+  return node.kind === 'operator';
+}
+
+function isRelation(node: MathNode): boolean {
+  return node.kind === 'operator' && (node.symbol === '=' || node.symbol === '≈');
+}
+
+function isAdditive(node: MathNode): boolean {
+  return node.kind === 'operator' && node.symbol !== '·';
+}
