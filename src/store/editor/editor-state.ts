@@ -1,5 +1,8 @@
-import type { Drawing, DrawingContent } from '../../geometry/model/drawing';
-import type { Shape, ShapeMode, ShapeStyle } from '../../geometry/model/shape';
+import type { Figure, Point } from '../../geometry/figures/figure';
+import type { Drawing, DrawingContent, View } from '../../geometry/model/drawing';
+import type { Shape, ShapeMode, ShapeStyle, StoredPoint } from '../../geometry/model/shape';
+import type { ScreenPoint, Size } from '../../geometry/scene/viewport';
+import type { Insets } from '../../geometry/editing/insets';
 
 export interface HistoryEntry {
   readonly label: string;
@@ -9,14 +12,52 @@ export interface HistoryEntry {
 /** The non-modal panel below or beside the canvas. Results shows only with a selection. */
 export type PanelName = 'results' | 'overlays' | 'style' | 'coordinates' | 'draw' | 'combine';
 
+/** A part of the selected shape. Edge `index` joins vertex `index` and the next vertex. */
+export type ShapeElement =
+  | { readonly kind: 'vertex' | 'edge'; readonly index: number }
+  | { readonly kind: 'label'; readonly key: string };
+
+/** A point of the Coordinates tool. A `shape` pick follows its vertex or centre through edits. */
+export type CoordinatePick =
+  | { readonly kind: 'shape'; readonly pointId: string }
+  | { readonly kind: 'typed'; readonly point: StoredPoint };
+
+export type PickIndex = 0 | 1;
+
+export type DragTarget =
+  | { readonly kind: 'shape' | 'rotation' }
+  | { readonly kind: 'handle' | 'label'; readonly key: string };
+
+/** What a drag started from. Every frame is computed from these values alone. */
+export interface Drag {
+  readonly target: DragTarget;
+  readonly figure: Figure;
+  readonly startPoint: ScreenPoint;
+}
+
+/** What the canvas shows of the current drag frame besides the draft shapes. */
+export interface DragFeedback {
+  /** The dragged point, or the rotation handle, in world coordinates. */
+  readonly position: Point;
+  readonly isSnapped: boolean;
+  /** The value shown clear of the finger. */
+  readonly readout:
+    | { readonly kind: 'coordinates'; readonly point: StoredPoint }
+    | { readonly kind: 'angle'; readonly degrees: number }
+    | null;
+}
+
 /** The state of one open drawing. */
 export interface EditorState {
   readonly drawing: Drawing;
   readonly undoStack: readonly HistoryEntry[];
   readonly redoStack: readonly HistoryEntry[];
   readonly selectedShapeId: string | null;
-  /** An uncommitted edit of the shape with the same id: a drag or a slider in progress. */
-  readonly draftShape: Shape | null;
+  readonly selectedElement: ShapeElement | null;
+  /** Uncommitted edits of the shapes with the same ids: a drag or a slider in progress. */
+  readonly draftShapes: readonly Shape[];
+  readonly drag: Drag | null;
+  readonly dragFeedback: DragFeedback | null;
   readonly panel: PanelName;
   /** The mode and style of the next shape. */
   readonly nextMode: ShapeMode;
@@ -25,4 +66,21 @@ export interface EditorState {
   readonly highlightedKey: string | null;
   /** A transient message for the user, such as a limit that refused an edit. */
   readonly notice: string | null;
+  readonly canvasSize: Size;
+  /** The margins of the canvas that panels and floating controls hide. */
+  readonly coveredInsets: Insets;
+  /** Displayed in place of `drawing.view` while a panel would hide the figure. Never stored. */
+  readonly shiftedView: View | null;
+  /** The vertices tapped so far with the Draw tool. */
+  readonly drawPoints: readonly StoredPoint[];
+  readonly coordinatePicks: readonly [CoordinatePick | null, CoordinatePick | null];
+  /** The slot that the next pick fills. */
+  readonly activePickIndex: PickIndex;
 }
+
+/** The state fields of a drag or slider, with none in progress. */
+export const NO_DRAFT = {
+  draftShapes: [],
+  drag: null,
+  dragFeedback: null,
+} as const satisfies Partial<EditorState>;
