@@ -110,9 +110,11 @@ export interface ShapeGeometry {
   readonly getMeasurements: () => readonly Measurement[];
 }
 
-/** A shape's geometry in world coordinates. */
+/** A shape's geometry in world coordinates. Its members are lazy getters, so do not spread it. */
 export interface Figure extends ShapeGeometry {
   readonly shape: Shape;
+  /** The geometry before the transform. It keeps its identity when the shape moves. */
+  readonly localGeometry: ShapeGeometry;
   readonly bounds: Bounds;
 }
 

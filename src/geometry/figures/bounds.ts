@@ -1,0 +1,82 @@
+import type { Bounds, Point } from './figure';
+import { isDirectionOnArc } from './float-edge';
+import type { FloatEdge } from './float-edge';
+import { addPoints, getLength, getPolarPoint, rotateVector, subtractPoints } from './vector';
+
+const AXIS_DIRECTIONS_DEGREES = [0, 90, 180, 270];
+const ORIGIN_BOUNDS: Bounds = { minX: 0, minY: 0, maxX: 0, maxY: 0 };
+
+/** The bounds of no points are the origin. */
+export function getPointsBounds(points: readonly Point[]): Bounds {
+  if (points.length === 0) return ORIGIN_BOUNDS;
+  let minX = Infinity;
+  let minY = Infinity;
+  let maxX = -Infinity;
+  let maxY = -Infinity;
+  points.forEach(({ x, y }) => {
+    if (x < minX) minX = x;
+    if (y < minY) minY = y;
+    if (x > maxX) maxX = x;
+    if (y > maxY) maxY = y;
+  });
+  return { minX, minY, maxX, maxY };
+}
+
+/** Points whose bounds are the bounds of `edge`. */
+export function getExtremePoints(edge: FloatEdge): Point[] {
+  switch (edge.kind) {
+    case 'line':
+      return [edge.start, edge.end];
+    case 'arc':
+      return AXIS_DIRECTIONS_DEGREES.filter((degrees) => isDirectionOnArc(edge, degrees))
+        .map((degrees) => getPolarPoint(edge.center, edge.radius, degrees))
+        .concat(edge.start, edge.end);
+    case 'ellipse': {
+      const axisX = rotateVector({ x: edge.semiAxisX, y: 0 }, edge.rotationDegrees);
+      const axisY = rotateVector({ x: 0, y: edge.semiAxisY }, edge.rotationDegrees);
+      const halfSize = {
+        x: getLength({ x: axisX.x, y: axisY.x }),
+        y: getLength({ x: axisX.y, y: axisY.y }),
+      };
+      return [subtractPoints(edge.center, halfSize), addPoints(edge.center, halfSize)];
+    }
+  }
+}
+
+export function getEdgeBounds(edge: FloatEdge): Bounds {
+  return getPointsBounds(getExtremePoints(edge));
+}
+
+export function mergeBounds(a: Bounds, b: Bounds): Bounds {
+  return {
+    minX: Math.min(a.minX, b.minX),
+    minY: Math.min(a.minY, b.minY),
+    maxX: Math.max(a.maxX, b.maxX),
+    maxY: Math.max(a.maxY, b.maxY),
+  };
+}
+
+export function mergeAllBounds(boundsList: readonly Bounds[]): Bounds | null {
+  return boundsList.length === 0 ? null : boundsList.reduce(mergeBounds);
+}
+
+export function expandBounds(bounds: Bounds, margin: number): Bounds {
+  return {
+    minX: bounds.minX - margin,
+    minY: bounds.minY - margin,
+    maxX: bounds.maxX + margin,
+    maxY: bounds.maxY + margin,
+  };
+}
+
+export function doBoundsIntersect(a: Bounds, b: Bounds): boolean {
+  return a.minX <= b.maxX && b.minX <= a.maxX && a.minY <= b.maxY && b.minY <= a.maxY;
+}
+
+export function isPointInBounds({ x, y }: Point, bounds: Bounds): boolean {
+  return x >= bounds.minX && x <= bounds.maxX && y >= bounds.minY && y <= bounds.maxY;
+}
+
+export function getBoundsCenter(bounds: Bounds): Point {
+  return { x: (bounds.minX + bounds.maxX) / 2, y: (bounds.minY + bounds.maxY) / 2 };
+}

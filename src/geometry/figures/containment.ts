@@ -1,0 +1,52 @@
+import type { Contour, Point } from './figure';
+import { toEllipseFrame, toFloatEdge } from './float-edge';
+import type { FloatArc, FloatEdge } from './float-edge';
+import { getDistance } from './vector';
+
+/** Applies the even-odd rule to the closed contours. A point on an edge may fall on either side. */
+export function isPointInsideContours(point: Point, contours: readonly Contour[]): boolean {
+  let isInside = false;
+  for (const contour of contours) {
+    if (!contour.isClosed) continue;
+    for (const edge of contour.edges) {
+      if (doesEdgeToggleParity(point, toFloatEdge(edge))) isInside = !isInside;
+    }
+  }
+  return isInside;
+}
+
+/** An arc counts as its chord plus the circular segment between the two. */
+function doesEdgeToggleParity(point: Point, edge: FloatEdge): boolean {
+  switch (edge.kind) {
+    case 'line':
+      return doesRayCrossSegment(point, edge.start, edge.end);
+    case 'arc':
+      return doesRayCrossSegment(point, edge.start, edge.end) !== isInCircularSegment(point, edge);
+    case 'ellipse': {
+      const { x, y } = toEllipseFrame(point, edge);
+      return (x / edge.semiAxisX) ** 2 + (y / edge.semiAxisY) ** 2 < 1;
+    }
+  }
+}
+
+/** The ray leaves `point` in the positive x direction. */
+function doesRayCrossSegment(point: Point, start: Point, end: Point): boolean {
+  const isUpward = end.y > point.y;
+  return start.y > point.y !== isUpward && isLeftOfLine(point, start, end) === isUpward;
+}
+
+function isInCircularSegment(point: Point, arc: FloatArc): boolean {
+  if (getDistance(point, arc.center) >= arc.radius) return false;
+  if (Math.abs(arc.sweepDegrees) >= 360) return true;
+  return isLeftOfLine(point, arc.start, arc.end) === arc.sweepDegrees < 0;
+}
+
+/**
+ * A point on the line is treated as displaced right, then up, by infinitesimal amounts. The ray
+ * and segment tests thus agree on a chord, which is inside the shape rather than on its outline.
+ */
+function isLeftOfLine(point: Point, start: Point, end: Point): boolean {
+  const deltaX = end.x - start.x;
+  const deltaY = end.y - start.y;
+  return (deltaX * (point.y - start.y) - deltaY * (point.x - start.x) || -deltaY || deltaX) > 0;
+}

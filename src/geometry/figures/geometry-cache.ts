@@ -1,0 +1,66 @@
+import type { Shape } from '../model/shape';
+import { getShapeDefinition } from '../shapes/definitions';
+import type { Figure, ShapeGeometry } from './figure';
+
+interface CacheEntry {
+  readonly shape: Shape;
+  readonly partFigures: readonly Figure[];
+  readonly geometry: ShapeGeometry;
+}
+
+const entries = new WeakMap<object, CacheEntry>();
+
+/**
+ * Builds the geometry of `shape`, or reuses that of a shape which differs only in transform, style
+ * or other presentation. `partFigures` are the figures of those of `shape.parts` that exist.
+ */
+export function getLocalGeometry(shape: Shape, partFigures: readonly Figure[]): ShapeGeometry {
+  const key = getCacheKey(shape);
+  const entry = entries.get(key);
+  if (entry && haveSameInputs(entry.shape, shape) && areSameParts(entry.partFigures, partFigures)) {
+    return entry.geometry;
+  }
+  const geometry = getShapeDefinition(shape.type).buildGeometry(
+    omitMissingParts(shape, partFigures),
+    partFigures,
+  );
+  entries.set(key, { shape, partFigures, geometry });
+  return geometry;
+}
+
+/** The member that defines `shape`, whose identity survives moving and restyling. */
+function getCacheKey({ vertices, parts, givens }: Shape): object {
+  if (vertices.length > 0) return vertices;
+  return parts.length > 0 ? parts : givens;
+}
+
+function haveSameInputs(a: Shape, b: Shape): boolean {
+  return (
+    a.type === b.type &&
+    a.givens === b.givens &&
+    a.convertedInputs === b.convertedInputs &&
+    a.variant === b.variant &&
+    a.solutionIndex === b.solutionIndex &&
+    a.assumedValues === b.assumedValues &&
+    a.vertexNames === b.vertexNames
+  );
+}
+
+function areSameParts(a: readonly Figure[], b: readonly Figure[]): boolean {
+  return a.length === b.length && a.every((figure, index) => isSamePart(figure, b[index]));
+}
+
+/** A part's label appears in the region's steps. */
+function isSamePart(a: Figure, b: Figure | undefined): boolean {
+  return (
+    a.localGeometry === b?.localGeometry &&
+    a.shape.transform === b.shape.transform &&
+    a.shape.label === b.shape.label
+  );
+}
+
+function omitMissingParts(shape: Shape, partFigures: readonly Figure[]): Shape {
+  if (shape.parts.length === partFigures.length) return shape;
+  const partIds = new Set(partFigures.map((figure) => figure.shape.id));
+  return { ...shape, parts: shape.parts.filter((part) => partIds.has(part.shapeId)) };
+}

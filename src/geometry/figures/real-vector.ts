@@ -1,0 +1,77 @@
+import { Real } from '../exact/real';
+import { cosDegrees, sinDegrees } from '../exact/trigonometry';
+import { parseStoredValue, toStoredValue } from '../input/stored-value';
+import type { StoredPoint } from '../model/shape';
+import type { Point, RealPoint } from './figure';
+
+export const REAL_ORIGIN: RealPoint = { x: Real.ZERO, y: Real.ZERO };
+
+export function toPoint(point: RealPoint): Point {
+  return { x: point.x.float, y: point.y.float };
+}
+
+export function parseStoredPoint(point: StoredPoint): RealPoint {
+  return { x: parseStoredValue(point.x), y: parseStoredValue(point.y) };
+}
+
+export function toStoredPoint(point: RealPoint): StoredPoint {
+  return { x: toStoredValue(point.x), y: toStoredValue(point.y) };
+}
+
+export function addRealPoints(a: RealPoint, b: RealPoint): RealPoint {
+  return { x: a.x.add(b.x), y: a.y.add(b.y) };
+}
+
+export function subtractRealPoints(a: RealPoint, b: RealPoint): RealPoint {
+  return { x: a.x.subtract(b.x), y: a.y.subtract(b.y) };
+}
+
+export function scaleRealPoint(point: RealPoint, factor: Real): RealPoint {
+  return { x: point.x.multiply(factor), y: point.y.multiply(factor) };
+}
+
+export function getRealDotProduct(a: RealPoint, b: RealPoint): Real {
+  return a.x.multiply(b.x).add(a.y.multiply(b.y));
+}
+
+/** Positive when `b` points to the left of `a`. */
+export function getRealCrossProduct(a: RealPoint, b: RealPoint): Real {
+  return a.x.multiply(b.y).subtract(a.y.multiply(b.x));
+}
+
+/** 1 when `a`, `b`, `c` turn counterclockwise, −1 when clockwise, 0 when they are collinear. */
+export function getOrientation(a: RealPoint, b: RealPoint, c: RealPoint): number {
+  return getRealCrossProduct(subtractRealPoints(b, a), subtractRealPoints(c, a)).getSign();
+}
+
+export function getRealSquaredDistance(a: RealPoint, b: RealPoint): Real {
+  return b.x.subtract(a.x).square().add(b.y.subtract(a.y).square());
+}
+
+export function getRealDistance(a: RealPoint, b: RealPoint): Real {
+  return getRealSquaredDistance(a, b).sqrt();
+}
+
+export function getRealMidpoint(a: RealPoint, b: RealPoint): RealPoint {
+  return { x: a.x.add(b.x).divide(Real.TWO), y: a.y.add(b.y).divide(Real.TWO) };
+}
+
+export function getRealPolarPoint(center: RealPoint, radius: Real, degrees: Real): RealPoint {
+  return {
+    x: center.x.add(radius.multiply(cosDegrees(degrees))),
+    y: center.y.add(radius.multiply(sinDegrees(degrees))),
+  };
+}
+
+/** `start` and `end` must differ. */
+export function projectOntoRealLine(point: RealPoint, start: RealPoint, end: RealPoint): RealPoint {
+  const direction = subtractRealPoints(end, start);
+  const parameter = getRealDotProduct(subtractRealPoints(point, start), direction).divide(
+    getRealDotProduct(direction, direction),
+  );
+  return addRealPoints(start, scaleRealPoint(direction, parameter));
+}
+
+export function areRealPointsEqual(a: RealPoint, b: RealPoint): boolean {
+  return a === b || (a.x.equals(b.x) && a.y.equals(b.y));
+}

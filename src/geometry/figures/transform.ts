@@ -1,0 +1,99 @@
+import type { Real } from '../exact/real';
+import { cosDegrees, sinDegrees } from '../exact/trigonometry';
+import { parseStoredValue } from '../input/stored-value';
+import type { ShapeTransform } from '../model/shape';
+import type { ArcEdge, Edge, LineEdge, RealPoint } from './figure';
+import { memoizeByIdentity } from './memoize';
+import { addRealPoints, parseStoredPoint, subtractRealPoints } from './real-vector';
+
+export type PointMapper = (point: RealPoint) => RealPoint;
+
+/** A parsed transform. A null member is the identity, and costs no arithmetic. */
+interface ParsedTransform {
+  readonly translation: RealPoint | null;
+  readonly rotation: { readonly cosine: Real; readonly sine: Real } | null;
+}
+
+const parseTransform = memoizeByIdentity((transform: ShapeTransform): ParsedTransform => {
+  const position = parseStoredPoint(transform.position);
+  const degrees = parseStoredValue(transform.rotation);
+  return {
+    translation: position.x.isZero() && position.y.isZero() ? null : position,
+    rotation: degrees.isZero() ? null : { cosine: cosDegrees(degrees), sine: sinDegrees(degrees) },
+  };
+});
+
+export function isIdentityTransform(transform: ShapeTransform): boolean {
+  const { translation, rotation } = parseTransform(transform);
+  return translation === null && rotation === null && !transform.isReflected;
+}
+
+export function toWorldPoint(transform: ShapeTransform, localPoint: RealPoint): RealPoint {
+  const { translation, rotation } = parseTransform(transform);
+  let point = transform.isReflected ? reflectPoint(localPoint) : localPoint;
+  if (rotation) point = rotatePoint(point, rotation.cosine, rotation.sine);
+  return translation ? addRealPoints(point, translation) : point;
+}
+
+export function toLocalPoint(transform: ShapeTransform, worldPoint: RealPoint): RealPoint {
+  const { translation, rotation } = parseTransform(transform);
+  let point = translation ? subtractRealPoints(worldPoint, translation) : worldPoint;
+  if (rotation) point = rotatePoint(point, rotation.cosine, rotation.sine.negate());
+  return transform.isReflected ? reflectPoint(point) : point;
+}
+
+/** `mapPoint` is `toWorldPoint` for `transform`; the caller may cache it. */
+export function toWorldEdge(
+  transform: ShapeTransform,
+  edge: Edge,
+  mapPoint: PointMapper = (point) => toWorldPoint(transform, point),
+): Edge {
+  switch (edge.kind) {
+    case 'line':
+      return toWorldLine(edge, mapPoint);
+    case 'arc':
+      return toWorldArc(transform, edge, mapPoint);
+    case 'ellipse':
+      return {
+        ...edge,
+        center: mapPoint(edge.center),
+        rotationDegrees: reflectAngle(transform, edge.rotationDegrees).add(
+          parseStoredValue(transform.rotation),
+        ),
+      };
+  }
+}
+
+export function toWorldLine(line: LineEdge, mapPoint: PointMapper): LineEdge {
+  return { kind: 'line', start: mapPoint(line.start), end: mapPoint(line.end) };
+}
+
+export function toWorldArc(
+  transform: ShapeTransform,
+  arc: ArcEdge,
+  mapPoint: PointMapper,
+): ArcEdge {
+  return {
+    kind: 'arc',
+    start: mapPoint(arc.start),
+    end: mapPoint(arc.end),
+    center: mapPoint(arc.center),
+    radius: arc.radius,
+    sweepDegrees: reflectAngle(transform, arc.sweepDegrees),
+  };
+}
+
+function reflectAngle(transform: ShapeTransform, degrees: Real): Real {
+  return transform.isReflected ? degrees.negate() : degrees;
+}
+
+function reflectPoint(point: RealPoint): RealPoint {
+  return { x: point.x, y: point.y.negate() };
+}
+
+function rotatePoint({ x, y }: RealPoint, cosine: Real, sine: Real): RealPoint {
+  return {
+    x: x.multiply(cosine).subtract(y.multiply(sine)),
+    y: x.multiply(sine).add(y.multiply(cosine)),
+  };
+}

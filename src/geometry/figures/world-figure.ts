@@ -1,0 +1,144 @@
+import { Real } from '../exact/real';
+import type { Shape, ShapeTransform } from '../model/shape';
+import type { Measurement } from '../results/measurement';
+import { getExtremePoints, getPointsBounds } from './bounds';
+import type {
+  Annotation,
+  Bounds,
+  Contour,
+  Figure,
+  Handle,
+  Point,
+  RealPoint,
+  ShapeGeometry,
+  Vertex,
+} from './figure';
+import { toFloatEdge } from './float-edge';
+import { toPoint } from './real-vector';
+import {
+  isIdentityTransform,
+  toWorldArc,
+  toWorldEdge,
+  toWorldLine,
+  toWorldPoint,
+} from './transform';
+import type { PointMapper } from './transform';
+
+/** Maps each member of a local geometry to world coordinates when that member is first read. */
+export class WorldFigure implements Figure {
+  private readonly mapPoint: PointMapper;
+  private worldContours?: readonly Contour[];
+  private worldVertices?: readonly Vertex[];
+  private worldAnnotations?: readonly Annotation[];
+  private worldHandles?: readonly Handle[];
+  private worldBounds?: Bounds;
+
+  constructor(
+    readonly shape: Shape,
+    readonly localGeometry: ShapeGeometry,
+    private readonly transform: ShapeTransform,
+  ) {
+    this.mapPoint = createPointMapper(transform);
+  }
+
+  get isExample(): boolean {
+    return this.localGeometry.isExample;
+  }
+
+  get contours(): readonly Contour[] {
+    return (this.worldContours ??= this.localGeometry.contours.map(({ edges, isClosed }) => ({
+      edges: edges.map((edge) => toWorldEdge(this.transform, edge, this.mapPoint)),
+      isClosed,
+    })));
+  }
+
+  get vertices(): readonly Vertex[] {
+    return (this.worldVertices ??= this.localGeometry.vertices.map((vertex, index) => ({
+      name: this.shape.vertexNames?.[index] ?? vertex.name,
+      position: this.mapPoint(vertex.position),
+    })));
+  }
+
+  get center(): RealPoint | null {
+    const { center } = this.localGeometry;
+    return center && this.mapPoint(center);
+  }
+
+  get annotations(): readonly Annotation[] {
+    return (this.worldAnnotations ??= this.localGeometry.annotations.map((annotation) =>
+      toWorldAnnotation(this.transform, annotation, this.mapPoint),
+    ));
+  }
+
+  get handles(): readonly Handle[] {
+    return (this.worldHandles ??= this.localGeometry.handles.map(({ key, kind, position }) => ({
+      key,
+      kind,
+      position: this.mapPoint(position),
+    })));
+  }
+
+  get selfIntersection(): Point | null {
+    const point = this.localGeometry.selfIntersection;
+    if (point === null) return null;
+    const localPoint = { x: Real.fromFloat(point.x), y: Real.fromFloat(point.y) };
+    return toPoint(toWorldPoint(this.transform, localPoint));
+  }
+
+  get bounds(): Bounds {
+    return (this.worldBounds ??= getFigureBounds(this));
+  }
+
+  readonly getMeasurements = (): readonly Measurement[] => this.localGeometry.getMeasurements();
+}
+
+/** A vertex recurs in edges, annotations and handles, and is transformed once for all of them. */
+function createPointMapper(transform: ShapeTransform): PointMapper {
+  if (isIdentityTransform(transform)) return (point) => point;
+  const worldPoints = new Map<RealPoint, RealPoint>();
+  return (localPoint) => {
+    let worldPoint = worldPoints.get(localPoint);
+    if (worldPoint === undefined) {
+      worldPoint = toWorldPoint(transform, localPoint);
+      worldPoints.set(localPoint, worldPoint);
+    }
+    return worldPoint;
+  };
+}
+
+function toWorldAnnotation(
+  transform: ShapeTransform,
+  annotation: Annotation,
+  mapPoint: PointMapper,
+): Annotation {
+  if (isIdentityTransform(transform)) return annotation;
+  switch (annotation.kind) {
+    case 'side':
+    case 'dimension':
+      return {
+        ...annotation,
+        start: mapPoint(annotation.start),
+        end: mapPoint(annotation.end),
+        base: annotation.base && toWorldLine(annotation.base, mapPoint),
+      };
+    case 'angle':
+      // A reflection reverses orientation, so the rays swap to keep the angle counterclockwise.
+      return {
+        ...annotation,
+        vertex: mapPoint(annotation.vertex),
+        from: mapPoint(transform.isReflected ? annotation.to : annotation.from),
+        to: mapPoint(transform.isReflected ? annotation.from : annotation.to),
+      };
+    case 'arc':
+      return { ...annotation, arc: toWorldArc(transform, annotation.arc, mapPoint) };
+  }
+}
+
+function getFigureBounds({ contours, vertices }: Figure): Bounds {
+  if (contours.length === 0) {
+    return getPointsBounds(vertices.map((vertex) => toPoint(vertex.position)));
+  }
+  return getPointsBounds(
+    contours.flatMap(({ edges }) => edges.flatMap((edge) => getExtremePoints(toFloatEdge(edge)))),
+  );
+}
