@@ -1,0 +1,82 @@
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+import type { StyleProp, ViewStyle } from 'react-native';
+
+import { AppText } from './app-text';
+import { createThemedStyles } from './theme';
+import { RADII, SHADOWS, SPACING } from './tokens';
+import { Touchable } from './touchable';
+
+export interface Option<T> {
+  readonly value: T;
+  readonly label: string;
+}
+
+interface SegmentedControlProps<T> {
+  /** The group's accessible name. */
+  readonly label: string;
+  readonly options: readonly Option<T>[];
+  readonly value: T;
+  readonly onChange: (value: T) => void;
+  readonly style?: StyleProp<ViewStyle>;
+}
+
+/** As wide as its labels in a row, and as wide as its parent in a column. */
+export function SegmentedControl<T>({
+  label,
+  options,
+  value,
+  onChange,
+  style,
+}: SegmentedControlProps<T>): ReactElement {
+  const styles = useStyles();
+  return (
+    <View role="radiogroup" aria-label={label} style={[styles.track, style]}>
+      {options.map((option) => {
+        const isSelected = option.value === value;
+        return (
+          <Touchable
+            key={option.label}
+            role="radio"
+            label={option.label}
+            aria-checked={isSelected}
+            onPress={() => onChange(option.value)}
+            style={styles.segment}
+          >
+            {isSelected && <View style={styles.indicator} />}
+            <AppText
+              variant="captionMedium"
+              color={isSelected ? 'text' : 'textMuted'}
+              style={styles.label}
+            >
+              {option.label}
+            </AppText>
+          </Touchable>
+        );
+      })}
+    </View>
+  );
+}
+
+const useStyles = createThemedStyles((colors) => ({
+  track: {
+    flexDirection: 'row',
+    maxWidth: '100%',
+    borderRadius: RADII.field,
+    backgroundColor: colors.surfaceMuted,
+  },
+  segment: {
+    flexGrow: 1,
+    flexShrink: 1,
+    paddingHorizontal: SPACING.md + 2,
+    paddingVertical: SPACING.xs,
+  },
+  indicator: {
+    position: 'absolute',
+    inset: SPACING.xs,
+    borderRadius: RADII.field - 3,
+    backgroundColor: colors.raised,
+    boxShadow: SHADOWS.control,
+  },
+  label: { textAlign: 'center' },
+}));

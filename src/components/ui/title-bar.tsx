@@ -1,0 +1,52 @@
+import X from 'lucide-react-native/icons/x';
+import type { ReactElement, ReactNode } from 'react';
+import { View } from 'react-native';
+
+import { AppText } from './app-text';
+import { IconButton } from './icon-button';
+import { createThemedStyles } from './theme';
+import { SPACING } from './tokens';
+
+export function Grabber(): ReactElement {
+  return <View style={useStyles().grabber} />;
+}
+
+interface TitleBarProps {
+  readonly title: string;
+  readonly onClose: () => void;
+  /** Controls between the title and the close button. */
+  readonly children?: ReactNode;
+}
+
+/** The header of a sheet or panel. */
+export function TitleBar({ title, onClose, children }: TitleBarProps): ReactElement {
+  const styles = useStyles();
+  return (
+    <View style={styles.bar}>
+      <AppText role="heading" variant="title" numberOfLines={2} style={styles.title}>
+        {title}
+      </AppText>
+      {children}
+      <IconButton icon={X} color="textMuted" label="Close" onPress={onClose} />
+    </View>
+  );
+}
+
+const useStyles = createThemedStyles((colors) => ({
+  grabber: {
+    alignSelf: 'center',
+    width: 36,
+    height: 5,
+    marginTop: SPACING.sm,
+    borderRadius: 3,
+    backgroundColor: colors.track,
+  },
+  bar: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    paddingLeft: SPACING.screen,
+    paddingRight: SPACING.sm,
+    paddingVertical: SPACING.xs,
+  },
+  title: { flex: 1 },
+}));
