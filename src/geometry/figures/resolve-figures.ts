@@ -21,8 +21,7 @@ const getShapeIndex = memoizeByIdentity((shapes: readonly Shape[]): ShapeIndex =
   shapes.forEach((shape) => {
     shapesById.set(shape.id, shape);
     shape.parts.forEach(({ shapeId }) => {
-      const dependents = dependentsById.get(shapeId) ?? [];
-      if (!dependents.includes(shape)) dependentsById.set(shapeId, [...dependents, shape]);
+      dependentsById.set(shapeId, [...(dependentsById.get(shapeId) ?? []), shape]);
     });
   });
   return { shapesById, dependentsById };
@@ -42,16 +41,16 @@ const getFiguresById = memoizeByIdentity(
     new Map(resolveFigures(shapes).map((figure) => [figure.shape.id, figure])),
 );
 
-/** `shapes` supplies the parts of a region, and `draftShape` replaces the part with its id. */
+/** `shapes` supplies the parts of a region; a draft shape replaces the part with its id. */
 export function resolveFigure(
   shape: Shape,
   shapes: readonly Shape[] = NO_SHAPES,
-  draftShape: Shape | null = null,
+  draftShapes: readonly Shape[] = NO_SHAPES,
 ): Figure {
   if (shape.parts.length === 0) return resolveIndependentFigure(shape);
   const { shapesById } = getShapeIndex(shapes);
   const partFigures = shape.parts.flatMap(({ shapeId }) => {
-    const part = shapeId === draftShape?.id ? draftShape : shapesById.get(shapeId);
+    const part = draftShapes.find(({ id }) => id === shapeId) ?? shapesById.get(shapeId);
     return part?.parts.length === 0 ? [resolveIndependentFigure(part)] : [];
   });
   return resolveRegionFigure(shape, partFigures);
@@ -61,32 +60,17 @@ export function findFigure(shapes: readonly Shape[], shapeId: string): Figure | 
   return getFiguresById(shapes).get(shapeId) ?? null;
 }
 
-/** The figures that `draftShape` changes: its own, then those of the regions that contain it. */
+/** The figures that `draftShapes` change: their own, then those of the regions that contain one. */
 export function resolveDraftFigures(
   shapes: readonly Shape[],
-  draftShape: Shape,
+  draftShapes: readonly Shape[],
 ): readonly Figure[] {
-  return [draftShape, ...getDependents(shapes, draftShape.id)].map((shape) =>
-    resolveFigure(shape, shapes, draftShape),
-  );
-}
-
-/** The figure of `shapeId` as it is displayed while `draftShape` is being edited. */
-export function resolveDraftFigure(
-  shapes: readonly Shape[],
-  draftShape: Shape | null,
-  shapeId: string,
-): Figure | null {
-  const draftFigures = draftShape ? resolveDraftFigures(shapes, draftShape) : [];
-  return draftFigures.find(({ shape }) => shape.id === shapeId) ?? findFigure(shapes, shapeId);
-}
-
-export function getDependentShapeIds(shapes: readonly Shape[], shapeId: string): string[] {
-  return getDependents(shapes, shapeId).map((shape) => shape.id);
-}
-
-function getDependents(shapes: readonly Shape[], shapeId: string): readonly Shape[] {
-  return getShapeIndex(shapes).dependentsById.get(shapeId) ?? NO_SHAPES;
+  const { dependentsById } = getShapeIndex(shapes);
+  const changedShapes = new Map(draftShapes.map((shape) => [shape.id, shape]));
+  for (const region of draftShapes.flatMap(({ id }) => dependentsById.get(id) ?? [])) {
+    if (!changedShapes.has(region.id)) changedShapes.set(region.id, region);
+  }
+  return Array.from(changedShapes.values(), (shape) => resolveFigure(shape, shapes, draftShapes));
 }
 
 /** A region is built from world figures, so its own transform does not apply. */

@@ -1,0 +1,124 @@
+import type { Point, RealPoint } from '../figures/figure';
+import { getCrossProduct, interpolatePoints, subtractPoints } from '../figures/vector';
+import { createSweepRing } from './sweep-ring';
+import type { SweepRing, SweepVertex } from './sweep-ring';
+
+/** An edge is identified by the vertex at which it starts in ring order. */
+type SweepEdge = SweepVertex;
+
+/**
+ * A point where two edges of the ring cross, touch or overlap, or null for a simple polygon.
+ * Consecutive `points` must differ.
+ *
+ * A line sweeps the vertices from left to right and keeps the edges that it cuts in bottom-to-top
+ * order. Edges are straight, so that order holds throughout if and only if every vertex lies
+ * strictly between the edges that are next to its own.
+ */
+export function findSelfIntersection(points: readonly RealPoint[]): Point | null {
+  const ring = createSweepRing(points);
+  if (ring.repeatedVertex) return copyPoint(ring.repeatedVertex);
+  const activeEdges: SweepEdge[] = [];
+  for (const vertex of ring.sortedVertices) {
+    const isPreviousSwept = vertex.previous.rank < vertex.rank;
+    const isNextSwept = vertex.next.rank < vertex.rank;
+    let intersection: Point | null;
+    if (isPreviousSwept && isNextSwept) intersection = removeEdges(ring, activeEdges, vertex);
+    else if (isPreviousSwept || isNextSwept) intersection = replaceEdge(ring, activeEdges, vertex);
+    else intersection = insertEdges(ring, activeEdges, vertex);
+    if (intersection) return copyPoint(intersection);
+  }
+  return null;
+}
+
+/** Both edges of `vertex` begin at it. */
+function insertEdges(ring: SweepRing, activeEdges: SweepEdge[], vertex: SweepVertex): Point | null {
+  let lowIndex = 0;
+  let highIndex = activeEdges.length;
+  while (lowIndex < highIndex) {
+    const middleIndex = (lowIndex + highIndex) >> 1;
+    const side = ring.getSide(vertex, activeEdges[middleIndex] ?? vertex);
+    if (side === 0) return vertex;
+    if (side > 0) lowIndex = middleIndex + 1;
+    else highIndex = middleIndex;
+  }
+  const { previous, next } = vertex;
+  const previousSide = ring.getSide(previous, vertex);
+  if (previousSide === 0) return previous.rank < next.rank ? previous : next;
+  if (previousSide > 0) activeEdges.splice(lowIndex, 0, vertex, previous);
+  else activeEdges.splice(lowIndex, 0, previous, vertex);
+  return null;
+}
+
+/** One edge of `vertex` ends at it and the other begins. */
+function replaceEdge(ring: SweepRing, activeEdges: SweepEdge[], vertex: SweepVertex): Point | null {
+  const isForward = vertex.previous.rank < vertex.rank;
+  const index = activeEdges.indexOf(isForward ? vertex.previous : vertex);
+  const intersection =
+    findCrossing(ring, activeEdges, vertex, index, -1) ??
+    findCrossing(ring, activeEdges, vertex, index, 1);
+  activeEdges[index] = isForward ? vertex : vertex.previous;
+  return intersection;
+}
+
+/** Both edges of `vertex` end at it. */
+function removeEdges(ring: SweepRing, activeEdges: SweepEdge[], vertex: SweepVertex): Point | null {
+  const firstIndex = activeEdges.indexOf(vertex);
+  const secondIndex = activeEdges.indexOf(vertex.previous);
+  const lowIndex = Math.min(firstIndex, secondIndex);
+  const highIndex = Math.max(firstIndex, secondIndex);
+  if (highIndex > lowIndex + 1) {
+    return findEnclosedCrossing(ring, activeEdges, vertex, lowIndex, highIndex);
+  }
+  const intersection =
+    findCrossing(ring, activeEdges, vertex, lowIndex, -1) ??
+    findCrossing(ring, activeEdges, vertex, highIndex, 1);
+  activeEdges.splice(lowIndex, 2);
+  return intersection;
+}
+
+/** The edges between two edges that meet at `vertex` have no room, so some adjacent pair crosses. */
+function findEnclosedCrossing(
+  ring: SweepRing,
+  activeEdges: readonly SweepEdge[],
+  vertex: SweepVertex,
+  lowIndex: number,
+  highIndex: number,
+): Point {
+  for (let index = lowIndex; index < highIndex - 1; index++) {
+    const intersection = findCrossing(ring, activeEdges, vertex, index, 1);
+    if (intersection) return intersection;
+  }
+  return findCrossing(ring, activeEdges, vertex, highIndex, -1) ?? vertex;
+}
+
+/**
+ * Where the edge at `index` meets its neighbour above (`direction` 1) or below (−1), given that
+ * `vertex` must lie strictly on the near side of that neighbour.
+ */
+function findCrossing(
+  ring: SweepRing,
+  activeEdges: readonly SweepEdge[],
+  vertex: SweepVertex,
+  index: number,
+  direction: number,
+): Point | null {
+  const edge = activeEdges[index];
+  const neighbor = index + direction < 0 ? undefined : activeEdges[index + direction];
+  if (edge === undefined || neighbor === undefined) return null;
+  const side = ring.getSide(vertex, neighbor);
+  if (side === -direction) return null;
+  return side === 0 ? vertex : intersectEdges(edge, neighbor);
+}
+
+function intersectEdges(a: SweepEdge, b: SweepEdge): Point {
+  const direction = subtractPoints(b.next, b);
+  const parameter =
+    getCrossProduct(subtractPoints(b, a), direction) /
+    getCrossProduct(subtractPoints(a.next, a), direction);
+  // Edges that cross exactly can be parallel in floating point.
+  return interpolatePoints(a, a.next, parameter > 0 ? Math.min(1, parameter) : 0);
+}
+
+function copyPoint({ x, y }: Point): Point {
+  return { x, y };
+}
