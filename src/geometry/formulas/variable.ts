@@ -1,0 +1,84 @@
+import type { Real } from '../exact/real';
+import type { MathNode } from '../notation/math-node';
+import type { Dimension, KnownResult } from '../results/measurement';
+import { evaluateExpression } from './expression';
+import type { Expression, Inputs } from './expression';
+import { parseFormula } from './parse-formula';
+
+export interface GivenSource {
+  readonly kind: 'given';
+  /** The value was typed with a fraction bar, so the steps keep fractions. */
+  readonly isFraction?: boolean;
+  /** The original text of a value that was typed in another unit. */
+  readonly convertedInput?: string;
+}
+
+export interface FormulaSource {
+  readonly kind: 'formula';
+  readonly title: string;
+  /** An expression whose names refer to `inputs`. */
+  readonly expression: Expression;
+  readonly inputs: Inputs;
+  /** Printed instead of the symbolic form of `expression`; null omits that form. */
+  readonly generalForm?: MathNode | null;
+  /** The formula only approximates the quantity. */
+  readonly isApproximation?: boolean;
+}
+
+export interface ResultSource {
+  readonly kind: 'result';
+  readonly title: string;
+  readonly result: KnownResult;
+}
+
+/** A named value and the source that it came from. Its inputs form its derivation. */
+export interface Variable {
+  readonly kind: 'variable';
+  readonly symbol: MathNode;
+  readonly dimension: Dimension;
+  readonly value: Real;
+  readonly source: GivenSource | FormulaSource | ResultSource;
+}
+
+export interface Derivation {
+  readonly title: string;
+  readonly symbol: MathNode;
+  readonly dimension: Dimension;
+  /** The right-hand side, in the notation of `parseFormula`. */
+  readonly formula: string;
+  readonly inputs: Inputs;
+  /** Printed instead of the symbolic form of `formula`; null omits that form. */
+  readonly generalForm?: MathNode | null;
+}
+
+export function createGivenVariable(
+  symbol: MathNode,
+  dimension: Dimension,
+  value: Real,
+  source: GivenSource = { kind: 'given' },
+): Variable {
+  return { kind: 'variable', symbol, dimension, value, source };
+}
+
+export function deriveVariable(derivation: Derivation): Variable {
+  const { title, symbol, dimension, formula, inputs, generalForm } = derivation;
+  const expression = parseFormula(formula);
+  return {
+    kind: 'variable',
+    symbol,
+    dimension,
+    value: evaluateExpression(expression, inputs),
+    source: { kind: 'formula', title, expression, inputs, generalForm },
+  };
+}
+
+/** Makes a result of another figure an input. Its steps become the substeps of one step. */
+export function createResultVariable(
+  symbol: MathNode,
+  dimension: Dimension,
+  result: KnownResult,
+  title: string,
+): Variable {
+  const source: ResultSource = { kind: 'result', title, result };
+  return { kind: 'variable', symbol, dimension, value: result.value, source };
+}

@@ -1,0 +1,23 @@
+import type { Figure, Point, ShapeGeometry } from '../figures/figure';
+import type { ShapeParameters } from '../formulas/shape-parameters';
+import type { Shape } from '../model/shape';
+
+export interface HandleDrag {
+  /** The pointer in the shape's local coordinates. */
+  readonly position: Point;
+  /** A dragged length is rounded to a multiple of this step. */
+  readonly lengthStep: number;
+  /** A dragged angle is rounded to a multiple of this step, in degrees. */
+  readonly angleStep: number;
+}
+
+/** Everything that is particular to one shape type. */
+export interface ShapeDefinition {
+  readonly title: string;
+  /** `partFigures` holds a region's parts in world coordinates, and is empty for other types. */
+  readonly buildGeometry: (shape: Shape, partFigures: readonly Figure[]) => ShapeGeometry;
+  /** Applies a drag of a radius or angle handle. The result is always within the limits. */
+  readonly moveHandle?: (shape: Shape, handleKey: string, drag: HandleDrag) => Shape;
+  /** Present for a type that is solved from givens. */
+  readonly parameters?: ShapeParameters;
+}
