@@ -43,3 +43,11 @@ export function toWorldPoint(viewport: Viewport, { screenX, screenY }: ScreenPoi
     y: viewport.center.y - (screenY - viewport.height / 2) / viewport.pointsPerUnit,
   };
 }
+
+/** The size in whole pixels of an image of `size` points at `scale` pixels per point. */
+export function getPixelSize({ width, height }: Size, scale: number): Size {
+  return {
+    width: Math.max(1, Math.round(width * scale)),
+    height: Math.max(1, Math.round(height * scale)),
+  };
+}

@@ -1,0 +1,112 @@
+import type { Point } from '../figures/figure';
+import type { PathCommand, Rectangle } from './scene-node';
+
+/** The screen curve `center + xAxis·cos t + yAxis·sin t`: an arc of a circle or an ellipse. */
+export interface ScreenArc {
+  readonly center: Point;
+  readonly xAxis: Point;
+  readonly yAxis: Point;
+  readonly startRadians: number;
+  readonly sweepRadians: number;
+}
+
+export const FULL_TURN = 2 * Math.PI;
+/** A cubic curve over this angle is within 5·10⁻⁶ radii of the arc. */
+const MAX_CURVE_RADIANS = Math.PI / 4;
+
+/** Angles run clockwise on the screen, from the positive x axis. */
+export function createCircularArc(
+  center: Point,
+  radius: number,
+  startRadians = 0,
+  sweepRadians = FULL_TURN,
+): ScreenArc {
+  const xAxis = { x: radius, y: 0 };
+  return { center, xAxis, yAxis: { x: 0, y: radius }, startRadians, sweepRadians };
+}
+
+export function getArcPoint({ center, xAxis, yAxis }: ScreenArc, radians: number): Point {
+  const cosine = Math.cos(radians);
+  const sine = Math.sin(radians);
+  return {
+    x: center.x + xAxis.x * cosine + yAxis.x * sine,
+    y: center.y + xAxis.y * cosine + yAxis.y * sine,
+  };
+}
+
+/** Appends the cubic curves of `arc` to a path whose current point is the arc's start. */
+export function appendArc(commands: PathCommand[], arc: ScreenArc): void {
+  const { xAxis, yAxis, startRadians, sweepRadians } = arc;
+  const curveCount = Math.max(1, Math.ceil(Math.abs(sweepRadians) / MAX_CURVE_RADIANS));
+  const step = sweepRadians / curveCount;
+  const controlScale = (4 / 3) * Math.tan(step / 4);
+  const getControlOffset = (radians: number): Point => ({
+    x: controlScale * (yAxis.x * Math.cos(radians) - xAxis.x * Math.sin(radians)),
+    y: controlScale * (yAxis.y * Math.cos(radians) - xAxis.y * Math.sin(radians)),
+  });
+  let start = getArcPoint(arc, startRadians);
+  let startOffset = getControlOffset(startRadians);
+  for (let index = 1; index <= curveCount; index++) {
+    const end = getArcPoint(arc, startRadians + index * step);
+    const endOffset = getControlOffset(startRadians + index * step);
+    commands.push([
+      'C',
+      start.x + startOffset.x,
+      start.y + startOffset.y,
+      end.x - endOffset.x,
+      end.y - endOffset.y,
+      end.x,
+      end.y,
+    ]);
+    start = end;
+    startOffset = endOffset;
+  }
+}
+
+export function createArcCommands(arc: ScreenArc): PathCommand[] {
+  const start = getArcPoint(arc, arc.startRadians);
+  const commands: PathCommand[] = [['M', start.x, start.y]];
+  appendArc(commands, arc);
+  return commands;
+}
+
+export function createCircleCommands(center: Point, radius: number): PathCommand[] {
+  const commands = createArcCommands(createCircularArc(center, radius));
+  commands.push(['Z']);
+  return commands;
+}
+
+export function createPolylineCommands(points: readonly Point[]): PathCommand[] {
+  return points.map(({ x, y }, index) => [index === 0 ? 'M' : 'L', x, y]);
+}
+
+export function createPolygonCommands(points: readonly Point[]): PathCommand[] {
+  const commands = createPolylineCommands(points);
+  if (commands.length > 0) commands.push(['Z']);
+  return commands;
+}
+
+export function createRectangleCommands({ left, top, right, bottom }: Rectangle): PathCommand[] {
+  return [['M', left, top], ['L', right, top], ['L', right, bottom], ['L', left, bottom], ['Z']];
+}
+
+export function createRoundedRectangleCommands(
+  { left, top, right, bottom }: Rectangle,
+  radius: number,
+): PathCommand[] {
+  const cornerCenters = [
+    { x: right - radius, y: bottom - radius },
+    { x: left + radius, y: bottom - radius },
+    { x: left + radius, y: top + radius },
+    { x: right - radius, y: top + radius },
+  ];
+  const commands: PathCommand[] = [];
+  cornerCenters.forEach((center, index) => {
+    const arc = createCircularArc(center, radius, (index * Math.PI) / 2, Math.PI / 2);
+    const start = getArcPoint(arc, arc.startRadians);
+    commands.push([index === 0 ? 'M' : 'L', start.x, start.y]);
+    appendArc(commands, arc);
+  });
+  commands.push(['Z']);
+  return commands;
+}

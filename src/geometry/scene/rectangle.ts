@@ -1,0 +1,64 @@
+import type { Bounds, Point } from '../figures/figure';
+import { projectPoint } from './scene-context';
+import type { Rectangle } from './scene-node';
+import type { Size, Viewport } from './viewport';
+
+export function createCenteredRectangle(center: Point, { width, height }: Size): Rectangle {
+  return {
+    left: center.x - width / 2,
+    top: center.y - height / 2,
+    right: center.x + width / 2,
+    bottom: center.y + height / 2,
+  };
+}
+
+/** The screen rectangle that shows the world `bounds`. */
+export function projectBounds(viewport: Viewport, bounds: Bounds): Rectangle {
+  const topLeft = projectPoint(viewport, { x: bounds.minX, y: bounds.maxY });
+  const bottomRight = projectPoint(viewport, { x: bounds.maxX, y: bounds.minY });
+  return { left: topLeft.x, top: topLeft.y, right: bottomRight.x, bottom: bottomRight.y };
+}
+
+export function expandRectangle(rectangle: Rectangle, margin: number): Rectangle {
+  return {
+    left: rectangle.left - margin,
+    top: rectangle.top - margin,
+    right: rectangle.right + margin,
+    bottom: rectangle.bottom + margin,
+  };
+}
+
+export function mergeRectangles(first: Rectangle, second: Rectangle): Rectangle {
+  return {
+    left: Math.min(first.left, second.left),
+    top: Math.min(first.top, second.top),
+    right: Math.max(first.right, second.right),
+    bottom: Math.max(first.bottom, second.bottom),
+  };
+}
+
+export function getRectangleCenter({ left, top, right, bottom }: Rectangle): Point {
+  return { x: (left + right) / 2, y: (top + bottom) / 2 };
+}
+
+export function doRectanglesIntersect(first: Rectangle, second: Rectangle): boolean {
+  return (
+    first.left <= second.right &&
+    second.left <= first.right &&
+    first.top <= second.bottom &&
+    second.top <= first.bottom
+  );
+}
+
+export function isPointInRectangle({ x, y }: Point, rectangle: Rectangle): boolean {
+  return x >= rectangle.left && x <= rectangle.right && y >= rectangle.top && y <= rectangle.bottom;
+}
+
+export function isRectangleInside(inner: Rectangle, outer: Rectangle): boolean {
+  return (
+    inner.left >= outer.left &&
+    inner.right <= outer.right &&
+    inner.top >= outer.top &&
+    inner.bottom <= outer.bottom
+  );
+}

@@ -1,0 +1,88 @@
+import { FillType, PaintStyle, Skia, StrokeCap, StrokeJoin } from '@shopify/react-native-skia';
+import type { SkCanvas, SkPaint, SkPath } from '@shopify/react-native-skia';
+
+import type { Fill, PathCommand, PathNode, Stroke } from '../../../geometry/scene/scene-node';
+
+export interface PathPainter {
+  readonly drawPath: (canvas: SkCanvas, node: PathNode) => void;
+  /** Returns the shared fill paint, which is valid until the next call. */
+  readonly getFillPaint: (fill: Fill) => SkPaint;
+}
+
+export function createPathPainter(): PathPainter {
+  const fillPaint = Skia.Paint();
+  const strokePaint = Skia.Paint();
+  strokePaint.setStyle(PaintStyle.Stroke);
+  strokePaint.setStrokeCap(StrokeCap.Round);
+  strokePaint.setStrokeJoin(StrokeJoin.Round);
+
+  function getFillPaint(fill: Fill): SkPaint {
+    applyColor(fillPaint, fill);
+    return fillPaint;
+  }
+
+  function getStrokePaint(stroke: Stroke): SkPaint {
+    applyColor(strokePaint, stroke);
+    strokePaint.setStrokeWidth(stroke.width);
+    const dashEffect = stroke.dash ? Skia.PathEffect.MakeDash([...stroke.dash]) : null;
+    strokePaint.setPathEffect(dashEffect);
+    dashEffect?.dispose();
+    return strokePaint;
+  }
+
+  function drawPath(canvas: SkCanvas, { commands, fill, stroke }: PathNode): void {
+    if (stroke && stroke.opacity === undefined && !fill && isLineList(commands)) {
+      drawLines(canvas, commands, getStrokePaint(stroke));
+      return;
+    }
+    const path = createPath(commands);
+    if (fill) canvas.drawPath(path, getFillPaint(fill));
+    if (stroke) canvas.drawPath(path, getStrokePaint(stroke));
+    path.dispose();
+  }
+
+  return { drawPath, getFillPaint };
+}
+
+function applyColor(paint: SkPaint, { color, opacity = 1 }: Fill): void {
+  paint.setColor(Skia.Color(color));
+  paint.setAlphaf(opacity);
+}
+
+function isLineList(commands: readonly PathCommand[]): boolean {
+  return commands.every((command, index) => command[0] === (index % 2 === 0 ? 'M' : 'L'));
+}
+
+/** The GPU draws single lines directly, but tessellates a path such as the grid on every frame. */
+function drawLines(canvas: SkCanvas, commands: readonly PathCommand[], paint: SkPaint): void {
+  for (let index = 0; index < commands.length; index += 2) {
+    const start = commands[index];
+    const end = commands[index + 1];
+    if (start?.[0] === 'M' && end?.[0] === 'L') {
+      canvas.drawLine(start[1], start[2], end[1], end[2], paint);
+    }
+  }
+}
+
+function createPath(commands: readonly PathCommand[]): SkPath {
+  const builder = Skia.PathBuilder.Make().setFillType(FillType.EvenOdd);
+  for (const command of commands) {
+    switch (command[0]) {
+      case 'M':
+        builder.moveTo(command[1], command[2]);
+        break;
+      case 'L':
+        builder.lineTo(command[1], command[2]);
+        break;
+      case 'C':
+        builder.cubicTo(command[1], command[2], command[3], command[4], command[5], command[6]);
+        break;
+      case 'Z':
+        builder.close();
+        break;
+    }
+  }
+  const path = builder.detach();
+  builder.dispose();
+  return path;
+}
