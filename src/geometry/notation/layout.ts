@@ -23,6 +23,7 @@ const RADICAL_WIDTH = 0.58;
 const RADICAL_GAP = 0.12;
 const DELIMITER_WIDTH = 0.36;
 const SCRIPT_SCALE = 0.7;
+const UNIT_SCALE = 0.62;
 const FRACTION_SCALE = 0.92;
 /** Content up to this height fits between the font's own parentheses. */
 const MAX_GLYPH_DELIMITER_HEIGHT = 1.25;
@@ -39,6 +40,8 @@ export function layoutMath(node: MathNode, style: MathStyle): MathBox {
       return layoutText(node.text, style);
     case 'mark':
       return layoutText(node.symbol, style);
+    case 'unit':
+      return layoutUnit(node.text, style);
     case 'symbol':
       return layoutSymbol(node.name, node.subscript, style);
     case 'operator':
@@ -83,6 +86,12 @@ function layoutText(text: string, style: MathStyle): MathBox {
     runs: [{ text, x: 0, y: 0, font, fontSize, isEmphasized }],
     strokes: [],
   };
+}
+
+function layoutUnit(text: string, style: MathStyle): MathBox {
+  const box = layoutText(text, { ...scaleStyle(style, UNIT_SCALE), font: 'sans' });
+  const runs = box.runs.map((run) => ({ ...run, isMuted: true }));
+  return padBox({ ...box, runs }, OPERATOR_SPACE, 0, style);
 }
 
 function layoutSymbol(name: string, subscript: string | undefined, style: MathStyle): MathBox {

@@ -8,6 +8,7 @@ export interface MathRun {
   readonly font: FontKey;
   readonly fontSize: number;
   readonly isEmphasized: boolean;
+  readonly isMuted?: boolean;
 }
 
 /** A polyline with round joins: a fraction bar, a radical or a tall delimiter. */

@@ -19,6 +19,11 @@ export function createText(text: string): MathNode {
   return { kind: 'text', text };
 }
 
+/** Appends a unit symbol to `node`. An empty `unitText` leaves it unchanged. */
+export function appendUnit(node: MathNode, unitText: string): MathNode {
+  return unitText === '' ? node : createRow(node, { kind: 'unit', text: unitText });
+}
+
 export function createOperator(symbol: OperatorSymbol): MathNode {
   return { kind: 'operator', symbol };
 }

@@ -6,6 +6,8 @@ export type MathNode =
   | { readonly kind: 'symbol'; readonly name: string; readonly subscript?: string }
   /** Upright text: a word such as "Area", or a function name such as "sin". */
   | { readonly kind: 'text'; readonly text: string }
+  /** A unit symbol after a result, such as "cm²": small, muted and preceded by a space. */
+  | { readonly kind: 'unit'; readonly text: string }
   /** A spaced binary operator or relation. A long line breaks before it. */
   | { readonly kind: 'operator'; readonly symbol: OperatorSymbol }
   /** A mark without surrounding space: the sign of a negative value, or a suffix. */

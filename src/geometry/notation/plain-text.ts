@@ -7,6 +7,8 @@ export function formatMathAsText(node: MathNode): string {
     case 'number':
     case 'text':
       return node.text;
+    case 'unit':
+      return ` ${node.text}`;
     case 'symbol':
       return node.subscript === undefined ? node.name : `${node.name}_${node.subscript}`;
     case 'operator':
@@ -45,7 +47,7 @@ function formatRow(children: readonly MathNode[]): string {
 function isFactor(node: MathNode | undefined): boolean {
   if (node === undefined) return false;
   if (node.kind === 'text') return node.text === node.text.trim();
-  return node.kind !== 'operator' && node.kind !== 'mark' && node.kind !== 'separator';
+  return !['operator', 'mark', 'separator', 'unit'].includes(node.kind);
 }
 
 function formatNumerator(node: MathNode): string {

@@ -46,6 +46,7 @@ function speakNode(node: MathNode): string {
     case 'number':
       return node.text;
     case 'text':
+    case 'unit':
       return speakText(node.text);
     case 'symbol':
       return `${speakSymbol(node.name)} ${speakSymbol(node.subscript ?? '')}`;

@@ -1,0 +1,96 @@
+import { useMemo } from 'react';
+import type { ReactElement } from 'react';
+import { useWindowDimensions, View } from 'react-native';
+import Svg, { G, Polyline, Text } from 'react-native-svg';
+
+import { layoutMathLines } from '../../geometry/notation/line-breaking';
+import { appendUnit } from '../../geometry/notation/math-builders';
+import type { MathNode } from '../../geometry/notation/math-node';
+import { formatMathAsSpeech } from '../../geometry/notation/speech';
+import type { FontKey } from '../../geometry/scene/text-metrics';
+import { usePainter } from '../shell/app-context';
+import { FONT_FAMILIES } from '../ui/fonts';
+import { useColors } from '../ui/theme';
+import type { ColorName } from '../ui/theme';
+import { MAX_FONT_SCALE } from '../ui/tokens';
+
+/** Room for italic overhang and antialiasing, which the advance widths exclude. */
+const PADDING = 2;
+/** SVG collapses leading and trailing spaces, but not no-break spaces. */
+const NO_BREAK_SPACE = '\u00A0';
+
+export interface MathViewProps {
+  readonly node: MathNode;
+  /** Points at the default system font scale. */
+  readonly fontSize: number;
+  readonly font?: FontKey;
+  readonly color?: ColorName;
+  readonly unitText?: string;
+  /** Longer notation breaks into lines. */
+  readonly maxWidth?: number;
+}
+
+/** Typeset notation that a screen reader speaks as words. */
+export function MathView({
+  node,
+  fontSize,
+  font,
+  color = 'text',
+  unitText = '',
+  maxWidth = Infinity,
+}: MathViewProps): ReactElement {
+  const colors = useColors();
+  const { measureText } = usePainter();
+  const scaledFontSize = fontSize * Math.min(useWindowDimensions().fontScale, MAX_FONT_SCALE);
+  const box = useMemo(
+    () =>
+      layoutMathLines(
+        appendUnit(node, unitText),
+        { fontSize: scaledFontSize, font, measureText },
+        maxWidth - 2 * PADDING,
+      ),
+    [node, unitText, scaledFontSize, font, measureText, maxWidth],
+  );
+  const width = box.width + 2 * PADDING;
+  const height = box.ascent + box.descent + 2 * PADDING;
+  // A single token, such as a long numerator, cannot break, so it shrinks instead.
+  const scale = Math.min(1, maxWidth / width);
+  const getColor = (isEmphasized: boolean): string => colors[isEmphasized ? 'accent' : color];
+
+  return (
+    <View accessible role="img" aria-label={formatMathAsSpeech(node, unitText)}>
+      <Svg
+        width={width * scale}
+        height={height * scale}
+        viewBox={`0 0 ${width} ${height}`}
+        pointerEvents="none"
+      >
+        <G transform={`translate(${PADDING} ${PADDING + box.ascent})`}>
+          {box.runs.map((run, index) => (
+            <Text
+              key={index}
+              x={run.x}
+              y={run.y}
+              fontFamily={FONT_FAMILIES[run.font]}
+              fontSize={run.fontSize}
+              fill={run.isMuted ? colors.textMuted : getColor(run.isEmphasized)}
+            >
+              {run.text.replaceAll(' ', NO_BREAK_SPACE)}
+            </Text>
+          ))}
+          {box.strokes.map((stroke, index) => (
+            <Polyline
+              key={index}
+              points={stroke.points.join(' ')}
+              fill="none"
+              stroke={getColor(stroke.isEmphasized)}
+              strokeWidth={stroke.width}
+              strokeLinecap="round"
+              strokeLinejoin="round"
+            />
+          ))}
+        </G>
+      </Svg>
+    </View>
+  );
+}
