@@ -1,0 +1,65 @@
+import { z } from 'zod';
+
+import {
+  BACKGROUNDS,
+  DEFAULT_VIEW,
+  LABEL_VISIBILITIES,
+  PI_VALUES,
+  SCHEMA_VERSION,
+  UNITS,
+  type Drawing,
+} from '../../geometry/model/drawing';
+import { MAX_SHAPE_COUNT, MAX_ZOOM, MIN_ZOOM } from '../../geometry/model/limits';
+import { idSchema, shapeSchema } from './shape-schema';
+import { getTitleError } from './title';
+
+const MAX_PAN = 1e9;
+
+const panSchema = z.number().min(-MAX_PAN).max(MAX_PAN);
+
+export const drawingFieldsSchema = z.object({
+  schemaVersion: z.literal(SCHEMA_VERSION),
+  id: idSchema,
+  title: z.string().refine((title) => getTitleError(title) === null),
+  createdAt: z.iso.datetime(),
+  updatedAt: z.iso.datetime(),
+  background: z.enum(BACKGROUNDS),
+  unit: z.enum(UNITS),
+  piValue: z.enum(PI_VALUES),
+  labelVisibility: z.enum(LABEL_VISIBILITIES),
+  // The remaining fields are not content, so an invalid value is reset instead of rejected.
+  view: z
+    .object({ zoom: z.number().min(MIN_ZOOM).max(MAX_ZOOM), panX: panSchema, panY: panSchema })
+    .catch(DEFAULT_VIEW),
+  baseScale: z.number().min(1e-9).max(1e9).catch(1),
+  thumbnailFileName: z
+    .string()
+    .regex(/^[\w-]{1,100}\.png$/)
+    .nullable()
+    .catch(null),
+});
+
+const drawingSchema = drawingFieldsSchema.extend({
+  shapes: z.array(shapeSchema).max(MAX_SHAPE_COUNT),
+});
+
+export type ParsedDrawing =
+  | { readonly status: 'valid'; readonly drawing: Drawing }
+  | { readonly status: 'unknownVersion' }
+  /** `path` names the first invalid field, such as `shapes.2.givens.radius`. */
+  | { readonly status: 'corrupt'; readonly path: string };
+
+const versionSchema = z.object({ schemaVersion: z.number() });
+
+export function hasUnknownVersion(value: unknown): boolean {
+  const version = versionSchema.safeParse(value).data?.schemaVersion;
+  return version !== undefined && version !== SCHEMA_VERSION;
+}
+
+export function parseDrawing(value: unknown): ParsedDrawing {
+  if (hasUnknownVersion(value)) return { status: 'unknownVersion' };
+  const result = drawingSchema.safeParse(value);
+  return result.success
+    ? { status: 'valid', drawing: result.data }
+    : { status: 'corrupt', path: result.error.issues[0]?.path.join('.') ?? '' };
+}
