@@ -1,0 +1,54 @@
+import type { MathStyle } from './layout';
+import { layoutMathLines } from './line-breaking';
+import type { MathBox } from './math-box';
+import {
+  createEmphasis,
+  createFraction,
+  createNumber,
+  createRoot,
+  createSymbol,
+  joinNodes,
+} from './math-builders';
+
+const style: MathStyle = {
+  fontSize: 10,
+  measureText: (text, _font, fontSize) => (text.length * fontSize) / 2,
+};
+const createSum = (termCount: number) =>
+  joinNodes(
+    Array.from({ length: termCount }, () => createNumber('123')),
+    '+',
+  );
+
+function getLines(box: MathBox): string[] {
+  const lines = new Map<number, string>();
+  for (const { y, text } of box.runs) lines.set(y, (lines.get(y) ?? '') + text);
+  return [...lines.values()];
+}
+
+test('keeps notation that fits on one line', () => {
+  expect(getLines(layoutMathLines(createSum(3), style, 200))).toEqual(['123+123+123']);
+});
+
+test('breaks before a relation in preference to a sum', () => {
+  const chain = joinNodes([createSymbol('P'), createSum(3), createSum(3)], '=');
+  expect(getLines(layoutMathLines(chain, style, 120))).toEqual(['P=123+123+123', '=123+123+123']);
+});
+
+test('breaks a long sum before an operator', () => {
+  expect(getLines(layoutMathLines(createSum(4), style, 70))).toEqual(['123+123+123', '+123']);
+});
+
+test.each([
+  ['root', createRoot(createSum(30))],
+  ['fraction', createFraction(createSum(30), createNumber('2'))],
+  ['emphasized sum', createEmphasis(createSum(30))],
+])('fits a long %s into maxWidth', (_name, node) => {
+  const chain = joinNodes([createSymbol('A'), node], '=');
+  expect(layoutMathLines(chain, style, 150).width).toBeLessThanOrEqual(150);
+});
+
+test('leaves a single oversized token whole', () => {
+  const digits = '1'.repeat(40);
+  expect(getLines(layoutMathLines(createNumber(digits), style, 50))).toEqual([digits]);
+});
