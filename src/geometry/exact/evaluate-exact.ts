@@ -1,0 +1,87 @@
+import {
+  addExact,
+  createExact,
+  createRationalExact,
+  divideExact,
+  getExactRoot,
+  multiplyExact,
+  negateExact,
+  subtractExact,
+  type Exact,
+} from './exact';
+import { evaluateDirection, evaluateSine, type ExactEvaluator } from './exact-trigonometry';
+import { evaluateBottomUp, type Expression } from './expression';
+import { RATIONAL_ONE, convertFloatToRational } from './rational';
+import { createSum } from './term-sum';
+import { attemptExactForm } from './work-budget';
+
+const MAX_SQUARE_DEPTH = 6;
+const EXACT_PI = createExact(createSum(RATIONAL_ONE, 1n, 1));
+const BINARY_FUNCTIONS = {
+  add: addExact,
+  subtract: subtractExact,
+  multiply: multiplyExact,
+  divide: divideExact,
+};
+const EVALUATOR: ExactEvaluator = { evaluate: evaluateExact, evaluateSquare };
+
+/** The exact form of `expression`, or null when it has none within the work budget. */
+export function evaluateExact(expression: Expression): Exact | null {
+  if (expression.isApproximate) return null;
+  if (expression.exactCache === undefined) {
+    evaluateBottomUp(expression, findPendingOperand, cacheExactForm);
+  }
+  return expression.exactCache ?? null;
+}
+
+/** Squares and trigonometric functions evaluate only the operands that they need. */
+function findPendingOperand({ operation, left, right }: Expression): Expression | null {
+  if (left === null || operation === 'square' || operation === 'sine') return null;
+  if (operation === 'direction' || left.exactCache === null) return null;
+  if (left.exactCache === undefined) return left;
+  return right !== null && right.exactCache === undefined ? right : null;
+}
+
+function cacheExactForm(node: Expression): void {
+  node.exactCache = attemptExactForm(() => evaluateNode(node));
+}
+
+function evaluateNode(node: Expression): Exact | null {
+  const { operation, left, right } = node;
+  if (operation === 'pi') return EXACT_PI;
+  if (operation === 'constant' || left === null) {
+    return createRationalExact(convertFloatToRational(node.float));
+  }
+  const a = left.exactCache ?? null;
+  const b = right?.exactCache ?? null;
+  switch (operation) {
+    case 'negate':
+      return a && negateExact(a);
+    case 'root':
+      return a && getExactRoot(a);
+    case 'square':
+      return evaluateSquare(left);
+    case 'sine':
+      return evaluateSine(left, EVALUATOR);
+    case 'direction':
+      return evaluateDirection(node, EVALUATOR);
+    default:
+      return a && b && BINARY_FUNCTIONS[operation](a, b);
+  }
+}
+
+/** Squares a product factor by factor, so that its roots need not be simplified first. */
+function evaluateSquare(node: Expression, depth = 0): Exact | null {
+  const { operation, left, right } = node;
+  if (left !== null && operation === 'root') return evaluateExact(left);
+  if (left !== null && !node.exactCache && depth < MAX_SQUARE_DEPTH) {
+    if (operation === 'negate') return evaluateSquare(left, depth + 1);
+    if (right !== null && (operation === 'multiply' || operation === 'divide')) {
+      const a = evaluateSquare(left, depth + 1);
+      const b = a && evaluateSquare(right, depth + 1);
+      return a && b && BINARY_FUNCTIONS[operation](a, b);
+    }
+  }
+  const value = evaluateExact(node);
+  return value && multiplyExact(value, value);
+}

@@ -1,0 +1,57 @@
+import { getGcd } from './integer';
+import { MAX_INTEGER, NoExactFormError } from './work-budget';
+
+/** A reduced fraction with a positive denominator. */
+export interface Rational {
+  readonly numerator: bigint;
+  readonly denominator: bigint;
+}
+
+const MIN_INTEGER = -MAX_INTEGER;
+
+export const RATIONAL_ZERO: Rational = { numerator: 0n, denominator: 1n };
+export const RATIONAL_ONE: Rational = { numerator: 1n, denominator: 1n };
+export const RATIONAL_HALF: Rational = { numerator: 1n, denominator: 2n };
+
+/** `denominator` must not be zero. */
+export function createRational(numerator: bigint, denominator = 1n): Rational {
+  if (numerator > MAX_INTEGER || numerator < MIN_INTEGER || denominator > MAX_INTEGER) {
+    throw new NoExactFormError('The numerator or denominator is too large.');
+  }
+  if (denominator === 1n) return { numerator, denominator };
+  if (denominator < 0n) return createRational(-numerator, -denominator);
+  const divisor = getGcd(numerator, denominator);
+  return { numerator: numerator / divisor, denominator: denominator / divisor };
+}
+
+/** The exact value of a finite float, whose denominator is a power of two. */
+export function convertFloatToRational(value: number): Rational {
+  let scaledValue = value;
+  let exponent = 0;
+  for (; !Number.isInteger(scaledValue); exponent++) scaledValue *= 2;
+  return { numerator: BigInt(scaledValue), denominator: 1n << BigInt(exponent) };
+}
+
+export function convertRationalToFloat(value: Rational): number {
+  return Number(value.numerator) / Number(value.denominator);
+}
+
+export function addRationals(a: Rational, b: Rational): Rational {
+  if (a.denominator === b.denominator) {
+    return createRational(a.numerator + b.numerator, a.denominator);
+  }
+  const numerator = a.numerator * b.denominator + b.numerator * a.denominator;
+  return createRational(numerator, a.denominator * b.denominator);
+}
+
+export function multiplyRationals(a: Rational, b: Rational): Rational {
+  return createRational(a.numerator * b.numerator, a.denominator * b.denominator);
+}
+
+export function negateRational(value: Rational): Rational {
+  return { numerator: -value.numerator, denominator: value.denominator };
+}
+
+export function invertRational(value: Rational): Rational {
+  return createRational(value.denominator, value.numerator);
+}

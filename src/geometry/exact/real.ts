@@ -1,0 +1,244 @@
+import { getProductError, getQuotientError, getRootError } from './error-bounds';
+import { evaluateExact } from './evaluate-exact';
+import { evaluatePrecise } from './evaluate-precise';
+import { createRationalExact, getExactAsRational, type Exact } from './exact';
+import type { Expression, Operation, PreciseValue } from './expression';
+import { convertFixedToFloat } from './fixed-point';
+import { getNumericSign, type Sign } from './integer';
+import { convertRationalToFloat, createRational } from './rational';
+import { getSumSign } from './term-sum';
+
+/** Approximate values that differ by less than this fraction are equal. */
+const APPROXIMATE_TOLERANCE = 1e-9;
+/** The relative error assumed for an approximate input. */
+const INPUT_ERROR = 16 * Number.EPSILON;
+/** The relative error above which `toNumber` evaluates the expression again with more digits. */
+const MAX_RESULT_ERROR = 1e-13;
+/** The same threshold for a divisor or radicand, whose error the result would amplify. */
+const MAX_OPERAND_ERROR = 1e-6;
+
+/**
+ * A real number: a float with an error bound, computed at once, and the expression behind it,
+ * from which the exact form or more digits are computed when the float cannot decide.
+ * Division by zero and the root of a negative number give a value that is not `isDefined()`.
+ */
+export class Real implements Expression {
+  static readonly ZERO = Real.fromInteger(0);
+  static readonly ONE = Real.fromInteger(1);
+  static readonly TWO = Real.fromInteger(2);
+  static readonly PI = new Real('pi', null, null, Math.PI, Number.EPSILON, false);
+  static readonly UNDEFINED = Real.fromFloat(NaN);
+
+  /** True when π occurs in the expression outside the arguments of trigonometric functions. */
+  readonly hasPi: boolean;
+  exactCache: Exact | null | undefined;
+  preciseCache: PreciseValue | undefined;
+
+  private constructor(
+    readonly operation: Operation,
+    readonly left: Real | null,
+    readonly right: Real | null,
+    readonly float: number,
+    readonly error: number,
+    readonly isApproximate: boolean,
+  ) {
+    this.hasPi =
+      left === null
+        ? operation === 'pi'
+        : (left.hasPi || right?.hasPi === true) &&
+          operation !== 'sine' &&
+          operation !== 'direction';
+  }
+
+  static fromInteger(value: number | bigint): Real {
+    const float = Number(value);
+    if (Number.isSafeInteger(float)) return new Real('constant', null, null, float + 0, 0, false);
+    const real = new Real('constant', null, null, float, getRoundingError(float), false);
+    real.exactCache = createRationalExact(createRational(BigInt(value)));
+    return real;
+  }
+
+  static fromRatio(numerator: number | bigint, denominator: number | bigint): Real {
+    return Real.fromInteger(numerator).divide(Real.fromInteger(denominator));
+  }
+
+  /** An approximate value. Everything computed from it is approximate too. */
+  static fromFloat(value: number): Real {
+    return new Real('constant', null, null, value, Math.abs(value) * INPUT_ERROR, true);
+  }
+
+  /** The result of `operation`. One that `float` represents without error becomes a constant. */
+  static fromOperation(
+    operation: Operation,
+    left: Real,
+    right: Real | null,
+    float: number,
+    error: number,
+  ): Real {
+    if (!Number.isFinite(float)) return Real.UNDEFINED;
+    const isApproximate = left.isApproximate || right?.isApproximate === true;
+    // Adding zero turns −0 into 0.
+    return error === 0
+      ? new Real('constant', null, null, float + 0, 0, isApproximate)
+      : new Real(operation, left, right, float + 0, error, isApproximate);
+  }
+
+  static sum(values: readonly Real[]): Real {
+    return values.reduce((total, value) => total.add(value), Real.ZERO);
+  }
+
+  add(other: Real): Real {
+    if (this.isConstant(0)) return other;
+    return other.isConstant(0) ? this : this.createSum('add', other, other.float);
+  }
+
+  subtract(other: Real): Real {
+    if (other.isConstant(0)) return this;
+    if (other === this && !this.isApproximate) return Real.ZERO;
+    return this.createSum('subtract', other, -other.float);
+  }
+
+  multiply(other: Real): Real {
+    if (this.isConstant(1)) return other;
+    if (other.isConstant(1)) return this;
+    return other === this ? this.square() : this.createProduct('multiply', other, other);
+  }
+
+  square(): Real {
+    if (this.operation === 'root' && this.left !== null) return this.left;
+    return this.createProduct('square', null, this);
+  }
+
+  divide(other: Real): Real {
+    if (other.isConstant(1)) return this;
+    if (other.isZero()) return Real.UNDEFINED;
+    if (other === this && !this.isApproximate) return Real.ONE;
+    const divisor = other.getEstimate();
+    const quotient = this.float / divisor.float;
+    const isExact =
+      areShortFloats(quotient, divisor.float) && quotient * divisor.float === this.float;
+    const error =
+      getQuotientError(this.float, this.error, divisor.float, divisor.error) +
+      (isExact || this.float === 0 ? 0 : getRoundingError(quotient));
+    return Real.fromOperation('divide', this, other, quotient, error);
+  }
+
+  negate(): Real {
+    return Real.fromOperation('negate', this, null, -this.float, this.error);
+  }
+
+  abs(): Real {
+    const sign = this.isApproximate ? this.float : this.getSign();
+    return sign < 0 ? this.negate() : this;
+  }
+
+  sqrt(): Real {
+    const sign = this.getSign();
+    if (sign < 0 || !this.isDefined()) return Real.UNDEFINED;
+    if (sign === 0) return this.isApproximate ? Real.fromFloat(0) : Real.ZERO;
+    if (this.operation === 'square' && this.left !== null) return this.left.abs();
+    const radicand = this.getEstimate();
+    const root = Math.sqrt(radicand.float);
+    const isExact = areShortFloats(root, root) && root * root === radicand.float;
+    const error =
+      getRootError(radicand.float, radicand.error) + (isExact ? 0 : getRoundingError(root));
+    return Real.fromOperation('root', this, null, root, error);
+  }
+
+  isDefined(): boolean {
+    return Number.isFinite(this.float);
+  }
+
+  /** Zero for an undefined value. */
+  getSign(): Sign {
+    if (this.isApproximate) {
+      return Math.abs(this.float) > this.getTolerance() ? getNumericSign(this.float) : 0;
+    }
+    if (Math.abs(this.float) > this.error || this.error === 0) return getNumericSign(this.float);
+    const exact = evaluateExact(this);
+    if (exact?.nestedRoots.length === 0) return getSumSign(exact.terms);
+    const { value, error } = evaluatePrecise(this);
+    return Math.abs(convertFixedToFloat(value)) > error ? getNumericSign(value) : 0;
+  }
+
+  isZero(): boolean {
+    return this.getSign() === 0 && this.isDefined();
+  }
+
+  compareTo(other: Real): Sign {
+    const difference = this.float - other.float;
+    const margin = APPROXIMATE_TOLERANCE * (Math.abs(this.float) + Math.abs(other.float));
+    if (Math.abs(difference) > this.error + other.error + margin) return getNumericSign(difference);
+    return this.subtract(other).getSign();
+  }
+
+  equals(other: Real): boolean {
+    return this.compareTo(other) === 0 && this.isDefined() && other.isDefined();
+  }
+
+  /** The value to at least 13 significant digits, however much `float` lost to cancellation. */
+  toNumber(): number {
+    if (this.error <= Math.abs(this.float) * MAX_RESULT_ERROR || !this.isDefined())
+      return this.float;
+    if (this.isApproximate ? Math.abs(this.float) <= this.error : this.isZero()) return 0;
+    const rational = getExactAsRational(this.exactCache ?? null);
+    if (rational !== null) return convertRationalToFloat(rational);
+    return convertFixedToFloat(evaluatePrecise(this).value);
+  }
+
+  toInteger(): number | null {
+    const integer = Math.round(this.toNumber()) + 0;
+    return Number.isSafeInteger(integer) && this.equals(Real.fromInteger(integer)) ? integer : null;
+  }
+
+  getExact(): Exact | null {
+    return evaluateExact(this);
+  }
+
+  /** A float and error bound that are accurate enough to divide by or to take the root of. */
+  getEstimate(): { readonly float: number; readonly error: number } {
+    if (this.isApproximate || this.error <= Math.abs(this.float) * MAX_OPERAND_ERROR) return this;
+    const float = this.toNumber();
+    return { float, error: 2 * getRoundingError(float) };
+  }
+
+  private isConstant(value: number): boolean {
+    return this.float === value && this.error === 0 && !this.isApproximate;
+  }
+
+  /** The magnitude up to which an approximate value counts as zero. */
+  private getTolerance(): number {
+    const isSum = this.operation === 'add' || this.operation === 'subtract';
+    const operandMagnitude = isSum && this.left !== null ? Math.abs(this.left.float) : 0;
+    return Math.max(this.error, operandMagnitude * APPROXIMATE_TOLERANCE);
+  }
+
+  /** Knuth's TwoSum gives the rounding error of the addition exactly. */
+  private createSum(operation: Operation, other: Real, addend: number): Real {
+    const sum = this.float + addend;
+    const roundedAddend = sum - this.float;
+    const roundingError = this.float - (sum - roundedAddend) + (addend - roundedAddend);
+    const error = (this.error + other.error + Math.abs(roundingError)) * (1 + 4 * Number.EPSILON);
+    return Real.fromOperation(operation, this, other, sum, error);
+  }
+
+  private createProduct(operation: Operation, right: Real | null, factor: Real): Real {
+    const product = this.float * factor.float;
+    const isExact =
+      areShortFloats(this.float, factor.float) || this.float === 0 || factor.float === 0;
+    const error =
+      getProductError(this.float, this.error, factor.float, factor.error) +
+      (isExact ? 0 : getRoundingError(product));
+    return Real.fromOperation(operation, this, right, product, error);
+  }
+}
+
+/** Twice the error of rounding to `value`; the excess covers the rounding of the bounds themselves. */
+export function getRoundingError(value: number): number {
+  return Math.abs(value) * Number.EPSILON + Number.MIN_VALUE;
+}
+
+/** True when both have at most 24 significant bits, so that their product is exact. */
+function areShortFloats(a: number, b: number): boolean {
+  return Math.fround(a) === a && Math.fround(b) === b;
+}

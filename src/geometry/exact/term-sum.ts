@@ -1,0 +1,145 @@
+import {
+  FIXED_ONE,
+  FIXED_PI,
+  divideFixed,
+  getFixedRoot,
+  multiplyFixed,
+  type FixedPoint,
+} from './fixed-point';
+import { getGcd, getNumericSign, type Sign } from './integer';
+import {
+  RATIONAL_ONE,
+  RATIONAL_ZERO,
+  addRationals,
+  convertRationalToFloat,
+  createRational,
+  multiplyRationals,
+  negateRational,
+  type Rational,
+} from './rational';
+import { MAX_TERM_COUNT, NoExactFormError } from './work-budget';
+
+/** coefficient · √radicand · π^piPower, with a non-zero coefficient and a square-free radicand. */
+export interface Term {
+  readonly coefficient: Rational;
+  readonly radicand: bigint;
+  readonly piPower: number;
+}
+
+/**
+ * Unlike terms, ordered by `piPower` and then `radicand`. They are linearly independent, so every
+ * value has one representation, and zero is the empty sum.
+ */
+export type TermSum = readonly Term[];
+
+const SIGN_FILTER_TOLERANCE = 1e-13;
+
+export const SUM_ONE: TermSum = createSum(RATIONAL_ONE);
+
+export function createSum(coefficient: Rational, radicand = 1n, piPower = 0): TermSum {
+  return coefficient.numerator === 0n ? [] : [{ coefficient, radicand, piPower }];
+}
+
+export function getSumAsRational(sum: TermSum): Rational | null {
+  const term = sum[0];
+  if (term === undefined) return RATIONAL_ZERO;
+  return sum.length === 1 && term.radicand === 1n && term.piPower === 0 ? term.coefficient : null;
+}
+
+function compareTerms(a: Term, b: Term): number {
+  if (a.piPower !== b.piPower) return a.piPower - b.piPower;
+  if (a.radicand === b.radicand) return 0;
+  return a.radicand < b.radicand ? -1 : 1;
+}
+
+/** Sorts `terms` in place and combines like terms. */
+function collectTerms(terms: Term[]): TermSum {
+  if (terms.length < 2) return terms;
+  const sum: Term[] = [];
+  for (const term of terms.sort(compareTerms)) {
+    const previousTerm = sum[sum.length - 1];
+    if (previousTerm === undefined || compareTerms(previousTerm, term) !== 0) {
+      sum.push(term);
+      continue;
+    }
+    sum.pop();
+    const coefficient = addRationals(previousTerm.coefficient, term.coefficient);
+    if (coefficient.numerator !== 0n) sum.push(replaceCoefficient(term, coefficient));
+  }
+  if (sum.length > MAX_TERM_COUNT) throw new NoExactFormError('The sum has too many terms.');
+  return sum;
+}
+
+function replaceCoefficient(term: Term, coefficient: Rational): Term {
+  return { coefficient, radicand: term.radicand, piPower: term.piPower };
+}
+
+export function addSums(a: TermSum, b: TermSum): TermSum {
+  return collectTerms(a.concat(b));
+}
+
+export function negateSum(sum: TermSum): TermSum {
+  return sum.map((term) => replaceCoefficient(term, negateRational(term.coefficient)));
+}
+
+export function subtractSums(a: TermSum, b: TermSum): TermSum {
+  return addSums(a, negateSum(b));
+}
+
+export function scaleSum(sum: TermSum, factor: Rational): TermSum {
+  return multiplySums(sum, createSum(factor));
+}
+
+function multiplyTerms(a: Term, b: Term): Term {
+  const coefficient = multiplyRationals(a.coefficient, b.coefficient);
+  const piPower = a.piPower + b.piPower;
+  if (a.radicand === 1n) return { coefficient, radicand: b.radicand, piPower };
+  if (b.radicand === 1n) return { coefficient, radicand: a.radicand, piPower };
+  const commonFactor = getGcd(a.radicand, b.radicand);
+  return {
+    coefficient: multiplyRationals(coefficient, createRational(commonFactor)),
+    radicand: (a.radicand / commonFactor) * (b.radicand / commonFactor),
+    piPower,
+  };
+}
+
+export function multiplySums(a: TermSum, b: TermSum): TermSum {
+  if (a === SUM_ONE) return b;
+  if (b === SUM_ONE) return a;
+  const products: Term[] = [];
+  for (const termA of a) {
+    for (const termB of b) products.push(multiplyTerms(termA, termB));
+  }
+  return collectTerms(products);
+}
+
+export function squareSum(sum: TermSum): TermSum {
+  return multiplySums(sum, sum);
+}
+
+export function getSumSign(sum: TermSum): Sign {
+  let total = 0;
+  let magnitude = 0;
+  for (const { coefficient, radicand, piPower } of sum) {
+    const factor = Math.sqrt(Number(radicand)) * Math.pow(Math.PI, piPower);
+    const value = convertRationalToFloat(coefficient) * factor;
+    total += value;
+    magnitude += Math.abs(value);
+  }
+  if (Math.abs(total) >= magnitude * SIGN_FILTER_TOLERANCE) return getNumericSign(total);
+  // Integer coefficients keep the fixed-point error relative to the terms, however small they are.
+  const multiple = sum.reduce((product, term) => product * term.coefficient.denominator, 1n);
+  let scaledTotal = 0n;
+  for (const term of sum) {
+    const { numerator, denominator } = term.coefficient;
+    scaledTotal += numerator * (multiple / denominator) * evaluateIrrationalFactor(term);
+  }
+  return getNumericSign(scaledTotal);
+}
+
+function evaluateIrrationalFactor({ radicand, piPower }: Term): FixedPoint {
+  let factor = getFixedRoot(radicand * FIXED_ONE);
+  for (let power = 0; power < piPower; power++) factor = multiplyFixed(factor, FIXED_PI);
+  for (let power = 0; power > piPower; power--) factor = divideFixed(factor, FIXED_PI);
+  return factor;
+}
