@@ -1,0 +1,23 @@
+import type { ReactElement } from 'react';
+
+import type { NumberFormat } from '../../geometry/model/display-options';
+import { usePreferences, useUpdatePreferences } from '../shell/app-context';
+import { SegmentedControl } from '../ui/segmented-control';
+import type { Option } from '../ui/segmented-control';
+
+const OPTIONS: readonly Option<NumberFormat>[] = [
+  { value: 'decimal', label: 'Decimal' },
+  { value: 'fraction', label: 'Fraction' },
+];
+
+export function NumberFormatControl(): ReactElement {
+  const updatePreferences = useUpdatePreferences();
+  return (
+    <SegmentedControl
+      label="Show results as"
+      options={OPTIONS}
+      value={usePreferences((preferences) => preferences.numberFormat)}
+      onChange={(numberFormat) => updatePreferences({ numberFormat })}
+    />
+  );
+}
