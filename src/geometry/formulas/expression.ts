@@ -154,3 +154,9 @@ function getInput(inputs: Inputs, name: string): Expression {
   if (!input) throw new Error(`inputs has no entry for the name "${name}"`);
   return input;
 }
+
+/** Returns the distinct unbound names in `expressions`. */
+export function listNames(expressions: readonly Expression[]): string[] {
+  const nodes = expressions.flatMap((expression) => listNodes(expression));
+  return [...new Set(nodes.flatMap((node) => (node.kind === 'name' ? [node.name] : [])))];
+}

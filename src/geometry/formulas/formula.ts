@@ -1,44 +1,37 @@
-import { createConstant, evaluateExpression, listNodes } from './expression';
-import type { Expression } from './expression';
-import { parseFormula } from './parse-formula';
-import type { GetValue } from './shape-parameters';
-
-/** A special case, such as a right angle. */
-export interface Condition {
-  /** The symbols that `isMet` reads. */
-  readonly symbols: readonly string[];
-  readonly isMet: (getValue: GetValue) => boolean;
-}
-
 interface FormulaOptions {
-  readonly when?: Condition;
+  /** The special case in which the formula holds, in the notation of `parseCondition`. */
+  readonly when?: string;
+  /** Shows the equality `when` as a step with this title. */
+  readonly premiseTitle?: string;
   /** The equation of a second solution. An equation with `±` implies it. */
   readonly secondEquation?: string;
+  readonly secondTitle?: string;
   /** The reason that no figure exists when the formula has no value within the range. */
   readonly failureMessage?: string;
-  /** Extra cost in steps, for a formula that a teacher uses only as a last resort. */
-  readonly penalty?: number;
+  /** The cost of this step when routes are compared. The default is 1. */
+  readonly cost?: number;
 }
 
 /** An equation that holds in every figure that meets `when`, solved for one quantity. */
 export interface Formula extends FormulaOptions {
   readonly title: string;
-  /** Such as `c = √(a² + b²)`. With `≈` it is an approximation. */
+  /** Such as `c = √(a² + b²)`, in the notation of `parseFormula`. With `≈` it is an approximation. */
   readonly equation: string;
 }
 
-export interface CompiledFormula extends Formula {
-  readonly target: string;
-  /** One expression per solution. */
-  readonly expressions: readonly Expression[];
-  /** The names in `expressions`. */
-  readonly inputSymbols: readonly string[];
-  readonly isApproximation: boolean;
-  readonly hasInverseTrigonometry: boolean;
-}
+/** The cost of a formula that a teacher uses only when no usual route exists. */
+export const UNUSUAL_FORMULA_COST = 4;
 
 export function defineFormula(title: string, equation: string, options?: FormulaOptions): Formula {
   return { title, equation, ...options };
+}
+
+export function defineUnusualFormula(
+  title: string,
+  equation: string,
+  options?: FormulaOptions,
+): Formula {
+  return { title, equation, cost: UNUSUAL_FORMULA_COST, ...options };
 }
 
 /** Defines an angle from its sine, which fits an acute and an obtuse angle. */
@@ -48,64 +41,30 @@ export function defineAngleFromSine(
   sine: string,
   options?: FormulaOptions,
 ): Formula {
-  const secondEquation = `${angle} = 180° − arcsin(${sine})`;
-  return defineFormula(title, `${angle} = arcsin(${sine})`, { ...options, secondEquation });
+  return defineFormula(title, `${angle} = arcsin(${sine})`, {
+    ...options,
+    secondTitle: `${title}, taking the obtuse angle`,
+    secondEquation: `${angle} = 180° − arcsin(${sine})`,
+  });
 }
 
-/** Holds when the angle or count `symbol` equals `expected`. */
-export function whenEqualTo(symbol: string, expected: number): Condition {
-  return {
-    symbols: [symbol],
-    isMet: (getValue) => {
-      const value = getValue(symbol);
-      return Math.abs(value.float - expected) < 1e-6 && value.toInteger() === expected;
-    },
-  };
+/** Replaces the one-letter names and subscripts in `text` that `letters` maps. */
+export function renameLetters(text: string, letters: Readonly<Record<string, string>>): string {
+  return text.replace(/(?:arc)?(?:sin|cos|tan)|Area|[A-Za-z]/g, (token) => letters[token] ?? token);
 }
 
-/** Holds when `left` is less than `right`, both in the notation of `parseFormula`. */
-export function whenLess(left: string, right: string): Condition {
-  return createComparison(left, right, -1);
-}
-
-/** Holds when `left` equals `right`, both in the notation of `parseFormula`. */
-export function whenEqual(left: string, right: string): Condition {
-  return createComparison(left, right, 0);
-}
-
-export function compileFormula(formula: Formula): CompiledFormula {
-  const { equation, secondEquation } = formula;
-  const equations = equation.includes('±')
-    ? [equation.replace('±', '+'), equation.replace('±', '−')]
-    : [equation, ...(secondEquation ? [secondEquation] : [])];
-  const target = equation.slice(0, equation.indexOf(' '));
-  const expressions = equations.map((text) => parseFormula(text.slice(`${target} = `.length)));
-  return {
-    ...formula,
-    target,
-    expressions,
-    inputSymbols: listNames(expressions),
-    isApproximation: equation.includes('≈'),
-    hasInverseTrigonometry: equation.includes('arc'),
-  };
-}
-
-function createComparison(left: string, right: string, expectedSign: number): Condition {
-  const leftExpression = parseFormula(left);
-  const rightExpression = parseFormula(right);
-  const symbols = listNames([leftExpression, rightExpression]);
-  return {
-    symbols,
-    isMet: (getValue) => {
-      const inputs: Record<string, Expression> = {};
-      for (const symbol of symbols) inputs[symbol] = createConstant(getValue(symbol));
-      const leftValue = evaluateExpression(leftExpression, inputs);
-      return leftValue.compareTo(evaluateExpression(rightExpression, inputs)) === expectedSign;
-    },
-  };
-}
-
-function listNames(expressions: readonly Expression[]): string[] {
-  const nodes = expressions.flatMap((expression) => listNodes(expression));
-  return [...new Set(nodes.flatMap((node) => (node.kind === 'name' ? [node.name] : [])))];
+/** Returns each of `formulas`, followed by its copy under each of `renamings`. */
+export function addRenamedCopies(
+  formulas: readonly Formula[],
+  renamings: readonly Readonly<Record<string, string>>[],
+): Formula[] {
+  return formulas.flatMap((formula) => [
+    formula,
+    ...renamings.map((letters) => ({
+      ...formula,
+      equation: renameLetters(formula.equation, letters),
+      secondEquation: formula.secondEquation && renameLetters(formula.secondEquation, letters),
+      when: formula.when && renameLetters(formula.when, letters),
+    })),
+  ]);
 }

@@ -2,8 +2,8 @@ import { Real } from '../exact/real';
 import { bindNames, createConstant, createSum, FUNCTIONS } from './expression';
 import type { Expression, FunctionName, Inputs } from './expression';
 
-const TOKEN_PATTERN = /(?:arc)?(?:sin|cos|tan)|Area|\d+°?|Δ?[A-Za-zθα](?:_(?:\d+|[A-Za-z]))?|\S/g;
-const OPERAND_START_PATTERN = /^[\dA-Za-zθαΔπ√(]/;
+const TOKEN_PATTERN = /(?:arc)?(?:sin|cos|tan)|Area|\d+°?|Δ?[A-Za-zθαβ](?:_(?:\d+|[A-Za-z]))?|\S/g;
+const OPERAND_START_PATTERN = /^[\dA-Za-zθαβΔπ√(]/;
 
 const parsedFormulas = new Map<string, Expression>();
 

@@ -33,10 +33,10 @@ export interface ValueRange {
   readonly message: string;
 }
 
-/** A condition that every figure meets. It is tested as soon as all of `symbols` are known. */
+/** A condition that every figure meets. It is tested as soon as all of its symbols are known. */
 export interface Constraint {
-  readonly symbols: readonly string[];
-  readonly isSatisfied: (getValue: GetValue) => boolean;
+  /** In the notation of `parseCondition`, such as `a < b + c`. */
+  readonly condition: string;
   readonly message: string;
 }
 
@@ -76,9 +76,7 @@ export interface ShapeParameters extends EquationSystem {
   readonly getRank?: (getValue: GetValue) => number;
   /** Returns lengths that are equal for two solutions exactly when they are congruent. */
   readonly getCongruenceSignature?: (getValue: GetValue) => readonly number[];
-  /** Where some solutions are conventional figures, the others are dropped. */
-  readonly isConventional?: (getValue: GetValue) => boolean;
-  /** Maps the symbols that depend on vertex names to their names for `vertexNames`. */
+  /** Renames the symbols, other than the angles A to D, that depend on `vertexNames`. */
   readonly renameSymbols?: (vertexNames: readonly string[]) => Readonly<Record<string, string>>;
   /** Names a set of givens for the status text, where it has a common name. */
   readonly describeGivens?: (keys: readonly string[]) => string | null;

@@ -1,7 +1,7 @@
-import type { Real } from '../exact/real';
+import { Real } from '../exact/real';
 import type { MathNode } from '../notation/math-node';
 import type { Dimension, KnownResult } from '../results/measurement';
-import { evaluateExpression } from './expression';
+import { bindNames, evaluateExpression, listVariables } from './expression';
 import type { Expression, Inputs } from './expression';
 import { parseFormula } from './parse-formula';
 
@@ -11,6 +11,12 @@ export interface GivenSource {
   readonly isFraction?: boolean;
   /** The original text of a value that was typed in another unit. */
   readonly convertedInput?: string;
+}
+
+export interface Premise {
+  readonly title: string;
+  readonly left: Expression;
+  readonly right: Expression;
 }
 
 export interface FormulaSource {
@@ -23,6 +29,10 @@ export interface FormulaSource {
   readonly generalForm?: MathNode | null;
   /** The formula only approximates the quantity. */
   readonly isApproximation?: boolean;
+  /** Variables that decide whether the formula applies. Their steps come first. */
+  readonly prerequisites?: readonly Variable[];
+  /** An equality that justifies the formula, shown as a step before it. */
+  readonly premise?: Premise;
 }
 
 export interface ResultSource {
@@ -81,4 +91,20 @@ export function createResultVariable(
 ): Variable {
   const source: ResultSource = { kind: 'result', title, result };
   return { kind: 'variable', symbol, dimension, value: result.value, source };
+}
+
+/** Evaluates `expression` as the value of `source`, which is approximate for an approximation. */
+export function evaluateSource(source: FormulaSource, expression = source.expression): Real {
+  const value = evaluateExpression(expression, source.inputs);
+  return source.isApproximation && value.isDefined() ? Real.fromFloat(value.toNumber()) : value;
+}
+
+export function getBoundExpression(source: FormulaSource): Expression {
+  return bindNames(source.expression, source.inputs);
+}
+
+/** Returns the variables whose steps precede the step of `variable`. */
+export function listDependencies({ source }: Variable): Variable[] {
+  if (source.kind !== 'formula') return [];
+  return [...(source.prerequisites ?? []), ...listVariables(getBoundExpression(source))];
 }

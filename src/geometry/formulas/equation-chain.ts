@@ -1,0 +1,31 @@
+import { createEmphasis, createOperator, createRow } from '../notation/math-builders';
+import type { MathNode } from '../notation/math-node';
+import { formatMathAsText } from '../notation/plain-text';
+
+/** One member of an equation chain, with its relation to the member before it. */
+export interface ChainLink {
+  readonly relation: '=' | '≈';
+  readonly node: MathNode;
+  readonly isEmphasized?: boolean;
+}
+
+/** Joins `links` to `head`. Of consecutive links that read the same, one remains. */
+export function createChain(head: MathNode, links: readonly ChainLink[]): MathNode {
+  const distinctLinks: ChainLink[] = [];
+  for (const link of links) {
+    const previous = distinctLinks[distinctLinks.length - 1];
+    if (previous && formatMathAsText(previous.node) === formatMathAsText(link.node)) {
+      const isEmphasized = previous.isEmphasized === true || link.isEmphasized === true;
+      distinctLinks[distinctLinks.length - 1] = { ...previous, isEmphasized };
+    } else {
+      distinctLinks.push(link);
+    }
+  }
+  return createRow(
+    head,
+    ...distinctLinks.flatMap(({ relation, node, isEmphasized }) => [
+      createOperator(relation),
+      isEmphasized ? createEmphasis(node) : node,
+    ]),
+  );
+}

@@ -1,0 +1,135 @@
+import type { DisplayOptions } from '../model/display-options';
+import { createNumber, createRoot, joinNodes } from '../notation/math-builders';
+import type { MathNode } from '../notation/math-node';
+import type { Step } from '../results/measurement';
+import { createChain } from './equation-chain';
+import type { ChainLink } from './equation-chain';
+import { bindNames, evaluateExpression, listNodes } from './expression';
+import type { Expression } from './expression';
+import { createExpressionNode } from './expression-notation';
+import { appendDegreeSign, formatExactly, formatWithGuardDigits, isCompact } from './number-style';
+import type { NumberStyle } from './number-style';
+import { getDisplayedValue, substituteValues } from './pi-substitution';
+import { listSimplifications } from './simplify-expression';
+import { createValueLinks } from './value-links';
+import { getBoundExpression } from './variable';
+import type { FormulaSource, Premise, Variable } from './variable';
+
+/** A longer sum is not written out. */
+const MAX_TERM_COUNT = 24;
+const MAX_SIMPLIFICATION_COUNT = 3;
+/** Bounds the search for a square factor. */
+const MAX_FACTORED_RADICAND = 1e8;
+
+export interface StepContext {
+  readonly style: NumberStyle;
+  /** The display options, with the true π unless this step's value uses another. */
+  readonly options: DisplayOptions;
+  readonly isResult: boolean;
+}
+
+/** Writes formula = substitution = simplification = value. */
+export function createFormulaSteps(
+  variable: Variable,
+  source: FormulaSource,
+  { style, options, isResult }: StepContext,
+): Step[] {
+  const value = getDisplayedValue(variable, options);
+  const substitution = substituteValues(source, options);
+  const isWrittenOut = listNodes(substitution).every(
+    (node) => node.kind !== 'sum' || node.terms.length <= MAX_TERM_COUNT,
+  );
+  const isRounded = hasRoundedNumber(substitution, style);
+  const stages = isRounded || !isWrittenOut ? [] : selectSimplifications(substitution, style);
+  const isPiReplaced = options.piValue !== 'pi';
+
+  const links: ChainLink[] = [];
+  const generalForm = isWrittenOut ? getGeneralForm(source, style) : source.generalForm;
+  if (generalForm) links.push({ relation: source.isApproximation ? '≈' : '=', node: generalForm });
+  if (isWrittenOut) {
+    const relation = isRounded || isPiReplaced ? '≈' : '=';
+    links.push({ relation, node: createNode(substitution, style) });
+  }
+  for (const stage of stages) links.push({ relation: '=', node: createNode(stage, style) });
+
+  const relation = isWrittenOut ? (isRounded ? '≈' : '=') : isPiReplaced ? '≈' : '=';
+  const isAngle = variable.dimension === 'angle';
+  const valueLinks = createValueLinks({ value, isAngle, isResult, relation }, style);
+  const hasOwnPi = listNodes(getBoundExpression(source)).some((node) => node.kind === 'pi');
+  const title =
+    isPiReplaced && hasOwnPi ? `${source.title}, with π ≈ ${formatPi(options)}` : source.title;
+  const premiseSteps = source.premise ? [createPremiseStep(source.premise, source, style)] : [];
+
+  const isExact = !isRounded && formatExactly(value, style) !== null;
+  const factoredRoot = isExact ? factorRoot(stages[stages.length - 1] ?? substitution) : null;
+  if (factoredRoot && isResult) {
+    return [
+      ...premiseSteps,
+      { title, equation: createChain(variable.symbol, links) },
+      { title: 'Simplify the root', equation: createChain(factoredRoot, valueLinks) },
+    ];
+  }
+  return [
+    ...premiseSteps,
+    { title, equation: createChain(variable.symbol, [...links, ...valueLinks]) },
+  ];
+}
+
+export function formatPi({ piValue, decimalSeparator }: DisplayOptions): string {
+  return piValue.replace('.', decimalSeparator);
+}
+
+function getGeneralForm(source: FormulaSource, style: NumberStyle): MathNode | null {
+  return source.generalForm === undefined
+    ? createNode(getBoundExpression(source), style)
+    : source.generalForm;
+}
+
+/** Writes a² + b² = 3² + 4² = 25 = 5² = c². */
+function createPremiseStep(premise: Premise, source: FormulaSource, style: NumberStyle): Step {
+  const options: DisplayOptions = { ...style.options, piValue: 'pi' };
+  const left = substituteValues({ ...source, expression: premise.left }, options);
+  const right = substituteValues({ ...source, expression: premise.right }, options);
+  const relation = hasRoundedNumber(left, style) || hasRoundedNumber(right, style) ? '≈' : '=';
+  const value = evaluateExpression(left);
+  return {
+    title: premise.title,
+    equation: createChain(createNode(bindNames(premise.left, source.inputs), style), [
+      { relation, node: createNode(left, style) },
+      ...createValueLinks({ value, isAngle: false, isResult: false, relation }, style),
+      { relation, node: createNode(right, style) },
+      { relation, node: createNode(bindNames(premise.right, source.inputs), style) },
+    ]),
+  };
+}
+
+function selectSimplifications(substitution: Expression, style: NumberStyle): Expression[] {
+  const stages = listSimplifications(substitution, (value) => isCompact(value, style));
+  const omittedCount = Math.max(0, stages.length - MAX_SIMPLIFICATION_COUNT);
+  return stages.filter((_, index) => index === 0 || index > omittedCount);
+}
+
+function createNode(expression: Expression, style: NumberStyle): MathNode {
+  return createExpressionNode(expression, ({ value, isAngle }) =>
+    appendDegreeSign(formatExactly(value, style) ?? formatWithGuardDigits(value, style), isAngle),
+  );
+}
+
+function hasRoundedNumber(expression: Expression, style: NumberStyle): boolean {
+  return listNodes(expression).some(
+    (node) => node.kind === 'constant' && formatExactly(node.value, style) === null,
+  );
+}
+
+/** Returns √(144 · 5) for √720, and null unless the radicand is a non-square with a square factor. */
+function factorRoot(expression: Expression): MathNode | null {
+  if (expression.kind !== 'function' || expression.name !== 'root') return null;
+  const radicand = expression.argument.kind === 'constant' && expression.argument.value.toInteger();
+  if (!radicand || radicand > MAX_FACTORED_RADICAND) return null;
+  let factor = Math.floor(Math.sqrt(radicand));
+  while (radicand % (factor * factor) !== 0) factor--;
+  const square = factor * factor;
+  if (square === 1 || square === radicand) return null;
+  const factors = [square, radicand / square].map((integer) => createNumber(String(integer)));
+  return createRoot(joinNodes(factors, '·'));
+}

@@ -1,0 +1,88 @@
+import type { Real } from '../exact/real';
+import { formatDecimal } from '../format/decimal';
+import { createExactNode, createLiteralNode } from '../format/exact-form';
+import type { DisplayOptions } from '../model/display-options';
+import { createNumber, createRow, DEGREE_SIGN_NODE } from '../notation/math-builders';
+import type { MathNode } from '../notation/math-node';
+import { formatMathAsText } from '../notation/plain-text';
+import { createOperandNode } from './expression-notation';
+import type { Variable } from './variable';
+
+/** An exact form with more characters is harder to follow than its rounded value. */
+const MAX_COMPACT_LENGTH = 20;
+const MAX_DECIMAL_LENGTH = 12;
+/** Intermediate values keep enough digits for a calculator to reproduce the rounded result. */
+const GUARD_DIGIT_COUNT = 2;
+const MIN_SIGNIFICANT_DIGIT_COUNT = 5;
+
+/** How the numbers within one derivation are written. */
+export interface NumberStyle {
+  readonly options: DisplayOptions;
+  /** A terminating rational is written 2.5 rather than 5/2. */
+  readonly prefersDecimals: boolean;
+  /** The longest exact form, other than a short decimal, that is not rounded. */
+  readonly maxExactLength: number;
+  /** These values are written exactly at any length. */
+  readonly givenValues: ReadonlySet<Real>;
+}
+
+/** Follows the way that `givens` were typed, and stays exact when `result` is shown exactly. */
+export function chooseNumberStyle(
+  givens: readonly Variable[],
+  result: Real,
+  options: DisplayOptions,
+): NumberStyle {
+  const isDecimalFormat = options.numberFormat === 'decimal';
+  const hasFractions = givens.some(({ source }) => source.kind === 'given' && source.isFraction);
+  const hasDecimals = !hasFractions && givens.some(({ value }) => hasDecimalPlaces(value));
+  const style: NumberStyle = {
+    options,
+    prefersDecimals: hasDecimals || (isDecimalFormat && !hasFractions),
+    maxExactLength: isDecimalFormat && hasDecimals ? 0 : MAX_COMPACT_LENGTH,
+    givenValues: new Set(givens.map(({ value }) => value)),
+  };
+  const isResultExact =
+    (isDecimalFormat ? formatExactly(result, style) : createExactNode(result)) !== null;
+  return isResultExact ? { ...style, maxExactLength: Infinity } : style;
+}
+
+/** Returns null when `style` rounds `value`. */
+export function formatExactly(value: Real, style: NumberStyle): MathNode | null {
+  const node = style.prefersDecimals
+    ? createLiteralNode(value, style.options.decimalSeparator)
+    : createExactNode(value);
+  if (!node || style.givenValues.has(value)) return node;
+  const maxLength = Math.max(style.maxExactLength, isDecimal(node) ? MAX_DECIMAL_LENGTH : 0);
+  return formatMathAsText(node).length <= maxLength ? node : null;
+}
+
+/** True for a value that is short enough for a line of simplification. */
+export function isCompact(value: Real, style: NumberStyle): boolean {
+  const node = formatExactly(value, style);
+  return node !== null && formatMathAsText(node).length <= MAX_COMPACT_LENGTH;
+}
+
+export function formatWithGuardDigits(value: Real, { options }: NumberStyle): MathNode {
+  const magnitude = value.isZero() ? 0 : Math.floor(Math.log10(Math.abs(value.toNumber())));
+  const precision = Math.max(
+    options.precision + GUARD_DIGIT_COUNT,
+    MIN_SIGNIFICANT_DIGIT_COUNT - 1 - magnitude,
+  );
+  return createNumber(formatDecimal(value, { ...options, precision }).text);
+}
+
+export function appendDegreeSign(node: MathNode, isAngle: boolean): MathNode {
+  if (!isAngle) return node;
+  return createRow(isDecimal(node) ? node : createOperandNode(node), DEGREE_SIGN_NODE);
+}
+
+/** True for digits with an optional sign. */
+export function isDecimal(node: MathNode): boolean {
+  const parts = node.kind === 'row' ? node.children : [node];
+  return parts.every((part) => part.kind === 'number' || part.kind === 'mark');
+}
+
+function hasDecimalPlaces(value: Real): boolean {
+  const node = createLiteralNode(value, '.');
+  return node !== null && isDecimal(node) && value.toInteger() === null;
+}
