@@ -180,10 +180,17 @@ export class Real implements Expression {
   toNumber(): number {
     if (this.error <= Math.abs(this.float) * MAX_RESULT_ERROR || !this.isDefined())
       return this.float;
+    return this.toNearestNumber();
+  }
+
+  /** The value to the last bit or two of a float. It is slower than `toNumber`. */
+  toNearestNumber(): number {
+    if (this.operation === 'constant' || !this.isDefined()) return this.float;
     if (this.isApproximate ? Math.abs(this.float) <= this.error : this.isZero()) return 0;
     const rational = getExactAsRational(this.exactCache ?? null);
     if (rational !== null) return convertRationalToFloat(rational);
-    return convertFixedToFloat(evaluatePrecise(this).value);
+    const precise = evaluatePrecise(this);
+    return precise.error < this.error ? convertFixedToFloat(precise.value) : this.float;
   }
 
   toInteger(): number | null {

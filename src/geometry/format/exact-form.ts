@@ -41,8 +41,10 @@ export function createLiteralNode(value: Real, separator: DecimalSeparator): Mat
 /** Any exact form as text that the expression parser reads back, or null when there is none. */
 export function formatExactAsText(value: Real): string | null {
   const exact = value.getExact();
-  const node = exact && attemptExactForm(() => createSumNode(exact));
-  return findDecimalText(exact, '.') ?? (node && formatMathAsText(node));
+  if (exact === null) return null;
+  const text =
+    findDecimalText(exact, '.') ?? attemptExactForm(() => formatMathAsText(createSumNode(exact)));
+  return text && text.replace(/−/g, '-');
 }
 
 function findDecimalText(exact: Exact | null, separator: DecimalSeparator): string | null {

@@ -1,0 +1,89 @@
+import { Real } from '../exact/real';
+import { formatDecimal } from '../format/decimal';
+import { formatExactAsText } from '../format/exact-form';
+import type { DecimalSeparator } from '../model/display-options';
+import type { Unit } from '../model/drawing';
+import { MAX_EXPRESSION_LENGTH } from '../model/limits';
+import type { StoredValue } from '../model/shape';
+import type { Dimension } from '../results/measurement';
+import { ExpressionParser } from './expression-parser';
+import { catchInputError } from './input-error';
+import { parseDecimalLiteral } from './number-literal';
+import { splitIntoTokens } from './tokens';
+import { getUnitFactor } from './units';
+
+/** A unit conversion can make a stored expression longer than the typed one. */
+const MAX_STORED_LENGTH = 10 * MAX_EXPRESSION_LENGTH;
+/** Holds both coordinates of every vertex in the largest drawing. */
+const MAX_CACHE_SIZE = 30_000;
+const APPROXIMATE_FIELD_PRECISION = 10;
+const PLAIN_DECIMAL_PATTERN = /^-?\d{1,20}(?:\.\d{1,20})?$/;
+
+const valueCache = new Map<string, Real>();
+
+/** The result is not `isDefined()` when `value` is invalid. */
+export function parseStoredValue(value: StoredValue): Real {
+  if (typeof value === 'number') return Real.fromFloat(value);
+  let real = valueCache.get(value);
+  if (real === undefined) {
+    real = PLAIN_DECIMAL_PATTERN.test(value) ? parseDecimalLiteral(value) : parseExpression(value);
+    if (valueCache.size === MAX_CACHE_SIZE) valueCache.clear();
+    valueCache.set(value, real);
+  }
+  return real;
+}
+
+function parseExpression(text: string): Real {
+  if (text.length > MAX_STORED_LENGTH) return Real.UNDEFINED;
+  const result = catchInputError(() =>
+    new ExpressionParser(splitIntoTokens(text, '.'), '.').parseAll(),
+  );
+  return 'value' in result ? result.value : Real.UNDEFINED;
+}
+
+export function isStoredValueValid(value: StoredValue): boolean {
+  return parseStoredValue(value).isDefined();
+}
+
+/** The exact form as text when a field can hold it; otherwise a number, which is approximate. */
+export function toStoredValue(value: Real): StoredValue {
+  if (value.isApproximate) return value.toNumber();
+  const hasShortDecimal =
+    value.error === 0 && Number.isSafeInteger(value.float * 1024) && Math.abs(value.float) < 1e5;
+  if (hasShortDecimal) return String(value.float);
+  const text = formatExactAsText(value);
+  return text !== null && text.length <= MAX_EXPRESSION_LENGTH ? text : value.toNearestNumber();
+}
+
+/** The exact decimal nearest to `value` with `decimalCount` places, which may be negative. */
+export function roundToStoredValue(value: number, decimalCount: number): string {
+  if (decimalCount <= 0) {
+    const step = Math.pow(10, -decimalCount);
+    return (Math.round(value / step) * step + 0).toFixed(0);
+  }
+  const text = value.toFixed(decimalCount).replace(/\.?0+$/, '');
+  return text === '-0' ? '0' : text;
+}
+
+/** The text that a field shows for `value`. */
+export function formatStoredValue(value: StoredValue, decimalSeparator: DecimalSeparator): string {
+  if (typeof value === 'string') return value.replace(/\./g, decimalSeparator).replace(/-/g, '−');
+  const options = { precision: APPROXIMATE_FIELD_PRECISION, decimalSeparator };
+  const { text } = formatDecimal(Real.fromFloat(value), options);
+  return text.includes(decimalSeparator) ? text.replace(/[.,]?0+$/, '') : text;
+}
+
+/** Converts exactly, unless `value` is approximate. */
+export function convertStoredValue(
+  value: StoredValue,
+  dimension: Dimension,
+  fromUnit: Unit,
+  toUnit: Unit,
+): StoredValue {
+  const factor = getUnitFactor(fromUnit, toUnit, dimension);
+  if (factor.equals(Real.ONE)) return value;
+  const convertedValue = toStoredValue(parseStoredValue(value).multiply(factor));
+  if (typeof convertedValue === 'string' || typeof value === 'number') return convertedValue;
+  const product = `(${value}) × ${toStoredValue(factor)}`;
+  return product.length <= MAX_EXPRESSION_LENGTH ? product : convertedValue;
+}
