@@ -31,6 +31,7 @@ export interface Library {
   readonly unsavedDrawings: Map<string, Drawing>;
   /** Every repository call runs in this queue. */
   readonly enqueue: Enqueue;
+  readonly enqueueThumbnail: Enqueue;
 }
 
 export function createLibrary(services: LibraryServices): Library {
@@ -45,6 +46,7 @@ export function createLibrary(services: LibraryServices): Library {
     repository: new DrawingRepository(services.storage),
     unsavedDrawings: new Map(),
     enqueue: createTaskQueue(),
+    enqueueThumbnail: createTaskQueue(),
   };
 }
 

@@ -52,3 +52,7 @@ export async function pickExpoFile(): Promise<PickedFile | null> {
   const file = selection.result;
   return { byteCount: file.size, readText: () => file.text() };
 }
+
+export function readFileBytes(uri: string): Promise<Uint8Array> {
+  return new File(uri).bytes();
+}

@@ -6,7 +6,7 @@ import { getLocales } from 'expo-localization';
 import { Linking } from 'react-native';
 
 import { subscribeToAppState } from './app-state';
-import { expoThumbnails, pickExpoFile } from './expo-files';
+import { expoThumbnails, pickExpoFile, readFileBytes } from './expo-files';
 import { expoPhotos, expoSharing } from './expo-sharing';
 import type { Services } from './services';
 import { loadScenePainter } from './skia/load-scene-painter';
@@ -30,6 +30,6 @@ export function createExpoServices(): Services {
     createId: randomUUID,
     openSystemSettings: () => void Linking.openSettings(),
     subscribeToAppState,
-    loadPainter: loadScenePainter,
+    loadPainter: () => loadScenePainter(readFileBytes),
   };
 }

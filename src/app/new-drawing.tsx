@@ -1,0 +1,1 @@
+export { NewDrawingSheet as default } from '../components/gallery/new-drawing-sheet';

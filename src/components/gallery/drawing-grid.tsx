@@ -1,0 +1,67 @@
+import type { ReactElement } from 'react';
+import { FlatList, StyleSheet, useWindowDimensions } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import type { IndexEntry } from '../../store/persistence/drawing-index';
+import { SPACING } from '../ui/tokens';
+import { DrawingCard } from './drawing-card';
+import { useCurrentTime } from './use-current-time';
+import { formatRelativeTime } from './wording';
+
+const MIN_CARD_WIDTH = 130;
+const PREFERRED_CARD_WIDTH = 190;
+const COLUMN_GAP = SPACING.md;
+/** Lets the last row scroll clear of the New drawing button. */
+const FOOTER_HEIGHT = 104;
+/** In screen heights. A small window limits how many missing thumbnails are rendered at once. */
+const RENDER_WINDOW_SIZE = 5;
+
+interface DrawingGridProps {
+  readonly entries: readonly IndexEntry[];
+  readonly onOpenMenu: (entry: IndexEntry) => void;
+}
+
+export function DrawingGrid({ entries, onOpenMenu }: DrawingGridProps): ReactElement {
+  const now = useCurrentTime();
+  const insets = useSafeAreaInsets();
+  const { width, fontScale } = useWindowDimensions();
+  const gridWidth = width - insets.left - insets.right - 2 * SPACING.lg;
+  const columnCount = getColumnCount(gridWidth, fontScale);
+  const cardWidth = (gridWidth - (columnCount - 1) * COLUMN_GAP) / columnCount;
+  return (
+    <FlatList
+      // A FlatList cannot change its number of columns.
+      key={columnCount}
+      numColumns={columnCount}
+      data={entries}
+      extraData={now}
+      keyExtractor={({ id }) => id}
+      renderItem={({ item }) => (
+        <DrawingCard
+          entry={item}
+          timeText={formatRelativeTime(new Date(item.updatedAt), now)}
+          width={cardWidth}
+          onOpenMenu={onOpenMenu}
+        />
+      )}
+      initialNumToRender={4}
+      windowSize={RENDER_WINDOW_SIZE}
+      keyboardDismissMode="on-drag"
+      keyboardShouldPersistTaps="handled"
+      columnWrapperStyle={columnCount > 1 ? styles.row : undefined}
+      contentContainerStyle={[styles.content, { paddingBottom: insets.bottom + FOOTER_HEIGHT }]}
+    />
+  );
+}
+
+/** Two columns on a phone, more on a wide screen, and fewer where large text needs the room. */
+function getColumnCount(gridWidth: number, fontScale: number): number {
+  const maxCount = Math.floor((gridWidth + COLUMN_GAP) / (MIN_CARD_WIDTH * fontScale + COLUMN_GAP));
+  const preferredCount = Math.max(2, Math.round(gridWidth / (PREFERRED_CARD_WIDTH + COLUMN_GAP)));
+  return Math.max(1, Math.min(preferredCount, maxCount));
+}
+
+const styles = StyleSheet.create({
+  content: { gap: SPACING.lg, paddingHorizontal: SPACING.lg, paddingTop: SPACING.xs },
+  row: { gap: COLUMN_GAP },
+});

@@ -1,0 +1,67 @@
+import { Stack } from 'expo-router';
+import { useEffect, useRef, useState, type ReactElement, type RefObject } from 'react';
+
+import type { Drawing } from '../../geometry/model/drawing';
+import { createEditorStore } from '../../store/editor/editor-store';
+import { attachAutosave } from '../../store/library/autosave';
+import { EditorContext, useEditor } from '../canvas/editor-context';
+import { renderScreenLayout } from '../ui/portal';
+import { SHEET_SCREEN_OPTIONS } from '../ui/sheet';
+import { useColors } from '../ui/theme';
+import { useLibrary, usePreferencesStore, useServices } from './app-context';
+import { RecoveryBoundary } from './recovery-boundary';
+
+interface DrawingStackProps {
+  readonly initialDrawing: Drawing;
+  readonly exitButton: ReactElement;
+}
+
+/** The Canvas and its sheets, with one autosaved editor store. */
+export function DrawingStack({ initialDrawing, exitButton }: DrawingStackProps): ReactElement {
+  const { createId, triggerHaptic } = useServices();
+  const library = useLibrary();
+  const preferencesStore = usePreferencesStore();
+  const contentStyle = { backgroundColor: useColors().paper };
+  const [editorStore] = useState(() =>
+    createEditorStore(initialDrawing, {
+      createId,
+      triggerHaptic,
+      isSnapEnabled: () => preferencesStore.getState().snap,
+    }),
+  );
+  useEffect(() => attachAutosave(library, editorStore), [library, editorStore]);
+
+  // Saving an edit that cannot be rendered would make the drawing fail each time it is opened.
+  const renderedDrawingRef = useRef(initialDrawing);
+  function restoreRenderedDrawing(): void {
+    editorStore.setState({ ...editorStore.getInitialState(), drawing: renderedDrawingRef.current });
+  }
+
+  return (
+    <EditorContext value={editorStore}>
+      <RecoveryBoundary onError={restoreRenderedDrawing} exitButton={exitButton}>
+        <RenderedDrawingRecorder drawingRef={renderedDrawingRef} />
+        <Stack
+          screenLayout={renderScreenLayout}
+          screenOptions={({ route }) => ({
+            headerShown: false,
+            ...(route.name === 'index' ? { contentStyle } : SHEET_SCREEN_OPTIONS),
+          })}
+        />
+      </RecoveryBoundary>
+    </EditorContext>
+  );
+}
+
+/** Its effect runs only when every component inside the same boundary has rendered the drawing. */
+function RenderedDrawingRecorder({
+  drawingRef,
+}: {
+  readonly drawingRef: RefObject<Drawing>;
+}): null {
+  const drawing = useEditor((state) => state.drawing);
+  useEffect(() => {
+    drawingRef.current = drawing;
+  }, [drawingRef, drawing]);
+  return null;
+}

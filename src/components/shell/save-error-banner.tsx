@@ -1,0 +1,19 @@
+import type { ReactElement } from 'react';
+
+import { saveDrawings } from '../../store/library/saving';
+import { Banner } from '../ui/banner';
+import { useLibrary, useLibraryState } from './app-context';
+
+/** Shows while any drawing's last write has failed. */
+export function SaveErrorBanner(): ReactElement | null {
+  const library = useLibrary();
+  const hasFailedSave = useLibraryState(({ failedSaveIds }) => failedSaveIds.length > 0);
+  if (!hasFailedSave) return null;
+  return (
+    <Banner
+      tone="danger"
+      message="Couldn’t save"
+      action={{ label: 'Retry', onPress: () => void saveDrawings(library) }}
+    />
+  );
+}

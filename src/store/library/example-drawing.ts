@@ -1,0 +1,14 @@
+import { createShape } from '../../geometry/model/shape';
+import type { Library } from './library';
+import { addDrawing } from './library-actions';
+
+/** Adds the empty Gallery's figure as an ordinary drawing, and returns its id. */
+export function addExampleDrawing(library: Library): string {
+  const hexagon = createShape({
+    id: library.services.createId(),
+    type: 'regularPolygon',
+    givens: { sideCount: '6', side: '4' },
+    overlays: ['circumcircle'],
+  });
+  return addDrawing(library, { title: 'Example: regular hexagon', unit: 'cm', shapes: [hexagon] });
+}

@@ -1,0 +1,31 @@
+import { createDrawing, type Drawing } from '../src/geometry/model/drawing';
+import { withThumbnailFileName } from '../src/store/library/thumbnail-files';
+import { getRecordKey } from '../src/store/persistence/drawing-repository';
+import { parseDrawing } from '../src/store/persistence/drawing-schema';
+import type { FakeStorage } from './fakes/fake-storage';
+
+export const TEST_DRAWING_ID = 'test-drawing';
+
+export function createTestDrawing(fields: Partial<Drawing> = {}): Drawing {
+  return withThumbnailFileName(
+    createDrawing({
+      id: TEST_DRAWING_ID,
+      title: 'Test drawing',
+      createdAt: '2020-01-01T12:00:00.000Z',
+      ...fields,
+    }),
+  );
+}
+
+export function storeRecords(storage: FakeStorage, drawings: readonly Drawing[]): void {
+  for (const drawing of drawings) {
+    storage.items.set(getRecordKey(drawing.id), JSON.stringify(drawing));
+  }
+}
+
+/** Throws unless the record is one that the next launch could open. */
+export function getStoredDrawing(storage: FakeStorage, id: string = TEST_DRAWING_ID): Drawing {
+  const result = parseDrawing(JSON.parse(storage.items.get(getRecordKey(id)) ?? 'null'));
+  if (result.status !== 'valid') throw new Error(`Record ${id}: ${JSON.stringify(result)}`);
+  return result.drawing;
+}
