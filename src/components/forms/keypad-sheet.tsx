@@ -1,0 +1,177 @@
+import { useState } from 'react';
+import type { ReactElement, ReactNode } from 'react';
+import { View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import type { EditOutcome } from '../../store/editor/history';
+import { dismissNotice } from '../../store/editor/selection-actions';
+import { applyTextCommand, clampSelection } from '../../store/forms/text-editing';
+import type { TextCommand } from '../../store/forms/text-editing';
+import { useEditorStore } from '../canvas/editor-context';
+import { useServices } from '../shell/app-context';
+import { Banner } from '../ui/banner';
+import { Button } from '../ui/button';
+import { ConfirmDialog } from '../ui/confirm-dialog';
+import { SheetFrame } from '../ui/sheet';
+import { createThemedStyles } from '../ui/theme';
+import { MAX_CONTENT_WIDTH, RADII, SPACING } from '../ui/tokens';
+import { FieldPreviewBar } from './field-preview-bar';
+import { MathFormContext } from './math-field';
+import type { MathFieldState } from './math-field';
+import { MathKeypad } from './math-keypad';
+import type { FieldFocus } from './use-field-focus';
+import { useFormLayout } from './use-form-layout';
+
+/** Five keys of the minimum touch size, with their gaps and padding. */
+const MIN_KEYPAD_WIDTH = 256;
+
+/** The state and handlers that a form's hook provides. */
+export interface KeypadFormProps {
+  readonly focus: FieldFocus;
+  readonly focusedField: MathFieldState;
+  /** Closing then asks before the typed values are discarded. */
+  readonly isDirty: boolean;
+  /** Turns the Next key into a Done key that submits the valid form. */
+  readonly isLastField?: boolean;
+  readonly onChangeText: (name: string, text: string) => void;
+  readonly onNext: () => void;
+}
+
+interface KeypadSheetProps extends KeypadFormProps {
+  readonly title: string;
+  readonly isFullSize?: boolean;
+  readonly submitLabel: string;
+  /** Null while the form is invalid. Unless it returns a refusal, the sheet closes. */
+  readonly onSubmit: (() => EditOutcome | undefined) | null;
+  readonly onClose: () => void;
+  /** The fields. They do their own scrolling and padding. */
+  readonly children: ReactNode;
+}
+
+/** A modal form of math fields, with its submit button and the keypad below or beside it. */
+export function KeypadSheet(props: KeypadSheetProps): ReactElement {
+  const { title, isFullSize = false, focus, focusedField, onSubmit, onClose } = props;
+  const styles = useStyles();
+  const store = useEditorStore();
+  const { isCompact, isKeypadBeside } = useFormLayout();
+  const [isConfirmingDiscard, setIsConfirmingDiscard] = useState(false);
+  const [refusalMessage, setRefusalMessage] = useState<string | null>(null);
+
+  function changeText(name: string, text: string): void {
+    setRefusalMessage(null);
+    focus.startTyping(name);
+    props.onChangeText(name, text);
+  }
+  function submitForm(): void {
+    const outcome = onSubmit?.();
+    if (outcome?.status !== 'refused') return onClose();
+    setRefusalMessage(outcome.message);
+    dismissNotice(store);
+  }
+  const isDone = props.isLastField === true && onSubmit !== null;
+  const moveToNextField = isDone ? submitForm : props.onNext;
+  const submitButton = (
+    <Button
+      label={props.submitLabel}
+      isCompact={isCompact}
+      isDisabled={onSubmit === null}
+      onPress={submitForm}
+      style={!isCompact && styles.footerItem}
+    />
+  );
+
+  return (
+    <SheetFrame
+      title={title}
+      isFullSize={isFullSize}
+      headerControls={isCompact && submitButton}
+      onClose={props.isDirty ? () => setIsConfirmingDiscard(true) : onClose}
+    >
+      <MathFormContext value={{ focus, changeText, moveToNextField }}>
+        <View style={[styles.body, isKeypadBeside && styles.columns]}>
+          <View style={[styles.body, isKeypadBeside && styles.formColumn]}>
+            {props.children}
+            {refusalMessage !== null && (
+              <Banner tone="danger" message={refusalMessage} style={styles.footerItem} />
+            )}
+            {!isCompact && submitButton}
+          </View>
+          <KeypadArea
+            focus={focus}
+            field={focusedField}
+            nextLabel={isDone ? 'Done' : 'Next'}
+            onChangeText={changeText}
+            onNext={moveToNextField}
+          />
+        </View>
+      </MathFormContext>
+      {isConfirmingDiscard && (
+        <ConfirmDialog
+          title="Discard what you typed?"
+          message="These values haven’t been added to the drawing."
+          confirmLabel="Discard"
+          cancelLabel="Keep editing"
+          onConfirm={onClose}
+          onClose={() => setIsConfirmingDiscard(false)}
+        />
+      )}
+    </SheetFrame>
+  );
+}
+
+interface KeypadAreaProps extends Pick<KeypadSheetProps, 'focus' | 'onChangeText' | 'onNext'> {
+  readonly field: MathFieldState;
+  readonly nextLabel: string;
+}
+
+function KeypadArea({
+  focus,
+  field,
+  nextLabel,
+  onChangeText,
+  onNext,
+}: KeypadAreaProps): ReactElement {
+  const styles = useStyles();
+  const { clipboard } = useServices();
+  const { isKeypadBeside } = useFormLayout();
+  const paddingBottom = Math.max(useSafeAreaInsets().bottom, SPACING.sm);
+
+  function runCommand(command: TextCommand): void {
+    const selection = clampSelection(field.text, focus.selections[field.name]);
+    const result = applyTextCommand({ text: field.text, selection }, command);
+    focus.setSelection(field.name, result.selection);
+    if (result.text !== field.text) onChangeText(field.name, result.text);
+  }
+  function pasteText(): void {
+    void clipboard.readText().then((text) => runCommand({ kind: 'insert', text }));
+  }
+  return (
+    <View style={[styles.keypadArea, isKeypadBeside && styles.keypadColumn, { paddingBottom }]}>
+      <View style={styles.keypadContent}>
+        <FieldPreviewBar field={field} />
+        <MathKeypad
+          dimension={field.dimension}
+          nextLabel={nextLabel}
+          onCommand={runCommand}
+          onPaste={pasteText}
+          onNext={onNext}
+        />
+      </View>
+    </View>
+  );
+}
+
+const useStyles = createThemedStyles((colors) => ({
+  body: { flexGrow: 1, flexShrink: 1 },
+  columns: { flexDirection: 'row' },
+  formColumn: { flexBasis: 0 },
+  footerItem: { marginHorizontal: SPACING.screen, marginTop: SPACING.xs, marginBottom: SPACING.sm },
+  keypadArea: { alignItems: 'center', backgroundColor: colors.surfaceMuted },
+  keypadColumn: {
+    justifyContent: 'flex-end',
+    width: '42%',
+    minWidth: MIN_KEYPAD_WIDTH,
+    borderTopLeftRadius: RADII.card,
+  },
+  keypadContent: { width: '100%', maxWidth: MAX_CONTENT_WIDTH },
+}));

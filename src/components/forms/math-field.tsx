@@ -1,0 +1,149 @@
+import { createContext, use, useEffect, useMemo, useRef } from 'react';
+import type { ComponentRef, ReactElement } from 'react';
+import { Pressable, TextInput, View } from 'react-native';
+
+import { formatImpliedValue } from '../../store/forms/field-preview';
+import type { FieldContent } from '../../store/forms/field-preview';
+import { clampSelection } from '../../store/forms/text-editing';
+import { useDisplayOptions } from '../canvas/editor-context';
+import { AppText } from '../ui/app-text';
+import { FONT_FAMILIES } from '../ui/fonts';
+import { createThemedStyles, useColors } from '../ui/theme';
+import { MAX_FONT_SCALE, RADII, SPACING } from '../ui/tokens';
+import type { FieldFocus } from './use-field-focus';
+
+export interface MathFieldState extends FieldContent {
+  /** Unique within the form. */
+  readonly name: string;
+  /** The accessible name, and the visible one unless `shortLabel` is set. */
+  readonly label: string;
+}
+
+export interface MathForm {
+  readonly focus: FieldFocus;
+  readonly changeText: (name: string, text: string) => void;
+  readonly moveToNextField: () => void;
+}
+
+export const MathFormContext = createContext<MathForm | null>(null);
+
+export function useMathForm(): MathForm {
+  const form = use(MathFormContext);
+  if (form === null) throw new Error('useMathForm requires a KeypadSheet ancestor.');
+  return form;
+}
+
+interface MathFieldProps {
+  readonly field: MathFieldState;
+  readonly isInvalid: boolean;
+  /** A one-letter label beside the text, in place of `field.label` above it. */
+  readonly shortLabel?: string;
+}
+
+/** A text input that the math keypad, a hardware keyboard or paste fills. */
+export function MathField({ field, isInvalid, shortLabel }: MathFieldProps): ReactElement {
+  const styles = useStyles();
+  const colors = useColors();
+  const options = useDisplayOptions();
+  const { focus, changeText, moveToNextField } = useMathForm();
+  const { name, label, text, dimension, impliedValue } = field;
+  const inputRef = useRef<ComponentRef<typeof TextInput>>(null);
+  const isFocused = focus.name === name;
+  const storedSelection = focus.selections[name];
+  const { start, end } = clampSelection(text, storedSelection);
+  const selection = useMemo(() => ({ start, end }), [start, end]);
+  // Each key press stores a new selection, which returns a keyboard focus that the key took.
+  useEffect(() => {
+    if (isFocused) inputRef.current?.focus();
+  }, [isFocused, storedSelection]);
+  const impliedText =
+    text === '' && impliedValue ? formatImpliedValue(impliedValue, dimension, options) : undefined;
+
+  return (
+    <Pressable
+      accessible={false}
+      tabIndex={-1}
+      onPress={() => inputRef.current?.focus()}
+      style={[
+        styles.field,
+        shortLabel !== undefined && styles.inlineField,
+        isInvalid && styles.invalid,
+        isFocused && styles.focused,
+      ]}
+    >
+      <AppText
+        aria-hidden
+        variant="caption"
+        color={isInvalid ? 'danger' : 'textMuted'}
+        style={shortLabel === undefined ? styles.label : styles.shortLabel}
+      >
+        {shortLabel ?? label}
+      </AppText>
+      <View style={shortLabel !== undefined && styles.inlineValue}>
+        {impliedText !== undefined && (
+          <AppText
+            aria-hidden
+            color="textMuted"
+            numberOfLines={1}
+            style={[styles.value, styles.impliedValue]}
+          >
+            {impliedText}
+          </AppText>
+        )}
+        <TextInput
+          ref={inputRef}
+          aria-label={label}
+          accessibilityHint={impliedText && `Works out as ${impliedText}`}
+          value={text}
+          selection={isFocused ? selection : undefined}
+          inputMode="none"
+          autoCapitalize="none"
+          autoComplete="off"
+          autoCorrect={false}
+          spellCheck={false}
+          disableFullscreenUI
+          submitBehavior="submit"
+          cursorColor={colors.accent}
+          maxFontSizeMultiplier={MAX_FONT_SCALE}
+          onFocus={() => focus.setFocusedName(name)}
+          onChangeText={(newText) => changeText(name, newText)}
+          onSelectionChange={(event) => focus.setSelection(name, event.nativeEvent.selection)}
+          onSubmitEditing={moveToNextField}
+          style={[styles.value, styles.input]}
+        />
+      </View>
+    </Pressable>
+  );
+}
+
+const useStyles = createThemedStyles((colors) => ({
+  field: {
+    flex: 1,
+    justifyContent: 'space-between',
+    minHeight: 56,
+    paddingHorizontal: SPACING.sm + 2,
+    paddingVertical: SPACING.xs,
+    borderRadius: RADII.field,
+    borderWidth: 2,
+    borderColor: colors.field,
+    outlineStyle: 'solid',
+    outlineWidth: 0,
+    backgroundColor: colors.field,
+  },
+  inlineField: { flexDirection: 'row', alignItems: 'center', gap: SPACING.sm, minHeight: 44 },
+  invalid: { borderColor: colors.danger },
+  focused: { borderColor: colors.accent },
+  label: { fontSize: 12, lineHeight: 16 },
+  shortLabel: { fontFamily: FONT_FAMILIES.serifItalic, fontSize: 17, lineHeight: 22 },
+  inlineValue: { flex: 1 },
+  value: { fontFamily: FONT_FAMILIES.serif, fontSize: 19 },
+  impliedValue: { position: 'absolute', left: 0, right: 0, lineHeight: 28, pointerEvents: 'none' },
+  input: {
+    width: '100%',
+    minHeight: 28,
+    padding: 0,
+    outlineStyle: 'solid',
+    outlineWidth: 0,
+    color: colors.text,
+  },
+}));

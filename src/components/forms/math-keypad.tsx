@@ -1,0 +1,138 @@
+import { useEffect, useEffectEvent, useState } from 'react';
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+
+import type { Dimension } from '../../geometry/results/measurement';
+import type { TextCommand } from '../../store/forms/text-editing';
+import { useServices } from '../shell/app-context';
+import { AppText } from '../ui/app-text';
+import { FONT_FAMILIES } from '../ui/fonts';
+import { Icon } from '../ui/icon';
+import { createThemedStyles } from '../ui/theme';
+import { RADII, SPACING } from '../ui/tokens';
+import { Touchable } from '../ui/touchable';
+import { createNumberPage, createSymbolPage } from './keypad-layout';
+import type { KeyAction, KeyDefinition } from './keypad-layout';
+
+const REPEAT_DELAY_MS = 400;
+const REPEAT_INTERVAL_MS = 80;
+/** Keys have a fixed size, as on the system keyboard, so their text scales only a little. */
+const MAX_KEY_FONT_SCALE = 1.25;
+const KEY_GAP = 5;
+
+interface MathKeypadProps {
+  /** Decides which unit keys apply. */
+  readonly dimension: Dimension;
+  readonly nextLabel: string;
+  readonly onCommand: (command: TextCommand) => void;
+  readonly onPaste: () => void;
+  readonly onNext: () => void;
+}
+
+export function MathKeypad({
+  dimension,
+  nextLabel,
+  onCommand,
+  onPaste,
+  onNext,
+}: MathKeypadProps): ReactElement {
+  const styles = useStyles();
+  const { decimalSeparator } = useServices();
+  const [isSymbolPage, setIsSymbolPage] = useState(false);
+  const page = isSymbolPage
+    ? createSymbolPage(dimension, nextLabel)
+    : createNumberPage(decimalSeparator, nextLabel);
+
+  function runAction(action: KeyAction): void {
+    switch (action.kind) {
+      case 'switchPage':
+        return setIsSymbolPage(!isSymbolPage);
+      case 'moveCaret':
+      case 'deleteBackward':
+        return onCommand(action);
+      // Digits usually follow the remaining keys, so they return to the number page.
+      case 'next':
+        onNext();
+        break;
+      case 'paste':
+        onPaste();
+        break;
+      default:
+        onCommand(action);
+    }
+    setIsSymbolPage(false);
+  }
+
+  return (
+    <View role="group" aria-label="Keypad" style={styles.keypad}>
+      {page.map((keys, rowIndex) => (
+        <View key={rowIndex} style={styles.row}>
+          {keys.map((definition, columnIndex) => (
+            <Key key={columnIndex} definition={definition} onAction={runAction} />
+          ))}
+        </View>
+      ))}
+    </View>
+  );
+}
+
+interface KeyProps {
+  readonly definition: KeyDefinition;
+  readonly onAction: (action: KeyAction) => void;
+}
+
+function Key({ definition, onAction }: KeyProps): ReactElement {
+  const styles = useStyles();
+  const { label, face, appearance, action, isDisabled = false } = definition;
+  const [isHeld, setIsHeld] = useState(false);
+  const repeatAction = useEffectEvent(() => onAction(action));
+  useEffect(() => {
+    if (!isHeld) return undefined;
+    repeatAction();
+    const intervalId = setInterval(() => repeatAction(), REPEAT_INTERVAL_MS);
+    return () => clearInterval(intervalId);
+  }, [isHeld]);
+  const isRepeatable = action.kind === 'deleteBackward' || action.kind === 'moveCaret';
+
+  return (
+    <Touchable
+      label={label}
+      disabled={isDisabled}
+      delayLongPress={REPEAT_DELAY_MS}
+      onPress={() => onAction(action)}
+      onLongPress={isRepeatable ? () => setIsHeld(true) : undefined}
+      onPressOut={() => setIsHeld(false)}
+      style={[styles.key, appearance === 'digit' && styles.raised, isDisabled && styles.disabled]}
+    >
+      {typeof face === 'string' ? (
+        <AppText
+          variant={appearance === 'action' ? 'bodyStrong' : 'bodyMedium'}
+          color={appearance === 'action' ? 'accent' : 'text'}
+          selectable={false}
+          maxFontSizeMultiplier={MAX_KEY_FONT_SCALE}
+          style={appearance !== 'word' && appearance !== 'action' && styles[appearance]}
+        >
+          {face}
+        </AppText>
+      ) : (
+        <Icon icon={face} />
+      )}
+    </Touchable>
+  );
+}
+
+const useStyles = createThemedStyles((colors) => ({
+  keypad: { gap: KEY_GAP, paddingHorizontal: SPACING.sm },
+  row: { flexDirection: 'row', gap: KEY_GAP },
+  key: {
+    flex: 1,
+    alignItems: 'center',
+    borderRadius: RADII.field - 2,
+    backgroundColor: colors.track,
+  },
+  raised: { backgroundColor: colors.raised },
+  disabled: { opacity: 0.35 },
+  digit: { fontFamily: FONT_FAMILIES.sans, fontSize: 22, lineHeight: 28 },
+  symbol: { fontFamily: FONT_FAMILIES.serif, fontSize: 22, lineHeight: 28 },
+  variable: { fontFamily: FONT_FAMILIES.serifItalic, fontSize: 22, lineHeight: 28 },
+}));
