@@ -1,8 +1,8 @@
-import type { Figure, Point } from '../../geometry/figures/figure';
+import type { DragFeedback, DragFunction } from '../../geometry/editing/drag-frame';
+import type { Insets } from '../../geometry/editing/insets';
 import type { Drawing, DrawingContent, View } from '../../geometry/model/drawing';
 import type { Shape, ShapeMode, ShapeStyle, StoredPoint } from '../../geometry/model/shape';
-import type { ScreenPoint, Size } from '../../geometry/scene/viewport';
-import type { Insets } from '../../geometry/editing/insets';
+import type { Size, Viewport } from '../../geometry/scene/viewport';
 
 export interface HistoryEntry {
   readonly label: string;
@@ -24,27 +24,13 @@ export type CoordinatePick =
 
 export type PickIndex = 0 | 1;
 
-export type DragTarget =
-  | { readonly kind: 'shape' | 'rotation' }
-  | { readonly kind: 'handle' | 'label'; readonly key: string };
-
-/** What a drag started from. Every frame is computed from these values alone. */
+/** A drag in progress. Every frame is computed from what the drag started with. */
 export interface Drag {
-  readonly target: DragTarget;
-  readonly figure: Figure;
-  readonly startPoint: ScreenPoint;
-}
-
-/** What the canvas shows of the current drag frame besides the draft shapes. */
-export interface DragFeedback {
-  /** The dragged point, or the rotation handle, in world coordinates. */
-  readonly position: Point;
-  readonly isSnapped: boolean;
-  /** The value shown clear of the finger. */
-  readonly readout:
-    | { readonly kind: 'coordinates'; readonly point: StoredPoint }
-    | { readonly kind: 'angle'; readonly degrees: number }
-    | null;
+  /** The name of the undo step. */
+  readonly label: string;
+  readonly getFrame: DragFunction;
+  /** Converts the finger's screen position to the world position that `getFrame` takes. */
+  readonly viewport: Viewport;
 }
 
 /** The state of one open drawing. */
@@ -69,7 +55,7 @@ export interface EditorState {
   readonly canvasSize: Size;
   /** The margins of the canvas that panels and floating controls hide. */
   readonly coveredInsets: Insets;
-  /** Displayed in place of `drawing.view` while a panel would hide the figure. Never stored. */
+  /** Replaces `drawing.view` while a panel would hide the figure or a pan is under way. Not stored. */
   readonly shiftedView: View | null;
   /** The vertices tapped so far with the Draw tool. */
   readonly drawPoints: readonly StoredPoint[];
@@ -84,3 +70,8 @@ export const NO_DRAFT = {
   drag: null,
   dragFeedback: null,
 } as const satisfies Partial<EditorState>;
+
+/** The state fields that select a whole shape, or nothing. */
+export function createSelection(selectedShapeId: string | null): Partial<EditorState> {
+  return { selectedShapeId, selectedElement: null, highlightedKey: null };
+}

@@ -1,9 +1,11 @@
 import type { DrawingContent } from '../../geometry/model/drawing';
 import type { Shape } from '../../geometry/model/shape';
 import { findExceededLimit } from './drawing-limits';
-import { NO_DRAFT } from './editor-state';
+import { NO_DRAFT, createSelection } from './editor-state';
 import type { EditorState, HistoryEntry } from './editor-state';
 import type { EditorStore } from './editor-store';
+import { getSelectedShape } from './selectors';
+import { revealAllShapes } from './view-actions';
 
 const MAX_HISTORY_LENGTH = 100;
 
@@ -55,6 +57,22 @@ export function commitShapes(
   return commitEdit(store, label, { shapes }, stateChanges);
 }
 
+/** Commits the result of `edit` for the selected shape. Refused when nothing is selected. */
+export function commitSelectedShape(
+  store: EditorStore,
+  label: string,
+  edit: (shape: Shape) => Shape,
+  stateChanges?: Partial<EditorState>,
+): EditOutcome {
+  const shape = getSelectedShape(store.getState());
+  if (shape === null) return refuseMissingShape(store);
+  return commitShapes(store, label, [edit(shape)], stateChanges);
+}
+
+export function refuseMissingShape(store: EditorStore): EditOutcome {
+  return refuseEdit(store, 'Select a shape first');
+}
+
 /** Ends any draft and shows `message`. The drawing stays as it is. */
 export function refuseEdit(store: EditorStore, message: string): EditOutcome {
   store.setState({ ...NO_DRAFT, notice: message });
@@ -85,18 +103,16 @@ function restoreEntry(store: EditorStore, sourceName: StackName, targetName: Sta
     [sourceName]: source.slice(0, -1),
     [targetName]: [...state[targetName], inverseEntry],
   });
+  // A unit conversion rescales every shape, and the view is not part of the history.
+  const { unit, shapes } = entry.content;
+  if (unit !== state.drawing.unit && shapes !== state.drawing.shapes) revealAllShapes(store);
 }
 
 /** Clears the selection when `content` no longer has the selected shape. */
 function getSelectionChanges(state: EditorState, content: DrawingContent): Partial<EditorState> {
   if (state.selectedShapeId === null) return {};
   if (content.shapes.some(({ id }) => id === state.selectedShapeId)) return {};
-  return {
-    selectedShapeId: null,
-    selectedElement: null,
-    highlightedKey: null,
-    panel: state.panel === 'combine' ? 'results' : state.panel,
-  };
+  return { ...createSelection(null), panel: state.panel === 'combine' ? 'results' : state.panel };
 }
 
 function getContent(drawing: DrawingContent): DrawingContent {

@@ -1,3 +1,4 @@
+import { getVisibleRectangle } from '../../geometry/editing/insets';
 import type { Figure } from '../../geometry/figures/figure';
 import {
   findFigure,
@@ -6,6 +7,7 @@ import {
 } from '../../geometry/figures/resolve-figures';
 import type { View } from '../../geometry/model/drawing';
 import type { Shape, ShapeMode, ShapeStyle } from '../../geometry/model/shape';
+import type { Rectangle } from '../../geometry/scene/scene-node';
 import { createViewport } from '../../geometry/scene/viewport';
 import type { Viewport } from '../../geometry/scene/viewport';
 import type { EditorState } from './editor-state';
@@ -60,4 +62,16 @@ export function getDisplayedView(state: EditorState): View {
 /** Returns a new object on each call, so it is no selector for `useEditor`. */
 export function getDisplayedViewport(state: EditorState): Viewport {
   return createViewport(getDisplayedView(state), state.drawing.baseScale, state.canvasSize);
+}
+
+/** The part of the canvas that no panel or control covers. */
+export function getVisibleArea(state: EditorState): Rectangle {
+  return getVisibleRectangle(state.canvasSize, state.coveredInsets);
+}
+
+/** The figures that move when `figure` does: a region's parts, or else the figure itself. */
+export function getMovableFigures(state: EditorState, figure: Figure): readonly Figure[] {
+  const { parts } = figure.shape;
+  if (parts.length === 0) return [figure];
+  return parts.flatMap(({ shapeId }) => findFigure(state.drawing.shapes, shapeId) ?? []);
 }

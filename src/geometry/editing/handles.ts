@@ -1,0 +1,53 @@
+import type { Figure, Handle, Point } from '../figures/figure';
+import {
+  expandRectangle,
+  getRectangleCenter,
+  isPointInRectangle,
+  projectBounds,
+} from '../scene/rectangle';
+import type { Rectangle } from '../scene/scene-node';
+import { toWorldPoint } from '../scene/viewport';
+import type { Viewport } from '../scene/viewport';
+import { HANDLE_HIT_RADIUS } from './hit-testing';
+
+/** Points between the figure's bounds and its rotation handle, which clears the labels. */
+const ROTATION_HANDLE_DISTANCE = 54;
+const NO_HANDLES: readonly Handle[] = [];
+
+/** An example figure has no handles: a drag would turn its assumed values into givens. */
+export function getDraggableHandles(figure: Figure): readonly Handle[] {
+  return figure.shape.mode === 'free' && !figure.isExample ? figure.handles : NO_HANDLES;
+}
+
+/**
+ * The world position of the rotation handle: beside the first of the top, right, left and bottom
+ * of the figure that has room in `visible`. Null without room, or when rotation changes nothing.
+ */
+export function getRotationHandle(
+  figure: Figure,
+  viewport: Viewport,
+  visible: Rectangle,
+): Point | null {
+  if (isRotationInvariant(figure)) return null;
+  const rectangle = projectBounds(viewport, figure.bounds);
+  const { left, top, right, bottom } = expandRectangle(rectangle, ROTATION_HANDLE_DISTANCE);
+  const { x, y } = getRectangleCenter(rectangle);
+  const cornerInset = ROTATION_HANDLE_DISTANCE / 3;
+  const candidates = [
+    { x, y: top },
+    { x: right, y },
+    { x: left, y },
+    { x, y: bottom },
+    { x: right - cornerInset, y: top + cornerInset },
+  ];
+  const allowed = expandRectangle(visible, -HANDLE_HIT_RADIUS / 2);
+  const position = candidates.find((candidate) => isPointInRectangle(candidate, allowed));
+  return position ? toWorldPoint(viewport, { screenX: position.x, screenY: position.y }) : null;
+}
+
+/** True for a point, a circle and an annulus. */
+function isRotationInvariant({ contours }: Figure): boolean {
+  return contours.every(({ edges }) =>
+    edges.every((edge) => edge.kind === 'arc' && Math.abs(edge.sweepDegrees.float) === 360),
+  );
+}

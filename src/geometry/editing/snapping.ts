@@ -1,0 +1,92 @@
+import { Real } from '../exact/real';
+import type { Point, RealPoint } from '../figures/figure';
+import { toPoint } from '../figures/real-vector';
+import { getDistance } from '../figures/vector';
+import type { Background } from '../model/drawing';
+import type { SnapIndex } from './snap-index';
+
+export interface Snap {
+  readonly position: RealPoint;
+  /** `shape` is a point of another shape; `none` is only rounded to a short decimal. */
+  readonly kind: 'shape' | 'paper' | 'none';
+}
+
+export interface SnapContext {
+  readonly background: Background;
+  readonly baseScale: number;
+  readonly pointsPerUnit: number;
+  /** Null when snapping is off. */
+  readonly index: SnapIndex | null;
+}
+
+const HALF_ROOT_THREE = Real.fromInteger(3).sqrt().divide(Real.TWO);
+
+/** The exact point that stands for the world `point` under the finger. */
+export function snapPoint(point: Point, context: SnapContext): Snap {
+  const target = context.index?.findTarget(point);
+  return target ? { position: target, kind: 'shape' } : snapToPaper(point, context);
+}
+
+/** Like `snapPoint`, but ignores other shapes. */
+export function snapToPaper(point: Point, context: SnapContext): Snap {
+  const { background, baseScale, pointsPerUnit, index } = context;
+  if (index !== null && background !== 'plain') {
+    return { position: getPaperPoint(point, background, baseScale), kind: 'paper' };
+  }
+  const step = getDecimalStep(pointsPerUnit);
+  return {
+    position: { x: roundToStep(point.x, step), y: roundToStep(point.y, step) },
+    kind: 'none',
+  };
+}
+
+/** The nearest lattice point on isometric paper, and the nearest half cell on any other. */
+export function getPaperPoint(point: Point, background: Background, baseScale: number): RealPoint {
+  const cellSize = toExactStep(baseScale);
+  if (background === 'isometric') return getLatticePoint(point, cellSize);
+  const step = cellSize.divide(Real.TWO);
+  return { x: roundToStep(point.x, step), y: roundToStep(point.y, step) };
+}
+
+/** The step to which a dragged length is rounded: half a cell with a grid, else a decimal step. */
+export function getLengthStep({ background, baseScale, pointsPerUnit, index }: SnapContext): Real {
+  if (index === null || background === 'plain') return getDecimalStep(pointsPerUnit);
+  return toExactStep(baseScale).divide(Real.TWO);
+}
+
+export function roundToStep(value: number, step: Real): Real {
+  return Real.fromInteger(Math.round(value / step.float)).multiply(step);
+}
+
+/** The power of ten nearest to one screen point, in world units. */
+function getDecimalStep(pointsPerUnit: number): Real {
+  return getPowerOfTen(Math.round(Math.log10(0.5 / pointsPerUnit)));
+}
+
+/** `baseScale` is 1, 2 or 5 times a power of ten, which a float may not hold exactly. */
+function toExactStep(baseScale: number): Real {
+  const exponent = Math.floor(Math.log10(baseScale * 1.5));
+  const power = getPowerOfTen(exponent);
+  return roundToStep(baseScale, power);
+}
+
+function getPowerOfTen(exponent: number): Real {
+  const power = BigInt(`1${'0'.repeat(Math.abs(exponent))}`);
+  return exponent < 0 ? Real.fromRatio(BigInt(1), power) : Real.fromRatio(power, BigInt(1));
+}
+
+/** Lattice columns are √3/2 cells apart, and every other one is offset by half a cell. */
+function getLatticePoint(point: Point, cellSize: Real): RealPoint {
+  const columnWidth = cellSize.multiply(HALF_ROOT_THREE);
+  const getPointInColumn = (column: number): RealPoint => {
+    const row = Math.round(point.y / cellSize.float - column / 2);
+    return {
+      x: Real.fromInteger(column).multiply(columnWidth),
+      y: Real.fromRatio(2 * row + column, 2).multiply(cellSize),
+    };
+  };
+  const leftColumn = Math.floor(point.x / columnWidth.float);
+  const left = getPointInColumn(leftColumn);
+  const right = getPointInColumn(leftColumn + 1);
+  return getDistance(toPoint(left), point) <= getDistance(toPoint(right), point) ? left : right;
+}

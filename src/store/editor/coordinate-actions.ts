@@ -1,0 +1,45 @@
+import { findPickablePoint } from '../../geometry/coordinates/pickable-points';
+import type { Vertex } from '../../geometry/figures/figure';
+import { memoizeByIdentity } from '../../geometry/figures/memoize';
+import { parseStoredPoint } from '../../geometry/figures/real-vector';
+import type { StoredPoint } from '../../geometry/model/shape';
+import type { CoordinatePick, EditorState, PickIndex } from './editor-state';
+import type { EditorStore } from './editor-store';
+import { getDraftFigures, getFigures } from './selectors';
+
+const resolveTypedPoint = memoizeByIdentity((point: StoredPoint): Vertex => ({
+  name: '',
+  position: parseStoredPoint(point),
+}));
+
+/** Fills the active slot, then activates the other one. */
+export function setCoordinatePick(store: EditorStore, pick: CoordinatePick): void {
+  const { coordinatePicks, activePickIndex } = store.getState();
+  store.setState(
+    activePickIndex === 0
+      ? { coordinatePicks: [pick, coordinatePicks[1]], activePickIndex: 1 }
+      : { coordinatePicks: [coordinatePicks[0], pick], activePickIndex: 0 },
+  );
+}
+
+export function setActivePickIndex(store: EditorStore, activePickIndex: PickIndex): void {
+  store.setState({ activePickIndex });
+}
+
+export function clearCoordinatePicks(store: EditorStore): void {
+  store.setState({ coordinatePicks: [null, null], activePickIndex: 0 });
+}
+
+/**
+ * The picked point where it is now, a drag included, or null when its shape is gone. A typed point
+ * has an empty name. The result keeps its identity while the point is unchanged.
+ */
+export function resolveCoordinatePick(state: EditorState, index: PickIndex): Vertex | null {
+  const pick = state.coordinatePicks[index];
+  if (pick === null) return null;
+  if (pick.kind === 'typed') return resolveTypedPoint(pick.point);
+  return (
+    findPickablePoint(getDraftFigures(state), pick.pointId) ??
+    findPickablePoint(getFigures(state), pick.pointId)
+  );
+}

@@ -1,0 +1,48 @@
+import { finishDrawing } from './draw-actions';
+import { NO_DRAFT, createSelection } from './editor-state';
+import type { PanelName, ShapeElement } from './editor-state';
+import type { EditorStore } from './editor-store';
+import { updateViewShift } from './view-actions';
+
+export function selectShape(store: EditorStore, shapeId: string | null): void {
+  if (shapeId === store.getState().selectedShapeId) {
+    selectElement(store, null);
+    return;
+  }
+  store.setState({ ...NO_DRAFT, ...createSelection(shapeId) });
+}
+
+export function selectElement(store: EditorStore, selectedElement: ShapeElement | null): void {
+  store.setState({ selectedElement });
+}
+
+/** Leaving the Draw panel keeps what was drawn. If a limit refuses that, the panel stays open. */
+export function openPanel(store: EditorStore, panel: PanelName): void {
+  const previousPanel = store.getState().panel;
+  if (panel === previousPanel) return;
+  if (previousPanel === 'draw' && finishDrawing(store).status === 'refused') return;
+  store.setState({
+    ...NO_DRAFT,
+    panel,
+    selectedElement: null,
+    highlightedKey: null,
+    ...(panel === 'draw' && createSelection(null)),
+  });
+  updateViewShift(store);
+}
+
+export function closePanel(store: EditorStore): void {
+  openPanel(store, 'results');
+}
+
+export function setHighlightedKey(store: EditorStore, highlightedKey: string | null): void {
+  store.setState({ highlightedKey });
+}
+
+export function showNotice(store: EditorStore, notice: string): void {
+  store.setState({ notice });
+}
+
+export function dismissNotice(store: EditorStore): void {
+  store.setState({ notice: null });
+}
