@@ -1,5 +1,6 @@
 import { useState } from 'react';
 import type { ReactElement } from 'react';
+import type { TextInputProps } from 'react-native';
 
 import { Button } from './button';
 import { ButtonRow } from './button-row';
@@ -11,6 +12,7 @@ interface PromptDialogProps {
   readonly title: string;
   readonly fieldLabel: string;
   readonly initialText: string;
+  readonly inputProps?: Pick<TextInputProps, 'placeholder' | 'autoCapitalize' | 'autoCorrect'>;
   /** Returns the message for invalid `text`, or null. */
   readonly validateText: (text: string) => string | null;
   readonly onSubmit: (text: string) => void;
@@ -31,6 +33,7 @@ function PromptForm({
   title,
   fieldLabel,
   initialText,
+  inputProps,
   validateText,
   onSubmit,
   onClose,
@@ -53,6 +56,7 @@ function PromptForm({
         selectTextOnFocus
         returnKeyType="done"
         onSubmitEditing={submitText}
+        {...inputProps}
       />
       <ButtonRow>
         <Button label="Cancel" variant="neutral" isCompact onPress={onClose} />
