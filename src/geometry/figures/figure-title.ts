@@ -1,0 +1,24 @@
+import { classifyPolygon } from '../polygons/classification';
+import { getCorners, getPolygonRing } from '../polygons/polygon-outline';
+import { getShapeDefinition } from '../shapes/definitions';
+import type { Figure } from './figure';
+
+/** The name that the user gave the figure, or else what it is. */
+export function getFigureTitle(figure: Figure): string {
+  return figure.shape.label ?? getFigureClassification(figure);
+}
+
+/** An example figure keeps the name of its kind, because its proportions are assumed. */
+export function getFigureClassification({ shape, localGeometry, isExample }: Figure): string {
+  const ring = isExample || shape.parts.length > 0 ? null : getPolygonRing(localGeometry);
+  switch (ring?.kind) {
+    case undefined:
+      return getShapeDefinition(shape.type).title;
+    case 'collinear':
+      return 'Degenerate polygon';
+    case 'selfIntersecting':
+      return 'Self-intersecting polygon';
+    case 'simple':
+      return classifyPolygon(getCorners(localGeometry));
+  }
+}
