@@ -1,0 +1,79 @@
+import type { Real } from '../exact/real';
+import type { RealPoint } from '../figures/figure';
+import { formatDecimal } from '../format/decimal';
+import { createExactNode } from '../format/exact-form';
+import type { DisplayOptions } from '../model/display-options';
+import {
+  DEGREE_SIGN_NODE,
+  createCoordinates,
+  createNumber,
+  createOperator,
+  createParentheses,
+  createRow,
+} from '../notation/math-builders';
+import type { MathNode } from '../notation/math-node';
+import type { Dimension } from './measurement';
+
+export interface FormattedValue {
+  readonly node: MathNode;
+  readonly isRounded: boolean;
+}
+
+export type ValueFormatter = (value: Real) => MathNode;
+
+const LABEL_PRECISION = 2;
+const ANGLE_LABEL_PRECISION = 1;
+
+export function formatAsDecimal(value: Real, options: DisplayOptions): FormattedValue {
+  const { text, isRounded } = formatDecimal(value, options);
+  return { node: createNumber(text), isRounded };
+}
+
+/** The selected number format, with a decimal in place of an approximate fraction. */
+export function formatExactOrDecimal(value: Real, options: DisplayOptions): FormattedValue {
+  const node = options.numberFormat === 'fraction' ? createExactNode(value) : null;
+  return node ? { node, isRounded: false } : formatAsDecimal(value, options);
+}
+
+export function formatPoint(point: RealPoint, options: DisplayOptions): MathNode {
+  return createCoordinates(
+    formatExactOrDecimal(point.x, options).node,
+    formatExactOrDecimal(point.y, options).node,
+    options.decimalSeparator,
+  );
+}
+
+/** A value as it is written on the figure, without its unit: exact, or else a short decimal. */
+export function formatLabelValue(
+  value: Real,
+  dimension: Dimension,
+  options: DisplayOptions,
+): MathNode {
+  const { node, isRounded } = formatExactOrDecimal(value, options);
+  const precision = dimension === 'angle' ? ANGLE_LABEL_PRECISION : LABEL_PRECISION;
+  const isShortened = isRounded && precision < options.precision;
+  return appendDegreeSign(
+    isShortened ? formatAsDecimal(value, { ...options, precision }).node : node,
+    dimension,
+  );
+}
+
+/** Returns `node` as it is unless `dimension` is an angle. */
+export function appendDegreeSign(node: MathNode, dimension: Dimension): MathNode {
+  return dimension === 'angle' ? createRow(parenthesizeSum(node), DEGREE_SIGN_NODE) : node;
+}
+
+export function parenthesizeSum(node: MathNode): MathNode {
+  const isSum = node.kind === 'row' && node.children.some(({ kind }) => kind === 'operator');
+  return isSum ? createParentheses(node) : node;
+}
+
+/** Puts "≈" before a rounded value. */
+export function markRounding({ node, isRounded }: FormattedValue): MathNode {
+  return isRounded ? createRow(createOperator('≈'), node) : node;
+}
+
+/** "left = value", or "left ≈ value" for a rounded value. */
+export function createRelation(left: MathNode, { node, isRounded }: FormattedValue): MathNode {
+  return createRow(left, createOperator(isRounded ? '≈' : '='), node);
+}
