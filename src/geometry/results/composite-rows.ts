@@ -1,12 +1,13 @@
+import type { RealPoint } from '../figures/figure';
+import type { FormattedValue } from '../format/fraction';
 import type { DisplayOptions, NumberFormat } from '../model/display-options';
 import { createCoordinates, createEmphasis } from '../notation/math-builders';
 import type { MathNode } from '../notation/math-node';
-import type { RealPoint } from '../figures/figure';
 import type { KnownResult, Measurement, Step } from './measurement';
 import { createReasonDisplay } from './measurement-row';
 import type { ResultRow, ValueDisplay } from './result-row';
 import { createRelation, formatExactOrDecimal, markRounding } from './value-format';
-import type { FormattedValue, ValueFormatter } from './value-format';
+import type { ValueFormatter } from './value-format';
 
 type EquationSides = readonly [left: MathNode, right: MathNode];
 

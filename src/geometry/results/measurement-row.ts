@@ -2,6 +2,7 @@ import type { Real } from '../exact/real';
 import { createLazy } from '../figures/memoize';
 import { createExactNode } from '../format/exact-form';
 import { createRadiansNode, createSixteenthsNode, formatFraction } from '../format/fraction';
+import type { FormattedValue } from '../format/fraction';
 import { getUnitText } from '../input/units';
 import type { DisplayOptions } from '../model/display-options';
 import { PI_NODE, createRow, createText } from '../notation/math-builders';
@@ -10,8 +11,14 @@ import { formatMathAsText } from '../notation/plain-text';
 import { SELF_INTERSECTION_REASON } from '../polygons/polygon-measurements';
 import type { Dimension, KnownResult, Measurement } from './measurement';
 import type { ReasonDisplay, ResultRow, ValueDisplay } from './result-row';
-import { appendDegreeSign, formatAsDecimal, markRounding } from './value-format';
-import type { FormattedValue } from './value-format';
+import { appendDegreeSign, createRelation, formatAsDecimal, markRounding } from './value-format';
+
+interface Forms {
+  readonly primary: FormattedValue;
+  readonly secondary: FormattedValue | null;
+  /** The exact form before the decimal, whichever is selected. */
+  readonly chain: readonly FormattedValue[];
+}
 
 /** Beside an exact decimal, a longer fraction such as 2537/1000 adds no information. */
 const MAX_REDUNDANT_FRACTION_LENGTH = 6;
@@ -41,16 +48,16 @@ function createValueDisplay(
   extraNotes: readonly MathNode[],
 ): ValueDisplay {
   const value = result.getDisplayedValue(options);
-  const [primary, secondary] =
-    options.numberFormat === 'decimal'
-      ? formatDecimalFirst(value, result, options)
-      : formatFractionFirst(value, options);
-  const createNode = ({ node, isRounded }: FormattedValue): MathNode =>
-    markRounding({ node: appendDegreeSign(node, dimension), isRounded });
+  const forms = formatBothForms(value, result.isApproximation === true, options);
+  const addSign = ({ node, isRounded }: FormattedValue): FormattedValue => ({
+    node: appendDegreeSign(node, dimension),
+    isRounded,
+  });
   return {
     kind: 'value',
-    primary: createNode(primary),
-    secondary: secondary && !haveSameText(primary, secondary) ? createNode(secondary) : null,
+    primary: markRounding(addSign(forms.primary)),
+    secondary: forms.secondary && markRounding(addSign(forms.secondary)),
+    chain: forms.chain.map(addSign).reduce(createRelation, createRow()),
     unitText: getUnitText(options.unit, dimension),
     notes: [
       ...getConversionNotes(value, dimension, options),
@@ -62,25 +69,26 @@ function createValueDisplay(
   };
 }
 
-/** A decimal is understood to be rounded, so only an approximate formula marks it with "≈". */
-function formatDecimalFirst(
-  value: Real,
-  result: KnownResult,
-  options: DisplayOptions,
-): [FormattedValue, FormattedValue | null] {
+function formatBothForms(value: Real, isApproximation: boolean, options: DisplayOptions): Forms {
   const decimal = formatAsDecimal(value, options);
-  const exactNode = createExactNode(value);
-  const isInformative =
-    exactNode !== null &&
-    (decimal.isRounded || formatMathAsText(exactNode).length <= MAX_REDUNDANT_FRACTION_LENGTH);
-  return [
-    { node: decimal.node, isRounded: result.isApproximation === true },
-    isInformative ? { node: exactNode, isRounded: false } : null,
-  ];
+  const exact = formatExactForm(value, decimal);
+  const chain = exact ? [exact, decimal] : [decimal];
+  if (options.numberFormat === 'decimal') {
+    // A decimal is understood to be rounded, so only an approximate formula marks it with "≈".
+    return { primary: { node: decimal.node, isRounded: isApproximation }, secondary: exact, chain };
+  }
+  const fraction = exact ?? formatFraction(value, options);
+  return { primary: fraction, secondary: haveSameText(fraction, decimal) ? null : decimal, chain };
 }
 
-function formatFractionFirst(value: Real, options: DisplayOptions): [FormattedValue, FormattedValue] {
-  return [formatFraction(value, options), formatAsDecimal(value, options)];
+/** The exact form, or null when there is none or it adds no information to `decimal`. */
+function formatExactForm(value: Real, decimal: FormattedValue): FormattedValue | null {
+  const node = createExactNode(value);
+  if (node === null) return null;
+  const exact = { node, isRounded: false };
+  if (decimal.isRounded) return exact;
+  const isShort = formatMathAsText(node).length <= MAX_REDUNDANT_FRACTION_LENGTH;
+  return isShort && !haveSameText(exact, decimal) ? exact : null;
 }
 
 function haveSameText(a: FormattedValue, b: FormattedValue): boolean {

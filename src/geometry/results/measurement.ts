@@ -19,6 +19,8 @@ export interface KnownResult {
   /** The value to display under `options.piValue`. It is `value` itself when π is not substituted. */
   readonly getDisplayedValue: (options: DisplayOptions) => Real;
   readonly getSteps: (options: DisplayOptions) => readonly Step[];
+  /** The formula only approximates the quantity, so every number format shows "≈". */
+  readonly isApproximation?: boolean;
   /** Further facts about the value, one a line, such as the true perimeter of an ellipse. */
   readonly getNotes?: (options: DisplayOptions) => readonly MathNode[];
 }

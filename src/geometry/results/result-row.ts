@@ -7,6 +7,8 @@ export interface ValueDisplay {
   readonly primary: MathNode;
   /** The other number format, when it adds information. */
   readonly secondary: MathNode | null;
+  /** A number's forms after their true relations, to follow a label: "= 6√3 ≈ 10.392". */
+  readonly chain?: MathNode;
   /** "cm", "cm²" or an empty string. */
   readonly unitText: string;
   /** Further facts, one a line: radians, sixteenths of an inch, the π value in use. */

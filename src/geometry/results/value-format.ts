@@ -2,6 +2,7 @@ import type { Real } from '../exact/real';
 import type { RealPoint } from '../figures/figure';
 import { formatDecimal } from '../format/decimal';
 import { createExactNode } from '../format/exact-form';
+import type { FormattedValue } from '../format/fraction';
 import type { DisplayOptions } from '../model/display-options';
 import {
   DEGREE_SIGN_NODE,
@@ -13,11 +14,6 @@ import {
 } from '../notation/math-builders';
 import type { MathNode } from '../notation/math-node';
 import type { Dimension } from './measurement';
-
-export interface FormattedValue {
-  readonly node: MathNode;
-  readonly isRounded: boolean;
-}
 
 export type ValueFormatter = (value: Real) => MathNode;
 
@@ -48,14 +44,12 @@ export function formatLabelValue(
   value: Real,
   dimension: Dimension,
   options: DisplayOptions,
-): MathNode {
+): FormattedValue {
   const { node, isRounded } = formatExactOrDecimal(value, options);
   const precision = dimension === 'angle' ? ANGLE_LABEL_PRECISION : LABEL_PRECISION;
   const isShortened = isRounded && precision < options.precision;
-  return appendDegreeSign(
-    isShortened ? formatAsDecimal(value, { ...options, precision }).node : node,
-    dimension,
-  );
+  const shortNode = isShortened ? formatAsDecimal(value, { ...options, precision }).node : node;
+  return { node: appendDegreeSign(shortNode, dimension), isRounded };
 }
 
 /** Returns `node` as it is unless `dimension` is an angle. */

@@ -1,0 +1,71 @@
+import { getEqualityClasses } from '../polygons/equality-classes';
+import { getMeasurementsByKey } from '../results/measurement-index';
+import type { AngleAnnotation, Annotation, Figure, ShapeGeometry } from './figure';
+import { memoizeByIdentity } from './memoize';
+import {
+  getRealCrossProduct,
+  getRealDotProduct,
+  getRealSquaredDistance,
+  subtractRealPoints,
+} from './real-vector';
+
+/** Both members refer to annotations by key. */
+export interface FigureMarks {
+  /** Sides of equal length share a number of ticks. A side that equals no other has no entry. */
+  readonly tickCounts: ReadonlyMap<string, number>;
+  readonly rightAngleKeys: ReadonlySet<string>;
+}
+
+/** More ticks on one side cannot be counted at a glance. */
+const MAX_TICK_COUNT = 3;
+
+const getLocalMarks = memoizeByIdentity((geometry: ShapeGeometry): FigureMarks => {
+  const annotations = geometry.annotations.filter((annotation) =>
+    isDetermined(annotation, geometry),
+  );
+  return {
+    tickCounts: getTickCounts(annotations),
+    rightAngleKeys: new Set(
+      annotations
+        .filter((annotation) => annotation.kind === 'angle' && isRightAngle(annotation))
+        .map(({ key }) => key),
+    ),
+  };
+});
+
+/** The marks that are true of `figure`. An assumed value never produces one. */
+export function getFigureMarks(figure: Figure): FigureMarks {
+  return getLocalMarks(figure.localGeometry);
+}
+
+function isDetermined({ key }: Annotation, geometry: ShapeGeometry): boolean {
+  return !geometry.isExample || getMeasurementsByKey(geometry).get(key)?.result.status === 'known';
+}
+
+function isRightAngle({ vertex, from, to }: AngleAnnotation): boolean {
+  const first = subtractRealPoints(from, vertex);
+  const second = subtractRealPoints(to, vertex);
+  return (
+    getRealDotProduct(first, second).isZero() && getRealCrossProduct(first, second).getSign() > 0
+  );
+}
+
+function getTickCounts(annotations: readonly Annotation[]): Map<string, number> {
+  const sides = annotations
+    .flatMap((annotation) => (annotation.kind === 'side' ? [annotation] : []))
+    .map(({ key, start, end }) => ({ key, squaredLength: getRealSquaredDistance(start, end) }))
+    .filter(({ squaredLength }) => !squaredLength.isZero());
+  const classes = getEqualityClasses(sides.map(({ squaredLength }) => squaredLength));
+  const keysByClass = new Map<number | undefined, string[]>();
+  sides.forEach(({ key }, index) => {
+    const keys = keysByClass.get(classes[index]);
+    if (keys) keys.push(key);
+    else keysByClass.set(classes[index], [key]);
+  });
+  const groups = Array.from(keysByClass.values()).filter((keys) => keys.length > 1);
+  const tickCounts = new Map<string, number>();
+  groups.slice(0, MAX_TICK_COUNT).forEach((keys, groupIndex) => {
+    keys.forEach((key) => tickCounts.set(key, groupIndex + 1));
+  });
+  return tickCounts;
+}

@@ -1,0 +1,65 @@
+import { getCyclicItem } from '../figures/cyclic-list';
+import type { Figure, Vertex } from '../figures/figure';
+import { memoizeByIdentity } from '../figures/memoize';
+import type { OverlayKey } from '../model/shape';
+import { getCorners } from '../polygons/polygon-outline';
+import type { Corner } from '../polygons/polygon-outline';
+import { TRIANGLE_CENTERS, deriveTriangleCenters } from './triangle-centers';
+import type { CenterName, DerivedPoint } from './triangle-centers';
+
+const TRIANGLE_LINE_KEYS: readonly OverlayKey[] = [
+  'altitudes',
+  'medians',
+  'angleBisectors',
+  'perpBisectors',
+];
+
+const ALL_CORNER_INDEXES = [0, 1, 2];
+
+export interface EnabledCenter extends DerivedPoint {
+  readonly name: CenterName;
+  readonly label: string;
+  /** The first enabled overlay that defines this centre. */
+  readonly overlayKey: OverlayKey;
+}
+
+/** The corners of a simple polygon in local coordinates; none for a region or any other figure. */
+export function getFigureCorners(figure: Figure): readonly Corner[] {
+  return figure.shape.parts.length > 0 ? [] : getCorners(figure.localGeometry);
+}
+
+/** The corners of a simple polygon as named vertices in world coordinates. */
+export const getCornerVertices = memoizeByIdentity((figure: Figure): readonly Vertex[] =>
+  getFigureCorners(figure).map(({ vertexIndex }) => getCyclicItem(figure.vertices, vertexIndex)),
+);
+
+export const getTriangleCenters = memoizeByIdentity((figure: Figure) =>
+  deriveTriangleCenters(getCornerVertices(figure)),
+);
+
+export function isTriangle(figure: Figure): boolean {
+  return getFigureCorners(figure).length === 3;
+}
+
+/** True for the overlays that draw one line for each vertex or side of a triangle. */
+export function isTriangleLineKey(key: OverlayKey): boolean {
+  return TRIANGLE_LINE_KEYS.includes(key);
+}
+
+/** The corners to which the overlay `key` of a triangle applies. */
+export function getOverlayCornerIndexes(figure: Figure, key: OverlayKey): readonly number[] {
+  const index = isTriangleLineKey(key) ? figure.shape.overlayVertexIndexes[key] : undefined;
+  return index !== undefined && ALL_CORNER_INDEXES.includes(index) ? [index] : ALL_CORNER_INDEXES;
+}
+
+/** The centres that the enabled overlays of a triangle mark. A single line marks no centre. */
+export const getEnabledCenters = memoizeByIdentity((figure: Figure): readonly EnabledCenter[] => {
+  const { overlays } = figure.shape;
+  if (overlays.length === 0 || !isTriangle(figure)) return [];
+  return TRIANGLE_CENTERS.flatMap(({ name, label, overlayKeys }) => {
+    const overlayKey = overlayKeys.find(
+      (key) => overlays.includes(key) && getOverlayCornerIndexes(figure, key).length > 1,
+    );
+    return overlayKey ? [{ name, label, overlayKey, ...getTriangleCenters(figure)[name]() }] : [];
+  });
+});

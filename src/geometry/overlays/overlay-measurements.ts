@@ -1,0 +1,171 @@
+import { Real } from '../exact/real';
+import { getCyclicItem } from '../figures/cyclic-list';
+import type { Figure } from '../figures/figure';
+import { createLazy } from '../figures/memoize';
+import { getRealSquaredDistance } from '../figures/real-vector';
+import { getDefaultVertexName } from '../figures/vertex-names';
+import { createResultVariable, deriveVariable } from '../formulas/variable';
+import type { Derivation, Variable } from '../formulas/variable';
+import type { OverlayKey } from '../model/shape';
+import { createSymbol, createText } from '../notation/math-builders';
+import type { MathNode } from '../notation/math-node';
+import { measurePolygon } from '../polygons/polygon-measurements';
+import { LazyMeasurement, createUnavailableResult } from '../results/lazy-measurement';
+import type { Measurement } from '../results/measurement';
+import { getActiveOverlayKeys } from './availability';
+import { getCornerVertices, getOverlayCornerIndexes, isTriangle } from './figure-triangle';
+import {
+  CIRCUMRADIUS_KEYS,
+  INRADIUS_KEYS,
+  findCircumcircle,
+  selectSpreadVertices,
+} from './polygon-circles';
+import { getCevianKey } from './triangle-lines';
+import type { CevianName } from './triangle-lines';
+
+/** A formula input: the measurement that supplies it, and its symbol in the steps. */
+type MeasuredInput = readonly [measurement: Measurement | undefined, symbol: MathNode];
+
+const MISSING_INFORMATION = createUnavailableResult('needs more information');
+
+/** In each formula, a is the side opposite the vertex. */
+const CEVIANS = {
+  median: {
+    label: 'Median',
+    letter: 'm',
+    title: 'Use Apollonius’s theorem',
+    formula: '√(2b² + 2c² − a²)/2',
+  },
+  bisector: {
+    label: 'Bisector',
+    letter: 't',
+    title: 'Use the angle bisector length formula',
+    formula: '√(b · c · ((b + c)² − a²))/(b + c)',
+  },
+};
+
+/** The measurements that the active overlays add to the figure's own `measurements`. */
+export function measureOverlays(
+  figure: Figure,
+  measurements: readonly Measurement[],
+): Measurement[] {
+  // A triangle with a straight or merged vertex is listed as a polygon, without triangle results.
+  const getOutlineMeasurements = createLazy(() =>
+    isTriangle(figure) && figure.vertices.length > 3
+      ? measurePolygon(getCornerVertices(figure))
+      : measurements,
+  );
+  return getActiveOverlayKeys(figure)
+    .flatMap((key) => measureOverlay(figure, key, getOutlineMeasurements()))
+    .filter(({ key }) => !findByKeys(measurements, [key]));
+}
+
+function measureOverlay(
+  figure: Figure,
+  key: OverlayKey,
+  measurements: readonly Measurement[],
+): Measurement[] {
+  const cornerIndexes = getOverlayCornerIndexes(figure, key);
+  switch (key) {
+    case 'altitudes':
+      return cornerIndexes.flatMap(
+        (index) => findByKeys(measurements, [getCevianKey('altitude', index)]) ?? [],
+      );
+    case 'medians':
+      return cornerIndexes.map((index) => measureCevian(figure, 'median', index, measurements));
+    case 'angleBisectors':
+      return cornerIndexes.map((index) => measureCevian(figure, 'bisector', index, measurements));
+    case 'incircle':
+      return [findByKeys(measurements, INRADIUS_KEYS) ?? measureInradius(measurements)];
+    case 'circumcircle':
+      return [
+        findByKeys(measurements, CIRCUMRADIUS_KEYS) ?? measureCircumradius(figure, measurements),
+      ];
+    default:
+      return [];
+  }
+}
+
+function measureCevian(
+  figure: Figure,
+  name: Exclude<CevianName, 'altitude'>,
+  cornerIndex: number,
+  measurements: readonly Measurement[],
+): Measurement {
+  const { label, letter, title, formula } = CEVIANS[name];
+  const getName = (offset: number): string =>
+    getCyclicItem(getCornerVertices(figure), cornerIndex + offset).name;
+  const getSide = (offset: number): MeasuredInput => [
+    findByKeys(measurements, [`side${getDefaultVertexName((cornerIndex + offset) % 3)}`]),
+    createSymbol(getName(offset + 1) + getName(offset + 2)),
+  ];
+  const key = getCevianKey(name, cornerIndex);
+  return new LazyMeasurement(key, `${label} from ${getName(0)}`, 'length', () =>
+    deriveLength(
+      { title, symbol: createSymbol(letter, getName(0)), formula },
+      { a: getSide(0), b: getSide(1), c: getSide(2) },
+    ),
+  );
+}
+
+function measureInradius(measurements: readonly Measurement[]): Measurement {
+  return new LazyMeasurement('inradius', 'Inradius', 'length', () =>
+    deriveLength(
+      {
+        title: 'Every side touches the circle, so divide twice the area by the perimeter',
+        symbol: createSymbol('r'),
+        formula: '(2 · Area)/P',
+      },
+      {
+        Area: [findByKeys(measurements, ['area']), createText('Area')],
+        P: [findByKeys(measurements, ['perimeter']), createSymbol('P')],
+      },
+    ),
+  );
+}
+
+function measureCircumradius(figure: Figure, measurements: readonly Measurement[]): Measurement {
+  const diagonal = findByKeys(measurements, ['diagonal']);
+  return new LazyMeasurement('circumradius', 'Circumradius', 'length', () => {
+    if (diagonal === undefined) return measureThreePointRadius(figure);
+    return deriveLength(
+      { title: 'A diagonal is a diameter', symbol: createSymbol('R'), formula: 'd/2' },
+      { d: [diagonal, createSymbol('d')] },
+    );
+  });
+}
+
+/** The radius is approximate where the other corners are only within tolerance of the circle. */
+function measureThreePointRadius(figure: Figure): Measurement['result'] {
+  const vertices = getCornerVertices(figure);
+  const triangle = measurePolygon(selectSpreadVertices(vertices));
+  const result = findByKeys(triangle, CIRCUMRADIUS_KEYS)?.result;
+  const circle = findCircumcircle(figure);
+  if (figure.isExample || result?.status !== 'known' || !circle) return MISSING_INFORMATION;
+  const isExactlyCyclic = vertices.every(({ position }) =>
+    getRealSquaredDistance(circle.center, position).equals(circle.radius.square()),
+  );
+  if (isExactlyCyclic) return result;
+  const value = Real.fromFloat(result.value.toNumber());
+  return { ...result, value, getDisplayedValue: () => value, isApproximation: true };
+}
+
+function deriveLength(
+  derivation: Pick<Derivation, 'title' | 'symbol' | 'formula'>,
+  measuredInputs: Readonly<Record<string, MeasuredInput>>,
+): Variable | typeof MISSING_INFORMATION {
+  const inputs: Record<string, Variable> = {};
+  for (const [name, [measurement, symbol]] of Object.entries(measuredInputs)) {
+    if (measurement?.result.status !== 'known') return MISSING_INFORMATION;
+    const { dimension, result, label } = measurement;
+    inputs[name] = createResultVariable(symbol, dimension, result, label);
+  }
+  return deriveVariable({ ...derivation, dimension: 'length', inputs });
+}
+
+function findByKeys(
+  measurements: readonly Measurement[],
+  keys: readonly string[],
+): Measurement | undefined {
+  return measurements.find(({ key }) => keys.includes(key));
+}

@@ -1,0 +1,129 @@
+import { Real } from '../exact/real';
+import { getCyclicItem } from '../figures/cyclic-list';
+import type { Figure, RealPoint, Vertex } from '../figures/figure';
+import { memoizeByIdentity } from '../figures/memoize';
+import {
+  addRealPoints,
+  areRealPointsEqual,
+  getRealCrossProduct,
+  getRealDistance,
+  scaleRealPoint,
+  subtractRealPoints,
+  toPoint,
+} from '../figures/real-vector';
+import { getDistance, projectOntoLine } from '../figures/vector';
+import { getMeasurementsByKey } from '../results/measurement-index';
+import { getCornerVertices, getFigureCorners, getTriangleCenters } from './figure-triangle';
+import { deriveTriangleCenters, toRealPoint } from './triangle-centers';
+
+/** In world coordinates. */
+export interface RealCircle {
+  readonly center: RealPoint;
+  readonly radius: Real;
+}
+
+/** The deviation, relative to the radius, up to which a corner or side lies on a circle. */
+const CIRCLE_TOLERANCE = 1e-6;
+
+export const INRADIUS_KEYS = ['inradius', 'apothem'];
+export const CIRCUMRADIUS_KEYS = ['circumradius'];
+
+/** The circle through all corners of the outline as drawn, or null when it is not cyclic. */
+export const findCircumcircle = memoizeByIdentity((figure: Figure): RealCircle | null => {
+  const vertices = getCornerVertices(figure);
+  if (!isConvexPolygon(figure)) return null;
+  const centers =
+    vertices.length === 3
+      ? getTriangleCenters(figure)
+      : deriveTriangleCenters(selectSpreadVertices(vertices));
+  const center = toRealPoint(centers.O());
+  const radius = getRealDistance(center, getCyclicItem(vertices, 0).position);
+  const isCyclic =
+    vertices.length === 3 ||
+    vertices.every(({ position }) =>
+      isWithinTolerance(getDistance(toPoint(center), toPoint(position)), radius),
+    );
+  return isCyclic ? { center, radius } : null;
+});
+
+/** The circle that touches all sides of the outline as drawn, or null when it is not tangential. */
+export const findIncircle = memoizeByIdentity((figure: Figure): RealCircle | null => {
+  const points = getCornerVertices(figure).map(({ position }) => position);
+  if (!isConvexPolygon(figure)) return null;
+  const center =
+    points.length === 3 ? toRealPoint(getTriangleCenters(figure).I()) : intersectBisectors(points);
+  const start = getCyclicItem(points, 0);
+  const direction = getUnitVector(start, getCyclicItem(points, 1));
+  const radius = getRealCrossProduct(direction, subtractRealPoints(center, start)).abs();
+  const floatCenter = toPoint(center);
+  const isTangential =
+    points.length === 3 ||
+    points.every((point, index) => {
+      const next = getCyclicItem(points, index + 1);
+      const foot = projectOntoLine(floatCenter, toPoint(point), toPoint(next));
+      return isWithinTolerance(getDistance(floatCenter, foot), radius);
+    });
+  return isTangential ? { center, radius } : null;
+});
+
+/** The incircle in its simplest exact form; null when there is none or it rests on assumptions. */
+export function getIncircle(figure: Figure): RealCircle | null {
+  return simplifyCircle(figure, findIncircle(figure), INRADIUS_KEYS);
+}
+
+/** Like `getIncircle`, for the circumcircle. */
+export function getCircumcircle(figure: Figure): RealCircle | null {
+  return simplifyCircle(figure, findCircumcircle(figure), CIRCUMRADIUS_KEYS);
+}
+
+/** Three vertices that are far apart, and so determine a circle accurately. */
+export function selectSpreadVertices(vertices: readonly Vertex[]): Vertex[] {
+  return [0, 1, 2].map((third) =>
+    getCyclicItem(vertices, Math.floor((third * vertices.length) / 3)),
+  );
+}
+
+/** The figure's own centre and radius can be exact where its vertices are not, as in a heptagon. */
+function simplifyCircle(
+  figure: Figure,
+  circle: RealCircle | null,
+  radiusKeys: readonly string[],
+): RealCircle | null {
+  if (circle === null || figure.isExample) return null;
+  const measurements = getMeasurementsByKey(figure.localGeometry);
+  const result = radiusKeys.map((key) => measurements.get(key)).find(Boolean)?.result;
+  const { center } = figure;
+  return {
+    center: center && areRealPointsEqual(center, circle.center) ? center : circle.center,
+    radius: result?.status === 'known' ? result.value : circle.radius,
+  };
+}
+
+function isConvexPolygon(figure: Figure): boolean {
+  const corners = getFigureCorners(figure);
+  return corners.length > 0 && !corners.some(({ isReflex }) => isReflex);
+}
+
+function isWithinTolerance(distance: number, radius: Real): boolean {
+  return Math.abs(distance - radius.float) <= CIRCLE_TOLERANCE * radius.float;
+}
+
+/** Where the angle bisectors at the first two corners of a convex polygon meet. */
+function intersectBisectors(points: readonly RealPoint[]): RealPoint {
+  const getBisector = (index: number): RealPoint => {
+    const corner = getCyclicItem(points, index);
+    return addRealPoints(
+      getUnitVector(corner, getCyclicItem(points, index - 1)),
+      getUnitVector(corner, getCyclicItem(points, index + 1)),
+    );
+  };
+  const start = getCyclicItem(points, 0);
+  const [first, second] = [getBisector(0), getBisector(1)];
+  const side = subtractRealPoints(getCyclicItem(points, 1), start);
+  const parameter = getRealCrossProduct(side, second).divide(getRealCrossProduct(first, second));
+  return addRealPoints(start, scaleRealPoint(first, parameter));
+}
+
+function getUnitVector(from: RealPoint, to: RealPoint): RealPoint {
+  return scaleRealPoint(subtractRealPoints(to, from), Real.ONE.divide(getRealDistance(from, to)));
+}

@@ -1,0 +1,121 @@
+import { getCyclicItem } from '../figures/cyclic-list';
+import type { Figure, Point } from '../figures/figure';
+import { toPoint } from '../figures/real-vector';
+import {
+  getDistance,
+  getMidpoint,
+  getProjectionParameter,
+  interpolatePoints,
+  normalizeVector,
+  projectOntoLine,
+  subtractPoints,
+} from '../figures/vector';
+import { getDefaultVertexName } from '../figures/vertex-names';
+import { getCornerVertices, getFigureCorners, getTriangleCenters } from './figure-triangle';
+import type { OverlayGeometry, OverlaySegment, RightAngleMark, Segment } from './overlay';
+import { toRealPoint } from './triangle-centers';
+
+export type CevianName = 'altitude' | 'median' | 'bisector';
+
+type OverlayParts = Partial<OverlayGeometry>;
+
+/** A corner and the side opposite it. */
+interface ApexAndBase extends Segment {
+  readonly apex: Point;
+}
+
+export function getCevianKey(name: CevianName, cornerIndex: number): string {
+  return name + getDefaultVertexName(cornerIndex);
+}
+
+export function buildMedians(figure: Figure, cornerIndexes: readonly number[]): OverlayParts {
+  return {
+    segments: buildCevians(figure, 'median', cornerIndexes, ({ start, end }) =>
+      getMidpoint(start, end),
+    ),
+  };
+}
+
+/** A bisector divides the opposite side in the ratio of the adjacent sides. */
+export function buildAngleBisectors(
+  figure: Figure,
+  cornerIndexes: readonly number[],
+): OverlayParts {
+  return {
+    segments: buildCevians(figure, 'bisector', cornerIndexes, ({ apex, start, end }) => {
+      const startLength = getDistance(apex, start);
+      return interpolatePoints(start, end, startLength / (startLength + getDistance(apex, end)));
+    }),
+  };
+}
+
+export function buildAltitudes(figure: Figure, cornerIndexes: readonly number[]): OverlayParts {
+  const corners = getFigureCorners(figure);
+  const isObtuseAt = (index: number): boolean =>
+    getCyclicItem(corners, index).dotProduct.getSign() < 0;
+  const reachesOrthocenter = cornerIndexes.length > 1 && cornerIndexes.some(isObtuseAt);
+  const extensions: Segment[] = [];
+  const rightAngles: RightAngleMark[] = [];
+  const segments = buildCevians(figure, 'altitude', cornerIndexes, (triangle, index) => {
+    const { apex, start, end } = triangle;
+    const foot = projectOntoLine(apex, start, end);
+    if (isObtuseAt(index + 1)) extensions.push({ start, end: foot });
+    if (isObtuseAt(index + 2)) extensions.push({ start: end, end: foot });
+    if (reachesOrthocenter) {
+      const orthocenter = toPoint(toRealPoint(getTriangleCenters(figure).H()));
+      extensions.push({ start: isObtuseAt(index) ? apex : foot, end: orthocenter });
+    }
+    rightAngles.push(createRightAngleMark(foot, triangle));
+    return foot;
+  });
+  return { segments, extensions, rightAngles };
+}
+
+export function buildPerpendicularBisectors(
+  figure: Figure,
+  cornerIndexes: readonly number[],
+): OverlayParts {
+  const rightAngles = cornerIndexes.map((index) => {
+    const triangle = getApexAndBase(figure, index);
+    return createRightAngleMark(getMidpoint(triangle.start, triangle.end), triangle);
+  });
+  return {
+    lines: rightAngles.map((mark) => ({ point: mark.vertex, direction: mark.secondDirection })),
+    rightAngles,
+  };
+}
+
+function buildCevians(
+  figure: Figure,
+  name: CevianName,
+  cornerIndexes: readonly number[],
+  findFoot: (triangle: ApexAndBase, cornerIndex: number) => Point,
+): OverlaySegment[] {
+  return cornerIndexes.map((index) => {
+    const triangle = getApexAndBase(figure, index);
+    return {
+      start: triangle.apex,
+      end: findFoot(triangle, index),
+      measurementKey: getCevianKey(name, index),
+    };
+  });
+}
+
+function getApexAndBase(figure: Figure, cornerIndex: number): ApexAndBase {
+  const vertices = getCornerVertices(figure);
+  return {
+    apex: toPoint(getCyclicItem(vertices, cornerIndex).position),
+    start: toPoint(getCyclicItem(vertices, cornerIndex + 1).position),
+    end: toPoint(getCyclicItem(vertices, cornerIndex + 2).position),
+  };
+}
+
+/** The mark opens towards the farther end of the base and towards the apex. */
+function createRightAngleMark(vertex: Point, { apex, start, end }: ApexAndBase): RightAngleMark {
+  const isEndFarther = getProjectionParameter(vertex, start, end) <= 0.5 + 1e-9;
+  const firstDirection = normalizeVector(
+    isEndFarther ? subtractPoints(end, start) : subtractPoints(start, end),
+  );
+  const secondDirection = normalizeVector(subtractPoints(apex, projectOntoLine(apex, start, end)));
+  return { vertex, firstDirection, secondDirection };
+}

@@ -1,0 +1,45 @@
+import type { Figure } from '../figures/figure';
+import type { DisplayOptions } from '../model/display-options';
+import type { Background } from '../model/drawing';
+import type { MathNode } from '../notation/math-node';
+import { getFigureMeasurements } from './figure-measurements';
+import type { Measurement } from './measurement';
+import { createMeasurementRow, createReasonDisplay } from './measurement-row';
+import { getCenterRows, getEquationRows, getVertexRows } from './position-rows';
+import type { ResultRow } from './result-row';
+import { getTrigonometryNotes } from './trigonometry-notes';
+
+const SUMMARY_ROW_COUNT = 2;
+
+/** Every row of the Results panel. A row computes nothing until it is displayed. */
+export function getResultRows(
+  figure: Figure,
+  options: DisplayOptions,
+  background: Background,
+): readonly ResultRow[] {
+  const getNotes = ({ key }: Measurement): MathNode[] => getTrigonometryNotes(figure, key, options);
+  return getFigureMeasurements(figure)
+    .map((measurement) => createMeasurementRow(measurement, options, getNotes))
+    .concat(
+      getVertexRows(figure, options),
+      getCenterRows(figure, options, background),
+      getEquationRows(figure, options, background),
+    );
+}
+
+/** The most important rows that have a value or a warning, or else those that say why none has. */
+export function getSummaryRows(figure: Figure, options: DisplayOptions): readonly ResultRow[] {
+  const measurements = figure.getMeasurements();
+  const summary: Measurement[] = [];
+  for (const measurement of measurements) {
+    if (summary.length === SUMMARY_ROW_COUNT) break;
+    const { result } = measurement;
+    if (result.status === 'known' || createReasonDisplay(result.reason).isWarning) {
+      summary.push(measurement);
+    }
+  }
+  return (summary.length > 0 ? summary : measurements)
+    .map((measurement) => createMeasurementRow(measurement, options))
+    .concat(getVertexRows(figure, options))
+    .slice(0, SUMMARY_ROW_COUNT);
+}
