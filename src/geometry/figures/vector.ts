@@ -14,6 +14,11 @@ export function scalePoint(point: Point, factor: number): Point {
   return { x: point.x * factor, y: point.y * factor };
 }
 
+/** `point` displaced by `distance` along the unit vector `direction`. */
+export function movePoint(point: Point, direction: Point, distance: number): Point {
+  return { x: point.x + direction.x * distance, y: point.y + direction.y * distance };
+}
+
 export function getDotProduct(a: Point, b: Point): number {
   return a.x * b.x + a.y * b.y;
 }

@@ -3,13 +3,14 @@ import type { GridStep } from './grid-steps';
 import { PALETTES } from './palette';
 import { getClipRectangle, projectPoint } from './scene-context';
 import type { SceneContext } from './scene-context';
-import type { PathCommand, SceneNode, TextNode } from './scene-node';
+import type { PathCommand, Rectangle, SceneNode, TextNode } from './scene-node';
 
 const AXIS_WIDTH = 1.25;
 const FONT_SIZE = 11;
 const DIGIT_HEIGHT = 8;
 /** Points between a number and its axis, or the edge of the viewport. */
 const NUMBER_GAP = 6;
+const TYPICAL_NUMBER_WIDTH = 14;
 const MIN_NUMBER_SPACING = 28;
 
 export function buildAxes(context: SceneContext): SceneNode {
@@ -20,6 +21,17 @@ export function buildAxes(context: SceneContext): SceneNode {
   if (x >= left && x <= right) commands.push(['M', x, top], ['L', x, bottom]);
   const stroke = { color: PALETTES[context.scheme].axis, width: AXIS_WIDTH };
   return { kind: 'path', commands, stroke };
+}
+
+/** The strips that the two axes and their numbers occupy, if the paper has them. */
+export function getAxisStrips(context: SceneContext): Rectangle[] {
+  if (!context.hasNumberedAxes) return [];
+  const clip = getClipRectangle(context);
+  const { x, y } = projectPoint(context.viewport, { x: 0, y: 0 });
+  return [
+    { ...clip, top: y, bottom: y + NUMBER_GAP + DIGIT_HEIGHT },
+    { ...clip, left: x - NUMBER_GAP - TYPICAL_NUMBER_WIDTH, right: x },
+  ];
 }
 
 /** The numbers of an axis that is out of view stay at the nearest edge of the viewport. */

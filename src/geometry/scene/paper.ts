@@ -26,6 +26,10 @@ export function hasCoordinateGrid(shapes: readonly Shape[]): boolean {
   return shapes.some((shape) => shape.overlays.includes('grid'));
 }
 
+export function hasNumberedAxes(options: PaperOptions): boolean {
+  return options.hasCoordinateGrid || options.background === 'cartesian';
+}
+
 /** The paper's colour, its ruling and, with a coordinate grid, the numbered axes. */
 export function buildPaperScene(context: SceneContext, options: PaperOptions): SceneNode[] {
   const background = options.hasCoordinateGrid ? 'cartesian' : options.background;

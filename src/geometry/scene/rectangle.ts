@@ -12,6 +12,15 @@ export function createCenteredRectangle(center: Point, { width, height }: Size):
   };
 }
 
+export function getSegmentRectangle(start: Point, end: Point, margin = 0): Rectangle {
+  return {
+    left: Math.min(start.x, end.x) - margin,
+    top: Math.min(start.y, end.y) - margin,
+    right: Math.max(start.x, end.x) + margin,
+    bottom: Math.max(start.y, end.y) + margin,
+  };
+}
+
 /** The screen rectangle that shows the world `bounds`. */
 export function projectBounds(viewport: Viewport, bounds: Bounds): Rectangle {
   const topLeft = projectPoint(viewport, { x: bounds.minX, y: bounds.maxY });

@@ -16,6 +16,8 @@ export interface SceneContext {
   readonly labelVisibility: LabelVisibility;
   /** Points drawn beyond each edge of the viewport, at coordinates relative to the viewport. */
   readonly overscan: number;
+  /** True when the paper has numbered axes, which labels keep clear of. */
+  readonly hasNumberedAxes?: boolean;
 }
 
 /** The area that a scene covers: the viewport and its overscan. */

@@ -46,7 +46,6 @@ export function createTextPainter(fontFiles: FontFiles): TextPainter {
     });
     const paragraph = builder.addText(node.text).build();
     paragraph.layout(UNLIMITED_WIDTH);
-    builder.dispose();
     return paragraph;
   }
 

@@ -1,0 +1,125 @@
+import type { Figure } from '../figures/figure';
+import { createLazy } from '../figures/memoize';
+import { getOverlayBounds } from '../overlays/overlay-geometry';
+import { FILL_OPACITY, resolveColor } from './colors';
+import { LABEL_REACH } from './labels/label-layout';
+import { createLineObstacles } from './labels/obstacles';
+import type { LineObstacle } from './labels/obstacles';
+import { createDashedStroke, createDotNode } from './marks';
+import { buildOutlineNodes, projectContour } from './outline';
+import type { ScreenContour } from './outline';
+import { MIN_DETAILED_SIZE, buildOverlayScene } from './overlay-nodes';
+import {
+  doRectanglesIntersect,
+  expandRectangle,
+  getRectangleCenter,
+  isPointInRectangle,
+  projectBounds,
+} from './rectangle';
+import { getClipRectangle, projectRealPoint } from './scene-context';
+import type { SceneContext } from './scene-context';
+import type { Fill, Rectangle, SceneNode, Stroke } from './scene-node';
+
+/** A figure on the screen, without its labels. */
+export interface FigureBody {
+  readonly figure: Figure;
+  /** Encloses the outline and the overlays. */
+  readonly rectangle: Rectangle;
+  /** The fill and the overlays. */
+  readonly interiorNodes: readonly SceneNode[];
+  readonly outlineNodes: readonly SceneNode[];
+  readonly hasRoomForLabels: () => boolean;
+  readonly getOutlineObstacles: () => readonly LineObstacle[];
+  readonly getOverlayObstacles: () => readonly LineObstacle[];
+}
+
+const REGION_FILL_OPACITY = 0.3;
+const OUTLINE_DASH_PATTERN = [2.4, 2.8];
+/** With more of its edges in view, a polygon is too crowded to label. */
+const MAX_LABELLED_EDGE_COUNT = 64;
+
+/** Null for a figure out of view. A region's part is not filled, so only the region is shaded. */
+export function buildFigureBody(
+  figure: Figure,
+  context: SceneContext,
+  isRegionPart: boolean,
+): FigureBody | null {
+  const { viewport } = context;
+  const clip = getClipRectangle(context);
+  const labelArea = expandRectangle(clip, LABEL_REACH);
+  const outlineRectangle = projectBounds(viewport, figure.bounds);
+  const rectangle =
+    figure.shape.overlays.length === 0
+      ? outlineRectangle
+      : projectBounds(viewport, getOverlayBounds(figure));
+  if (!doRectanglesIntersect(expandRectangle(rectangle, getMaxLabelOffset(figure)), labelArea)) {
+    return null;
+  }
+
+  const { left, top, right, bottom } = outlineRectangle;
+  const size = Math.max(right - left, bottom - top);
+  const contours = figure.contours.map((contour) => projectContour(viewport, contour));
+  const overlays = buildOverlayScene(figure, context);
+  const fill = isRegionPart ? undefined : getFill(figure, context);
+  const closedContours = contours.filter(({ isClosed }) => isClosed);
+  const fillNodes: SceneNode[] = fill ? buildOutlineNodes(closedContours, { fill }, clip) : [];
+  const getOutlineObstacles = createLazy(() => createLineObstacles(contours, labelArea));
+  const isPoint = contours.length === 0 && figure.vertices.length === 1;
+  return {
+    figure,
+    rectangle,
+    interiorNodes: fillNodes.concat(overlays.nodes),
+    outlineNodes: buildStrokeNodes(figure, contours, outlineRectangle, context),
+    hasRoomForLabels: () =>
+      (isPoint || size >= MIN_DETAILED_SIZE) &&
+      (figure.vertices.length <= MAX_LABELLED_EDGE_COUNT ||
+        getOutlineObstacles().length <= MAX_LABELLED_EDGE_COUNT),
+    getOutlineObstacles,
+    getOverlayObstacles: createLazy(() => createLineObstacles(overlays.contours, labelArea)),
+  };
+}
+
+function getMaxLabelOffset({ shape }: Figure): number {
+  let maxOffset = 0;
+  for (const { offset } of Object.values(shape.labelOverrides)) {
+    if (offset) maxOffset = Math.max(maxOffset, Math.abs(offset.x), Math.abs(offset.y));
+  }
+  return maxOffset;
+}
+
+function getFill({ shape }: Figure, { scheme }: SceneContext): Fill | undefined {
+  const { fillColor } = shape.style;
+  if (fillColor === null) return undefined;
+  const opacity = shape.type === 'region' ? REGION_FILL_OPACITY : FILL_OPACITY;
+  return { color: resolveColor(fillColor, scheme), opacity };
+}
+
+function buildStrokeNodes(
+  figure: Figure,
+  contours: readonly ScreenContour[],
+  rectangle: Rectangle,
+  context: SceneContext,
+): SceneNode[] {
+  const { type, style } = figure.shape;
+  const { strokeWidth: width } = style;
+  // A region's outline runs along its parts, which draw it in their own styles.
+  if (type === 'region') return [];
+  const color = resolveColor(style.strokeColor, context.scheme);
+  const clip = getClipRectangle(context);
+  const size = Math.max(rectangle.right - rectangle.left, rectangle.bottom - rectangle.top);
+  // Skia strokes an outline that is smaller than its line width unreliably.
+  if (contours.length > 0 && size < width) {
+    return [createDotNode(getRectangleCenter(rectangle), (size + width) / 2, color)];
+  }
+  const stroke: Stroke = style.isDashed
+    ? createDashedStroke(color, width, OUTLINE_DASH_PATTERN)
+    : { color, width };
+  const nodes: SceneNode[] = buildOutlineNodes(contours, { stroke }, clip);
+  if (contours.some(({ isClosed }) => isClosed)) return nodes;
+  for (const vertex of figure.vertices) {
+    const position = projectRealPoint(context.viewport, vertex.position);
+    if (isPointInRectangle(position, clip))
+      nodes.push(createDotNode(position, 2 + 0.7 * width, color));
+  }
+  return nodes;
+}

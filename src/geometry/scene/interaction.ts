@@ -1,0 +1,142 @@
+import type { Figure, Point, RealPoint } from '../figures/figure';
+import type { RegionOperation } from '../model/shape';
+import type { MathNode } from '../notation/math-node';
+import type { Segment } from '../overlays/overlay';
+import { resolveColor } from './colors';
+import type { FigureScene } from './figure-scenes';
+import {
+  buildHandle,
+  buildPickablePoint,
+  buildReadout,
+  buildSnapIndicator,
+  buildWarningBadge,
+} from './handle-nodes';
+import type { InteractionHandle } from './handle-nodes';
+import { buildHighlight, traceFigure } from './highlight';
+import { createDashedStroke, createDotNode } from './marks';
+import { buildOutlineNodes, projectSegment } from './outline';
+import { PALETTES } from './palette';
+import { createRoundedRectangleCommands } from './path-commands';
+import { expandRectangle, isPointInRectangle } from './rectangle';
+import { getClipRectangle, projectPoint, projectRealPoint } from './scene-context';
+import type { SceneContext } from './scene-context';
+import type { SceneNode } from './scene-node';
+import { buildDrawPreview, buildPointPair } from './tool-nodes';
+
+/** What the canvas shows over the drawing while it is edited. Positions are world points. */
+export interface Interaction {
+  readonly selectedScene?: FigureScene | null;
+  /** The measurement of `selectedScene` whose result is expanded. */
+  readonly highlightedKey?: string | null;
+  readonly selectedLabelKey?: string | null;
+  readonly selectedEdge?: Segment | null;
+  readonly handles?: readonly InteractionHandle[];
+  readonly snapPoint?: Point | null;
+  /** Coordinates or an angle, shown clear of the finger at `position`. */
+  readonly readout?: { readonly position: Point; readonly content: MathNode } | null;
+  /** Where polygons cross themselves. */
+  readonly warningPoints?: readonly Point[];
+  /** The Draw tool's polyline. */
+  readonly drawPoints?: readonly RealPoint[];
+  readonly pickablePoints?: readonly Point[];
+  /** The Coordinates tool's points: none, the first, or both. */
+  readonly pickedPoints?: readonly RealPoint[];
+  readonly pickedParts?: readonly PickedPart[];
+}
+
+interface PickedPart {
+  readonly figure: Figure;
+  readonly operation: RegionOperation;
+}
+
+const GLOW_WIDTH = 7;
+const GLOW_OPACITY = 0.15;
+/** Keeps the handles and badges whose centres are just out of view. */
+const MARKER_MARGIN = 24;
+
+/** The layer above the figures. Exports and thumbnails never contain it. */
+export function buildInteractionScene(
+  interaction: Interaction,
+  context: SceneContext,
+): SceneNode[] {
+  const { readout, snapPoint, drawPoints = [], pickedPoints = [], handles = [] } = interaction;
+  const markerArea = expandRectangle(getClipRectangle(context), MARKER_MARGIN);
+
+  function buildMarker(
+    worldPoint: Point | null | undefined,
+    build: (center: Point) => SceneNode[],
+  ): SceneNode[] {
+    const center = worldPoint && projectPoint(context.viewport, worldPoint);
+    return center && isPointInRectangle(center, markerArea) ? build(center) : [];
+  }
+
+  return [
+    (interaction.pickedParts ?? []).flatMap((part) => buildPickedPart(part, context)),
+    buildSelection(interaction, context),
+    buildDrawPreview(drawPoints, context),
+    buildMarker(snapPoint, (center) => buildSnapIndicator(center, context)),
+    (interaction.pickablePoints ?? []).flatMap((point) =>
+      buildMarker(point, (center) => buildPickablePoint(center, context)),
+    ),
+    handles.flatMap((handle) =>
+      buildMarker(handle.position, (center) => buildHandle(handle, center, context)),
+    ),
+    buildPointPair(pickedPoints, interaction.selectedScene?.labelBoxes ?? [], context),
+    (interaction.warningPoints ?? []).flatMap((point) =>
+      buildMarker(point, (center) => buildWarningBadge(center, context)),
+    ),
+    readout
+      ? buildMarker(readout.position, (center) => buildReadout(readout.content, center, context))
+      : [],
+  ].flat();
+}
+
+function buildSelection(interaction: Interaction, context: SceneContext): SceneNode[] {
+  const { selectedScene: scene, highlightedKey, selectedLabelKey, selectedEdge } = interaction;
+  if (!scene) return [];
+  const { figure } = scene;
+  const palette = PALETTES[context.scheme];
+  const { strokeColor, strokeWidth } = figure.shape.style;
+  const color = resolveColor(strokeColor, context.scheme);
+  const glow = { color, width: strokeWidth + GLOW_WIDTH, opacity: GLOW_OPACITY };
+  const nodes = traceFigure({ figure, context }, { stroke: glow });
+  const [vertex] = figure.vertices;
+  if (vertex && figure.contours.length === 0) {
+    const dot = createDotNode(
+      projectRealPoint(context.viewport, vertex.position),
+      glow.width,
+      color,
+    );
+    nodes.push({ ...dot, fill: { color, opacity: GLOW_OPACITY } });
+  }
+  if (selectedEdge) {
+    const stroke = { color: palette.overlay, width: strokeWidth + 1.5 };
+    const contours = [projectSegment(context.viewport, selectedEdge)];
+    nodes.push(...buildOutlineNodes(contours, { stroke }, getClipRectangle(context)));
+  }
+  if (highlightedKey) nodes.push(...buildHighlight(scene, highlightedKey, context));
+  const labelBox = scene.labelBoxes.find(({ key }) => key === selectedLabelKey);
+  if (labelBox) {
+    nodes.push({
+      kind: 'path',
+      commands: createRoundedRectangleCommands(expandRectangle(labelBox, 5), 6),
+      fill: { color: palette.accent, opacity: 0.1 },
+      stroke: { color: palette.accent, width: 1.25 },
+    });
+  }
+  return nodes;
+}
+
+/** A part that is cut away is dashed as well as coloured differently. */
+function buildPickedPart({ figure, operation }: PickedPart, context: SceneContext): SceneNode[] {
+  const palette = PALETTES[context.scheme];
+  const { strokeWidth } = figure.shape.style;
+  const color = operation === 'subtract' ? palette.overlay : palette.accent;
+  const frame = { figure, context };
+  const glow = { color, width: strokeWidth + GLOW_WIDTH, opacity: GLOW_OPACITY };
+  const nodes = traceFigure(frame, { stroke: glow });
+  if (operation !== 'subtract') return nodes;
+  return nodes.concat(
+    traceFigure(frame, { stroke: createDashedStroke(color, strokeWidth + 0.5, [2, 3]) }),
+  );
+}

@@ -1,0 +1,73 @@
+import { getFigureMarks } from '../../figures/marks';
+import {
+  addPoints,
+  getDistance,
+  getMidpoint,
+  movePoint,
+  normalizeVector,
+  subtractPoints,
+} from '../../figures/vector';
+import { resolveColor } from '../colors';
+import { createRightAngleCommands, createTickCommands } from '../marks';
+import { createCenteredRectangle, isPointInRectangle } from '../rectangle';
+import { getClipRectangle, projectRealPoint } from '../scene-context';
+import type { LabelBox, PathCommand, PathNode, SceneNode } from '../scene-node';
+import { getRightAngleSize, projectAngle } from './annotation-geometry';
+import type { LabelFrame } from './label-frame';
+import { getMarkStroke } from './value-labels';
+
+export interface EqualityMarks {
+  readonly nodes: readonly SceneNode[];
+  /** A right-angle mark is that angle's label: the user can select it to hide or replace it. */
+  readonly labelBoxes: readonly LabelBox[];
+}
+
+/** In points. Smaller marks, or ticks on shorter sides, would be blots. */
+const MIN_RIGHT_ANGLE_SIZE = 4;
+const MIN_TICKED_LENGTH = 20;
+
+const NO_MARKS: EqualityMarks = { nodes: [], labelBoxes: [] };
+
+/** The figure's right-angle marks and equal-side ticks. */
+export function buildEqualityMarks({ figure, context }: LabelFrame): EqualityMarks {
+  const { tickCounts, rightAngleKeys } = getFigureMarks(figure);
+  if (tickCounts.size === 0 && rightAngleKeys.size === 0) return NO_MARKS;
+  const { id: shapeId, style, labelOverrides } = figure.shape;
+  const clip = getClipRectangle(context);
+  const tickWidth = Math.max(style.annotationWidth, 0.6 * style.strokeWidth);
+  const tickCommands: PathCommand[] = [];
+  const cornerCommands: PathCommand[] = [];
+  const labelBoxes: LabelBox[] = [];
+  for (const annotation of figure.annotations) {
+    const { key } = annotation;
+    const tickCount = tickCounts.get(key);
+    if (annotation.kind === 'side' && tickCount !== undefined) {
+      const start = projectRealPoint(context.viewport, annotation.start);
+      const end = projectRealPoint(context.viewport, annotation.end);
+      const middle = getMidpoint(start, end);
+      if (getDistance(start, end) < MIN_TICKED_LENGTH || !isPointInRectangle(middle, clip))
+        continue;
+      const direction = normalizeVector(subtractPoints(end, start));
+      tickCommands.push(...createTickCommands(middle, direction, tickCount, tickWidth));
+    } else if (annotation.kind === 'angle' && rightAngleKeys.has(key)) {
+      const override = labelOverrides[key];
+      if (override?.isHidden || override?.text !== undefined) continue;
+      const angle = projectAngle(annotation, context);
+      const { vertex, firstDirection, secondDirection } = angle;
+      const size = getRightAngleSize(angle);
+      if (size < MIN_RIGHT_ANGLE_SIZE || !isPointInRectangle(vertex, clip)) continue;
+      cornerCommands.push(
+        ...createRightAngleCommands(vertex, firstDirection, secondDirection, size),
+      );
+      const center = movePoint(vertex, addPoints(firstDirection, secondDirection), 0.75 * size);
+      const rectangle = createCenteredRectangle(center, { width: size / 2, height: size / 2 });
+      labelBoxes.push({ ...rectangle, shapeId, key, text: '90°' });
+    }
+  }
+  const tickStroke = { color: resolveColor(style.strokeColor, context.scheme), width: tickWidth };
+  const nodes: PathNode[] = [
+    { kind: 'path', commands: cornerCommands, stroke: getMarkStroke(style, context.scheme) },
+    { kind: 'path', commands: tickCommands, stroke: tickStroke },
+  ];
+  return { nodes: nodes.filter(({ commands }) => commands.length > 0), labelBoxes };
+}

@@ -1,0 +1,146 @@
+import type { Point } from '../../figures/figure';
+import { addPoints, getLength, interpolatePoints } from '../../figures/vector';
+import { clipPolyline, clipSegment } from '../clipping';
+import { appendMathNodes } from '../math-nodes';
+import { PALETTES } from '../palette';
+import { createRoundedRectangleCommands } from '../path-commands';
+import {
+  createCenteredRectangle,
+  expandRectangle,
+  getRectangleCenter,
+  isPointInRectangle,
+} from '../rectangle';
+import { getClipRectangle } from '../scene-context';
+import type { SceneContext } from '../scene-context';
+import type { Rectangle, SceneNode } from '../scene-node';
+import type { LabelAnchor } from './anchors';
+import type { LabelText } from './label-text';
+import { doesCrossAnyLine, doesOverlapAny } from './obstacles';
+import type { Obstacles } from './obstacles';
+
+export interface LabelRequest {
+  readonly key: string;
+  readonly label: LabelText;
+  readonly color: string;
+  readonly anchor: LabelAnchor;
+  /** Without a free position: drop the label, let it cover a thin line, or show it regardless. */
+  readonly fallback: 'drop' | 'coverLines' | 'show';
+  /** The user's displacement from the automatic position. */
+  readonly offset?: Point;
+  /** Drawn only together with the label, such as an angle's arc. */
+  readonly buildMarks?: () => readonly SceneNode[];
+}
+
+export interface PlacedLabel {
+  readonly request: LabelRequest;
+  readonly rectangle: Rectangle;
+  readonly coversLine: boolean;
+}
+
+/** The least distance from a label to a line, and to another label. */
+const LINE_CLEARANCE = 2.5;
+const LABEL_CLEARANCE = 4;
+/** A label whose anchor is this far outside the clip rectangle cannot reach into it. */
+export const LABEL_REACH = 56;
+/** A label that was moved further than this is joined to its anchor by a line. */
+const MIN_LEADER_OFFSET = 28;
+const LEADER_WIDTH = 0.75;
+const BACKING_OPACITY = 0.88;
+
+/** Places `requests` in order, so a label is dropped only in favour of more important ones. */
+export function placeLabels(
+  requests: readonly LabelRequest[],
+  obstacles: Obstacles,
+  context: SceneContext,
+): PlacedLabel[] {
+  const visibleArea = expandRectangle(getClipRectangle(context), LABEL_REACH);
+  const occupied = obstacles.labels.slice();
+  const placedLabels: PlacedLabel[] = [];
+  for (const request of requests) {
+    const { anchor, offset } = request;
+    const position = offset ? addPoints(anchor.position, offset) : anchor.position;
+    if (!isPointInRectangle(position, visibleArea)) continue;
+    const placedLabel = placeLabel(request, obstacles, occupied);
+    if (!placedLabel) continue;
+    placedLabels.push(placedLabel);
+    occupied.push(placedLabel.rectangle);
+  }
+  return placedLabels;
+}
+
+function placeLabel(
+  request: LabelRequest,
+  obstacles: Obstacles,
+  occupied: readonly Rectangle[],
+): PlacedLabel | null {
+  const center = findCenter(request, obstacles, occupied);
+  if (!center) return null;
+  const { label, offset } = request;
+  const rectangle = createCenteredRectangle(offset ? addPoints(center, offset) : center, label);
+  const coversLine =
+    doesCrossAnyLine(rectangle, obstacles.lines) || doesOverlapAny(rectangle, obstacles.strips);
+  return { request, rectangle, coversLine };
+}
+
+function findCenter(
+  { anchor, label, fallback, offset }: LabelRequest,
+  obstacles: Obstacles,
+  occupied: readonly Rectangle[],
+): Point | null {
+  let firstCenter: Point | null = null;
+  let coveringCenter: Point | null = null;
+  for (let index = 0; index < anchor.candidateCount; index++) {
+    const center = anchor.getCandidate(index, label);
+    if (!center) continue;
+    firstCenter ??= center;
+    const area = expandRectangle(createCenteredRectangle(center, label), LINE_CLEARANCE);
+    if (doesCrossAnyLine(area, obstacles.outline)) continue;
+    if (doesOverlapAny(expandRectangle(area, LABEL_CLEARANCE - LINE_CLEARANCE), occupied)) continue;
+    if (!doesCrossAnyLine(area, obstacles.lines) && !doesOverlapAny(area, obstacles.strips)) {
+      return center;
+    }
+    coveringCenter ??= center;
+  }
+  if (fallback === 'show' || offset) return coveringCenter ?? firstCenter ?? anchor.position;
+  return fallback === 'coverLines' ? coveringCenter : null;
+}
+
+export function buildLabelNodes(
+  placedLabels: readonly PlacedLabel[],
+  context: SceneContext,
+): SceneNode[] {
+  const nodes: SceneNode[] = [];
+  for (const placedLabel of placedLabels) {
+    const { request, rectangle, coversLine } = placedLabel;
+    if (request.buildMarks) nodes.push(...request.buildMarks());
+    if (request.offset && getLength(request.offset) > MIN_LEADER_OFFSET) {
+      nodes.push(createLeaderNode(placedLabel, context));
+    }
+    if (coversLine) {
+      const commands = createRoundedRectangleCommands(expandRectangle(rectangle, 2), 3);
+      const fill = { color: PALETTES[context.scheme].paper, opacity: BACKING_OPACITY };
+      nodes.push({ kind: 'path', commands, fill });
+    }
+    const { box } = request.label;
+    appendMathNodes(
+      nodes,
+      box,
+      { x: rectangle.left, y: rectangle.top + box.ascent },
+      request.color,
+    );
+  }
+  return nodes;
+}
+
+function createLeaderNode({ request, rectangle }: PlacedLabel, context: SceneContext): SceneNode {
+  const start = request.anchor.position;
+  const center = getRectangleCenter(rectangle);
+  const [entryFraction = 0] =
+    clipSegment(start, center, expandRectangle(rectangle, LABEL_CLEARANCE)) ?? [];
+  const end = interpolatePoints(start, center, entryFraction);
+  return {
+    kind: 'path',
+    commands: clipPolyline([start, end], getClipRectangle(context)),
+    stroke: { color: PALETTES[context.scheme].axis, width: LEADER_WIDTH },
+  };
+}

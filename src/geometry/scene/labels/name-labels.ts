@@ -1,0 +1,145 @@
+import { getBoundsCenter } from '../../figures/bounds';
+import type { Point } from '../../figures/figure';
+import {
+  addPoints,
+  getDistance,
+  getLength,
+  getPerpendicular,
+  normalizeVector,
+  scalePoint,
+  subtractPoints,
+} from '../../figures/vector';
+import { createText } from '../../notation/math-builders';
+import type { MathNode } from '../../notation/math-node';
+import { getOverlayGeometry } from '../../overlays/overlay-geometry';
+import { resolveColor } from '../colors';
+import { PALETTES } from '../palette';
+import { projectPoint, projectRealPoint } from '../scene-context';
+import { createPointAnchor } from './anchors';
+import type { LabelAnchor } from './anchors';
+import { getLabelGap, isInward } from './label-frame';
+import type { LabelFrame } from './label-frame';
+import type { LabelRequest } from './label-layout';
+import { createNameContent, createTypedContent, typesetLabel } from './label-text';
+
+/** STIX Two's letters are smaller than Inter's at the same size. */
+export const SERIF_SCALE = 1.25;
+/** On a polygon with many sides, a side shorter than this many label sizes is not labelled. */
+export const MIN_SIDE_LENGTH_EM = 1.6;
+export const MAX_SIMPLE_VERTEX_COUNT = 6;
+
+const UP_RIGHT: Point = { x: Math.SQRT1_2, y: -Math.SQRT1_2 };
+const DOWN_LEFT: Point = { x: -Math.SQRT1_2, y: Math.SQRT1_2 };
+const DOWN: Point = { x: 0, y: 1 };
+const CENTER_GAP = 7;
+const EXAMPLE_NOTE = 'Example: not to scale';
+const EXAMPLE_NOTE_GAP = 34;
+
+export function requestVertexNames(frame: LabelFrame): LabelRequest[] {
+  const { figure, context } = frame;
+  const { annotationColor, annotationSize } = figure.shape.style;
+  const color = resolveColor(annotationColor, context.scheme);
+  const positions = figure.vertices.map(({ position }) =>
+    projectRealPoint(context.viewport, position),
+  );
+  const minSideLength =
+    positions.length > MAX_SIMPLE_VERTEX_COUNT ? MIN_SIDE_LENGTH_EM * annotationSize : 0;
+  const requests: LabelRequest[] = [];
+  positions.forEach((position, index) => {
+    const previous = positions[(index + positions.length - 1) % positions.length] ?? position;
+    const next = positions[(index + 1) % positions.length] ?? position;
+    if (Math.min(getDistance(position, previous), getDistance(position, next)) < minSideLength)
+      return;
+    const direction = getOutwardDirection(frame, previous, position, next);
+    const request = requestName(frame, {
+      key: `vertex:${index}`,
+      content: createNameContent(figure.vertices[index]?.name ?? ''),
+      anchor: createPointAnchor(position, direction, getLabelGap(frame) + 3),
+      color,
+      fontSize: SERIF_SCALE * annotationSize,
+    });
+    if (request) requests.push(request);
+  });
+  return requests;
+}
+
+/** Along the bisector of a polygon's exterior angle, or away from another figure's middle. */
+function getOutwardDirection(
+  frame: LabelFrame,
+  previous: Point,
+  vertex: Point,
+  next: Point,
+): Point {
+  const { vertices, contours, bounds } = frame.figure;
+  if (vertices.length < 3 || contours[0]?.edges.length !== vertices.length) {
+    const offset = subtractPoints(
+      vertex,
+      projectPoint(frame.context.viewport, getBoundsCenter(bounds)),
+    );
+    return getLength(offset) < 1 ? UP_RIGHT : normalizeVector(offset);
+  }
+  const incoming = normalizeVector(subtractPoints(vertex, previous));
+  const sum = addPoints(incoming, normalizeVector(subtractPoints(vertex, next)));
+  const bisector = getLength(sum) < 1e-6 ? getPerpendicular(incoming) : normalizeVector(sum);
+  return isInward(frame, vertex, bisector) ? scalePoint(bisector, -1) : bisector;
+}
+
+/** The names of the centres that the figure's overlays mark. */
+export function requestCenterNames(frame: LabelFrame): LabelRequest[] {
+  const { figure, context } = frame;
+  const { style, overlays } = figure.shape;
+  if (overlays.length === 0) return [];
+  return getOverlayGeometry(figure).flatMap((overlay) =>
+    overlay.centers.flatMap(
+      ({ name, position }) =>
+        requestName(frame, {
+          key: `center:${name}`,
+          content: createTypedContent(name),
+          anchor: createPointAnchor(
+            projectPoint(context.viewport, position),
+            DOWN_LEFT,
+            CENTER_GAP,
+          ),
+          color: resolveColor(style.overlayColor, context.scheme),
+          fontSize: 1.1 * style.annotationSize,
+        }) ?? [],
+    ),
+  );
+}
+
+/** The note under a figure whose givens do not fix its shape. */
+export function requestExampleNote({ figure, context }: LabelFrame): LabelRequest[] {
+  const override = figure.shape.labelOverrides['example'];
+  if (!figure.isExample || override?.isHidden) return [];
+  const { bounds } = figure;
+  const bottom = projectPoint(context.viewport, { x: getBoundsCenter(bounds).x, y: bounds.minY });
+  const content = createText(override?.text ?? EXAMPLE_NOTE);
+  const fontSize = 0.82 * figure.shape.style.annotationSize;
+  return [
+    {
+      key: 'example',
+      label: typesetLabel(content, 'sans', fontSize, context.measureText),
+      color: PALETTES[context.scheme].textMuted,
+      anchor: createPointAnchor(bottom, DOWN, EXAMPLE_NOTE_GAP),
+      fallback: 'show',
+      offset: override?.offset,
+    },
+  ];
+}
+
+interface Name {
+  readonly key: string;
+  readonly content: MathNode;
+  readonly anchor: LabelAnchor;
+  readonly color: string;
+  readonly fontSize: number;
+}
+
+function requestName({ figure, context }: LabelFrame, name: Name): LabelRequest | null {
+  const { key, anchor, color, fontSize } = name;
+  const override = figure.shape.labelOverrides[key];
+  if (override?.isHidden) return null;
+  const content = override?.text === undefined ? name.content : createNameContent(override.text);
+  const label = typesetLabel(content, 'serif', fontSize, context.measureText);
+  return { key, label, color, anchor, fallback: 'coverLines', offset: override?.offset };
+}

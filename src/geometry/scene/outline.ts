@@ -1,0 +1,187 @@
+import type { Contour, Edge, Point } from '../figures/figure';
+import { RADIANS_PER_DEGREE, getLength, rotateVector } from '../figures/vector';
+import type { Segment } from '../overlays/overlay';
+import { clipPolygon, clipPolyline } from './clipping';
+import {
+  FULL_TURN,
+  appendArc,
+  createCircularArc,
+  createPolygonCommands,
+  getArcPoint,
+} from './path-commands';
+import type { ScreenArc } from './path-commands';
+import {
+  doRectanglesIntersect,
+  expandRectangle,
+  getSegmentRectangle,
+  isPointInRectangle,
+} from './rectangle';
+import { projectPoint, projectRealPoint } from './scene-context';
+import type { Fill, PathCommand, PathNode, Rectangle, Stroke } from './scene-node';
+import type { Viewport } from './viewport';
+
+/** A contour in screen points: from `start`, each step is a line to a point, or an arc. */
+export interface ScreenContour {
+  readonly start: Point;
+  readonly steps: readonly (Point | ScreenArc)[];
+  readonly isClosed: boolean;
+}
+
+export interface OutlineStyle {
+  readonly fill?: Fill;
+  readonly stroke?: Stroke;
+}
+
+/** An outline within this many points of the clip rectangle is drawn whole, with true curves. */
+const UNCLIPPED_MARGIN = 600;
+/** Keeps the caps and joins of a clipped stroke out of view. */
+const STROKE_MARGIN = 16;
+const FLATNESS_TOLERANCE = 0.02;
+const MAX_SUBDIVISION_DEPTH = 40;
+
+export function projectContour(viewport: Viewport, { edges, isClosed }: Contour): ScreenContour {
+  const steps = edges.map((edge) =>
+    edge.kind === 'line' ? projectRealPoint(viewport, edge.end) : projectArc(viewport, edge),
+  );
+  const [firstEdge] = edges;
+  if (firstEdge === undefined) return { start: { x: 0, y: 0 }, steps, isClosed };
+  const start =
+    firstEdge.kind === 'line'
+      ? projectRealPoint(viewport, firstEdge.start)
+      : createArcContour(projectArc(viewport, firstEdge)).start;
+  return { start, steps, isClosed };
+}
+
+export function projectArc(viewport: Viewport, edge: Exclude<Edge, { kind: 'line' }>): ScreenArc {
+  const { pointsPerUnit } = viewport;
+  const center = projectRealPoint(viewport, edge.center);
+  // The y axis flips, so counterclockwise world angles become negative screen angles.
+  if (edge.kind === 'arc') {
+    const startX = edge.start.x.float - edge.center.x.float;
+    const startY = edge.start.y.float - edge.center.y.float;
+    return createCircularArc(
+      center,
+      edge.radius.float * pointsPerUnit,
+      -Math.atan2(startY, startX),
+      -edge.sweepDegrees.float * RADIANS_PER_DEGREE,
+    );
+  }
+  const rotationDegrees = -edge.rotationDegrees.float;
+  return {
+    center,
+    xAxis: rotateVector({ x: edge.semiAxisX.float * pointsPerUnit, y: 0 }, rotationDegrees),
+    yAxis: rotateVector({ x: 0, y: edge.semiAxisY.float * pointsPerUnit }, rotationDegrees),
+    startRadians: 0,
+    sweepRadians: FULL_TURN,
+  };
+}
+
+export function createArcContour(arc: ScreenArc, isClosed = false): ScreenContour {
+  return { start: getArcPoint(arc, arc.startRadians), steps: [arc], isClosed };
+}
+
+export function createSegmentContour(start: Point, end: Point): ScreenContour {
+  return { start, steps: [end], isClosed: false };
+}
+
+export function projectSegment(viewport: Viewport, segment: Segment): ScreenContour {
+  return createSegmentContour(
+    projectPoint(viewport, segment.start),
+    projectPoint(viewport, segment.end),
+  );
+}
+
+/**
+ * Draws `contours`. Skia's coordinates are 32-bit floats and its dashes cost in proportion to the
+ * path's length, so an outline that reaches far beyond `clip` is flattened and clipped here.
+ */
+export function buildOutlineNodes(
+  contours: readonly ScreenContour[],
+  { fill, stroke }: OutlineStyle,
+  clip: Rectangle,
+): PathNode[] {
+  if (contours.length === 0) return [];
+  const unclippedArea = expandRectangle(clip, UNCLIPPED_MARGIN);
+  if (contours.every((contour) => isContourInside(contour, unclippedArea))) {
+    return [{ kind: 'path', commands: createContourCommands(contours), fill, stroke }];
+  }
+  const area = expandRectangle(clip, STROKE_MARGIN);
+  const polylines = contours.map((contour) => flattenContour(contour, area, FLATNESS_TOLERANCE));
+  const nodes: PathNode[] = [];
+  if (fill) {
+    const commands = polylines.flatMap((points) =>
+      createPolygonCommands(clipPolygon(points, area)),
+    );
+    nodes.push({ kind: 'path', commands, fill });
+  }
+  if (stroke) {
+    const dashPeriod = stroke.dash?.reduce((sum, length) => sum + length, 0);
+    const commands = polylines.flatMap((points) => clipPolyline(points, area, dashPeriod));
+    nodes.push({ kind: 'path', commands, stroke });
+  }
+  return nodes.filter((node) => node.commands.length > 0);
+}
+
+function isContourInside({ start, steps }: ScreenContour, area: Rectangle): boolean {
+  return (
+    isPointInRectangle(start, area) &&
+    steps.every((step) =>
+      isArc(step)
+        ? isPointInRectangle(step.center, expandRectangle(area, -getMaxRadius(step)))
+        : isPointInRectangle(step, area),
+    )
+  );
+}
+
+function createContourCommands(contours: readonly ScreenContour[]): PathCommand[] {
+  const commands: PathCommand[] = [];
+  for (const { start, steps, isClosed } of contours) {
+    commands.push(['M', start.x, start.y]);
+    for (const step of steps) {
+      if (isArc(step)) appendArc(commands, step);
+      else commands.push(['L', step.x, step.y]);
+    }
+    if (isClosed) commands.push(['Z']);
+  }
+  return commands;
+}
+
+/** A polyline that follows `contour` within `tolerance` inside `area`, and coarsely outside it. */
+export function flattenContour(
+  contour: ScreenContour,
+  area: Rectangle,
+  tolerance: number,
+): Point[] {
+  const points = [contour.start];
+  for (const step of contour.steps) {
+    if (isArc(step)) flattenArc(points, step, area, tolerance);
+    else points.push(step);
+  }
+  return points;
+}
+
+function flattenArc(points: Point[], arc: ScreenArc, area: Rectangle, tolerance: number): void {
+  const radius = getMaxRadius(arc);
+
+  function appendPart(start: Point, startRadians: number, sweep: number, depth: number): Point {
+    const end = getArcPoint(arc, startRadians + sweep);
+    const sagitta = 2 * radius * Math.sin(sweep / 4) ** 2;
+    const isFlat = sagitta <= tolerance || depth === MAX_SUBDIVISION_DEPTH;
+    if (isFlat || !doRectanglesIntersect(getSegmentRectangle(start, end, sagitta), area)) {
+      points.push(end);
+      return end;
+    }
+    const middle = appendPart(start, startRadians, sweep / 2, depth + 1);
+    return appendPart(middle, startRadians + sweep / 2, sweep / 2, depth + 1);
+  }
+
+  appendPart(getArcPoint(arc, arc.startRadians), arc.startRadians, arc.sweepRadians, 0);
+}
+
+function getMaxRadius({ xAxis, yAxis }: ScreenArc): number {
+  return Math.max(getLength(xAxis), getLength(yAxis));
+}
+
+function isArc(step: Point | ScreenArc): step is ScreenArc {
+  return 'center' in step;
+}

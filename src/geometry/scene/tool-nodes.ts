@@ -1,0 +1,164 @@
+import type { Real } from '../exact/real';
+import type { Point, RealPoint } from '../figures/figure';
+import { getRealDistance } from '../figures/real-vector';
+import {
+  getDistance,
+  getDotProduct,
+  getMidpoint,
+  movePoint,
+  normalizeVector,
+  scalePoint,
+  subtractPoints,
+} from '../figures/vector';
+import { DEFAULT_STYLE } from '../model/shape';
+import { createRow, createSymbol, createText } from '../notation/math-builders';
+import { getAxisStrips } from './axes';
+import { FILL_OPACITY } from './colors';
+import { createSegmentAnchor } from './labels/anchors';
+import type { LabelAnchor } from './labels/anchors';
+import { getUpwardNormal } from './labels/annotation-geometry';
+import { buildLabelNodes, placeLabels } from './labels/label-layout';
+import type { LabelRequest } from './labels/label-layout';
+import { createValueContent, typesetLabel } from './labels/label-text';
+import { createLineObstacles } from './labels/obstacles';
+import { createDashedStroke, createDotNode } from './marks';
+import { buildOutlineNodes, createSegmentContour } from './outline';
+import type { ScreenContour } from './outline';
+import { PALETTES } from './palette';
+import { createCircleCommands } from './path-commands';
+import { isPointInRectangle } from './rectangle';
+import { getClipRectangle, projectRealPoint } from './scene-context';
+import type { SceneContext } from './scene-context';
+import type { Rectangle, SceneNode } from './scene-node';
+
+const FONT_SIZE = DEFAULT_STYLE.annotationSize;
+const LABEL_GAP = 7;
+/** Only the latest edges of a long polyline show their lengths. */
+const MAX_LENGTH_LABEL_COUNT = 24;
+const MIN_LABELLED_LENGTH = 12;
+
+/** The polygon being tapped out, with its edge lengths. The first point is the one that closes it. */
+export function buildDrawPreview(points: readonly RealPoint[], context: SceneContext): SceneNode[] {
+  const positions = points.map((point) => projectRealPoint(context.viewport, point));
+  const [first] = positions;
+  const last = positions[positions.length - 1];
+  if (!first || !last) return [];
+  const { accent, paper } = PALETTES[context.scheme];
+  const clip = getClipRectangle(context);
+  const polyline: ScreenContour = { start: first, steps: positions.slice(1), isClosed: false };
+  const canClose = points.length >= 3;
+  const closingEdge = canClose ? [createSegmentContour(last, first)] : [];
+  const nodes: SceneNode[] = [
+    ...buildOutlineNodes([polyline], { fill: { color: accent, opacity: FILL_OPACITY } }, clip),
+    ...buildOutlineNodes(closingEdge, { stroke: createDashedStroke(accent, 1.25, [2.5, 4]) }, clip),
+    ...buildOutlineNodes(
+      [polyline],
+      { stroke: { color: accent, width: DEFAULT_STYLE.strokeWidth } },
+      clip,
+    ),
+  ];
+  positions.forEach((position, index) => {
+    if (!isPointInRectangle(position, clip)) return;
+    const isClosingPoint = index === 0 && canClose;
+    nodes.push({
+      kind: 'path',
+      commands: createCircleCommands(position, isClosingPoint ? 9 : 4.5),
+      fill: { color: index === positions.length - 1 ? accent : paper },
+      stroke: { color: accent, width: 2.25 },
+    });
+  });
+  const requests = requestEdgeLengths(points.slice(-MAX_LENGTH_LABEL_COUNT - 1), context);
+  return nodes.concat(buildToolLabels(requests, [polyline], [], context));
+}
+
+/** The latest edge first, since it matters most. */
+function requestEdgeLengths(points: readonly RealPoint[], context: SceneContext): LabelRequest[] {
+  const { viewport, displayOptions, measureText } = context;
+  const middle = points
+    .map((point) => projectRealPoint(viewport, point))
+    .reduce((sum, position) => movePoint(sum, position, 1 / points.length), { x: 0, y: 0 });
+  const requests: LabelRequest[] = [];
+  points.forEach((point, index) => {
+    const previousPoint = points[index - 1];
+    if (!previousPoint) return;
+    const start = projectRealPoint(viewport, previousPoint);
+    const end = projectRealPoint(viewport, point);
+    if (getDistance(start, end) < MIN_LABELLED_LENGTH) return;
+    const content = createValueContent(
+      getRealDistance(previousPoint, point),
+      'length',
+      displayOptions,
+    );
+    requests.unshift({
+      key: `edge:${index}`,
+      label: typesetLabel(content, 'sansMedium', FONT_SIZE, measureText),
+      color: PALETTES[context.scheme].text,
+      anchor: createOuterAnchor(start, end, middle),
+      fallback: 'coverLines',
+    });
+  });
+  return requests;
+}
+
+/** The Coordinates tool's points and, with two, their segment, its midpoint, Δx and Δy. */
+export function buildPointPair(
+  points: readonly RealPoint[],
+  labelBoxes: readonly Rectangle[],
+  context: SceneContext,
+): SceneNode[] {
+  const { viewport, displayOptions, measureText } = context;
+  const color = PALETTES[context.scheme].overlay;
+  const clip = getClipRectangle(context);
+  const buildDot = (center: Point, radius: number): SceneNode[] =>
+    isPointInRectangle(center, clip) ? [createDotNode(center, radius, color)] : [];
+  const dots = points.flatMap((point) => buildDot(projectRealPoint(viewport, point), 7.5));
+  const [from, to] = points;
+  if (!from || !to) return dots;
+
+  const start = projectRealPoint(viewport, from);
+  const end = projectRealPoint(viewport, to);
+  const corner = { x: start.x, y: end.y };
+  const middle = getMidpoint(start, end);
+  const requestDelta = (axis: string, delta: Real, legEnd: Point): LabelRequest[] => {
+    if (delta.isZero()) return [];
+    const symbol = createRow(createText('Δ'), createSymbol(axis));
+    const content = createValueContent(delta, 'length', displayOptions, symbol);
+    const label = typesetLabel(content, 'sansMedium', FONT_SIZE, measureText);
+    const anchor = createOuterAnchor(corner, legEnd, middle);
+    return [{ key: axis, label, color, anchor, fallback: 'show' }];
+  };
+  const requests = [
+    ...requestDelta('x', to.x.subtract(from.x), end),
+    ...requestDelta('y', to.y.subtract(from.y), start),
+  ];
+  const segment = createSegmentContour(start, end);
+  const legs: ScreenContour = { start, steps: [corner, end], isClosed: false };
+  return [
+    ...buildOutlineNodes([legs], { stroke: createDashedStroke(color, 1.5, [2.4, 3.2]) }, clip),
+    ...buildOutlineNodes([segment], { stroke: { color, width: 3 } }, clip),
+    ...buildDot(middle, 4),
+    ...dots,
+    ...buildToolLabels(requests, [segment, legs], labelBoxes, context),
+  ];
+}
+
+/** Beside a segment, on the side that faces away from `innerPoint`. */
+function createOuterAnchor(start: Point, end: Point, innerPoint: Point): LabelAnchor {
+  const normal = getUpwardNormal(normalizeVector(subtractPoints(end, start)));
+  const isInward = getDotProduct(normal, subtractPoints(innerPoint, start)) > 0.01;
+  return createSegmentAnchor(start, end, isInward ? scalePoint(normal, -1) : normal, LABEL_GAP);
+}
+
+function buildToolLabels(
+  requests: readonly LabelRequest[],
+  contours: readonly ScreenContour[],
+  labels: readonly Rectangle[],
+  context: SceneContext,
+): SceneNode[] {
+  const outline = createLineObstacles(contours, getClipRectangle(context));
+  const strips = getAxisStrips(context);
+  return buildLabelNodes(
+    placeLabels(requests, { outline, labels, lines: [], strips }, context),
+    context,
+  );
+}
