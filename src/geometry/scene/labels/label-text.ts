@@ -4,11 +4,11 @@ import { getUnitText } from '../../input/units';
 import type { DisplayOptions } from '../../model/display-options';
 import { layoutMath } from '../../notation/layout';
 import type { MathBox } from '../../notation/math-box';
-import { createOperator, createRow, createSymbol, createText } from '../../notation/math-builders';
+import { createRow, createSymbol, createText } from '../../notation/math-builders';
 import type { MathNode } from '../../notation/math-node';
 import { formatMathAsText } from '../../notation/plain-text';
 import type { Dimension } from '../../results/measurement';
-import { formatLabelValue } from '../../results/value-format';
+import { createRelation, formatLabelValue } from '../../results/value-format';
 import type { FontKey, MeasureText } from '../text-metrics';
 
 /** A typeset label. `height` is that of its digits and capitals, which looks centred. */
@@ -54,7 +54,7 @@ export function createValueContent(
   const { node, isRounded } = formatLabelValue(value, dimension, options);
   const unitText = getUnitText(options.unit, dimension);
   const quantity = unitText === '' ? node : createRow(node, createText(` ${unitText}`));
-  return symbol ? createRow(symbol, createOperator(isRounded ? '≈' : '='), quantity) : quantity;
+  return symbol ? createRelation(symbol, { node: quantity, isRounded }) : quantity;
 }
 
 /** An italic name whose trailing digits are a subscript, as in A₁. */
