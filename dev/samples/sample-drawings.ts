@@ -7,7 +7,7 @@ import {
   type ShapeTransform,
   type StoredPoint,
 } from '../../src/geometry/model/shape';
-import { withThumbnailFileName } from '../../src/store/library/thumbnail-files';
+import { withThumbnailFileName } from '../../src/store/persistence/thumbnail-files';
 import { getRecordKey } from '../../src/store/persistence/drawing-repository';
 import type { KeyValueStorage } from '../../src/store/services/services';
 

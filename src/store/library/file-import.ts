@@ -4,7 +4,7 @@ import { createCopyTitle } from '../persistence/title';
 import type { PickedFile } from '../services/services';
 import { hasDrawing, publishEntries, type Library } from './library';
 import { getTitles } from './library-actions';
-import { withThumbnailFileName } from './thumbnail-files';
+import { withThumbnailFileName } from '../persistence/thumbnail-files';
 
 const BYTES_PER_MEGABYTE = 1_000_000;
 

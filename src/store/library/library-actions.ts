@@ -2,7 +2,7 @@ import { createDrawing, type Drawing } from '../../geometry/model/drawing';
 import { createCopyTitle, normalizeTitle } from '../persistence/title';
 import { publishEntries, requireDrawing, type Library } from './library';
 import { saveDrawings, stageDrawing, stageNewDrawing } from './saving';
-import { removeThumbnail } from './thumbnail-files';
+import { removeThumbnail } from '../persistence/thumbnail-files';
 
 /** Returns the new id at once. The drawing can be opened before it is written, or if that fails. */
 export function addDrawing(

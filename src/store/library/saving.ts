@@ -1,6 +1,6 @@
 import type { Drawing } from '../../geometry/model/drawing';
 import { hasDrawing, publishEntries, type Library } from './library';
-import { removeThumbnail, withThumbnailFileName } from './thumbnail-files';
+import { removeThumbnail, withThumbnailFileName } from '../persistence/thumbnail-files';
 
 /** Marks a new version as unsaved. It is ignored when the drawing has been deleted. */
 export function stageDrawing(library: Library, drawing: Drawing): void {

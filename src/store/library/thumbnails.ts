@@ -2,7 +2,7 @@ import type { ColorScheme } from '../../geometry/scene/palette';
 import { buildThumbnailScene } from '../../geometry/scene/thumbnail';
 import type { ScenePainter } from '../services/skia/scene-painter';
 import { requireDrawing, type Library } from './library';
-import { getSchemeFileName, removeThumbnail } from './thumbnail-files';
+import { getSchemeFileName, removeThumbnail } from '../persistence/thumbnail-files';
 
 /** Pixels per point: sharp on a 3× screen. */
 const THUMBNAIL_SCALE = 3;

@@ -11,6 +11,7 @@ import {
 } from '../../geometry/model/drawing';
 import { MAX_SHAPE_COUNT, MAX_ZOOM, MIN_ZOOM } from '../../geometry/model/limits';
 import { idSchema, shapeSchema } from './shape-schema';
+import { withThumbnailFileName } from './thumbnail-files';
 import { getTitleError } from './title';
 
 const MAX_PAN = 1e9;
@@ -60,6 +61,6 @@ export function parseDrawing(value: unknown): ParsedDrawing {
   if (hasUnknownVersion(value)) return { status: 'unknownVersion' };
   const result = drawingSchema.safeParse(value);
   return result.success
-    ? { status: 'valid', drawing: result.data }
+    ? { status: 'valid', drawing: withThumbnailFileName(result.data) }
     : { status: 'corrupt', path: result.error.issues[0]?.path.join('.') ?? '' };
 }
