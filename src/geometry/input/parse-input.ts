@@ -160,7 +160,7 @@ function acceptComponentOperator(parser: ExpressionParser): Component['operator'
   const isHyphen =
     previousToken?.kind === 'unit' &&
     previousToken.name === 'prime' &&
-    parser.peekToken()?.source === '-';
+    parser.peekToken()?.source.length === 1;
   if (parser.acceptToken('−')) return isHyphen ? null : '−';
   return parser.acceptToken('+') ? '+' : null;
 }

@@ -67,10 +67,15 @@ export function roundToStoredValue(value: number, decimalCount: number): string 
 
 /** The text that a field shows for `value`. */
 export function formatStoredValue(value: StoredValue, decimalSeparator: DecimalSeparator): string {
-  if (typeof value === 'string') return value.replace(/\./g, decimalSeparator).replace(/-/g, '−');
+  if (typeof value === 'string') return localizeText(value, decimalSeparator);
   const options = { precision: APPROXIMATE_FIELD_PRECISION, decimalSeparator };
   const { text } = formatDecimal(Real.fromFloat(value), options);
   return text.includes(decimalSeparator) ? text.replace(/[.,]?0+$/, '') : text;
+}
+
+/** The point of an abbreviation such as "ft." is not a decimal separator. */
+function localizeText(text: string, decimalSeparator: DecimalSeparator): string {
+  return text.replace(/(^|[^a-z])\./gi, `$1${decimalSeparator}`).replace(/-/g, '−');
 }
 
 /** Converts exactly, unless `value` is approximate. */

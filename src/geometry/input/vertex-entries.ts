@@ -81,11 +81,11 @@ function splitRows(text: string, separator: DecimalSeparator): string[] {
   return line !== undefined && lines.length === 1 ? splitLine(line, separator) : lines;
 }
 
-/** Splits "0,0; 4,0", "0 0, 4 0", "0,0 4,0" or "0, 0, 4, 0" into pairs. */
+/** Splits "0,0; 4,0", "0 0, 4 0", "0,0 4,0" or "0, 0, 4, 0" into pairs, but not "1 1/2, 2 3/4". */
 function splitLine(line: string, separator: DecimalSeparator): string[] {
   const candidates = [
     { rows: splitAndTrim(line, /;/), pairPattern: /[,\s]/ },
-    { rows: splitAndTrim(line, /,/), pairPattern: /\s/ },
+    { rows: splitAndTrim(line, /,/), pairPattern: /^(?![-−]?\d+ \d+\/\d+$).*\s/ },
     { rows: splitAndTrim(line, /,?\s+/), pairPattern: /^[^,]+,[^,]+$/ },
   ];
   // With a decimal comma, "1,5 2,5" and "1,5; 2,5" are each one point.
@@ -108,6 +108,6 @@ function splitAndTrim(text: string, separator: RegExp): string[] {
 
 function createRowEntry(row: string): VertexEntry {
   const nameMatch = LEADING_NAME_PATTERN.exec(row);
-  const text = row.slice(nameMatch?.[0].length ?? 0).replace(/[,;]$/, '');
+  const text = row.slice(nameMatch?.[0].length ?? 0).replace(/([,;|\s].+)[,;]$/, '$1');
   return { name: nameMatch?.[1] ?? null, text };
 }

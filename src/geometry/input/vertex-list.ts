@@ -18,7 +18,8 @@ const MAX_TEXT_LENGTH = 2.5 * MAX_EXPRESSION_LENGTH * MAX_POLYGON_VERTEX_COUNT;
 const MAX_COORDINATE = Real.fromInteger(MAX_LENGTH);
 const TOO_MANY_VERTICES_MESSAGE = 'A polygon can have at most 1,000 vertices';
 const AXIS_LABEL_PATTERN = /"?\b[xy]"?\s*[:=]\s*/gi;
-const QUOTED_NUMBER_PATTERN = /"([-−\d][\d.,]*)"/g;
+/** A spreadsheet quotes a number that has a decimal comma. */
+const CSV_ROW_PATTERN = /^("[^"]+"|[-−\d.]+)[,;\t] ?("[^"]+"|[-−\d.]+)$/;
 /** Separators that cannot be part of a value, in order of precedence. */
 const DEFINITE_SEPARATORS = [/\s*[\t;|]\s*/, /,\s+/];
 /** A comma can also be a decimal separator, and a space part of a mixed number or a sum. */
@@ -50,7 +51,7 @@ export function parseVertexList(
 }
 
 function parseVertex(entry: VertexEntry, index: number, context: ListContext): StoredPoint {
-  const text = entry.text.replace(AXIS_LABEL_PATTERN, '').replace(QUOTED_NUMBER_PATTERN, '$1');
+  const text = removeQuotes(entry.text.replace(AXIS_LABEL_PATTERN, ''));
   const definiteSeparator = DEFINITE_SEPARATORS.find((separator) => separator.test(text));
   const separators = definiteSeparator
     ? [definiteSeparator]
@@ -68,6 +69,11 @@ function parseVertex(entry: VertexEntry, index: number, context: ListContext): S
   }
   const fallback = 'Give two coordinates, such as (1.5, 2) or (1,5; 2)';
   throw new InputError(`Point ${entry.name ?? index + 1}: ${message ?? fallback}`);
+}
+
+function removeQuotes(text: string): string {
+  const [, x, y] = CSV_ROW_PATTERN.exec(text) ?? [];
+  return x === undefined || y === undefined ? text : `${x};${y}`.replace(/"/g, '');
 }
 
 function parseCoordinate(text: string, context: ListContext): string {
