@@ -12,7 +12,6 @@ interface ChoiceRowProps {
   /** A second line, which is also part of the accessible name. */
   readonly description?: string;
   readonly leadingContent?: ReactNode;
-  readonly role?: 'radio' | 'checkbox';
   readonly isSelected: boolean;
   readonly isDisabled?: boolean;
   readonly onPress: () => void;
@@ -23,7 +22,6 @@ export function ChoiceRow({
   label,
   description,
   leadingContent,
-  role = 'radio',
   isSelected,
   isDisabled = false,
   onPress,
@@ -31,7 +29,7 @@ export function ChoiceRow({
   const enabledColor = isSelected ? 'accent' : 'text';
   return (
     <Touchable
-      role={role}
+      role="radio"
       label={description ? `${label}, ${description}` : label}
       aria-checked={isSelected}
       disabled={isDisabled}

@@ -1,0 +1,63 @@
+import type { LucideIcon } from 'lucide-react-native';
+import type { ReactElement } from 'react';
+import { ScrollView, StyleSheet, View } from 'react-native';
+
+import { useEditor } from '../canvas/editor-context';
+import { AppText } from '../ui/app-text';
+import { Icon } from '../ui/icon';
+import { SPACING } from '../ui/tokens';
+import { Touchable } from '../ui/touchable';
+import { FloatingCard } from './floating-card';
+
+export interface BarAction {
+  readonly label: string;
+  readonly icon: LucideIcon;
+  readonly onPress: () => void;
+  readonly isDestructive?: boolean;
+}
+
+interface ActionBarProps {
+  /** The accessible name: what the actions apply to. */
+  readonly label: string;
+  readonly actions: readonly BarAction[];
+}
+
+/** Floating actions. During a drag the bar is invisible but keeps its space. */
+export function ActionBar({ label, actions }: ActionBarProps): ReactElement {
+  const isDragging = useEditor((state) => state.drag !== null);
+  return (
+    <View style={[styles.area, isDragging && styles.hidden]}>
+      <FloatingCard role="toolbar" aria-label={label} style={styles.card}>
+        <ScrollView horizontal bounces={false} contentContainerStyle={styles.content}>
+          {actions.map((action) => (
+            <Touchable
+              key={action.label}
+              label={action.label}
+              onPress={action.onPress}
+              style={styles.action}
+            >
+              <Icon icon={action.icon} size={20} color={action.isDestructive ? 'danger' : 'text'} />
+              <AppText variant="small" color={action.isDestructive ? 'danger' : 'textMuted'}>
+                {action.label}
+              </AppText>
+            </Touchable>
+          ))}
+        </ScrollView>
+      </FloatingCard>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  area: {
+    flexDirection: 'row',
+    justifyContent: 'center',
+    paddingBottom: SPACING.sm,
+    paddingHorizontal: SPACING.xs,
+    pointerEvents: 'box-none',
+  },
+  hidden: { opacity: 0, pointerEvents: 'none' },
+  card: { flexShrink: 1 },
+  content: { paddingHorizontal: 2 },
+  action: { alignItems: 'center', gap: 2, paddingHorizontal: 6, paddingVertical: 6 },
+});

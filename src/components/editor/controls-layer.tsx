@@ -1,0 +1,71 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { useEditor } from '../canvas/editor-context';
+import { SaveErrorBanner } from '../shell/save-error-banner';
+import { MAX_CONTENT_WIDTH, SPACING } from '../ui/tokens';
+import { useIsWideLayout } from '../ui/use-is-wide-layout';
+import { EmptyCanvasCard } from './empty-canvas-card';
+import { GestureHint } from './gesture-hint';
+import { NoticeBanner } from './notice-banner';
+import { PanelDock } from './panel-dock';
+import type { PanelDockProps } from './panel-dock';
+import { SelectionBar } from './selection-bar';
+import { useVisibleAreaLayout } from './use-visible-area-layout';
+import { ViewControls } from './view-controls';
+
+/** Everything that floats over the canvas. Touches between the controls reach the canvas. */
+export function ControlsLayer(dockProps: PanelDockProps): ReactElement {
+  const isWide = useIsWideLayout();
+  const safeArea = useSafeAreaInsets();
+  const handleVisibleAreaLayout = useVisibleAreaLayout();
+  const isToolOpen = useEditor((state) => state.panel !== 'results');
+  const hasSelection = useEditor((state) => state.selectedShapeId !== null);
+  const isEmpty = useEditor((state) => state.drawing.shapes.length === 0);
+
+  const hasPanel = isToolOpen || hasSelection;
+  const isIdle = !isToolOpen && !dockProps.isResultsExpanded;
+  const wideInsets = {
+    paddingBottom: safeArea.bottom,
+    paddingRight: hasPanel ? 0 : safeArea.right,
+  };
+  return (
+    <View style={[styles.fill, isWide && styles.row]}>
+      <View style={[styles.fill, isWide && wideInsets]}>
+        <ViewControls />
+        <View onLayout={handleVisibleAreaLayout} style={styles.fill}>
+          {isIdle && isEmpty && <EmptyCanvasCard />}
+          <View style={styles.messageArea}>
+            <View style={styles.messages}>
+              <SaveErrorBanner />
+              <NoticeBanner />
+              {isIdle && !isEmpty && <GestureHint />}
+            </View>
+          </View>
+        </View>
+        {isIdle && hasSelection && <SelectionBar />}
+      </View>
+      {hasPanel && <PanelDock {...dockProps} />}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  fill: { flex: 1, pointerEvents: 'box-none' },
+  row: { flexDirection: 'row' },
+  messageArea: {
+    position: 'absolute',
+    top: SPACING.sm,
+    left: SPACING.md,
+    right: SPACING.md,
+    alignItems: 'center',
+    pointerEvents: 'box-none',
+  },
+  messages: {
+    width: '100%',
+    maxWidth: MAX_CONTENT_WIDTH,
+    gap: SPACING.sm,
+    pointerEvents: 'box-none',
+  },
+});

@@ -1,0 +1,113 @@
+import Eraser from 'lucide-react-native/icons/eraser';
+import Eye from 'lucide-react-native/icons/eye';
+import Grid3x3 from 'lucide-react-native/icons/grid-3x3';
+import Pencil from 'lucide-react-native/icons/pencil';
+import Pi from 'lucide-react-native/icons/pi';
+import Ruler from 'lucide-react-native/icons/ruler';
+import Shapes from 'lucide-react-native/icons/shapes';
+import type { ReactElement } from 'react';
+
+import { renameDrawing } from '../../store/editor/drawing-actions';
+import { clearShapes } from '../../store/editor/shape-actions';
+import { getTitleError } from '../../store/persistence/title';
+import { useEditor, useEditorStore } from '../canvas/editor-context';
+import { BACKGROUND_LABELS, UNIT_LABELS } from '../settings/option-labels';
+import { ActionMenu } from '../ui/action-menu';
+import { ConfirmDialog } from '../ui/confirm-dialog';
+import { PromptDialog } from '../ui/prompt-dialog';
+import {
+  LABEL_VISIBILITY_CHOICES,
+  LabelVisibilitySheet,
+  PaperSheet,
+  PI_CHOICES,
+  PiValueSheet,
+} from './drawing-option-sheets';
+import { ShapesSheet } from './shapes-sheet';
+import { UnitSheet } from './unit-sheet';
+
+export type MenuPage =
+  'actions' | 'rename' | 'paper' | 'unit' | 'piValue' | 'labelVisibility' | 'shapes' | 'clear';
+
+interface DrawingMenuProps {
+  readonly page: MenuPage;
+  /** Null closes the menu. */
+  readonly onPageChange: (page: MenuPage | null) => void;
+}
+
+/** The header's menu, and the sheet or dialog that each of its rows opens. */
+export function DrawingMenu({ page, onPageChange }: DrawingMenuProps): ReactElement {
+  const store = useEditorStore();
+  const title = useEditor((state) => state.drawing.title);
+  const closeMenu = (): void => onPageChange(null);
+  switch (page) {
+    case 'actions':
+      return <MenuActions onPageChange={onPageChange} />;
+    case 'rename':
+      return (
+        <PromptDialog
+          title="Rename drawing"
+          fieldLabel="Title"
+          initialText={title}
+          validateText={getTitleError}
+          onSubmit={(text) => renameDrawing(store, text)}
+          onClose={closeMenu}
+        />
+      );
+    case 'paper':
+      return <PaperSheet onClose={closeMenu} />;
+    case 'unit':
+      return <UnitSheet onClose={closeMenu} />;
+    case 'piValue':
+      return <PiValueSheet onClose={closeMenu} />;
+    case 'labelVisibility':
+      return <LabelVisibilitySheet onClose={closeMenu} />;
+    case 'shapes':
+      return <ShapesSheet onClose={closeMenu} />;
+    case 'clear':
+      return (
+        <ConfirmDialog
+          title="Clear the canvas?"
+          message="This removes every shape. Undo brings them back."
+          confirmLabel="Clear canvas"
+          onConfirm={() => clearShapes(store)}
+          onClose={closeMenu}
+        />
+      );
+  }
+}
+
+function MenuActions({ onPageChange }: Pick<DrawingMenuProps, 'onPageChange'>): ReactElement {
+  const drawing = useEditor((state) => state.drawing);
+  const rows = [
+    { page: 'shapes', label: 'Shapes', icon: Shapes, valueText: String(drawing.shapes.length) },
+    {
+      page: 'paper',
+      label: 'Paper',
+      icon: Grid3x3,
+      valueText: BACKGROUND_LABELS[drawing.background],
+    },
+    { page: 'unit', label: 'Unit', icon: Ruler, valueText: UNIT_LABELS[drawing.unit] },
+    { page: 'piValue', label: 'Use π as', icon: Pi, valueText: PI_CHOICES[drawing.piValue].label },
+    {
+      page: 'labelVisibility',
+      label: 'Values on the figure',
+      icon: Eye,
+      valueText: LABEL_VISIBILITY_CHOICES[drawing.labelVisibility].label,
+    },
+    { page: 'rename', label: 'Rename', icon: Pencil },
+    {
+      page: 'clear',
+      label: 'Clear',
+      icon: Eraser,
+      isDestructive: true,
+      isDisabled: drawing.shapes.length === 0,
+    },
+  ] as const;
+  return (
+    <ActionMenu
+      title={drawing.title}
+      actions={rows.map(({ page, ...row }) => ({ ...row, onPress: () => onPageChange(page) }))}
+      onClose={() => onPageChange(null)}
+    />
+  );
+}

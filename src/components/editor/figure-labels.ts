@@ -1,0 +1,36 @@
+import type { Figure } from '../../geometry/figures/figure';
+import { findMeasurement } from '../../geometry/results/figure-measurements';
+
+const VERTEX_KEY_PREFIX = 'vertex:';
+
+/** A label that a figure can show. */
+export interface FigureLabel {
+  /** The key in `shape.labelOverrides`. */
+  readonly key: string;
+  readonly title: string;
+  /** The vertex that the label names, or null for a measurement's label. */
+  readonly vertexIndex: number | null;
+}
+
+export function describeLabel(figure: Figure, key: string): FigureLabel {
+  if (!key.startsWith(VERTEX_KEY_PREFIX)) {
+    return { key, title: findMeasurement(figure, key)?.label ?? 'Label', vertexIndex: null };
+  }
+  const vertexIndex = Number(key.slice(VERTEX_KEY_PREFIX.length));
+  return { key, title: `Vertex ${figure.vertices[vertexIndex]?.name ?? ''}`, vertexIndex };
+}
+
+/** The keys of the figure's labels, hidden ones included: measurements first, then vertices. */
+export function getLabelKeys(figure: Figure): readonly string[] {
+  const { givens, labelOverrides } = figure.shape;
+  const measurementKeys = figure.annotations
+    .filter(({ key, isPrimary }) => isPrimary || key in givens || key in labelOverrides)
+    .map(({ key }) => key);
+  const vertexKeys = figure.vertices.map((_, index) => `${VERTEX_KEY_PREFIX}${index}`);
+  return [...new Set([...measurementKeys, ...vertexKeys])];
+}
+
+/** The name of the edge that starts at vertex `index`, such as "Side AB". */
+export function getSideTitle({ vertices }: Figure, index: number): string {
+  return `Side ${vertices[index]?.name ?? ''}${vertices[(index + 1) % vertices.length]?.name ?? ''}`;
+}

@@ -1,0 +1,66 @@
+import type { Figure } from '../../geometry/figures/figure';
+import type { EditorState } from '../../store/editor/editor-state';
+
+export interface GestureHintDefinition {
+  /** The key in the `dismissedHints` preference. */
+  readonly key: string;
+  readonly message: string;
+  readonly isRelevant: (selectedFigure: Figure | null) => boolean;
+  /** True while the user performs the gesture, which dismisses its hint. */
+  readonly isPerformed?: (state: EditorState) => boolean;
+}
+
+/** In order of priority. */
+export const GESTURE_HINTS: readonly GestureHintDefinition[] = [
+  {
+    key: 'dragHandle',
+    message: 'Drag a handle to reshape',
+    isRelevant: (figure) => figure?.shape.mode === 'free' && figure.handles.length > 0,
+    isPerformed: ({ drag }) => drag?.label === 'Reshape',
+  },
+  {
+    key: 'moveShape',
+    message: 'Drag the shape to move it',
+    isRelevant: (figure) => figure !== null,
+    isPerformed: ({ drag }) => drag?.label === 'Move',
+  },
+  {
+    key: 'tapEdge',
+    message: 'Tap a side or corner to edit it',
+    isRelevant: (figure) => figure?.shape.mode === 'free' && figure.shape.type === 'polygon',
+    isPerformed: ({ selectedElement }) => selectedElement !== null && 'index' in selectedElement,
+  },
+  {
+    key: 'rotateShape',
+    message: 'Drag the round arrow to rotate',
+    isRelevant: (figure) => figure !== null && figure.vertices.length > 1,
+    isPerformed: ({ drag }) => drag?.label === 'Rotate',
+  },
+  {
+    key: 'moveLabel',
+    message: 'Tap a label to change it, drag to move it',
+    isRelevant: (figure) => figure !== null && figure.annotations.length > 0,
+    isPerformed: ({ drag, selectedElement }) =>
+      drag?.label === 'Move label' || selectedElement?.kind === 'label',
+  },
+  {
+    key: 'selectShape',
+    message: 'Tap a shape to see its measurements',
+    isRelevant: (figure) => figure === null,
+    isPerformed: ({ selectedShapeId }) => selectedShapeId !== null,
+  },
+  {
+    key: 'pinch',
+    message: 'Pinch to zoom, two fingers to pan',
+    isRelevant: (figure) => figure === null,
+  },
+];
+
+export function findGestureHint(
+  selectedFigure: Figure | null,
+  dismissedKeys: readonly string[],
+): GestureHintDefinition | undefined {
+  return GESTURE_HINTS.find(
+    (hint) => !dismissedKeys.includes(hint.key) && hint.isRelevant(selectedFigure),
+  );
+}

@@ -1,0 +1,83 @@
+import { useState } from 'react';
+import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+import ColorPicker, { HueSlider, Panel1 } from 'reanimated-color-picker';
+
+import type { ShapeStyle } from '../../geometry/model/shape';
+import { getActiveStyle } from '../../store/editor/selectors';
+import { previewStyle, setStyle } from '../../store/editor/style-actions';
+import { useEditor, useEditorStore } from '../canvas/editor-context';
+import { useCommittedFigure } from '../editor/use-committed-figure';
+import { Chip } from '../ui/chip';
+import { PromptDialog } from '../ui/prompt-dialog';
+import { MIN_TOUCH_SIZE, RADII, SPACING } from '../ui/tokens';
+import { useBackAction } from '../ui/use-back-action';
+import { COLOR_LABELS, createColorPatch, getStyleColor, parseHexColor } from './style-colors';
+import type { ColorKey } from './style-colors';
+import { SwatchRow } from './swatch-row';
+import { PanelBody, ToolPanel } from './tool-panel';
+
+const THUMB_SIZE = 28;
+
+interface ColorPageProps {
+  readonly colorKey: ColorKey;
+  /** Returns to the Style panel's tabs. */
+  readonly onClose: () => void;
+}
+
+/** The Style panel's custom colour picker. A drag previews the colour and its release commits it. */
+export function ColorPage({ colorKey, onClose }: ColorPageProps): ReactElement {
+  const store = useEditorStore();
+  const nextStyle = useEditor((state) => state.nextStyle);
+  const committedStyle = useCommittedFigure()?.shape.style ?? nextStyle;
+  const displayedColor = useEditor((state) => getStyleColor(getActiveStyle(state), colorKey));
+  const [isTyping, setIsTyping] = useState(false);
+  useBackAction(onClose);
+
+  function createPatch(hexText: string): Partial<ShapeStyle> {
+    const color = parseHexColor(hexText);
+    return color === null ? {} : createColorPatch(committedStyle, colorKey, color);
+  }
+
+  return (
+    <ToolPanel
+      title={COLOR_LABELS[colorKey]}
+      headerControls={<Chip label={displayedColor} onPress={() => setIsTyping(true)} />}
+      onClose={onClose}
+    >
+      <PanelBody>
+        <SwatchRow colorKey={colorKey} />
+        <ColorPicker
+          value={getStyleColor(committedStyle, colorKey)}
+          thumbSize={THUMB_SIZE}
+          sliderThickness={MIN_TOUCH_SIZE}
+          boundedThumb
+          onChangeJS={({ hex }) => previewStyle(store, createPatch(hex))}
+          onCompleteJS={({ hex }) => setStyle(store, createPatch(hex))}
+          style={styles.picker}
+        >
+          <Panel1 accessibilityLabel="Saturation and brightness" style={styles.shadePanel} />
+          <HueSlider accessibilityLabel="Hue" style={styles.hueSlider} />
+        </ColorPicker>
+      </PanelBody>
+      {isTyping && (
+        <PromptDialog
+          title={COLOR_LABELS[colorKey]}
+          fieldLabel="Hex code"
+          initialText={displayedColor}
+          validateText={(text) =>
+            parseHexColor(text) === null ? 'Enter a hex code such as #1E90FF' : null
+          }
+          onSubmit={(text) => setStyle(store, createPatch(text))}
+          onClose={() => setIsTyping(false)}
+        />
+      )}
+    </ToolPanel>
+  );
+}
+
+const styles = StyleSheet.create({
+  picker: { gap: SPACING.md },
+  shadePanel: { height: 136, borderRadius: RADII.field },
+  hueSlider: { borderRadius: RADII.field },
+});

@@ -1,0 +1,31 @@
+import type { ReactElement } from 'react';
+
+import { getPartRefusal } from '../../geometry/regions/region-support';
+import { List } from '../ui/list';
+import { CombinePartRow } from './combine-part-row';
+import { CombineSetups } from './combine-setups';
+import { CombineStatus } from './combine-status';
+import { PanelBody, ToolPanel } from './tool-panel';
+import { usePartFigures } from './use-part-figures';
+
+/** Builds a region from the selected shape, or edits the selected region. */
+export function CombinePanel(): ReactElement {
+  const parts = usePartFigures();
+  const [firstPart] = parts;
+  const canAddParts = firstPart !== undefined && getPartRefusal(firstPart.figure) === null;
+  return (
+    <ToolPanel title="Combine">
+      <PanelBody>
+        <CombineStatus parts={parts} />
+        {canAddParts && <CombineSetups parts={parts} />}
+        {parts.length > 1 && (
+          <List>
+            {parts.map((part, index) => (
+              <CombinePartRow key={part.figure.shape.id} part={part} index={index} parts={parts} />
+            ))}
+          </List>
+        )}
+      </PanelBody>
+    </ToolPanel>
+  );
+}

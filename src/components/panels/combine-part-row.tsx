@@ -1,0 +1,130 @@
+import ArrowDown from 'lucide-react-native/icons/arrow-down';
+import ArrowUp from 'lucide-react-native/icons/arrow-up';
+import Ellipsis from 'lucide-react-native/icons/ellipsis';
+import LocateFixed from 'lucide-react-native/icons/locate-fixed';
+import Pointer from 'lucide-react-native/icons/pointer';
+import X from 'lucide-react-native/icons/x';
+import { useState } from 'react';
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { getFigureTitle } from '../../geometry/figures/figure-title';
+import {
+  moveRegionPart,
+  setPartOperation,
+  toggleRegionPart,
+} from '../../store/editor/combine-actions';
+import { closePanel } from '../../store/editor/selection-actions';
+import { centerShapeOn } from '../../store/editor/setup-actions';
+import { revealShape } from '../../store/editor/view-actions';
+import { useEditorStore } from '../canvas/editor-context';
+import { FigureIcon } from '../editor/shape-row';
+import { ActionMenu } from '../ui/action-menu';
+import { AppText } from '../ui/app-text';
+import { IconButton } from '../ui/icon-button';
+import type { ActionRowProps } from '../ui/list';
+import { SegmentedControl } from '../ui/segmented-control';
+import { SPACING } from '../ui/tokens';
+import type { PartFigure } from './use-part-figures';
+
+const OPERATION_OPTIONS = [
+  { value: 'add', label: 'Add' },
+  { value: 'subtract', label: 'Subtract' },
+  { value: 'intersect', label: 'Intersect' },
+] as const;
+
+interface PartProps {
+  readonly part: PartFigure;
+  readonly index: number;
+  readonly parts: readonly PartFigure[];
+}
+
+export function CombinePartRow(props: PartProps): ReactElement {
+  const { part, index } = props;
+  const store = useEditorStore();
+  const [isMenuOpen, setIsMenuOpen] = useState(false);
+  const title = getFigureTitle(part.figure);
+  return (
+    <View style={styles.part}>
+      <View style={styles.row}>
+        <FigureIcon figure={part.figure} />
+        <AppText variant="bodyMedium" numberOfLines={2} style={styles.title}>
+          {index === 0 && <AppText color="textMuted">Start with </AppText>}
+          {title}
+        </AppText>
+        <IconButton
+          icon={Ellipsis}
+          color="textMuted"
+          label={`Options for ${title}`}
+          onPress={() => setIsMenuOpen(true)}
+          style={styles.menuButton}
+        />
+      </View>
+      {index > 0 && (
+        <SegmentedControl
+          label={`Operation for ${title}`}
+          options={OPERATION_OPTIONS}
+          value={part.operation}
+          onChange={(operation) => setPartOperation(store, index, operation)}
+          style={styles.operation}
+        />
+      )}
+      {isMenuOpen && <PartMenu {...props} onClose={() => setIsMenuOpen(false)} />}
+    </View>
+  );
+}
+
+function PartMenu({
+  part,
+  index,
+  parts,
+  onClose,
+}: PartProps & { readonly onClose: () => void }): ReactElement {
+  const store = useEditorStore();
+  const shapeId = part.figure.shape.id;
+  const centeringActions = parts.slice(0, index === 0 ? 0 : 1).map(({ figure }) => ({
+    label: `Centre on ${getFigureTitle(figure)}`,
+    icon: LocateFixed,
+    onPress: () => centerShapeOn(store, shapeId, figure.shape.id),
+  }));
+  const actions: ActionRowProps[] = [
+    ...centeringActions,
+    {
+      label: 'Move up',
+      icon: ArrowUp,
+      isDisabled: index === 0,
+      onPress: () => moveRegionPart(store, index, index - 1),
+    },
+    {
+      label: 'Move down',
+      icon: ArrowDown,
+      isDisabled: index === parts.length - 1,
+      onPress: () => moveRegionPart(store, index, index + 1),
+    },
+    {
+      label: 'Select this shape',
+      description: 'Edit or move it, and the region follows',
+      icon: Pointer,
+      onPress: () => {
+        closePanel(store);
+        revealShape(store, shapeId);
+      },
+    },
+    {
+      label: 'Remove from the region',
+      description: 'The shape stays on the canvas',
+      icon: X,
+      isDestructive: true,
+      onPress: () => toggleRegionPart(store, shapeId),
+    },
+  ];
+  return <ActionMenu title={getFigureTitle(part.figure)} actions={actions} onClose={onClose} />;
+}
+
+const styles = StyleSheet.create({
+  part: { paddingVertical: 2 },
+  row: { flexDirection: 'row', alignItems: 'center', gap: SPACING.md },
+  title: { flex: 1 },
+  menuButton: { marginRight: -SPACING.md },
+  operation: { marginBottom: SPACING.sm },
+});

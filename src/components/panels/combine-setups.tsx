@@ -1,0 +1,74 @@
+import Circle from 'lucide-react-native/icons/circle';
+import CircleDot from 'lucide-react-native/icons/circle-dot';
+import List from 'lucide-react-native/icons/list';
+import LocateFixed from 'lucide-react-native/icons/locate-fixed';
+import Plus from 'lucide-react-native/icons/plus';
+import Rainbow from 'lucide-react-native/icons/rainbow';
+import { useState } from 'react';
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { addCircleOf, centerShapeOn } from '../../store/editor/setup-actions';
+import { useEditor, useEditorStore } from '../canvas/editor-context';
+import { useOpenSheetRoute } from '../editor/use-open-sheet-route';
+import { Chip } from '../ui/chip';
+import { SPACING } from '../ui/tokens';
+import { PartListSheet, SemicircleSheet } from './combine-sheets';
+import { findSetupOffers } from './setup-offers';
+import type { PartFigure } from './use-part-figures';
+
+/** The ways to bring in the next part. */
+export function CombineSetups({ parts }: { readonly parts: readonly PartFigure[] }): ReactElement {
+  const store = useEditorStore();
+  const openSheetRoute = useOpenSheetRoute();
+  const hasOtherShapes = useEditor(
+    ({ drawing }) =>
+      drawing.shapes.filter((shape) => shape.type !== 'region').length > parts.length,
+  );
+  const [openSheet, setOpenSheet] = useState<'parts' | 'semicircle' | null>(null);
+  const closeSheet = (): void => setOpenSheet(null);
+  const { incircle, circumcircle, semicircle, centering } = findSetupOffers(
+    parts.map(({ figure }) => figure),
+  );
+
+  return (
+    <View style={styles.chips}>
+      {centering && (
+        <Chip
+          label="Centre the last part"
+          icon={LocateFixed}
+          onPress={() => centerShapeOn(store, centering.shapeId, centering.targetShapeId)}
+        />
+      )}
+      {hasOtherShapes && (
+        <Chip label="From a list" icon={List} onPress={() => setOpenSheet('parts')} />
+      )}
+      {incircle && (
+        <Chip
+          label="Incircle"
+          icon={CircleDot}
+          onPress={() => addCircleOf(store, incircle.shape.id, 'incircle')}
+        />
+      )}
+      {circumcircle && (
+        <Chip
+          label="Circumcircle"
+          icon={Circle}
+          onPress={() => addCircleOf(store, circumcircle.shape.id, 'circumcircle')}
+        />
+      )}
+      {semicircle && (
+        <Chip label="Semicircle" icon={Rainbow} onPress={() => setOpenSheet('semicircle')} />
+      )}
+      <Chip label="New shape" icon={Plus} onPress={() => openSheetRoute('add-shape')} />
+      {openSheet === 'parts' && <PartListSheet parts={parts} onClose={closeSheet} />}
+      {openSheet === 'semicircle' && semicircle && (
+        <SemicircleSheet figure={semicircle} onClose={closeSheet} />
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  chips: { flexDirection: 'row', flexWrap: 'wrap', columnGap: SPACING.sm },
+});

@@ -1,0 +1,92 @@
+import { useState } from 'react';
+import type { ReactElement } from 'react';
+
+import { getSides } from '../../geometry/editing/setups';
+import type { EdgeSide } from '../../geometry/editing/setups';
+import type { Figure } from '../../geometry/figures/figure';
+import { getPartRefusal } from '../../geometry/regions/region-support';
+import { toggleRegionPart } from '../../store/editor/combine-actions';
+import { getFigures } from '../../store/editor/selectors';
+import { addSemicircle } from '../../store/editor/setup-actions';
+import { useEditor, useEditorStore } from '../canvas/editor-context';
+import { getSideTitle } from '../editor/figure-labels';
+import { ShapeRow } from '../editor/shape-row';
+import { ActionRow } from '../ui/list';
+import { ListSheet } from '../ui/list-sheet';
+import { SegmentedControl } from '../ui/segmented-control';
+import type { PartFigure } from './use-part-figures';
+
+const SIDE_OPTIONS = [
+  { value: 'outside', label: 'Outside' },
+  { value: 'inside', label: 'Inside' },
+] as const;
+
+interface PartListSheetProps {
+  readonly parts: readonly PartFigure[];
+  readonly onClose: () => void;
+}
+
+/** Lists the shapes that are not parts yet. One that cannot be a part shows the reason. */
+export function PartListSheet({ parts, onClose }: PartListSheetProps): ReactElement {
+  const store = useEditorStore();
+  const candidates = useEditor(getFigures).filter(
+    ({ shape }) => shape.type !== 'region' && !parts.some(({ figure }) => figure.shape === shape),
+  );
+  return (
+    <ListSheet
+      title="Pick a shape"
+      items={candidates}
+      getKey={(figure) => figure.shape.id}
+      renderRow={(figure) => (
+        <ShapeRow
+          figure={figure}
+          isSelected={false}
+          refusal={getPartRefusal(figure)}
+          onPress={() => {
+            onClose();
+            toggleRegionPart(store, figure.shape.id);
+          }}
+        />
+      )}
+      emptyMessage="Every shape is already a part."
+      onClose={onClose}
+    />
+  );
+}
+
+interface SemicircleSheetProps {
+  readonly figure: Figure;
+  readonly onClose: () => void;
+}
+
+export function SemicircleSheet({ figure, onClose }: SemicircleSheetProps): ReactElement {
+  const store = useEditorStore();
+  const [side, setSide] = useState<EdgeSide>('outside');
+  return (
+    <ListSheet
+      title="Semicircle on a side"
+      items={getSides(figure).map((_, index) => index)}
+      getKey={String}
+      header={
+        <SegmentedControl
+          label="Direction"
+          options={SIDE_OPTIONS}
+          value={side}
+          onChange={setSide}
+        />
+      }
+      renderRow={(edgeIndex) => (
+        <ActionRow
+          label={getSideTitle(figure, edgeIndex)}
+          valueText=""
+          onPress={() => {
+            onClose();
+            addSemicircle(store, figure.shape.id, edgeIndex, side);
+          }}
+        />
+      )}
+      emptyMessage="This shape has no straight sides."
+      onClose={onClose}
+    />
+  );
+}

@@ -1,0 +1,119 @@
+import Crosshair from 'lucide-react-native/icons/crosshair';
+import { useMemo, useState } from 'react';
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { getPointPairRows } from '../../geometry/coordinates/point-pair-rows';
+import {
+  resolveCoordinatePick,
+  setActivePickIndex,
+  setCoordinatePick,
+} from '../../store/editor/coordinate-actions';
+import type { PickIndex } from '../../store/editor/editor-state';
+import { useDisplayOptions, useEditor, useEditorStore } from '../canvas/editor-context';
+import { PointSheet } from '../forms/value-sheet';
+import { NumberFormatControl } from '../results/number-format-control';
+import { ResultRowList } from '../results/result-row-list';
+import { Button } from '../ui/button';
+import { ButtonRow } from '../ui/button-row';
+import { SPACING } from '../ui/tokens';
+import { PanelMessage } from './panel-message';
+import { PickSlot } from './pick-slot';
+import { PointListSheet } from './point-list-sheet';
+import { PanelBody, ToolPanel } from './tool-panel';
+
+const SLOT_LABELS = ['From', 'To'] as const;
+const ORDINALS = ['first', 'second'] as const;
+
+export function CoordinatesPanel(): ReactElement {
+  const store = useEditorStore();
+  const options = useDisplayOptions();
+  const from = useEditor((state) => resolveCoordinatePick(state, 0));
+  const to = useEditor((state) => resolveCoordinatePick(state, 1));
+  const activeIndex = useEditor((state) => state.activePickIndex);
+  const activePick = useEditor((state) => state.coordinatePicks[state.activePickIndex]);
+  const isEmpty = useEditor((state) => state.drawing.shapes.length === 0);
+  const [openSheet, setOpenSheet] = useState<'list' | 'keypad' | null>(null);
+  const rows = useMemo(
+    () => from && to && getPointPairRows(from.position, to.position, options),
+    [from, to, options],
+  );
+
+  function pressSlot(index: PickIndex): void {
+    if (index === activeIndex) setOpenSheet(isEmpty ? 'keypad' : 'list');
+    else setActivePickIndex(store, index);
+  }
+
+  const slots = (
+    <View style={styles.slots}>
+      {([0, 1] as const).map((index) => (
+        <PickSlot
+          key={index}
+          label={SLOT_LABELS[index]}
+          point={index === 0 ? from : to}
+          isActive={index === activeIndex}
+          onPress={() => pressSlot(index)}
+        />
+      ))}
+    </View>
+  );
+  const sheetTitle = `${SLOT_LABELS[activeIndex]} point`;
+
+  return (
+    <ToolPanel title="Coordinates">
+      <PanelBody>
+        {slots}
+        {rows ? (
+          <>
+            <ResultRowList rows={rows} />
+            <NumberFormatControl />
+          </>
+        ) : (
+          <PanelMessage
+            icon={Crosshair}
+            title={`${isEmpty ? 'Type' : 'Tap'} the ${ORDINALS[activeIndex]} point`}
+            message="Two points give their distance, midpoint, slope and line."
+          >
+            <ButtonRow>
+              {!isEmpty && (
+                <Button
+                  label="From a list"
+                  variant="secondary"
+                  isCompact
+                  onPress={() => setOpenSheet('list')}
+                />
+              )}
+              <Button
+                label="Type it"
+                variant="secondary"
+                isCompact
+                onPress={() => setOpenSheet('keypad')}
+              />
+            </ButtonRow>
+          </PanelMessage>
+        )}
+      </PanelBody>
+      {openSheet === 'list' && (
+        <PointListSheet
+          title={sheetTitle}
+          selectedPointId={activePick?.kind === 'shape' ? activePick.pointId : null}
+          onOpenKeypad={() => setOpenSheet('keypad')}
+          onClose={() => setOpenSheet(null)}
+        />
+      )}
+      {openSheet === 'keypad' && (
+        <PointSheet
+          title={sheetTitle}
+          initialPoint={activePick?.kind === 'typed' ? activePick.point : undefined}
+          onSubmit={(point) => {
+            setCoordinatePick(store, { kind: 'typed', point });
+            return undefined;
+          }}
+          onClose={() => setOpenSheet(null)}
+        />
+      )}
+    </ToolPanel>
+  );
+}
+
+const styles = StyleSheet.create({ slots: { flexDirection: 'row', gap: SPACING.sm } });

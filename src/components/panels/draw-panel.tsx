@@ -1,0 +1,76 @@
+import Keyboard from 'lucide-react-native/icons/keyboard';
+import Undo2 from 'lucide-react-native/icons/undo-2';
+import { useState } from 'react';
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import {
+  addDrawPoint,
+  cancelDrawing,
+  finishDrawing,
+  removeLastDrawPoint,
+} from '../../store/editor/draw-actions';
+import { useEditor, useEditorStore } from '../canvas/editor-context';
+import { PointSheet } from '../forms/value-sheet';
+import { AppText } from '../ui/app-text';
+import { Button } from '../ui/button';
+import { ButtonRow } from '../ui/button-row';
+import { IconButton } from '../ui/icon-button';
+import { useAnnouncement } from '../ui/use-announcement';
+import { PanelBody, ToolPanel } from './tool-panel';
+
+/** The texts after zero, one and two points. */
+const FIRST_STAGES = [
+  { instruction: 'Tap the canvas to place the first corner.', finishLabel: 'Finish' },
+  { instruction: 'Tap the next corner, or finish here.', finishLabel: 'Finish point' },
+  { instruction: 'Tap the next corner, or finish here.', finishLabel: 'Finish line' },
+];
+const POLYGON_STAGE = {
+  instruction: 'Tap the first corner to close the shape.',
+  finishLabel: 'Finish shape',
+};
+
+export function DrawPanel(): ReactElement {
+  const store = useEditorStore();
+  const pointCount = useEditor((state) => state.drawPoints.length);
+  const [isTyping, setIsTyping] = useState(false);
+  const { instruction, finishLabel } = FIRST_STAGES[pointCount] ?? POLYGON_STAGE;
+  useAnnouncement(instruction);
+
+  const headerControls = (
+    <View style={styles.headerControls}>
+      <IconButton icon={Keyboard} label="Type the next point" onPress={() => setIsTyping(true)} />
+      <IconButton
+        icon={Undo2}
+        label="Undo last point"
+        isDisabled={pointCount === 0}
+        onPress={() => removeLastDrawPoint(store)}
+      />
+    </View>
+  );
+  return (
+    <ToolPanel title="Draw" headerControls={headerControls}>
+      <PanelBody>
+        <AppText color="textMuted">{instruction}</AppText>
+        <ButtonRow>
+          <Button label="Cancel" variant="neutral" isCompact onPress={() => cancelDrawing(store)} />
+          <Button
+            label={finishLabel}
+            isCompact
+            isDisabled={pointCount === 0}
+            onPress={() => finishDrawing(store)}
+          />
+        </ButtonRow>
+      </PanelBody>
+      {isTyping && (
+        <PointSheet
+          title={`Point ${pointCount + 1}`}
+          onSubmit={(point) => addDrawPoint(store, point)}
+          onClose={() => setIsTyping(false)}
+        />
+      )}
+    </ToolPanel>
+  );
+}
+
+const styles = StyleSheet.create({ headerControls: { flexDirection: 'row' } });

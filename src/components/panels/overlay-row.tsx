@@ -1,0 +1,152 @@
+import Check from 'lucide-react-native/icons/check';
+import ChevronDown from 'lucide-react-native/icons/chevron-down';
+import Plus from 'lucide-react-native/icons/plus';
+import { useState } from 'react';
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+
+import type { Figure } from '../../geometry/figures/figure';
+import type { OverlayKey } from '../../geometry/model/shape';
+import {
+  getOverlayAvailability,
+  getOverlayTargets,
+  OVERLAY_LABELS,
+} from '../../geometry/overlays/availability';
+import { addCircleOf, getAvailableSetups } from '../../store/editor/setup-actions';
+import { setOverlayVertex, toggleOverlay } from '../../store/editor/style-actions';
+import { useEditorStore } from '../canvas/editor-context';
+import { AppText } from '../ui/app-text';
+import { Chip } from '../ui/chip';
+import { Icon } from '../ui/icon';
+import { createThemedStyles } from '../ui/theme';
+import { SPACING } from '../ui/tokens';
+import { Touchable } from '../ui/touchable';
+
+interface OverlayRowProps {
+  readonly figure: Figure;
+  readonly overlayKey: OverlayKey;
+}
+
+/** One overlay's checkbox, with its note or the reason that it is unavailable, and its options. */
+export function OverlayRow({ figure, overlayKey }: OverlayRowProps): ReactElement {
+  const styles = useStyles();
+  const store = useEditorStore();
+  const [isTargetListOpen, setIsTargetListOpen] = useState(false);
+  const availability = getOverlayAvailability(figure, overlayKey);
+  const { isAvailable } = availability;
+  const note = availability.isAvailable ? availability.note : availability.reason;
+  const isChecked = isAvailable && figure.shape.overlays.includes(overlayKey);
+  const label = OVERLAY_LABELS[overlayKey];
+
+  const targets = isChecked ? getOverlayTargets(figure, overlayKey) : [];
+  const choices = [{ vertexIndex: null, label: 'All' }, ...targets];
+  const selectedIndex = figure.shape.overlayVertexIndexes[overlayKey] ?? null;
+  const targetLabel =
+    targets.find(({ vertexIndex }) => vertexIndex === selectedIndex)?.label ?? 'All';
+  const isCircle = overlayKey === 'incircle' || overlayKey === 'circumcircle';
+
+  return (
+    <View>
+      <View style={styles.row}>
+        <Touchable
+          role="checkbox"
+          label={label}
+          accessibilityHint={note ?? undefined}
+          aria-checked={isChecked}
+          disabled={!isAvailable}
+          onPress={() => toggleOverlay(store, overlayKey)}
+          style={[styles.row, styles.checkbox]}
+        >
+          <View
+            style={[styles.box, isChecked && styles.checkedBox, !isAvailable && styles.disabledBox]}
+          >
+            {isChecked && <Icon icon={Check} color="onAccent" size={18} />}
+          </View>
+          <View style={styles.text}>
+            <AppText variant="bodyMedium" color={isAvailable ? 'text' : 'axis'}>
+              {label}
+            </AppText>
+            {note !== null && (
+              <AppText variant="caption" color="textMuted">
+                {note}
+              </AppText>
+            )}
+          </View>
+        </Touchable>
+        {targets.length > 0 && (
+          <Touchable
+            label={`${label} shown: ${targetLabel}`}
+            aria-expanded={isTargetListOpen}
+            onPress={() => setIsTargetListOpen(!isTargetListOpen)}
+            style={styles.option}
+          >
+            <AppText variant="captionMedium" color="accent">
+              {targetLabel}
+            </AppText>
+            <Icon icon={ChevronDown} color="accent" size={16} />
+          </Touchable>
+        )}
+        {isChecked && isCircle && getAvailableSetups(figure)[overlayKey] && (
+          <Touchable
+            label={`Add the ${overlayKey} as a shape`}
+            onPress={() => addCircleOf(store, figure.shape.id, overlayKey)}
+            style={styles.option}
+          >
+            <Icon icon={Plus} color="accent" size={16} />
+            <AppText variant="captionMedium" color="accent">
+              Add as shape
+            </AppText>
+          </Touchable>
+        )}
+      </View>
+      {isTargetListOpen && targets.length > 0 && (
+        <View role="radiogroup" aria-label={`${label} shown`} style={styles.targets}>
+          {choices.map((choice) => (
+            <Chip
+              key={choice.vertexIndex}
+              label={choice.label}
+              isSelected={choice.vertexIndex === selectedIndex}
+              onPress={() => setOverlayVertex(store, overlayKey, choice.vertexIndex)}
+            />
+          ))}
+        </View>
+      )}
+    </View>
+  );
+}
+
+const useStyles = createThemedStyles((colors) => ({
+  row: { flexDirection: 'row', alignItems: 'center', gap: SPACING.md },
+  checkbox: { flex: 1, paddingVertical: SPACING.xs },
+  box: {
+    alignItems: 'center',
+    justifyContent: 'center',
+    width: 24,
+    height: 24,
+    borderRadius: 7,
+    borderWidth: 1.5,
+    borderColor: colors.axis,
+  },
+  checkedBox: { borderColor: colors.accent, backgroundColor: colors.accent },
+  disabledBox: { borderColor: colors.border, backgroundColor: colors.surfaceMuted },
+  text: {
+    flex: 1,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    columnGap: SPACING.md,
+  },
+  option: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'flex-end',
+    gap: SPACING.xs,
+  },
+  targets: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    columnGap: SPACING.xs,
+    paddingBottom: SPACING.xs,
+  },
+}));

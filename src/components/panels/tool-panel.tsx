@@ -1,0 +1,53 @@
+import type { ReactElement, ReactNode } from 'react';
+import { ScrollView, StyleSheet } from 'react-native';
+
+import { closePanel } from '../../store/editor/selection-actions';
+import { useEditorStore } from '../canvas/editor-context';
+import { Panel } from '../ui/panel';
+import { TitleBar } from '../ui/title-bar';
+import { SPACING } from '../ui/tokens';
+
+interface ToolPanelProps {
+  readonly title: string;
+  readonly headerControls?: ReactNode;
+  /** Replaces the default, which closes the panel. */
+  readonly onClose?: () => void;
+  readonly children: ReactNode;
+}
+
+/** A titled panel that its close button or a downward drag closes. */
+export function ToolPanel({
+  title,
+  headerControls,
+  onClose,
+  children,
+}: ToolPanelProps): ReactElement {
+  const store = useEditorStore();
+  const close = onClose ?? ((): void => closePanel(store));
+  return (
+    <Panel
+      onDragDown={close}
+      header={
+        <TitleBar title={title} onClose={close}>
+          {headerControls}
+        </TitleBar>
+      }
+    >
+      {children}
+    </Panel>
+  );
+}
+
+/** A panel's padded content. It scrolls when the panel reaches its height limit. */
+export function PanelBody({ children }: { readonly children: ReactNode }): ReactElement {
+  return (
+    <ScrollView style={styles.scroll} contentContainerStyle={styles.content}>
+      {children}
+    </ScrollView>
+  );
+}
+
+const styles = StyleSheet.create({
+  scroll: { flexGrow: 0 },
+  content: { gap: SPACING.sm, paddingHorizontal: SPACING.screen, paddingBottom: SPACING.xs },
+});
