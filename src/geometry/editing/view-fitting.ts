@@ -6,7 +6,7 @@ import { roundUpToPreferredNumber } from '../scene/grid-steps';
 import { getRectangleCenter, isRectangleInside, projectBounds } from '../scene/rectangle';
 import type { Rectangle } from '../scene/scene-node';
 import { CELL_SIZE } from '../scene/viewport';
-import type { Viewport } from '../scene/viewport';
+import type { Size, Viewport } from '../scene/viewport';
 import { insetRectangle } from './insets';
 
 export interface ScaledView {
@@ -26,7 +26,10 @@ export function clampZoom(zoom: number): number {
   return Math.min(MAX_ZOOM, Math.max(MIN_ZOOM, zoom));
 }
 
-export function toView({ center, pointsPerUnit }: Viewport, baseScale: number): View {
+export function toView(
+  { center, pointsPerUnit }: Omit<Viewport, keyof Size>,
+  baseScale: number,
+): View {
   return {
     zoom: clampZoom((pointsPerUnit * baseScale) / CELL_SIZE),
     panX: center.x,

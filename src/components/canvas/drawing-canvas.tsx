@@ -1,0 +1,68 @@
+import { memo, useRef } from 'react';
+import type { ReactElement, RefObject } from 'react';
+import { View } from 'react-native';
+import type { LayoutChangeEvent } from 'react-native';
+import { GestureDetector } from 'react-native-gesture-handler';
+import type { SharedValue } from 'react-native-reanimated';
+import type { Camera } from '../../geometry/editing/camera';
+import type { LabelBox } from '../../geometry/scene/scene-node';
+import { setCanvasSize } from '../../store/editor/view-actions';
+import { createThemedStyles } from '../ui/theme';
+import { useEditor, useEditorStore } from './editor-context';
+import { LiveLayer } from './live-layer';
+import { StaticLayer } from './static-layer';
+import { useCamera } from './use-camera';
+import { useCanvasGesture } from './use-canvas-gesture';
+import { useSceneContext } from './use-scene-context';
+
+/** The open drawing and its gestures. It fills its parent and reports its size to the store. */
+export const DrawingCanvas = memo(function DrawingCanvas(): ReactElement {
+  const styles = useStyles();
+  const store = useEditorStore();
+  const shapeCount = useEditor((state) => state.drawing.shapes.length);
+  const labelBoxesRef = useRef<readonly LabelBox[]>([]);
+  const cameraControl = useCamera();
+  const gesture = useCanvasGesture(cameraControl, labelBoxesRef);
+
+  const reportSize = ({ nativeEvent }: LayoutChangeEvent): void => {
+    const { width, height } = nativeEvent.layout;
+    if (width > 0 && height > 0) setCanvasSize(store, { width, height });
+  };
+
+  return (
+    <GestureDetector gesture={gesture}>
+      <View
+        accessible
+        role="img"
+        aria-label={`Canvas with ${shapeCount} ${shapeCount === 1 ? 'shape' : 'shapes'}`}
+        accessibilityHint="Select a shape from More, then Shapes"
+        testID="drawing-canvas"
+        collapsable={false}
+        style={styles.canvas}
+        onLayout={reportSize}
+      >
+        <CanvasLayers camera={cameraControl.camera} labelBoxesRef={labelBoxesRef} />
+      </View>
+    </GestureDetector>
+  );
+});
+
+interface CanvasLayersProps {
+  readonly camera: SharedValue<Camera>;
+  readonly labelBoxesRef: RefObject<readonly LabelBox[]>;
+}
+
+/** Apart from `DrawingCanvas`, so that recording again does not rebuild a gesture in progress. */
+function CanvasLayers({ camera, labelBoxesRef }: CanvasLayersProps): ReactElement {
+  const context = useSceneContext();
+  return (
+    <>
+      <StaticLayer camera={camera} context={context} />
+      <LiveLayer camera={camera} context={context} labelBoxesRef={labelBoxesRef} />
+    </>
+  );
+}
+
+const useStyles = createThemedStyles((colors) => ({
+  canvas: { position: 'absolute', inset: 0, backgroundColor: colors.paper },
+}));

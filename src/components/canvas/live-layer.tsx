@@ -1,0 +1,30 @@
+import { useEffect, useMemo } from 'react';
+import type { ReactElement, RefObject } from 'react';
+import type { LabelBox } from '../../geometry/scene/scene-node';
+import { buildLiveNodes } from '../../store/editor/canvas-interaction';
+import { buildLiveScenes } from '../../store/editor/canvas-scenes';
+import { usePainter } from '../shell/app-context';
+import { useEditor } from './editor-context';
+import { ScenePicture, SceneSurface } from './scene-surface';
+import type { LayerProps } from './static-layer';
+
+interface LiveLayerProps extends LayerProps {
+  /** Receives the labels on screen, for hit testing. */
+  readonly labelBoxesRef: RefObject<readonly LabelBox[]>;
+}
+
+/** The selected and dragged shapes with their handles: all that a drag frame paints. */
+export function LiveLayer({ camera, context, labelBoxesRef }: LiveLayerProps): ReactElement {
+  const painter = usePainter();
+  const state = useEditor((editorState) => editorState);
+  const scenes = useMemo(() => buildLiveScenes(state, context), [state, context]);
+  const nodes = useMemo(() => buildLiveNodes(state, context, scenes), [state, context, scenes]);
+  useEffect(() => {
+    labelBoxesRef.current = scenes.flatMap((scene) => scene.labelBoxes);
+  }, [labelBoxesRef, scenes]);
+  return (
+    <SceneSurface camera={camera} viewport={context.viewport}>
+      <ScenePicture nodes={nodes} context={context} painter={painter} />
+    </SceneSurface>
+  );
+}

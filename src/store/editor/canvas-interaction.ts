@@ -1,0 +1,129 @@
+import { getPickablePoints } from '../../geometry/coordinates/pickable-points';
+import type { DragFeedback } from '../../geometry/editing/drag-frame';
+import { getDraggableHandles } from '../../geometry/editing/handles';
+import { getSides } from '../../geometry/editing/setups';
+import { Real } from '../../geometry/exact/real';
+import type { Figure, RealPoint } from '../../geometry/figures/figure';
+import { parseStoredPoint, toPoint } from '../../geometry/figures/real-vector';
+import type { DisplayOptions } from '../../geometry/model/display-options';
+import { formatLabelValue, formatPoint } from '../../geometry/results/value-format';
+import type { FigureScene } from '../../geometry/scene/figure-scenes';
+import { buildInteractionScene } from '../../geometry/scene/interaction';
+import type { Interaction } from '../../geometry/scene/interaction';
+import type { SceneContext } from '../../geometry/scene/scene-context';
+import type { SceneNode } from '../../geometry/scene/scene-node';
+import { getCombineParts } from './combine-actions';
+import { resolveCoordinatePick } from './coordinate-actions';
+import type { EditorState } from './editor-state';
+import { getSelectionRotationHandle } from './pointer-targets';
+import { getFigureById, getSelectedFigure } from './selectors';
+
+type HandleMarks = NonNullable<Interaction['handles']>;
+
+/** Everything that the live layer draws: `liveScenes`, and over them the handles and tools. */
+export function buildLiveNodes(
+  state: EditorState,
+  context: SceneContext,
+  liveScenes: readonly FigureScene[],
+): SceneNode[] {
+  const interaction: Interaction = {
+    ...getFigureMarkers(liveScenes, state.panel === 'coordinates'),
+    ...getSelectionInteraction(state, liveScenes),
+    ...getDragInteraction(state.dragFeedback, context.displayOptions),
+    ...getPanelInteraction(state),
+  };
+  return liveScenes
+    .flatMap(({ nodes }) => nodes)
+    .concat(buildInteractionScene(interaction, context));
+}
+
+/** The self-intersection badges of `scenes`, and their pickable points while `isPicking`. */
+export function getFigureMarkers(scenes: readonly FigureScene[], isPicking: boolean): Interaction {
+  const pickablePoints = isPicking ? scenes.flatMap(({ figure }) => getPickablePoints(figure)) : [];
+  return {
+    warningPoints: scenes.flatMap(({ figure }) => figure.selfIntersection ?? []),
+    pickablePoints: pickablePoints.map(({ position }) => toPoint(position)),
+  };
+}
+
+function getSelectionInteraction(
+  state: EditorState,
+  liveScenes: readonly FigureScene[],
+): Interaction {
+  const figure = getSelectedFigure(state);
+  if (figure === null) return {};
+  const element = state.selectedElement;
+  const edge = element?.kind === 'edge' ? getSides(figure)[element.index] : undefined;
+  const draggedLabelKey = state.dragFeedback?.kind === 'label' ? state.dragFeedback.key : null;
+  return {
+    selectedScene: liveScenes.find((scene) => scene.figure.shape.id === figure.shape.id),
+    highlightedKey: state.highlightedKey,
+    selectedLabelKey: element?.kind === 'label' ? element.key : draggedLabelKey,
+    selectedEdge: edge && { start: toPoint(edge.start), end: toPoint(edge.end) },
+    handles: [...getShapeHandles(state, figure), ...getRotationHandles(state)],
+  };
+}
+
+function getShapeHandles(
+  { dragFeedback, selectedElement }: EditorState,
+  figure: Figure,
+): HandleMarks {
+  const selectedKey = selectedElement?.kind === 'vertex' ? `vertex:${selectedElement.index}` : null;
+  const activeKey =
+    dragFeedback && 'handleKey' in dragFeedback ? dragFeedback.handleKey : selectedKey;
+  return getDraggableHandles(figure).map(({ key, kind, position }) => ({
+    kind,
+    position: toPoint(position),
+    isActive: key === activeKey,
+  }));
+}
+
+function getRotationHandles(state: EditorState): HandleMarks {
+  const feedback = state.dragFeedback;
+  if (feedback?.kind === 'rotation') {
+    const { position, anchor } = feedback;
+    return [{ kind: 'rotation', position, anchor, isActive: true }];
+  }
+  const position = feedback === null ? getSelectionRotationHandle(state) : null;
+  return position ? [{ kind: 'rotation', position }] : [];
+}
+
+function getDragInteraction(feedback: DragFeedback | null, options: DisplayOptions): Interaction {
+  if (feedback?.kind === 'rotation') {
+    const content = formatLabelValue(Real.fromFloat(feedback.degrees), 'angle', options);
+    return { readout: { position: feedback.position, content } };
+  }
+  if (feedback?.kind !== 'point') return {};
+  const position = toPoint(feedback.position);
+  return {
+    snapPoint: feedback.snapKind === 'none' ? null : position,
+    readout: { position, content: formatPoint(feedback.position, options) },
+  };
+}
+
+function getPanelInteraction(state: EditorState): Interaction {
+  switch (state.panel) {
+    case 'draw':
+      return { drawPoints: getDrawPolyline(state) };
+    case 'coordinates':
+      return {
+        pickedPoints: [resolveCoordinatePick(state, 0), resolveCoordinatePick(state, 1)].flatMap(
+          (pick) => pick?.position ?? [],
+        ),
+      };
+    case 'combine':
+      return {
+        pickedParts: getCombineParts(state).flatMap(({ shapeId, operation }) => {
+          const figure = getFigureById(state, shapeId);
+          return figure ? [{ figure, operation }] : [];
+        }),
+      };
+    default:
+      return {};
+  }
+}
+
+function getDrawPolyline({ drawPoints, dragFeedback }: EditorState): RealPoint[] {
+  const points = drawPoints.map(parseStoredPoint);
+  return dragFeedback?.kind === 'point' ? [...points, dragFeedback.position] : points;
+}

@@ -1,0 +1,77 @@
+import type { Figure } from '../../geometry/figures/figure';
+import { buildFigureScenes } from '../../geometry/scene/figure-scenes';
+import type { FigureScene } from '../../geometry/scene/figure-scenes';
+import type { SceneContext } from '../../geometry/scene/scene-context';
+import type { EditorState } from './editor-state';
+import { getDraftFigures, getFigures } from './selectors';
+
+/**
+ * The committed figures' scenes, split between the two layers of the canvas. The selected shape is
+ * always live, so that grabbing or restyling it does not repaint the others.
+ */
+interface ScenePartition {
+  readonly figures: readonly Figure[];
+  readonly liveIds: ReadonlySet<string>;
+  readonly staticScenes: readonly FigureScene[];
+  readonly liveScenes: readonly FigureScene[];
+}
+
+const partitions = new WeakMap<SceneContext, ScenePartition>();
+
+/** The scenes that no drag frame changes. The array keeps its identity while they are the same. */
+export function getStaticScenes(state: EditorState, context: SceneContext): readonly FigureScene[] {
+  return getPartition(state, context).staticScenes;
+}
+
+/** The scenes of the selected shape, the draft shapes and the regions that follow them. */
+export function buildLiveScenes(state: EditorState, context: SceneContext): readonly FigureScene[] {
+  const { staticScenes, liveScenes } = getPartition(state, context);
+  const draftFigures = getDraftFigures(state);
+  if (draftFigures.length === 0) return liveScenes;
+  const unchangedScenes = liveScenes.filter(({ figure }) =>
+    draftFigures.every(({ shape }) => shape.id !== figure.shape.id),
+  );
+  return [...unchangedScenes, ...buildFigureScenes(draftFigures, context, staticScenes)];
+}
+
+function getPartition(state: EditorState, context: SceneContext): ScenePartition {
+  const figures = getFigures(state);
+  const requiredIds = getDraftFigures(state).map(({ shape }) => shape.id);
+  if (state.selectedShapeId !== null) requiredIds.push(state.selectedShapeId);
+  const previous = partitions.get(context);
+  if (previous?.figures === figures && isPartitionValid(previous, requiredIds, state))
+    return previous;
+  const liveIds = new Set(requiredIds);
+  const scenes = buildFigureScenes(figures, context);
+  const staticScenes = scenes.filter(({ figure }) => !liveIds.has(figure.shape.id));
+  const partition = {
+    figures,
+    liveIds,
+    staticScenes:
+      previous && areSameScenes(previous.staticScenes, staticScenes)
+        ? previous.staticScenes
+        : staticScenes,
+    liveScenes: scenes.filter(({ figure }) => liveIds.has(figure.shape.id)),
+  };
+  partitions.set(context, partition);
+  return partition;
+}
+
+/** A shape stays live until its drag ends, also in frames where it is back at its start. */
+function isPartitionValid(
+  { liveIds }: ScenePartition,
+  requiredIds: readonly string[],
+  state: EditorState,
+): boolean {
+  return (
+    requiredIds.every((id) => liveIds.has(id)) &&
+    (state.drag !== null || liveIds.size === new Set(requiredIds).size)
+  );
+}
+
+export function areSameScenes(
+  first: readonly FigureScene[],
+  second: readonly FigureScene[],
+): boolean {
+  return first.length === second.length && first.every((scene, index) => scene === second[index]);
+}
