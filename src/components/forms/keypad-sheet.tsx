@@ -6,7 +6,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import type { EditOutcome } from '../../store/editor/history';
 import { dismissNotice } from '../../store/editor/selection-actions';
 import { applyTextCommand, clampSelection } from '../../store/forms/text-editing';
-import type { TextCommand } from '../../store/forms/text-editing';
+import type { TextCommand, TextSelection } from '../../store/forms/text-editing';
 import { useEditorStore } from '../canvas/editor-context';
 import { useServices } from '../shell/app-context';
 import { Banner } from '../ui/banner';
@@ -16,7 +16,7 @@ import { SheetFrame } from '../ui/sheet';
 import { createThemedStyles } from '../ui/theme';
 import { MAX_CONTENT_WIDTH, RADII, SPACING } from '../ui/tokens';
 import { FieldPreviewBar } from './field-preview-bar';
-import { MathFormContext } from './math-field';
+import { MathFormContext, useMathForm } from './math-field';
 import type { MathFieldState } from './math-field';
 import { MathKeypad } from './math-keypad';
 import type { FieldFocus } from './use-field-focus';
@@ -57,9 +57,9 @@ export function KeypadSheet(props: KeypadSheetProps): ReactElement {
   const [isConfirmingDiscard, setIsConfirmingDiscard] = useState(false);
   const [refusalMessage, setRefusalMessage] = useState<string | null>(null);
 
-  function changeText(name: string, text: string): void {
+  function changeText(name: string, text: string, selection: TextSelection | null): void {
     setRefusalMessage(null);
-    focus.startTyping(name);
+    focus.recordEdit(name, selection);
     props.onChangeText(name, text);
   }
   function submitForm(): void {
@@ -96,13 +96,7 @@ export function KeypadSheet(props: KeypadSheetProps): ReactElement {
             )}
             {!isCompact && submitButton}
           </View>
-          <KeypadArea
-            focus={focus}
-            field={focusedField}
-            nextLabel={isDone ? 'Done' : 'Next'}
-            onChangeText={changeText}
-            onNext={moveToNextField}
-          />
+          <KeypadArea field={focusedField} nextLabel={isDone ? 'Done' : 'Next'} />
         </View>
       </MathFormContext>
       {isConfirmingDiscard && (
@@ -119,18 +113,13 @@ export function KeypadSheet(props: KeypadSheetProps): ReactElement {
   );
 }
 
-interface KeypadAreaProps extends Pick<KeypadSheetProps, 'focus' | 'onChangeText' | 'onNext'> {
+interface KeypadAreaProps {
   readonly field: MathFieldState;
   readonly nextLabel: string;
 }
 
-function KeypadArea({
-  focus,
-  field,
-  nextLabel,
-  onChangeText,
-  onNext,
-}: KeypadAreaProps): ReactElement {
+function KeypadArea({ field, nextLabel }: KeypadAreaProps): ReactElement {
+  const { focus, changeText, moveToNextField } = useMathForm();
   const styles = useStyles();
   const { clipboard } = useServices();
   const { isKeypadBeside } = useFormLayout();
@@ -139,8 +128,8 @@ function KeypadArea({
   function runCommand(command: TextCommand): void {
     const selection = clampSelection(field.text, focus.selections[field.name]);
     const result = applyTextCommand({ text: field.text, selection }, command);
-    focus.setSelection(field.name, result.selection);
-    if (result.text !== field.text) onChangeText(field.name, result.text);
+    if (result.text === field.text) focus.moveFocus(field.name, result.selection);
+    else changeText(field.name, result.text, result.selection);
   }
   function pasteText(): void {
     void clipboard.readText().then((text) => runCommand({ kind: 'insert', text }));
@@ -154,7 +143,7 @@ function KeypadArea({
           nextLabel={nextLabel}
           onCommand={runCommand}
           onPaste={pasteText}
-          onNext={onNext}
+          onNext={moveToNextField}
         />
       </View>
     </View>

@@ -1,10 +1,11 @@
-import { createContext, use, useEffect, useMemo, useRef } from 'react';
+import { createContext, use, useEffect, useRef } from 'react';
 import type { ComponentRef, ReactElement } from 'react';
 import { Pressable, TextInput, View } from 'react-native';
 
 import { formatImpliedValue } from '../../store/forms/field-preview';
 import type { FieldContent } from '../../store/forms/field-preview';
 import { clampSelection } from '../../store/forms/text-editing';
+import type { TextSelection } from '../../store/forms/text-editing';
 import { useDisplayOptions } from '../canvas/editor-context';
 import { AppText } from '../ui/app-text';
 import { FONT_FAMILIES } from '../ui/fonts';
@@ -21,7 +22,8 @@ export interface MathFieldState extends FieldContent {
 
 export interface MathForm {
   readonly focus: FieldFocus;
-  readonly changeText: (name: string, text: string) => void;
+  /** `selection` is null when the input itself made the change and moved its caret. */
+  readonly changeText: (name: string, text: string, selection: TextSelection | null) => void;
   readonly moveToNextField: () => void;
 }
 
@@ -49,13 +51,11 @@ export function MathField({ field, isInvalid, shortLabel }: MathFieldProps): Rea
   const { name, label, text, dimension, impliedValue } = field;
   const inputRef = useRef<ComponentRef<typeof TextInput>>(null);
   const isFocused = focus.name === name;
-  const storedSelection = focus.selections[name];
-  const { start, end } = clampSelection(text, storedSelection);
-  const selection = useMemo(() => ({ start, end }), [start, end]);
-  // Each key press stores a new selection, which returns a keyboard focus that the key took.
+  const requestedSelection = isFocused ? focus.requestedSelection : null;
+  // A key press requests a selection, so this also takes the keyboard focus back from the key.
   useEffect(() => {
     if (isFocused) inputRef.current?.focus();
-  }, [isFocused, storedSelection]);
+  }, [isFocused, requestedSelection]);
   const impliedText =
     text === '' && impliedValue ? formatImpliedValue(impliedValue, dimension, options) : undefined;
 
@@ -95,7 +95,7 @@ export function MathField({ field, isInvalid, shortLabel }: MathFieldProps): Rea
           aria-label={label}
           accessibilityHint={impliedText && `Works out as ${impliedText}`}
           value={text}
-          selection={isFocused ? selection : undefined}
+          selection={requestedSelection ? clampSelection(text, requestedSelection) : undefined}
           inputMode="none"
           autoCapitalize="none"
           autoComplete="off"
@@ -105,9 +105,9 @@ export function MathField({ field, isInvalid, shortLabel }: MathFieldProps): Rea
           submitBehavior="submit"
           cursorColor={colors.accent}
           maxFontSizeMultiplier={MAX_FONT_SCALE}
-          onFocus={() => focus.setFocusedName(name)}
-          onChangeText={(newText) => changeText(name, newText)}
-          onSelectionChange={(event) => focus.setSelection(name, event.nativeEvent.selection)}
+          onFocus={() => focus.recordFocus(name)}
+          onChangeText={(newText) => changeText(name, newText, null)}
+          onSelectionChange={(event) => focus.recordSelection(name, event.nativeEvent.selection)}
           onSubmitEditing={moveToNextField}
           style={[styles.value, styles.input]}
         />

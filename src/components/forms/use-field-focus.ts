@@ -11,15 +11,20 @@ interface FocusState {
   readonly typingName: string | null;
   /** By field name. They outlive the fields, which a virtualized list can unmount. */
   readonly selections: Readonly<Record<string, TextSelection>>;
+  /**
+   * The selection that the focused input has to adopt. It is null while the input manages its own,
+   * because a controlled selection races with the events of a hardware keyboard.
+   */
+  readonly requestedSelection: TextSelection | null;
 }
 
 export interface FieldFocus extends FocusState {
-  /** Records that the user focused the field. */
-  readonly setFocusedName: (name: string) => void;
-  /** Focuses the field and selects its text, so that typing replaces it. */
-  readonly moveFocus: (name: string) => void;
-  readonly setSelection: (name: string, selection: TextSelection) => void;
-  readonly startTyping: (name: string) => void;
+  /** Focuses the field with `selection`. By default typing then replaces its text. */
+  readonly moveFocus: (name: string, selection?: TextSelection) => void;
+  /** Records that the text of the field changed, and moves the caret to `selection` if given. */
+  readonly recordEdit: (name: string, selection: TextSelection | null) => void;
+  readonly recordFocus: (name: string) => void;
+  readonly recordSelection: (name: string, selection: TextSelection) => void;
 }
 
 /** Tracks the focused field of a form and the caret of each field. */
@@ -28,27 +33,36 @@ export function useFieldFocus(initialName: string): FieldFocus {
     name: initialName,
     typingName: null,
     selections: { [initialName]: WHOLE_TEXT },
+    requestedSelection: WHOLE_TEXT,
   });
-  function moveFocus(name: string): void {
+  function updateFocus(
+    name: string,
+    typingName: string | null,
+    requestedSelection: TextSelection | null,
+  ): void {
     setState(({ selections }) => ({
       name,
-      typingName: null,
-      selections: { ...selections, [name]: WHOLE_TEXT },
+      typingName,
+      requestedSelection,
+      selections: requestedSelection ? { ...selections, [name]: requestedSelection } : selections,
     }));
   }
   return {
     ...state,
-    moveFocus,
-    setFocusedName: (name) =>
+    moveFocus: (name, selection = WHOLE_TEXT) => updateFocus(name, null, selection),
+    recordEdit: (name, selection) => updateFocus(name, name, selection),
+    recordFocus: (name) =>
       setState((current) =>
-        current.name === name ? current : { ...current, name, typingName: null },
+        current.name === name
+          ? current
+          : { ...current, name, typingName: null, requestedSelection: null },
       ),
-    setSelection: (name, selection) =>
+    recordSelection: (name, selection) =>
       setState((current) => ({
         ...current,
         selections: { ...current.selections, [name]: selection },
+        requestedSelection: current.name === name ? null : current.requestedSelection,
       })),
-    startTyping: (name) => setState((current) => ({ ...current, name, typingName: name })),
   };
 }
 

@@ -2,6 +2,7 @@ import type { Real } from '../../geometry/exact/real';
 import { formatDecimal } from '../../geometry/format/decimal';
 import { createExactNode } from '../../geometry/format/exact-form';
 import { parseInput } from '../../geometry/input/parse-input';
+import { formatStoredValue } from '../../geometry/input/stored-value';
 import { getUnitText } from '../../geometry/input/units';
 import type { DisplayOptions } from '../../geometry/model/display-options';
 import {
@@ -34,7 +35,7 @@ const EMPTY_FIELD_HINTS: Readonly<Record<Dimension, string>> = {
   ratio: 'Such as 2 or 3/4',
 };
 
-const PLAIN_NUMBER_PATTERN = /^\s*[-−]?[\d.,]+°?\s*$/;
+const PLAIN_NUMBER_PATTERN = /^[-−]?[\d.]+$/;
 const UNFINISHED_MIXED_NUMBER_PATTERN = /^[-−]?\d+ (\d+\/?)?$/;
 
 /** Shows how the text of a field was read, or what to type next. */
@@ -52,8 +53,10 @@ export function getFieldPreview(field: FieldContent, options: DisplayOptions): F
       ? { kind: 'hint', text: EMPTY_FIELD_HINTS[dimension] }
       : { kind: 'value', node: createImpliedNode(impliedValue, dimension, options), unitText };
   }
-  const node = PLAIN_NUMBER_PATTERN.test(text)
-    ? input.notation
+  const isPlainNumber =
+    input.convertedInput === null && PLAIN_NUMBER_PATTERN.test(input.storedValue);
+  const node = isPlainNumber
+    ? createValueNode(formatStoredValue(input.storedValue, decimalSeparator), dimension)
     : appendDecimal(input.notation, input.value, dimension, options);
   return { kind: 'value', node, unitText };
 }
@@ -72,8 +75,8 @@ export function formatImpliedValue(
 }
 
 function createImpliedNode(value: Real, dimension: Dimension, options: DisplayOptions): MathNode {
-  const { isRounded } = formatDecimal(value, options);
-  const decimalNode = createDecimalValueNode(value, dimension, options);
+  const { text, isRounded } = formatDecimal(value, options);
+  const decimalNode = createValueNode(text, dimension);
   if (!isRounded) return decimalNode;
   const exactNode = dimension === 'angle' ? null : createExactNode(value);
   return createRow(...(exactNode ? [exactNode] : []), createOperator('≈'), decimalNode);
@@ -85,15 +88,15 @@ function appendDecimal(
   dimension: Dimension,
   options: DisplayOptions,
 ): MathNode {
-  const relation = createOperator(formatDecimal(value, options).isRounded ? '≈' : '=');
-  return createRow(notation, relation, createDecimalValueNode(value, dimension, options));
+  const { text, isRounded } = formatDecimal(value, options);
+  return createRow(
+    notation,
+    createOperator(isRounded ? '≈' : '='),
+    createValueNode(text, dimension),
+  );
 }
 
-function createDecimalValueNode(
-  value: Real,
-  dimension: Dimension,
-  options: DisplayOptions,
-): MathNode {
-  const node = createNumber(formatDecimal(value, options).text);
+function createValueNode(decimalText: string, dimension: Dimension): MathNode {
+  const node = createNumber(decimalText);
   return dimension === 'angle' ? createRow(node, DEGREE_SIGN_NODE) : node;
 }

@@ -14,7 +14,7 @@ const MAX_MAGNITUDE = Real.fromInteger(MAX_LENGTH);
 
 function findMagnitudeError(value: Real): string | null {
   return value.abs().compareTo(MAX_MAGNITUDE) > 0
-    ? 'Must be between −1 000 000 and 1 000 000'
+    ? 'Must be between −1,000,000 and 1,000,000'
     : null;
 }
 
@@ -27,7 +27,7 @@ export const LENGTH_RULE: FieldRule = {
   dimension: 'length',
   findRangeError: (value) =>
     value.getSign() <= 0 || value.compareTo(MAX_MAGNITUDE) > 0
-      ? 'Must be above 0 and at most 1 000 000'
+      ? 'Must be above 0 and at most 1,000,000'
       : null,
 };
 

@@ -1,0 +1,183 @@
+import ClipboardList from 'lucide-react-native/icons/clipboard-list';
+import Plus from 'lucide-react-native/icons/plus';
+import { useDeferredValue, useMemo, useState } from 'react';
+import type { ReactElement } from 'react';
+import { useForm, useWatch } from 'react-hook-form';
+import { StyleSheet, View } from 'react-native';
+
+import type { Figure } from '../../geometry/figures/figure';
+import { resolveFigure } from '../../geometry/figures/resolve-figures';
+import type { Shape } from '../../geometry/model/shape';
+import { getShapeDefinition } from '../../geometry/shapes/definitions';
+import type { EditOutcome } from '../../store/editor/history';
+import { addShape, editShape } from '../../store/editor/shape-actions';
+import {
+  createCoordinateReader,
+  evaluateVertexForm,
+  findPastedRows,
+} from '../../store/forms/vertex-form';
+import type { VertexEvaluation } from '../../store/forms/vertex-form';
+import { createPreviewFigure, describeVertices } from '../../store/forms/vertex-preview';
+import {
+  formatFieldName,
+  isRowEmpty,
+  loadFigureRows,
+  padRows,
+  parseFieldName,
+  replaceCoordinate,
+  VERTEX_COUNT_RANGES,
+} from '../../store/forms/vertex-rows';
+import type { VertexRow, VertexShapeType } from '../../store/forms/vertex-rows';
+import { useDisplayOptions, useEditorStore } from '../canvas/editor-context';
+import { FigurePreview } from '../scene/figure-preview';
+import { Portal } from '../ui/portal';
+import { TextButton } from '../ui/text-button';
+import { SPACING } from '../ui/tokens';
+import { PinnedHeader } from './form-body';
+import { FormStatus } from './form-status';
+import type { FormStatusProps } from './form-status';
+import { KeypadSheet } from './keypad-sheet';
+import { PreviewCard } from './preview-card';
+import { useFieldFocus } from './use-field-focus';
+import { useFormLayout } from './use-form-layout';
+import { VertexListDialog } from './vertex-list-dialog';
+import { getCoordinateState, VertexRowList } from './vertex-row-list';
+
+interface VertexSheetProps {
+  readonly type: VertexShapeType;
+  /** Null for a new shape. */
+  readonly editedShape: Shape | null;
+  readonly onClose: () => void;
+}
+
+/** The form of a polygon, line segment or point: its coordinates. */
+export function VertexSheet({ type, editedShape, onClose }: VertexSheetProps): ReactElement {
+  const store = useEditorStore();
+  const options = useDisplayOptions();
+  const { isCompact, previewHeight } = useFormLayout();
+  const range = VERTEX_COUNT_RANGES[type];
+  const [defaultValues] = useState(() => ({
+    rows: editedShape
+      ? loadFigureRows(resolveFigure(editedShape), options.decimalSeparator)
+      : padRows([], range.min),
+  }));
+  const { control, setValue, formState } = useForm({ defaultValues });
+  const rows = useWatch({ control, name: 'rows' });
+  const focus = useFieldFocus(formatFieldName({ index: 0, axis: 'x' }));
+  const [isListDialogOpen, setIsListDialogOpen] = useState(false);
+  const context = useMemo(
+    () => ({ type, options, readCoordinate: createCoordinateReader(options) }),
+    [type, options],
+  );
+  const evaluation = useMemo(
+    () => evaluateVertexForm(rows, context, focus.typingName),
+    [rows, context, focus.typingName],
+  );
+  // A long list takes longer to draw than a keystroke may, so the preview follows it.
+  const previewGeometry = useDeferredValue(evaluation.geometry);
+  const figure = useMemo(() => createPreviewFigure(previewGeometry), [previewGeometry]);
+  const focused = parseFieldName(focus.name);
+  const { isDirty } = formState;
+
+  function setRows(newRows: VertexRow[], focusedIndex?: number): void {
+    setValue('rows', newRows, { shouldDirty: true });
+    if (focusedIndex === undefined) return;
+    focus.moveFocus(formatFieldName({ index: focusedIndex, axis: 'x' }));
+  }
+  function changeText(name: string, text: string): void {
+    const pastedRows = findPastedRows(text, context);
+    if (pastedRows) setRows(pastedRows, 0);
+    else setRows(replaceCoordinate(rows, parseFieldName(name), text));
+  }
+  function addRow(): void {
+    setRows(padRows(rows, rows.length + 1), rows.length);
+  }
+  function removeRow(index: number): void {
+    const focusedIndex = Math.min(index, rows.length - 2);
+    setRows([...rows.slice(0, index), ...rows.slice(index + 1)], focusedIndex);
+  }
+  function moveToNextField(): void {
+    const { index, axis } = focused;
+    const isListFilled = index === rows.length - 1 && !rows.some(isRowEmpty);
+    if (axis === 'x') focus.moveFocus(formatFieldName({ index, axis: 'y' }));
+    else if (isListFilled && rows.length < range.max) addRow();
+    else focus.moveFocus(formatFieldName({ index: (index + 1) % rows.length, axis: 'x' }));
+  }
+  function submitShape(): EditOutcome | undefined {
+    if (editedShape === null) return addShape(store, { type, ...evaluation.geometry });
+    // Saving the world coordinates of an unchanged, rotated shape would make them approximate.
+    return isDirty ? editShape(store, editedShape.id, evaluation.geometry) : undefined;
+  }
+
+  const preview = (
+    <PreviewCard>
+      <FigurePreview figure={figure} height={previewHeight} />
+    </PreviewCard>
+  );
+  return (
+    <KeypadSheet
+      title={getShapeDefinition(type).title}
+      isFullSize
+      focus={focus}
+      focusedField={getCoordinateState(rows[focused.index], focused)}
+      isDirty={isDirty}
+      isLastField={type !== 'polygon' && focused.axis === 'y' && focused.index === range.max - 1}
+      submitLabel={editedShape ? 'Save' : 'Place'}
+      onSubmit={evaluation.obstacle === null ? submitShape : null}
+      onChangeText={changeText}
+      onNext={moveToNextField}
+      onClose={onClose}
+    >
+      <PinnedHeader>
+        {!isCompact && preview}
+        <FormStatus {...getStatus(evaluation, figure)} />
+      </PinnedHeader>
+      <VertexRowList
+        rows={rows}
+        errors={evaluation.errors}
+        header={isCompact ? <View style={styles.scrollingPreview}>{preview}</View> : null}
+        headerHeight={isCompact ? previewHeight + SPACING.sm : 0}
+        onRemove={rows.length > range.min ? removeRow : null}
+      />
+      {type === 'polygon' && (
+        <View style={styles.actions}>
+          {rows.length < range.max && (
+            <TextButton label="Add corner" icon={Plus} onPress={addRow} />
+          )}
+          <TextButton
+            label="Paste a list"
+            icon={ClipboardList}
+            onPress={() => setIsListDialogOpen(true)}
+          />
+        </View>
+      )}
+      {isListDialogOpen && (
+        <Portal>
+          <VertexListDialog
+            context={context}
+            onSubmit={(newRows) => setRows(newRows, 0)}
+            onClose={() => setIsListDialogOpen(false)}
+          />
+        </Portal>
+      )}
+    </KeypadSheet>
+  );
+}
+
+function getStatus({ errors, obstacle }: VertexEvaluation, figure: Figure | null): FormStatusProps {
+  if (obstacle !== null) return { tone: errors.length > 0 ? 'error' : 'prompt', text: obstacle };
+  if (figure?.selfIntersection) {
+    return { tone: 'warning', text: 'The sides cross, so it has no area. Check the order.' };
+  }
+  return { tone: 'success', text: figure ? describeVertices(figure) : '' };
+}
+
+const styles = StyleSheet.create({
+  scrollingPreview: { marginBottom: SPACING.sm },
+  actions: {
+    flexDirection: 'row',
+    justifyContent: 'space-between',
+    columnGap: SPACING.md,
+    paddingHorizontal: SPACING.screen,
+  },
+});
