@@ -192,6 +192,28 @@ describe('autosave', () => {
     expect(getStoredDrawing(storage).title).toBe('Edited');
   });
 
+  test('moving the view is saved, but is not an edit', async () => {
+    const { storage, editorStore } = await openEditor();
+    const movedDrawing = { ...DRAWING, view: { zoom: 2, panX: 1, panY: -3 }, baseScale: 5 };
+
+    editorStore.setState({ drawing: movedDrawing });
+    await jest.advanceTimersByTimeAsync(AUTOSAVE_DELAY_MS);
+
+    expect(getStoredDrawing(storage)).toEqual(movedDrawing);
+  });
+
+  test('the time of an edit survives a later move of the view', async () => {
+    const { storage, editorStore } = await openEditor();
+    const editTimestamp = new Date().toISOString();
+    editorStore.setState({ drawing: EDITED });
+    await jest.advanceTimersByTimeAsync(AUTOSAVE_DELAY_MS);
+
+    editorStore.setState({ drawing: { ...EDITED, view: { zoom: 2, panX: 0, panY: 0 } } });
+    await jest.advanceTimersByTimeAsync(AUTOSAVE_DELAY_MS);
+
+    expect(getStoredDrawing(storage).updatedAt).toBe(editTimestamp);
+  });
+
   test('writes nothing when the drawing did not change', async () => {
     const { storage, editorStore, detach } = await openEditor();
     storage.calls.length = 0;
