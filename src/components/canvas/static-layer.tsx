@@ -2,11 +2,10 @@ import { memo, useMemo } from 'react';
 import type { ReactElement } from 'react';
 import type { SharedValue } from 'react-native-reanimated';
 import type { Camera } from '../../geometry/editing/camera';
-import { memoizeByIdentity } from '../../geometry/figures/memoize';
 import type { Shape } from '../../geometry/model/shape';
 import type { FigureScene } from '../../geometry/scene/figure-scenes';
 import { buildInteractionScene } from '../../geometry/scene/interaction';
-import { buildPaperScene, hasCoordinateGrid } from '../../geometry/scene/paper';
+import { buildPaperScene } from '../../geometry/scene/paper';
 import type { SceneContext } from '../../geometry/scene/scene-context';
 import { getFigureMarkers } from '../../store/editor/canvas-interaction';
 import { areSameScenes, getStaticScenes } from '../../store/editor/canvas-scenes';
@@ -14,11 +13,12 @@ import type { ScenePainter } from '../../store/services/skia/scene-painter';
 import { usePainter } from '../shell/app-context';
 import { useEditor, useEditorStore } from './editor-context';
 import { ScenePicture, SceneSurface } from './scene-surface';
+import { usePaperOptions } from './use-scene-context';
 
 /** An edit records again only the chunks whose shapes it changed. */
 const SHAPES_PER_CHUNK = 32;
-
-const hasGridOverlay = memoizeByIdentity(hasCoordinateGrid);
+/** Regions are drawn first, under their parts. */
+const REGION_CHUNK_INDEX = -1;
 
 export interface LayerProps {
   readonly camera: SharedValue<Camera>;
@@ -30,14 +30,9 @@ export function StaticLayer({ camera, context }: LayerProps): ReactElement {
   const painter = usePainter();
   const store = useEditorStore();
   const scenes = useEditor((state) => getStaticScenes(state, context));
-  const background = useEditor((state) => state.drawing.background);
-  const baseScale = useEditor((state) => state.drawing.baseScale);
-  const hasGrid = useEditor((state) => hasGridOverlay(state.drawing.shapes));
+  const paper = usePaperOptions();
   const isPicking = useEditor((state) => state.panel === 'coordinates');
-  const paperNodes = useMemo(
-    () => buildPaperScene(context, { background, baseScale, hasCoordinateGrid: hasGrid }),
-    [context, background, baseScale, hasGrid],
-  );
+  const paperNodes = useMemo(() => buildPaperScene(context, paper), [context, paper]);
   const markerNodes = useMemo(
     () => buildInteractionScene(getFigureMarkers(scenes, isPicking), context),
     [scenes, isPicking, context],
@@ -62,7 +57,10 @@ function splitIntoChunks(
   const indexesById = new Map(shapes.map(({ id }, index) => [id, index]));
   const chunks = new Map<number, FigureScene[]>();
   for (const scene of scenes) {
-    const chunkIndex = Math.floor((indexesById.get(scene.figure.shape.id) ?? 0) / SHAPES_PER_CHUNK);
+    const { id, parts } = scene.figure.shape;
+    const shapeIndex = indexesById.get(id) ?? 0;
+    const chunkIndex =
+      parts.length > 0 ? REGION_CHUNK_INDEX : Math.floor(shapeIndex / SHAPES_PER_CHUNK);
     const chunk = chunks.get(chunkIndex) ?? [];
     chunk.push(scene);
     chunks.set(chunkIndex, chunk);

@@ -1,5 +1,8 @@
 import { useMemo } from 'react';
 import { getOverscan } from '../../geometry/editing/camera';
+import { memoizeByIdentity } from '../../geometry/figures/memoize';
+import { hasCoordinateGrid, hasNumberedAxes } from '../../geometry/scene/paper';
+import type { PaperOptions } from '../../geometry/scene/paper';
 import type { SceneContext } from '../../geometry/scene/scene-context';
 import { createViewport } from '../../geometry/scene/viewport';
 import { getDisplayedView } from '../../store/editor/selectors';
@@ -7,24 +10,37 @@ import { usePainter } from '../shell/app-context';
 import { useThemeScheme } from '../ui/theme';
 import { useDisplayOptions, useEditor } from './editor-context';
 
+const hasGridOverlay = memoizeByIdentity(hasCoordinateGrid);
+
+export function usePaperOptions(): PaperOptions {
+  const background = useEditor((state) => state.drawing.background);
+  const baseScale = useEditor((state) => state.drawing.baseScale);
+  const hasGrid = useEditor((state) => hasGridOverlay(state.drawing.shapes));
+  return useMemo(
+    () => ({ background, baseScale, hasCoordinateGrid: hasGrid }),
+    [background, baseScale, hasGrid],
+  );
+}
+
 /** Its identity is the key of every scene cache, so it changes only when one of its values does. */
 export function useSceneContext(): SceneContext {
   const { measureText } = usePainter();
   const scheme = useThemeScheme();
   const displayOptions = useDisplayOptions();
   const view = useEditor(getDisplayedView);
-  const baseScale = useEditor((state) => state.drawing.baseScale);
   const size = useEditor((state) => state.canvasSize);
   const labelVisibility = useEditor((state) => state.drawing.labelVisibility);
+  const paper = usePaperOptions();
   return useMemo(
     () => ({
-      viewport: createViewport(view, baseScale, size),
+      viewport: createViewport(view, paper.baseScale, size),
       overscan: getOverscan(size),
       scheme,
       measureText,
       displayOptions,
       labelVisibility,
+      hasNumberedAxes: hasNumberedAxes(paper),
     }),
-    [view, baseScale, size, scheme, measureText, displayOptions, labelVisibility],
+    [view, paper, size, scheme, measureText, displayOptions, labelVisibility],
   );
 }

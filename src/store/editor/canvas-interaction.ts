@@ -90,7 +90,7 @@ function getRotationHandles(state: EditorState): HandleMarks {
 
 function getDragInteraction(feedback: DragFeedback | null, options: DisplayOptions): Interaction {
   if (feedback?.kind === 'rotation') {
-    const content = formatLabelValue(Real.fromFloat(feedback.degrees), 'angle', options);
+    const content = formatLabelValue(Real.fromFloat(feedback.degrees), 'angle', options).node;
     return { readout: { position: feedback.position, content } };
   }
   if (feedback?.kind !== 'point') return {};

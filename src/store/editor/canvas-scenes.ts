@@ -3,7 +3,7 @@ import { buildFigureScenes } from '../../geometry/scene/figure-scenes';
 import type { FigureScene } from '../../geometry/scene/figure-scenes';
 import type { SceneContext } from '../../geometry/scene/scene-context';
 import type { EditorState } from './editor-state';
-import { getDraftFigures, getFigures } from './selectors';
+import { getDraftFigures, getFigureById, getFigures, getSelectedFigure } from './selectors';
 
 /**
  * The committed figures' scenes, split between the two layers of the canvas. The selected shape is
@@ -23,21 +23,24 @@ export function getStaticScenes(state: EditorState, context: SceneContext): read
   return getPartition(state, context).staticScenes;
 }
 
-/** The scenes of the selected shape, the draft shapes and the regions that follow them. */
+/** The scenes of the selected shape, the draft shapes, and the regions that they belong to. */
 export function buildLiveScenes(state: EditorState, context: SceneContext): readonly FigureScene[] {
-  const { staticScenes, liveScenes } = getPartition(state, context);
-  const draftFigures = getDraftFigures(state);
-  if (draftFigures.length === 0) return liveScenes;
-  const unchangedScenes = liveScenes.filter(({ figure }) =>
-    draftFigures.every(({ shape }) => shape.id !== figure.shape.id),
-  );
-  return [...unchangedScenes, ...buildFigureScenes(draftFigures, context, staticScenes)];
+  const { staticScenes, liveScenes, liveIds } = getPartition(state, context);
+  if (state.draftShapes.length === 0) return liveScenes;
+  const figures = Array.from(liveIds).flatMap((id) => getFigureById(state, id) ?? []);
+  return buildFigureScenes(figures, context, staticScenes);
+}
+
+/** A live region takes its parts along, because its shading lies under their labels. */
+function getRequiredIds(state: EditorState): string[] {
+  return getDraftFigures(state)
+    .concat(getSelectedFigure(state) ?? [])
+    .flatMap(({ shape }) => [shape.id, ...shape.parts.map(({ shapeId }) => shapeId)]);
 }
 
 function getPartition(state: EditorState, context: SceneContext): ScenePartition {
   const figures = getFigures(state);
-  const requiredIds = getDraftFigures(state).map(({ shape }) => shape.id);
-  if (state.selectedShapeId !== null) requiredIds.push(state.selectedShapeId);
+  const requiredIds = getRequiredIds(state);
   const previous = partitions.get(context);
   if (previous?.figures === figures && isPartitionValid(previous, requiredIds, state))
     return previous;

@@ -23,6 +23,11 @@ export function getCombineParts(state: EditorState): readonly RegionPart[] {
   return shape ? getShapeParts(shape) : NO_PARTS;
 }
 
+export function getFirstPart(state: EditorState): Figure | null {
+  const [firstPart] = getCombineParts(state);
+  return firstPart ? getFigureById(state, firstPart.shapeId) : null;
+}
+
 export function toggleRegionPart(store: EditorStore, shapeId: string): EditOutcome {
   const state = store.getState();
   const parts = getCombineParts(state);
@@ -40,8 +45,8 @@ export function addRegionPart(
 ): EditOutcome {
   const state = store.getState();
   const parts = getCombineParts(state);
-  const base = parts[0] && getFigureById(state, parts[0].shapeId);
-  if (!base) return refuseMissingShape(store);
+  const base = getFirstPart(state);
+  if (base === null) return refuseMissingShape(store);
   const refusal = getPartRefusal(figure) ?? getPartRefusal(base);
   if (refusal !== null) return refuseEdit(store, refusal);
   return commitParts(store, appendPart(parts, base, figure), newShapes);

@@ -15,7 +15,7 @@ import type { LabelBox } from '../../geometry/scene/scene-node';
 import { toWorldPoint } from '../../geometry/scene/viewport';
 import type { ScreenPoint } from '../../geometry/scene/viewport';
 import { NO_DRAFT, createSelection } from './editor-state';
-import type { EditorState } from './editor-state';
+import type { DragKind, EditorState } from './editor-state';
 import type { EditorStore } from './editor-store';
 import { commitShapes } from './history';
 import { createPointer, findDragTarget } from './pointer-targets';
@@ -24,7 +24,7 @@ import { getDisplayedViewport, getMovableFigures } from './selectors';
 import { createSnapContext } from './snap-context';
 import { drawAtPointer } from './tap-actions';
 
-const UNDO_LABELS: Record<DragTarget['kind'], string> = {
+const UNDO_LABELS: Record<DragKind, string> = {
   drawPoint: 'Draw',
   shape: 'Move',
   handle: 'Reshape',
@@ -55,7 +55,8 @@ export function beginDrag(
     ...NO_DRAFT,
     ...getSelectionChanges(state, target),
     drag: {
-      label: UNDO_LABELS[target.kind],
+      kind: target.kind,
+      previousShapeId: state.selectedShapeId,
       getFrame: createTargetDrag(store, target, pointer),
       viewport: getDisplayedViewport(state),
     },
@@ -77,7 +78,7 @@ export function updateDrag(store: EditorStore, screenPoint: ScreenPoint): void {
 export function endDrag(store: EditorStore): void {
   const { drag, dragFeedback, draftShapes, panel } = store.getState();
   if (drag === null) return;
-  commitShapes(store, drag.label, draftShapes.map(applyTransformToVertices));
+  commitShapes(store, UNDO_LABELS[drag.kind], draftShapes.map(applyTransformToVertices));
   if (panel === 'draw' && dragFeedback?.kind === 'point') {
     const { pointsPerUnit } = drag.viewport;
     drawAtPointer(store, { point: toPoint(dragFeedback.position), pointsPerUnit, labelKey: null });
@@ -85,7 +86,8 @@ export function endDrag(store: EditorStore): void {
 }
 
 export function cancelDrag(store: EditorStore): void {
-  if (store.getState().drag !== null) store.setState(NO_DRAFT);
+  const { drag } = store.getState();
+  if (drag !== null) store.setState({ ...NO_DRAFT, selectedShapeId: drag.previousShapeId });
 }
 
 /** The Combine panel keeps its region selected while a part moves. */

@@ -24,10 +24,13 @@ export type CoordinatePick =
 
 export type PickIndex = 0 | 1;
 
+export type DragKind = 'drawPoint' | 'shape' | 'handle' | 'rotation' | 'label';
+
 /** A drag in progress. Every frame is computed from what the drag started with. */
 export interface Drag {
-  /** The name of the undo step. */
-  readonly label: string;
+  readonly kind: DragKind;
+  /** The selection that cancelling the drag restores. */
+  readonly previousShapeId: string | null;
   readonly getFrame: DragFunction;
   /** Converts the finger's screen position to the world position that `getFrame` takes. */
   readonly viewport: Viewport;

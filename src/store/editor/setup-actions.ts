@@ -1,25 +1,21 @@
 import { applyTransformToVertices } from '../../geometry/editing/free-vertices';
 import { createCircleFields, createSemicircleFields } from '../../geometry/editing/setups';
-import type { CircleKind, EdgeSide, ShapeFields } from '../../geometry/editing/setups';
+import type { CircleKind, EdgeSide } from '../../geometry/editing/setups';
 import { translateShape } from '../../geometry/editing/shape-transforms';
 import { getAnchor } from '../../geometry/editing/typed-transform';
 import { subtractRealPoints } from '../../geometry/figures/real-vector';
-import { resolveFigure } from '../../geometry/figures/resolve-figures';
-import { addRegionPart } from './combine-actions';
-import { findShapeError } from './drawing-limits';
 import type { EditorStore } from './editor-store';
 import { commitShapes, refuseEdit, refuseMissingShape } from './history';
 import type { EditOutcome } from './history';
 import { getFigureById, getMovableFigures } from './selectors';
-import { appendShapes, createNextShape } from './shape-actions';
-import { revealFigures } from './view-actions';
+import { addShape } from './shape-actions';
 
 export { getAvailableSetups } from '../../geometry/editing/setups';
 
 export function addCircleOf(store: EditorStore, shapeId: string, kind: CircleKind): EditOutcome {
   const figure = getFigureById(store.getState(), shapeId);
   const fields = figure && createCircleFields(figure, kind);
-  return fields ? addSetupShape(store, fields) : refuseEdit(store, `This shape has no ${kind}`);
+  return fields ? addShape(store, fields) : refuseEdit(store, `This shape has no ${kind}`);
 }
 
 export function addSemicircle(
@@ -31,7 +27,7 @@ export function addSemicircle(
   const figure = getFigureById(store.getState(), shapeId);
   const fields = figure && createSemicircleFields(figure, edgeIndex, side);
   if (fields === null) return refuseEdit(store, 'A semicircle needs a side of known length');
-  return addSetupShape(store, fields);
+  return addShape(store, fields);
 }
 
 export function centerShapeOn(
@@ -48,16 +44,4 @@ export function centerShapeOn(
     applyTransformToVertices(translateShape(shape, offset)),
   );
   return commitShapes(store, 'Centre shape', movedShapes);
-}
-
-/** While the Combine panel is open, the new shape also becomes a part of the region. */
-function addSetupShape(store: EditorStore, fields: ShapeFields): EditOutcome {
-  const shape = createNextShape(store, fields);
-  const message = findShapeError(shape);
-  if (message !== null) return refuseEdit(store, message);
-  if (store.getState().panel !== 'combine') return appendShapes(store, 'Add shape', [shape]);
-  const figure = resolveFigure(shape);
-  const outcome = addRegionPart(store, figure, [shape]);
-  if (outcome.status === 'applied') revealFigures(store, [figure]);
-  return outcome;
 }

@@ -4,13 +4,18 @@ import { removeShape } from '../../geometry/editing/region-parts';
 import type { ShapeFields } from '../../geometry/editing/setups';
 import { translateShape } from '../../geometry/editing/shape-transforms';
 import { getPaperPoint } from '../../geometry/editing/snapping';
+import { getAnchor } from '../../geometry/editing/typed-transform';
+import type { Figure } from '../../geometry/figures/figure';
+import { subtractRealPoints } from '../../geometry/figures/real-vector';
 import { resolveFigure } from '../../geometry/figures/resolve-figures';
 import { getDefaultVertexName } from '../../geometry/figures/vertex-names';
 import { IDENTITY_TRANSFORM, createShape } from '../../geometry/model/shape';
 import type { Shape, ShapeMode } from '../../geometry/model/shape';
+import { getPartRefusal } from '../../geometry/regions/region-support';
 import { getRectangleCenter } from '../../geometry/scene/rectangle';
 import { toWorldPoint } from '../../geometry/scene/viewport';
 import { getTitleError, normalizeTitle } from '../persistence/title';
+import { addRegionPart, getFirstPart } from './combine-actions';
 import { findShapeError } from './drawing-limits';
 import { createSelection } from './editor-state';
 import type { EditorState } from './editor-state';
@@ -24,7 +29,7 @@ import {
   getSelectedFigure,
   getVisibleArea,
 } from './selectors';
-import { getRevealingView, revealShape } from './view-actions';
+import { getRevealingView, revealFigures, revealShape } from './view-actions';
 
 /** A duplicate appears this many points right of and below its original. */
 const DUPLICATE_OFFSET = 32;
@@ -32,17 +37,35 @@ const MAX_VERTEX_NAME_LENGTH = 8;
 const EXAMPLE_MESSAGE =
   'This figure is only an example. Give it more measurements to drag it freely.';
 
-/** Adds and selects a shape. It is centred in the view unless `fields` has coordinates. */
+/**
+ * Adds and selects a shape, centred in the view unless `fields` has coordinates. While the Combine
+ * panel is open, it is centred on the first part instead and joins the region.
+ */
 export function addShape(store: EditorStore, fields: ShapeFields): EditOutcome {
   const shape = createNextShape(store, fields);
   const message = findShapeError(shape);
   if (message !== null) return refuseEdit(store, message);
-  const { position } = shape.transform;
-  const hasCoordinates = shape.vertices.length > 0 || position !== IDENTITY_TRANSFORM.position;
-  const placedShape = hasCoordinates ? shape : centerInView(store.getState(), shape);
-  const outcome = appendShapes(store, 'Add shape', [placedShape]);
-  if (outcome.status === 'applied') store.dependencies.triggerHaptic();
+  const state = store.getState();
+  const isPart = state.panel === 'combine' && getPartRefusal(resolveFigure(shape)) === null;
+  const placedShape = positionShape(state, shape, isPart ? getFirstPart(state) : null);
+  const outcome = isPart
+    ? addRegionPart(store, resolveFigure(placedShape), [placedShape])
+    : appendShapes(store, 'Add shape', [placedShape]);
+  if (outcome.status === 'refused') return outcome;
+  if (isPart) revealFigures(store, [resolveFigure(placedShape)]);
+  else if (state.panel === 'combine') store.setState({ panel: 'results' });
+  store.dependencies.triggerHaptic();
   return outcome;
+}
+
+function positionShape(state: EditorState, shape: Shape, target: Figure | null): Shape {
+  if (shape.vertices.length > 0 || shape.transform.position !== IDENTITY_TRANSFORM.position)
+    return shape;
+  if (target === null) return centerInView(state, shape);
+  return translateShape(
+    shape,
+    subtractRealPoints(getAnchor(target), getAnchor(resolveFigure(shape))),
+  );
 }
 
 /** A shape with a new id, in the next style and mode. One with coordinates starts in Free mode. */
@@ -69,11 +92,7 @@ function centerInView(state: EditorState, shape: Shape): Shape {
 }
 
 /** Appends `newShapes`, then selects and reveals the last of them. */
-export function appendShapes(
-  store: EditorStore,
-  label: string,
-  newShapes: readonly Shape[],
-): EditOutcome {
+function appendShapes(store: EditorStore, label: string, newShapes: readonly Shape[]): EditOutcome {
   const shapes = [...store.getState().drawing.shapes, ...newShapes];
   const shapeId = newShapes[newShapes.length - 1]?.id ?? null;
   const outcome = commitEdit(store, label, { shapes }, createSelection(shapeId));
@@ -182,11 +201,16 @@ export function renameVertices(
   const names = figure.vertices.map(
     (_, index) => normalizeTitle(texts[index] ?? '') || getDefaultVertexName(index),
   );
-  if (names.some((name) => Array.from(name).length > MAX_VERTEX_NAME_LENGTH)) {
-    return refuseEdit(store, `A vertex name has at most ${MAX_VERTEX_NAME_LENGTH} characters`);
-  }
-  if (new Set(names).size < names.length) return refuseEdit(store, 'Give each vertex its own name');
+  const message = getVertexNamesError(names);
+  if (message !== null) return refuseEdit(store, message);
   const isDefault = names.every((name, index) => name === getDefaultVertexName(index));
   const vertexNames = isDefault ? null : names;
   return commitShapes(store, 'Rename vertices', [{ ...figure.shape, vertexNames }]);
+}
+
+export function getVertexNamesError(names: readonly string[]): string | null {
+  if (names.some((name) => Array.from(name).length > MAX_VERTEX_NAME_LENGTH)) {
+    return `A vertex name has at most ${MAX_VERTEX_NAME_LENGTH} characters`;
+  }
+  return new Set(names).size < names.length ? 'Give each vertex its own name' : null;
 }
