@@ -16,6 +16,8 @@ export interface PaperOptions {
   readonly baseScale: number;
   /** The coordinate grid overlay: grid lines and numbered axes on any paper. */
   readonly hasCoordinateGrid: boolean;
+  /** Leaves out the paper itself. The coordinate grid is an overlay, so it stays. */
+  readonly isTransparent?: boolean;
 }
 
 const LINE_WIDTH = 1;
@@ -27,15 +29,22 @@ export function hasCoordinateGrid(shapes: readonly Shape[]): boolean {
 }
 
 export function hasNumberedAxes(options: PaperOptions): boolean {
-  return options.hasCoordinateGrid || options.background === 'cartesian';
+  return getRuling(options) === 'cartesian';
 }
 
 /** The paper's colour, its ruling and, with a coordinate grid, the numbered axes. */
 export function buildPaperScene(context: SceneContext, options: PaperOptions): SceneNode[] {
-  const background = options.hasCoordinateGrid ? 'cartesian' : options.background;
+  const ruling = getRuling(options);
   const step = getGridStep(options.baseScale, context.viewport.pointsPerUnit);
-  const nodes = buildUnnumberedPaper(context, background, step);
-  return background === 'cartesian' ? nodes.concat(buildAxisNumbers(context, step)) : nodes;
+  const nodes = options.isTransparent
+    ? buildRuling(context, ruling, step)
+    : buildUnnumberedPaper(context, ruling, step);
+  return hasNumberedAxes(options) ? nodes.concat(buildAxisNumbers(context, step)) : nodes;
+}
+
+function getRuling(options: PaperOptions): Background {
+  if (options.hasCoordinateGrid) return 'cartesian';
+  return options.isTransparent ? 'plain' : options.background;
 }
 
 export function buildUnnumberedPaper(

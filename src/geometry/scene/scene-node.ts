@@ -42,6 +42,8 @@ export type SceneNode = PathNode | TextNode;
 
 export interface Scene extends Size {
   readonly nodes: readonly SceneNode[];
+  /** A band from `top` to the bottom edge, at which `nodes` are cut off. */
+  readonly caption?: { readonly top: number; readonly nodes: readonly SceneNode[] };
 }
 
 /** An axis-aligned rectangle in screen points. */

@@ -1,4 +1,4 @@
-import { ImageFormat, Skia } from '@shopify/react-native-skia';
+import { ClipOp, ImageFormat, Skia } from '@shopify/react-native-skia';
 import type { SkCanvas, SkImage, SkPicture } from '@shopify/react-native-skia';
 
 import type { Rectangle, Scene, SceneNode } from '../../../geometry/scene/scene-node';
@@ -49,6 +49,14 @@ export function createScenePainter(fontFiles: FontFiles): ScenePainter {
       const canvas = surface.getCanvas();
       canvas.clear(Skia.Color('transparent'));
       canvas.scale(width / scene.width, height / scene.height);
+      if (scene.caption) {
+        drawScene(canvas, scene.caption.nodes);
+        canvas.clipRect(
+          Skia.XYWHRect(0, 0, scene.width, scene.caption.top),
+          ClipOp.Intersect,
+          false,
+        );
+      }
       drawScene(canvas, scene.nodes);
       image = surface.makeImageSnapshot();
       return image.encodeToBytes(ImageFormat.PNG);

@@ -1,0 +1,105 @@
+import { useRouter } from 'expo-router';
+import Share from 'lucide-react-native/icons/share';
+import { useMemo, useState } from 'react';
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { buildExportScene } from '../../geometry/scene/export/export-scene';
+import type { ExportLayout, ExportScene } from '../../geometry/scene/export/export-scene';
+import { DEFAULT_EXPORT_OPTIONS } from '../../store/export/export-options';
+import type { ExportOptions } from '../../store/export/export-options';
+import { describeExportSize } from '../../store/export/size-text';
+import { useDisplayOptions, useEditor } from '../canvas/editor-context';
+import { usePainter } from '../shell/app-context';
+import { AppText } from '../ui/app-text';
+import { Button } from '../ui/button';
+import { ButtonRow } from '../ui/button-row';
+import { Sheet } from '../ui/sheet';
+import { SPACING } from '../ui/tokens';
+import { ExportControls } from './export-controls';
+import { ExportPreview } from './export-preview';
+import { OutcomeBanner } from './outcome-banner';
+import { useExport } from './use-export';
+
+export function ExportSheet(): ReactElement {
+  const router = useRouter();
+  const painter = usePainter();
+  const drawing = useEditor((state) => state.drawing);
+  const displayOptions = useDisplayOptions();
+  const [options, setOptions] = useState(DEFAULT_EXPORT_OPTIONS);
+  const scene = useExportScene(options);
+  const { destination, outcome, startExport, clearOutcome } = useExport();
+  const job = { drawing, scene, options, painter };
+
+  function changeOptions(changes: Partial<ExportOptions>): void {
+    setOptions({ ...options, ...changes });
+    clearOutcome();
+  }
+
+  const footer = (
+    <View style={styles.group}>
+      {outcome && <OutcomeBanner outcome={outcome} />}
+      <ButtonRow>
+        {options.format === 'png' && (
+          <Button
+            label="Save to Photos"
+            variant="secondary"
+            isBusy={destination === 'photos'}
+            onPress={() => startExport('photos', job)}
+          />
+        )}
+        <Button
+          label="Share"
+          icon={Share}
+          isBusy={destination === 'share'}
+          onPress={() => startExport('share', job)}
+        />
+      </ButtonRow>
+    </View>
+  );
+  return (
+    <Sheet title="Export" onClose={() => router.back()} footer={footer}>
+      <View style={styles.group}>
+        <ExportPreview scene={scene} isTransparent={options.background === 'transparent'} />
+        <AppText variant="caption" color="textMuted" aria-live="polite" style={styles.size}>
+          {describeExportSize(scene, options, displayOptions)}
+        </AppText>
+        <ExportControls
+          options={options}
+          hasShapes={drawing.shapes.length > 0}
+          onChange={changeOptions}
+        />
+      </View>
+    </Sheet>
+  );
+}
+
+function useExportScene({ area, background, hasCaption }: ExportLayout): ExportScene {
+  const { measureText } = usePainter();
+  const drawing = useEditor((state) => state.drawing);
+  const canvasSize = useEditor((state) => state.canvasSize);
+  const selectedShapeId = useEditor((state) => state.selectedShapeId);
+  const displayOptions = useDisplayOptions();
+  return useMemo(
+    () =>
+      buildExportScene(
+        { drawing, canvasSize, selectedShapeId, displayOptions, measureText },
+        { area, background, hasCaption },
+      ),
+    [
+      drawing,
+      canvasSize,
+      selectedShapeId,
+      displayOptions,
+      measureText,
+      area,
+      background,
+      hasCaption,
+    ],
+  );
+}
+
+const styles = StyleSheet.create({
+  group: { gap: SPACING.sm },
+  size: { textAlign: 'center' },
+});
