@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useRef, useState } from 'react';
 import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -57,14 +57,21 @@ export function KeypadSheet(props: KeypadSheetProps): ReactElement {
   const [isConfirmingDiscard, setIsConfirmingDiscard] = useState(false);
   const [refusalMessage, setRefusalMessage] = useState<string | null>(null);
 
+  const isSubmitted = useRef(false);
+
   function changeText(name: string, text: string, selection: TextSelection | null): void {
     setRefusalMessage(null);
     focus.recordEdit(name, selection);
     props.onChangeText(name, text);
   }
   function submitForm(): void {
+    // A second tap can arrive while the sheet is closing.
+    if (isSubmitted.current) return;
     const outcome = onSubmit?.();
-    if (outcome?.status !== 'refused') return onClose();
+    if (outcome?.status !== 'refused') {
+      isSubmitted.current = true;
+      return onClose();
+    }
     setRefusalMessage(outcome.message);
     dismissNotice(store);
   }

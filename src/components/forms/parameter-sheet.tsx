@@ -105,7 +105,7 @@ export function ParameterSheet({
   function submitShape(shape: Shape): EditOutcome {
     const changes = getParameterChanges(shape);
     return isNew
-      ? addShape(store, { type: shape.type, ...changes })
+      ? addShape(store, { type: shape.type, transform: shape.transform, ...changes })
       : editShape(store, shape.id, changes);
   }
   const { chosenFigure, errors } = evaluation;
