@@ -70,12 +70,13 @@ function createValueDisplay(
 }
 
 function formatBothForms(value: Real, isApproximation: boolean, options: DisplayOptions): Forms {
-  const decimal = formatAsDecimal(value, options);
+  const { node, isRounded } = formatAsDecimal(value, options);
+  const decimal = { node, isRounded: isRounded || isApproximation };
   const exact = formatExactForm(value, decimal);
   const chain = exact ? [exact, decimal] : [decimal];
   if (options.numberFormat === 'decimal') {
     // A decimal is understood to be rounded, so only an approximate formula marks it with "≈".
-    return { primary: { node: decimal.node, isRounded: isApproximation }, secondary: exact, chain };
+    return { primary: { node, isRounded: isApproximation }, secondary: exact, chain };
   }
   const fraction = exact ?? formatFraction(value, options);
   return { primary: fraction, secondary: haveSameText(fraction, decimal) ? null : decimal, chain };
