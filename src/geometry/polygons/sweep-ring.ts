@@ -1,7 +1,7 @@
-import type { Real } from '../exact/real';
 import { getPointsBounds } from '../figures/bounds';
 import type { Point, RealPoint } from '../figures/figure';
 import { getOrientation } from '../figures/real-vector';
+import { sortByMergingRuns } from './merge-sort';
 
 /** Covers the rounding of the float predicates themselves. */
 const ROUNDING_MARGIN = 8 * Number.EPSILON;
@@ -53,7 +53,7 @@ export function createSweepRing(points: readonly RealPoint[]): SweepRing {
     return direction * getOrientation(start.point, end.point, vertex.point);
   };
 
-  const sortedVertices = vertices.sort(compareVertices);
+  const sortedVertices = sortByMergingRuns(vertices, compareVertices);
   let repeatedVertex: SweepVertex | null = null;
   let precedingVertex: SweepVertex | null = null;
   let rank = 0;
@@ -77,7 +77,12 @@ function linkVertices(points: readonly RealPoint[]): SweepVertex[] {
 }
 
 function getMaxCoordinateError(points: readonly RealPoint[], maxMagnitude: number): number {
-  const getError = ({ error, isApproximate }: Real): number =>
-    error + maxMagnitude * (isApproximate ? APPROXIMATE_MARGIN : ROUNDING_MARGIN);
-  return points.reduce((maxError, { x, y }) => Math.max(maxError, getError(x), getError(y)), 0);
+  let maxError = 0;
+  let margin = ROUNDING_MARGIN;
+  for (const { x, y } of points) {
+    if (x.error > maxError) maxError = x.error;
+    if (y.error > maxError) maxError = y.error;
+    if (x.isApproximate || y.isApproximate) margin = APPROXIMATE_MARGIN;
+  }
+  return maxError + maxMagnitude * margin;
 }
