@@ -20,7 +20,7 @@ interface VertexRowListProps {
   readonly rows: readonly VertexRow[];
   readonly errors: readonly FormError[];
   /** Scrolls with the rows. `headerHeight` is its height. */
-  readonly header: ReactElement | null;
+  readonly header: ReactElement | undefined;
   readonly headerHeight: number;
   /** Null while no row can be removed. */
   readonly onRemove: ((index: number) => void) | null;

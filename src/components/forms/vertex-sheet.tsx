@@ -135,7 +135,7 @@ export function VertexSheet({ type, editedShape, onClose }: VertexSheetProps): R
       <VertexRowList
         rows={rows}
         errors={evaluation.errors}
-        header={isCompact ? <View style={styles.scrollingPreview}>{preview}</View> : null}
+        header={isCompact ? <View style={styles.scrollingPreview}>{preview}</View> : undefined}
         headerHeight={isCompact ? previewHeight + SPACING.sm : 0}
         onRemove={rows.length > range.min ? removeRow : null}
       />
