@@ -1,0 +1,79 @@
+import type { Real } from '../exact/real';
+import type { ArcEdge, RealPoint } from '../figures/figure';
+import { getRealSquaredDistance } from '../figures/real-vector';
+import { createGivenVariable, deriveVariable, type Variable } from '../formulas/variable';
+import { createSymbol } from '../notation/math-builders';
+import type { MathNode } from '../notation/math-node';
+import type { Region } from './combine-parts';
+
+/** Congruent arcs of a region's boundary that bulge the same way. */
+export interface ArcGroup {
+  readonly arc: ArcEdge;
+  readonly squaredChord: Real;
+  count: number;
+}
+
+/** Arcs whose sweeps differ by more degrees are not compared exactly. */
+const MAX_SWEEP_DIFFERENCE = 1e-6;
+
+export function groupArcs({ loops }: Region, isGroupedBySide: boolean): ArcGroup[] {
+  const groups: ArcGroup[] = [];
+  const getSweep = (arc: ArcEdge): number =>
+    isGroupedBySide ? arc.sweepDegrees.float : Math.abs(arc.sweepDegrees.float);
+  for (const arc of loops.flat()) {
+    if (arc.kind !== 'arc') continue;
+    const squaredChord = getRealSquaredDistance(arc.start, arc.end);
+    const group = groups.find(
+      (other) =>
+        Math.abs(getSweep(other.arc) - getSweep(arc)) < MAX_SWEEP_DIFFERENCE &&
+        other.arc.radius.equals(arc.radius) &&
+        other.squaredChord.equals(squaredChord),
+    );
+    if (group) group.count++;
+    else groups.push({ arc, squaredChord, count: 1 });
+  }
+  return groups;
+}
+
+export function isSemicircle({ sweepDegrees }: ArcEdge): boolean {
+  return (
+    Math.abs(Math.abs(sweepDegrees.float) - 180) < MAX_SWEEP_DIFFERENCE &&
+    sweepDegrees.abs().toInteger() === 180
+  );
+}
+
+/** The inputs r and θ of a formula for `arc`. */
+export function getArcInputs(arc: ArcEdge): { readonly r: Variable; readonly θ: Variable } {
+  const r = createGivenVariable(createSymbol('r'), 'length', arc.radius);
+  const value = arc.sweepDegrees.abs();
+  // A constant sweep is a part's own angle, or a multiple of 45° that the figure shows.
+  if (value.operation === 'constant')
+    return { r, θ: createGivenVariable(createSymbol('θ'), 'angle', value) };
+  const angle = deriveVariable({
+    title: 'Find the central angle from the chord',
+    symbol: createSymbol('θ'),
+    dimension: 'angle',
+    formula: value.float > 180 ? '360° − 2 arcsin(c/(2r))' : '2 arcsin(c/(2r))',
+    inputs: { r, c: deriveLength(arc.start, arc.end, createSymbol('c'), 'Find the chord') },
+  });
+  // The sweep is the same angle, but it is exact at 15° and 75°, whose halves are not special.
+  return { r, θ: { ...angle, value } };
+}
+
+/** A horizontal or vertical length is read off the figure, and any other is a hypotenuse. */
+export function deriveLength(
+  start: RealPoint,
+  end: RealPoint,
+  symbol: MathNode,
+  title: string,
+): Variable {
+  const run = end.x.subtract(start.x).abs();
+  const rise = end.y.subtract(start.y).abs();
+  if (rise.isZero()) return createGivenVariable(symbol, 'length', run);
+  if (run.isZero()) return createGivenVariable(symbol, 'length', rise);
+  const inputs = {
+    x: createGivenVariable(createSymbol('Δx'), 'length', run),
+    y: createGivenVariable(createSymbol('Δy'), 'length', rise),
+  };
+  return deriveVariable({ title, symbol, dimension: 'length', formula: '√(x² + y²)', inputs });
+}

@@ -1,0 +1,102 @@
+import { MAX_REGION_PART_COUNT } from '../model/limits';
+import type { RegionOperation } from '../model/shape';
+import {
+  buildArrangement,
+  type ArrangementFailure,
+  type ClassifiedEllipse,
+  type Sides,
+} from './arrangement';
+import { traceLoops, type DirectedFragment } from './boundary-loops';
+import { getPartOutline, type Curve, type ResolvedPart } from './part-outline';
+import { getPartRefusal } from './part-refusal';
+
+export interface BoundaryEllipse extends ClassifiedEllipse {
+  readonly isHole: boolean;
+}
+
+export interface Region {
+  readonly kind: 'region';
+  readonly parts: readonly ResolvedPart[];
+  /** The boundary: closed loops with the region on their left, and whole ellipses. */
+  readonly loops: readonly (readonly Curve[])[];
+  readonly ellipses: readonly BoundaryEllipse[];
+  /** The sides of every boundary of every part, whether or not it bounds the region. */
+  readonly partBoundaries: readonly Sides[];
+}
+
+export interface UnsupportedRegion {
+  readonly kind: 'unsupported';
+  readonly reason: string;
+}
+
+const FAILURE_REASONS: Readonly<Record<ArrangementFailure | 'openLoop', string>> = {
+  ellipseCrossing: 'An ellipse can’t cross another part. Move it wholly inside or outside',
+  tooComplex: 'These parts cross each other too many times to combine',
+  openLoop: 'Two edges are too close to tell apart. Move one of the parts slightly',
+};
+
+/** Applies the parts' operations in order, starting from the empty set. */
+export function combineParts(parts: readonly ResolvedPart[]): Region | UnsupportedRegion {
+  const reason = findRefusal(parts);
+  if (reason !== null) return { kind: 'unsupported', reason };
+  if (parts.length === 0)
+    return { kind: 'region', parts, loops: [], ellipses: [], partBoundaries: [] };
+  const arrangement = buildArrangement(parts.map(({ figure }) => getPartOutline(figure)));
+  if (typeof arrangement === 'string')
+    return { kind: 'unsupported', reason: FAILURE_REASONS[arrangement] };
+
+  const directedFragments: DirectedFragment[] = [];
+  for (const fragment of arrangement.fragments) {
+    const { source, start, end } = fragment;
+    const direction = getBoundaryDirection(fragment, parts);
+    if (direction > 0) directedFragments.push({ source, start, end, direction });
+    if (direction < 0) directedFragments.push({ source, start: end, end: start, direction });
+  }
+  const loops = traceLoops(directedFragments, arrangement.junctions);
+  if (loops === null) return { kind: 'unsupported', reason: FAILURE_REASONS.openLoop };
+  const ellipses = arrangement.ellipses.flatMap((ellipse) => {
+    const direction = getBoundaryDirection(ellipse, parts);
+    return direction === 0 ? [] : [{ ...ellipse, isHole: direction < 0 }];
+  });
+  const partBoundaries = [...arrangement.fragments, ...arrangement.ellipses];
+  return { kind: 'region', parts, loops, ellipses, partBoundaries };
+}
+
+function findRefusal(parts: readonly ResolvedPart[]): string | null {
+  if (parts.length > MAX_REGION_PART_COUNT)
+    return `A region can have at most ${MAX_REGION_PART_COUNT} parts`;
+  return parts.reduce<string | null>(
+    (reason, { figure }) => reason ?? getPartRefusal(figure),
+    null,
+  );
+}
+
+export function isRegionEmpty({ loops, ellipses }: Region): boolean {
+  return loops.length === 0 && ellipses.length === 0;
+}
+
+function applyOperation(
+  operation: RegionOperation,
+  isInRegion: boolean,
+  isInPart: boolean,
+): boolean {
+  if (operation === 'add') return isInRegion || isInPart;
+  return isInRegion && isInPart === (operation === 'intersect');
+}
+
+/** 1 when the region lies only on the left, −1 when only on the right, and otherwise 0. */
+export function getBoundaryDirection(
+  { leftMask, rightMask }: Sides,
+  parts: readonly ResolvedPart[],
+): number {
+  return Number(isFaceInRegion(leftMask, parts)) - Number(isFaceInRegion(rightMask, parts));
+}
+
+/** A face is the set of points that lie in exactly the parts of `partMask`. */
+export function isFaceInRegion(partMask: number, parts: readonly ResolvedPart[]): boolean {
+  return parts.reduce(
+    (isInRegion, { operation }, index) =>
+      applyOperation(operation, isInRegion, (partMask & (1 << index)) !== 0),
+    false,
+  );
+}

@@ -1,0 +1,108 @@
+import { doBoundsIntersect } from '../figures/bounds';
+import { isPointInsideContours } from '../figures/containment';
+import type { Edge, EllipseEdge } from '../figures/figure';
+import {
+  getDistanceToEdge,
+  getEdgePoint,
+  toEllipseFrame,
+  toFloatEdge,
+  type FloatEdge,
+  type FloatEllipse,
+} from '../figures/float-edge';
+import { getLength } from '../figures/vector';
+import type { PartOutline } from './part-outline';
+
+/** Where a closed curve lies. One that is inside or outside the ellipse may touch it. */
+export type EllipseRelation = 'inside' | 'outside' | 'identical' | 'crossing';
+
+const SAMPLE_COUNT = 24;
+const REFINEMENT_COUNT = 44;
+const GOLDEN_RATIO = (Math.sqrt(5) - 1) / 2;
+const TOUCH_TOLERANCE = 1e-12;
+/** Irregular, so that the points do not all fall where a symmetric figure touches the ellipse. */
+const PROBE_PARAMETERS = [0.071, 0.193, 0.337, 0.419, 0.563, 0.701, 0.887];
+
+export function getEllipseRelation(loop: readonly Edge[], edge: EllipseEdge): EllipseRelation {
+  const ellipse = toFloatEdge(edge);
+  const leastSemiAxis = Math.min(ellipse.semiAxisX, ellipse.semiAxisY);
+  const extent = getLength(ellipse.center) + ellipse.semiAxisX + ellipse.semiAxisY;
+  const tolerance = TOUCH_TOLERANCE + (16 * Number.EPSILON * extent) / leastSemiAxis;
+  let hasInnerPoint = false;
+  let hasOuterPoint = false;
+  for (const floatEdge of loop.map((curve) => toFloatEdge(curve))) {
+    const getExcess = (parameter: number): number => getRadialExcess(floatEdge, parameter, ellipse);
+    const sampleCount = floatEdge.kind === 'line' ? 2 : SAMPLE_COUNT;
+    hasInnerPoint ||= hasValueBelow(getExcess, -tolerance, sampleCount);
+    hasOuterPoint ||= hasValueBelow((parameter) => -getExcess(parameter), -tolerance, sampleCount);
+  }
+  if (hasInnerPoint) return hasOuterPoint ? 'crossing' : 'inside';
+  return hasOuterPoint ? 'outside' : 'identical';
+}
+
+/** Negative inside `ellipse`, zero on it and positive outside. */
+function getRadialExcess(edge: FloatEdge, parameter: number, ellipse: FloatEllipse): number {
+  const { x, y } = toEllipseFrame(getEdgePoint(edge, parameter), ellipse);
+  return getLength({ x: x / ellipse.semiAxisX, y: y / ellipse.semiAxisY }) - 1;
+}
+
+/** Samples `evaluate` on [0, 1] and refines each local minimum. */
+function hasValueBelow(
+  evaluate: (parameter: number) => number,
+  limit: number,
+  sampleCount: number,
+): boolean {
+  const samples = Array.from({ length: sampleCount + 1 }, (_, index) =>
+    evaluate(index / sampleCount),
+  );
+  if (samples.some((value) => value < limit)) return true;
+  return samples.some((value, index) => {
+    if (value > (samples[index - 1] ?? Infinity) || value > (samples[index + 1] ?? Infinity))
+      return false;
+    const lowerBound = Math.max(0, (index - 1) / sampleCount);
+    return findMinimum(evaluate, lowerBound, Math.min(1, (index + 1) / sampleCount)) < limit;
+  });
+}
+
+/** Golden-section search. */
+function findMinimum(evaluate: (parameter: number) => number, start: number, end: number): number {
+  let near = start;
+  let far = end;
+  let best = far + GOLDEN_RATIO * (near - far);
+  let bestValue = evaluate(best);
+  for (let iteration = 0; iteration < REFINEMENT_COUNT; iteration++) {
+    const probe = near + GOLDEN_RATIO * (far - near);
+    const probeValue = evaluate(probe);
+    if (probeValue < bestValue) {
+      near = best;
+      best = probe;
+      bestValue = probeValue;
+    } else {
+      far = near;
+      near = probe;
+    }
+  }
+  return bestValue;
+}
+
+/** `part` is an ellipse. Its boundary and `outline` neither cross nor coincide. */
+export function isEllipseInsidePart(part: PartOutline, outline: PartOutline): boolean {
+  if (part.ellipse === null || !doBoundsIntersect(part.bounds, outline.bounds)) return false;
+  const ellipse = toFloatEdge(part.ellipse);
+  const edges = listEdgeLoops(outline).flat();
+  const floatEdges = edges.map((edge) => toFloatEdge(edge));
+  const probes = PROBE_PARAMETERS.map((parameter) => {
+    const point = getEdgePoint(ellipse, parameter);
+    return {
+      point,
+      clearance: Math.min(...floatEdges.map((edge) => getDistanceToEdge(point, edge))),
+    };
+  });
+  const { point } = probes.reduce((best, probe) =>
+    probe.clearance > best.clearance ? probe : best,
+  );
+  return isPointInsideContours(point, [{ edges, isClosed: true }]);
+}
+
+export function listEdgeLoops({ loops, ellipse }: PartOutline): Edge[][] {
+  return ellipse ? [[ellipse]] : loops.map((loop) => loop.map(({ curve }) => curve));
+}

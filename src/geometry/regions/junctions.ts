@@ -1,0 +1,82 @@
+import type { Real } from '../exact/real';
+import { mergeBounds } from '../figures/bounds';
+import type { ArcEdge, Bounds, RealPoint } from '../figures/figure';
+
+/** A point at which boundary curves end or meet. Equal points share one junction. */
+export interface Junction {
+  readonly index: number;
+  readonly position: RealPoint;
+  /** Bit i is set when the boundary of part i passes through the junction. */
+  partMask: number;
+}
+
+/** Relative to the smallest part, the distance within which approximate points are equal. */
+const APPROXIMATE_TOLERANCE = 1e-9;
+const COLUMN_COUNT = 256;
+
+export class JunctionSet {
+  /** Exceeds the floating-point error of any coordinate in the region. */
+  readonly floatMargin: number;
+  private readonly tolerance: number;
+  private readonly columnWidth: number;
+  private readonly columns = new Map<number, Junction[]>();
+  private junctionCount = 0;
+
+  constructor(partBounds: readonly Bounds[]) {
+    const bounds = partBounds.reduce(mergeBounds);
+    const magnitude = Math.max(-bounds.minX, -bounds.minY, bounds.maxX, bounds.maxY);
+    this.floatMargin = getSize(bounds) * 1e-6 + magnitude * 1e-12;
+    this.tolerance = Math.min(...partBounds.map(getSize)) * APPROXIMATE_TOLERANCE;
+    this.columnWidth = getSize(bounds) / COLUMN_COUNT + this.floatMargin;
+  }
+
+  /** Returns the junction at `position`, which is created if there is none. */
+  addPoint(position: RealPoint, partMask: number): Junction {
+    const x = position.x.float;
+    const junction =
+      this.findInColumn(x - this.floatMargin, position) ??
+      this.findInColumn(x + this.floatMargin, position) ??
+      this.createJunction(position);
+    junction.partMask |= partMask;
+    return junction;
+  }
+
+  arePointsEqual(a: RealPoint, b: RealPoint): boolean {
+    if (a === b) return true;
+    if (!this.areNear(a.x, b.x) || !this.areNear(a.y, b.y)) return false;
+    return this.areEqual(a.x, b.x) && this.areEqual(a.y, b.y);
+  }
+
+  areOnSameCircle(a: ArcEdge, b: ArcEdge): boolean {
+    return this.arePointsEqual(a.center, b.center) && a.radius.equals(b.radius);
+  }
+
+  private areNear(a: Real, b: Real): boolean {
+    return Math.abs(a.float - b.float) <= a.error + b.error + this.tolerance;
+  }
+
+  private areEqual(a: Real, b: Real): boolean {
+    return a.isApproximate || b.isApproximate || a.equals(b);
+  }
+
+  private findInColumn(x: number, position: RealPoint): Junction | undefined {
+    const column = this.columns.get(Math.floor(x / this.columnWidth));
+    return column?.find((junction) => this.arePointsEqual(junction.position, position));
+  }
+
+  private createJunction(position: RealPoint): Junction {
+    const junction = { index: this.junctionCount++, position, partMask: 0 };
+    appendToGroup(this.columns, Math.floor(position.x.float / this.columnWidth), junction);
+    return junction;
+  }
+}
+
+export function appendToGroup<Key, Item>(groups: Map<Key, Item[]>, key: Key, item: Item): void {
+  const group = groups.get(key);
+  if (group === undefined) groups.set(key, [item]);
+  else group.push(item);
+}
+
+function getSize({ minX, minY, maxX, maxY }: Bounds): number {
+  return Math.max(maxX - minX, maxY - minY);
+}

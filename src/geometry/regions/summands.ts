@@ -1,0 +1,105 @@
+import { Real } from '../exact/real';
+import { getCyclicItem } from '../figures/cyclic-list';
+import type { Figure } from '../figures/figure';
+import { createConstant, createSum, type Expression } from '../formulas/expression';
+import { createKnownResult } from '../formulas/known-result';
+import { createResultVariable, deriveVariable, type Variable } from '../formulas/variable';
+import { createText } from '../notation/math-builders';
+import type { MathNode } from '../notation/math-node';
+import { classifyPolygon } from '../polygons/classification';
+import { getCorners } from '../polygons/polygon-outline';
+import type { KnownResult } from '../results/measurement';
+import type { ResolvedPart } from './part-outline';
+import type { PartTerm } from './whole-parts';
+
+export type RegionDimension = 'area' | 'length';
+
+/** A named piece of a region's area or perimeter, which occurs `count` times. */
+export interface Summand {
+  readonly name: string;
+  /** The quantity of the piece, such as "Area" or "Circumference". */
+  readonly quantity: string;
+  readonly result: KnownResult;
+  readonly isSubtracted: boolean;
+  readonly count: number;
+}
+
+const PART_KEYS = { area: ['area'], length: ['perimeter', 'circumference'] };
+
+export function createSummand(
+  name: string,
+  variable: Variable,
+  isSubtracted = false,
+  count = 1,
+): Summand {
+  const quantity = variable.dimension === 'area' ? 'Area' : 'Length';
+  return { name, quantity, result: createKnownResult(variable), isSubtracted, count };
+}
+
+export function createPartSummand(
+  parts: readonly ResolvedPart[],
+  { partIndex, isSubtracted }: PartTerm,
+  dimension: RegionDimension,
+): Summand {
+  const { figure } = getCyclicItem(parts, partIndex);
+  const measurement = figure
+    .getMeasurements()
+    .find(({ key }) => PART_KEYS[dimension].includes(key));
+  if (measurement?.result.status !== 'known') {
+    throw new Error(`The part at index ${partIndex} has no known ${dimension} measurement.`);
+  }
+  const { label, result } = measurement;
+  return { name: getPartName(figure), quantity: label, result, isSubtracted, count: 1 };
+}
+
+/** The type of a curved shape is also its name. */
+function getPartName({ shape, localGeometry, contours }: Figure): string {
+  if (shape.label !== null) return shape.label;
+  const corners = getCorners(localGeometry);
+  if (corners.length > 0) return classifyPolygon(corners).toLowerCase();
+  const isSemicircle = contours[0]?.edges.some(
+    (edge) => edge.kind === 'arc' && Math.abs(edge.sweepDegrees.float) === 180,
+  );
+  return isSemicircle ? 'semicircle' : shape.type;
+}
+
+/** Derives "square − circle". Each summand is a step whose own derivation can be expanded. */
+export function deriveTotal(
+  title: string,
+  symbol: MathNode,
+  dimension: RegionDimension,
+  summands: readonly Summand[],
+): Variable {
+  const orderedSummands = [
+    ...summands.filter(({ isSubtracted }) => !isSubtracted),
+    ...summands.filter(({ isSubtracted }) => isSubtracted),
+  ];
+  const names = numberRepeatedNames(orderedSummands.map(({ name }) => name));
+  const terms = orderedSummands.map(({ name, quantity, result, count }, index): Expression => {
+    const uniqueName = getCyclicItem(names, index);
+    const subject = uniqueName === name && name === name.toLowerCase() ? `the ${name}` : uniqueName;
+    const variable = createResultVariable(
+      createText(uniqueName),
+      dimension,
+      result,
+      `${quantity} of ${subject}`,
+    );
+    if (count === 1) return variable;
+    return { kind: 'product', factors: [createConstant(Real.fromInteger(count)), variable] };
+  });
+  const [firstTerm] = terms;
+  const isSubtracted = orderedSummands.map((summand) => summand.isSubtracted);
+  const total =
+    terms.length > 1 ? createSum(terms, isSubtracted) : (firstTerm ?? createConstant(Real.ZERO));
+  return deriveVariable({ title, symbol, dimension, formula: 'S', inputs: { S: total } });
+}
+
+/** ["circle", "square", "circle"] becomes ["circle 1", "square", "circle 2"]. */
+function numberRepeatedNames(names: readonly string[]): string[] {
+  const counts = new Map<string, number>();
+  return names.map((name) => {
+    const count = (counts.get(name) ?? 0) + 1;
+    counts.set(name, count);
+    return names.indexOf(name) === names.lastIndexOf(name) ? name : `${name} ${count}`;
+  });
+}

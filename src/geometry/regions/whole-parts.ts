@@ -1,0 +1,73 @@
+import type { RegionOperation } from '../model/shape';
+import { getBoundaryDirection, isFaceInRegion, type Region } from './combine-parts';
+
+/** A part whose whole area or perimeter is added to, or subtracted from, the region's. */
+export interface PartTerm {
+  readonly partIndex: number;
+  readonly isSubtracted: boolean;
+}
+
+/** How a part lies relative to the region that the parts before it form. */
+interface Overlap {
+  readonly isDisjoint: boolean;
+  readonly isPartInRegion: boolean;
+  readonly isRegionInPart: boolean;
+}
+
+/** The area as a sum of whole parts, when they are nested or disjoint; otherwise null. */
+export function findAreaTerms({ parts, partBoundaries }: Region): PartTerm[] | null {
+  const faces = [
+    ...new Set(partBoundaries.flatMap(({ leftMask, rightMask }) => [leftMask, rightMask])),
+  ];
+  return parts.reduce<PartTerm[] | null>((terms, { operation }, partIndex) => {
+    const earlierParts = parts.slice(0, partIndex);
+    const regionFaces = new Set(faces.filter((face) => isFaceInRegion(face, earlierParts)));
+    const partFaces = faces.filter((face) => (face & (1 << partIndex)) !== 0);
+    const sharedCount = partFaces.filter((face) => regionFaces.has(face)).length;
+    return extendTerms(terms, partIndex, operation, {
+      isDisjoint: sharedCount === 0,
+      isPartInRegion: sharedCount === partFaces.length,
+      isRegionInPart: sharedCount === regionFaces.size,
+    });
+  }, []);
+}
+
+function extendTerms(
+  terms: PartTerm[] | null,
+  partIndex: number,
+  operation: RegionOperation,
+  { isDisjoint, isPartInRegion, isRegionInPart }: Overlap,
+): PartTerm[] | null {
+  const term = { partIndex, isSubtracted: operation === 'subtract' };
+  switch (operation) {
+    case 'add':
+      if (isPartInRegion) return terms;
+      if (isRegionInPart) return [term];
+      return isDisjoint && terms ? [...terms, term] : null;
+    case 'subtract':
+      if (isDisjoint) return terms;
+      if (isPartInRegion && terms) return [...terms, term];
+      return isRegionInPart ? [] : null;
+    case 'intersect':
+      if (isRegionInPart) return terms;
+      if (isPartInRegion) return [term];
+      return isDisjoint ? [] : null;
+  }
+}
+
+/** The perimeter as a sum of whole parts, when no part's boundary is shared or cut; otherwise null. */
+export function findPerimeterTerms({ parts, partBoundaries }: Region): PartTerm[] | null {
+  let keptMask = 0;
+  let removedMask = 0;
+  for (const sides of partBoundaries) {
+    const ownerMask = sides.leftMask ^ sides.rightMask;
+    const isShared = (ownerMask & (ownerMask - 1)) !== 0;
+    if (getBoundaryDirection(sides, parts) === 0) removedMask |= ownerMask;
+    else if (isShared) return null;
+    else keptMask |= ownerMask;
+  }
+  if ((keptMask & removedMask) !== 0) return null;
+  return parts.flatMap((_, partIndex) =>
+    (keptMask & (1 << partIndex)) === 0 ? [] : [{ partIndex, isSubtracted: false }],
+  );
+}
