@@ -9,7 +9,7 @@ import { createExampleShape } from '../../geometry/formulas/example-shape';
 import type { ShapeParameters } from '../../geometry/formulas/shape-parameters';
 import type { Shape } from '../../geometry/model/shape';
 import { getShapeDefinition } from '../../geometry/shapes/definitions';
-import { getQuantityLabel } from '../../geometry/shapes/quantity-names';
+import { getQuantityLabel } from '../../geometry/formulas/symbols';
 import type { EditOutcome } from '../../store/editor/history';
 import { addShape, editShape } from '../../store/editor/shape-actions';
 import {

@@ -1,4 +1,5 @@
 import { parseInput } from '../input/parse-input';
+import { formatStoredValue } from '../input/stored-value';
 import { getUnitText } from '../input/units';
 import type { DisplayOptions } from '../model/display-options';
 import { createRow, createText } from '../notation/math-builders';
@@ -22,6 +23,7 @@ export function createKnownResult(variable: Variable): KnownResult {
   return {
     status: 'known',
     value: variable.value,
+    isApproximation: variable.source.kind === 'formula' && variable.source.isApproximation,
     getDisplayedValue: (options) => getDisplayedValue(variable, options),
     getSteps: (options) => createSteps(variable, options),
   };
@@ -104,7 +106,7 @@ function createConversionStep(
   if (convertedInput === undefined) return null;
   const { dimension } = variable;
   const { unit, decimalSeparator } = context.options;
-  const input = parseInput(convertedInput, { dimension, unit, decimalSeparator });
+  const input = parseInput(formatStoredValue(convertedInput, decimalSeparator), { dimension, unit, decimalSeparator });
   if (input.status !== 'valid' || !input.value.equals(variable.value)) return null;
 
   const unitText = getUnitText(unit, dimension);

@@ -1,4 +1,5 @@
 import type { Real } from '../exact/real';
+import { getPiReal } from '../exact/substitute-pi';
 import { formatDecimal } from '../format/decimal';
 import { createExactNode, createLiteralNode } from '../format/exact-form';
 import type { DisplayOptions } from '../model/display-options';
@@ -39,7 +40,7 @@ export function chooseNumberStyle(
     options,
     prefersDecimals: hasDecimals || (isDecimalFormat && !hasFractions),
     maxExactLength: isDecimalFormat && hasDecimals ? 0 : MAX_COMPACT_LENGTH,
-    givenValues: new Set(givens.map(({ value }) => value)),
+    givenValues: new Set([getPiReal(options.piValue), ...givens.map(({ value }) => value)]),
   };
   const isResultExact =
     (isDecimalFormat ? formatExactly(result, style) : createExactNode(result)) !== null;

@@ -3,10 +3,8 @@ import type { DisplayOptions } from '../model/display-options';
 import type { StoredValue } from '../model/shape';
 import type { MathNode } from '../notation/math-node';
 import type { Dimension } from '../results/measurement';
+import type { Variables } from './variable';
 import type { Formula } from './formula';
-
-/** The known values of a shape's quantities, by symbol. */
-export type KnownValues = Readonly<Partial<Record<string, Real>>>;
 
 /** Returns the value of a quantity of a completely solved shape, by symbol. */
 export type GetValue = (symbol: string) => Real;
@@ -30,7 +28,8 @@ export interface Quantity extends Intermediate {
 
 export interface ValueRange {
   readonly contains: (value: Real) => boolean;
-  readonly message: string;
+  /** Returns the message for a value outside the range, in the field with `label`. */
+  readonly describe: (label: string) => string;
 }
 
 /** A condition that every figure meets. It is tested as soon as all of its symbols are known. */
@@ -42,6 +41,8 @@ export interface Constraint {
 
 /** The equations of a shape type, or of one of its variants. */
 export interface EquationSystem {
+  /** The status text of an empty form. */
+  readonly prompt: string;
   /** Independent quantities that determine exactly one figure. */
   readonly definingKeys: readonly string[];
   /** Values of `definingKeys` for a typical figure. */
@@ -65,8 +66,6 @@ export interface ShapeParameters extends EquationSystem {
   readonly intermediates: readonly Intermediate[];
   readonly constraints: readonly Constraint[];
   readonly variants: readonly Variant[];
-  /** The status text of an empty form. */
-  readonly prompt: string;
   readonly moreCaption: string;
   /** Keys that lead the results. The other quantities follow in form order. */
   readonly leadingResultKeys: readonly string[];
@@ -85,7 +84,7 @@ export interface ShapeParameters extends EquationSystem {
   /** Further facts about the result with `key`. */
   readonly getNotes?: (
     key: string,
-    values: KnownValues,
+    variables: Variables,
     options: DisplayOptions,
   ) => readonly MathNode[];
 }

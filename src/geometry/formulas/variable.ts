@@ -50,6 +50,9 @@ export interface Variable {
   readonly source: GivenSource | FormulaSource | ResultSource;
 }
 
+/** Known variables by symbol. */
+export type Variables = Readonly<Partial<Record<string, Variable>>>;
+
 export interface Derivation {
   readonly title: string;
   readonly symbol: MathNode;

@@ -1,0 +1,30 @@
+import { getPointPairMeasurements } from '../../src/geometry/coordinates/point-pair';
+import { parseStoredPoint } from '../../src/geometry/figures/real-vector';
+import { resolveFigure } from '../../src/geometry/figures/resolve-figures';
+import { solveShape } from '../../src/geometry/formulas/solve-shape';
+import type { Measurement } from '../../src/geometry/results/measurement';
+import { createCaseShape, InvalidCaseError, parseCasePoint } from './solve-case';
+import type { SolveCase } from './solve-case';
+
+export interface CaseMeasurements {
+  readonly status: 'solved' | 'underdetermined';
+  readonly solutions: readonly (readonly Measurement[])[];
+}
+
+export function measureCase(input: SolveCase): CaseMeasurements {
+  if (input.shape === 'pointPair') return { status: 'solved', solutions: [measurePointPair(input)] };
+  const shape = createCaseShape(input);
+  if (shape.type === 'polygon') {
+    return { status: 'solved', solutions: [resolveFigure(shape).getMeasurements()] };
+  }
+  const outcome = solveShape(shape);
+  if (outcome.status === 'invalid') throw new InvalidCaseError(outcome.message);
+  if (outcome.status === 'empty') throw new InvalidCaseError(outcome.statusText);
+  return { status: outcome.status, solutions: outcome.solutions.map(({ measurements }) => measurements) };
+}
+
+function measurePointPair({ vertices = [] }: SolveCase): readonly Measurement[] {
+  const [from, to] = vertices.map(parseCasePoint).map(parseStoredPoint);
+  if (!from || !to || vertices.length > 2) throw new InvalidCaseError('Enter two points');
+  return getPointPairMeasurements(from, to);
+}

@@ -1,0 +1,59 @@
+import { parseInput } from '../../src/geometry/input/parse-input';
+import { createShape, SHAPE_TYPES } from '../../src/geometry/model/shape';
+import type { Shape, ShapeType, StoredPoint, StoredValue } from '../../src/geometry/model/shape';
+import type { Dimension } from '../../src/geometry/results/measurement';
+import { getShapeParameters } from '../../src/geometry/shapes/definitions';
+import { createTypedValue } from '../../src/store/forms/field-value';
+import type { InputOptions } from '../../src/store/forms/field-value';
+import { COORDINATE_RULE, validateField } from '../../src/store/forms/field-rules';
+
+const INPUT_OPTIONS: InputOptions = { unit: 'none', decimalSeparator: '.' };
+const MIN_VERTEX_COUNT = 3;
+
+export interface SolveCase {
+  readonly id: string;
+  readonly shape: string;
+  readonly givens?: Readonly<Record<string, string>>;
+  readonly variant?: string;
+  readonly vertices?: readonly (readonly [string, string])[];
+  readonly precision?: number;
+}
+
+/** Carries the message that the app shows to the user. */
+export class InvalidCaseError extends Error {}
+
+/** Creates a polygon from the case's vertices, or another shape from its givens. */
+export function createCaseShape({ id, shape, givens = {}, variant, vertices = [] }: SolveCase): Shape {
+  if (shape === 'polygon') {
+    if (vertices.length < MIN_VERTEX_COUNT) throw new InvalidCaseError('Enter three or more corners');
+    return createShape({ id, type: 'polygon', vertices: vertices.map(parseCasePoint) });
+  }
+  const type = SHAPE_TYPES.find((candidate) => candidate === shape);
+  if (!type || !getShapeParameters(type)) throw new InvalidCaseError(`There is no shape "${shape}"`);
+  const entries = Object.entries(givens).map(
+    ([key, text]) => [key, parseCaseValue(text, getDimension(type, key))] as const,
+  );
+  return createShape({ id, type, givens: Object.fromEntries(entries), variant: variant ?? null });
+}
+
+export function parseCaseValue(text: string, dimension: Dimension): StoredValue {
+  const input = parseInput(text, { ...INPUT_OPTIONS, dimension });
+  if (input.status === 'valid') return input.storedValue;
+  throw new InvalidCaseError(input.status === 'invalid' ? input.message : 'Enter a value');
+}
+
+export function parseCasePoint([x, y]: readonly [string, string]): StoredPoint {
+  return { x: parseCoordinate(x), y: parseCoordinate(y) };
+}
+
+function parseCoordinate(text: string): StoredValue {
+  const reading = validateField(createTypedValue(text), COORDINATE_RULE, INPUT_OPTIONS);
+  if (reading.status === 'valid') return reading.storedValue;
+  throw new InvalidCaseError(reading.status === 'invalid' ? reading.message : 'Enter x and y');
+}
+
+function getDimension(type: ShapeType, key: string): Dimension {
+  const quantity = getShapeParameters(type)?.quantities.find((candidate) => candidate.key === key);
+  if (!quantity) throw new InvalidCaseError(`A ${type} has no quantity "${key}"`);
+  return quantity.dimension;
+}

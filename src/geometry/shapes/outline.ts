@@ -1,0 +1,81 @@
+import { getCyclicItem } from '../figures/cyclic-list';
+import { createLineEdge, createPolygonContour } from '../figures/edges';
+import type { Annotation, ArcEdge, Contour, Handle, RealPoint } from '../figures/figure';
+import { getDefaultVertexName } from '../figures/vertex-names';
+import { getPolygonCentroid } from '../polygons/polygon-ring';
+
+type WithoutLabel<Member> = Member extends unknown ? Omit<Member, 'symbol' | 'isPrimary'> : never;
+
+/** Where a quantity lies on the figure. */
+export type Placement = WithoutLabel<Annotation>;
+
+/** A solved shape in local coordinates. The functions run when their part is first needed. */
+export interface Outline {
+  readonly contours: readonly Contour[];
+  readonly vertexPositions: readonly RealPoint[];
+  readonly getCenter: () => RealPoint;
+  readonly getPlacements: () => readonly Placement[];
+  readonly getHandles: () => readonly Handle[];
+}
+
+interface PolygonOutlineOptions {
+  /** Counterclockwise. */
+  readonly points: readonly RealPoint[];
+  /** The quantity of the side that starts at each point, where it has one. */
+  readonly sideKeys: readonly (string | null)[];
+  /** The quantity of the angle at each point, where it has one. */
+  readonly angleKeys: readonly (string | null)[];
+  /** Heights, diagonals and radii. */
+  readonly getDimensions: () => readonly Placement[];
+  /** The default is the centroid. */
+  readonly center?: RealPoint;
+}
+
+/** A side or angle without a quantity is placed too, for its equal-side tick or right-angle mark. */
+export function createPolygonOutline(options: PolygonOutlineOptions): Outline {
+  const { points, sideKeys, angleKeys, getDimensions, center } = options;
+  const placeSides = (): Placement[] =>
+    points.map((start, index) => {
+      const name = getDefaultVertexName(index) + getDefaultVertexName((index + 1) % points.length);
+      return placeSide(sideKeys[index] ?? `side${name}`, start, getCyclicItem(points, index + 1));
+    });
+  const placeAngles = (): Placement[] =>
+    points.map((vertex, index) => {
+      const key = angleKeys[index] ?? `angle${getDefaultVertexName(index)}`;
+      return placeAngle(key, vertex, getCyclicItem(points, index + 1), getCyclicItem(points, index - 1));
+    });
+  return {
+    contours: [createPolygonContour(points)],
+    vertexPositions: points,
+    getCenter: () => center ?? getPolygonCentroid(points),
+    getPlacements: () => [...placeSides(), ...placeAngles(), ...getDimensions()],
+    getHandles: () =>
+      points.map((position, index) => ({ key: `vertex:${index}`, kind: 'vertex', position })),
+  };
+}
+
+export function placeSide(key: string, start: RealPoint, end: RealPoint): Placement {
+  return { kind: 'side', key, start, end };
+}
+
+export function placeDimension(key: string, start: RealPoint, end: RealPoint): Placement {
+  return { kind: 'dimension', key, start, end };
+}
+
+/** `foot` lies on the line through the two points of `base`. */
+export function placeHeight(
+  key: string,
+  apex: RealPoint,
+  foot: RealPoint,
+  base: readonly [RealPoint, RealPoint],
+): Placement {
+  return { kind: 'dimension', key, start: apex, end: foot, base: createLineEdge(...base) };
+}
+
+export function placeAngle(key: string, vertex: RealPoint, from: RealPoint, to: RealPoint): Placement {
+  return { kind: 'angle', key, vertex, from, to };
+}
+
+export function placeArc(key: string, arc: ArcEdge): Placement {
+  return { kind: 'arc', key, arc };
+}

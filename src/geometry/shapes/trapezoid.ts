@@ -1,0 +1,105 @@
+import { Real } from '../exact/real';
+import { REAL_ORIGIN } from '../figures/real-vector';
+import type { GetValue, ShapeParameters } from '../formulas/shape-parameters';
+import { createPolygonOutline, placeHeight } from './outline';
+import type { Outline } from './outline';
+import { AREA, defineAngle, defineLength, markPrimary, PERIMETER } from './quantities';
+import { defineSolvedShape } from './solved-shape';
+import {
+  ISOSCELES_TRAPEZOID_FORMULAS,
+  RIGHT_TRAPEZOID_FORMULAS,
+  TRAPEZOID_FORMULAS,
+} from './trapezoid-formulas';
+
+const SHORT_LEG = 'The height cannot be longer than a leg';
+const SHORT_PERIMETER = 'The perimeter must be more than twice any side';
+
+const parameters: ShapeParameters = {
+  noun: 'trapezoid',
+  prompt: 'Enter any four values',
+  moreCaption: 'Area, angles and more',
+  quantities: [
+    ...markPrimary(
+      defineLength('baseA', 'Base a', 'a'),
+      defineLength('baseB', 'Base b', 'b'),
+      defineLength('height', 'Height h', 'h'),
+      defineLength('legC', 'Leg c', 'c'),
+      defineLength('legD', 'Leg d', 'd'),
+    ),
+    defineAngle('angleA', 'Angle A', 'A'),
+    defineAngle('angleB', 'Angle B', 'B'),
+    defineAngle('angleC', 'Angle C', 'C'),
+    defineAngle('angleD', 'Angle D', 'D'),
+    AREA,
+    PERIMETER,
+  ],
+  intermediates: [
+    { symbol: 'x', dimension: 'length' },
+    { symbol: 'y', dimension: 'length' },
+  ],
+  definingKeys: ['baseA', 'baseB', 'legC', 'angleA'],
+  exampleGivens: { baseA: '7', baseB: '3.5', legC: '4', angleA: '70' },
+  formulas: TRAPEZOID_FORMULAS,
+  constraints: [
+    { condition: 'h ≤ c', message: SHORT_LEG },
+    { condition: 'h ≤ d', message: SHORT_LEG },
+    ...['a', 'b', 'c', 'd'].map((side) => ({ condition: `2${side} < P`, message: SHORT_PERIMETER })),
+    { condition: '16Area ≤ P²', message: 'The area is too large for this perimeter' },
+  ],
+  variants: [
+    {
+      key: 'isosceles',
+      label: 'Isosceles',
+      prompt: 'Legs c and d are equal. Enter three values',
+      definingKeys: ['baseA', 'baseB', 'height'],
+      exampleGivens: { baseA: '7', baseB: '4', height: '3.5' },
+      formulas: ISOSCELES_TRAPEZOID_FORMULAS,
+    },
+    {
+      key: 'right',
+      label: 'Right',
+      prompt: 'Leg c is upright. Enter three values',
+      definingKeys: ['baseA', 'baseB', 'height'],
+      exampleGivens: { baseA: '6.5', baseB: '4', height: '3.5' },
+      formulas: RIGHT_TRAPEZOID_FORMULAS,
+    },
+  ],
+  leadingResultKeys: ['area', 'perimeter'],
+  assumableKeys: ['baseA', 'baseB', 'height', 'angleA', 'angleB', 'legC', 'legD'],
+  getRank: (getValue) => getOverhang(getValue),
+  getCongruenceSignature: (getValue) => [
+    getValue('Area').float,
+    getValue('P').float,
+    Math.max(getValue('a').float, getValue('b').float),
+    Math.max(getValue('c').float, getValue('d').float),
+  ],
+};
+
+export const trapezoidDefinition = defineSolvedShape({
+  title: 'Trapezoid',
+  parameters,
+  labeledKeys: ['baseA', 'baseB', 'legC', 'legD'],
+  buildOutline,
+});
+
+/** Zero when the shorter base lies wholly over the longer one, as textbooks draw it. */
+function getOverhang(getValue: GetValue): number {
+  const [x, y] = [getValue('x').float, getValue('y').float];
+  return x * y < 0 ? Math.min(Math.abs(x), Math.abs(y)) : 0;
+}
+
+function buildOutline(getValue: GetValue): Outline {
+  const height = getValue('h');
+  const pointB = { x: getValue('a'), y: Real.ZERO };
+  const pointC = { x: getValue('x').add(getValue('b')), y: height };
+  const pointD = { x: getValue('x'), y: height };
+  const apex = pointD.x.float <= 0 && pointC.x.float < pointB.x.float ? pointC : pointD;
+  return createPolygonOutline({
+    points: [REAL_ORIGIN, pointB, pointC, pointD],
+    sideKeys: ['baseA', 'legD', 'baseB', 'legC'],
+    angleKeys: ['angleA', 'angleB', 'angleC', 'angleD'],
+    getDimensions: () => [
+      placeHeight('height', apex, { x: apex.x, y: Real.ZERO }, [REAL_ORIGIN, pointB]),
+    ],
+  });
+}
