@@ -1,4 +1,3 @@
-import { MAX_REGION_PART_COUNT } from '../model/limits';
 import type { RegionOperation } from '../model/shape';
 import {
   buildArrangement,
@@ -8,7 +7,6 @@ import {
 } from './arrangement';
 import { traceLoops, type DirectedFragment } from './boundary-loops';
 import { getPartOutline, type Curve, type ResolvedPart } from './part-outline';
-import { getPartRefusal } from './part-refusal';
 
 export interface BoundaryEllipse extends ClassifiedEllipse {
   readonly isHole: boolean;
@@ -35,10 +33,8 @@ const FAILURE_REASONS: Readonly<Record<ArrangementFailure | 'openLoop', string>>
   openLoop: 'Two edges are too close to tell apart. Move one of the parts slightly',
 };
 
-/** Applies the parts' operations in order, starting from the empty set. */
+/** Applies the parts' operations in order, starting from the empty set. No part has a refusal. */
 export function combineParts(parts: readonly ResolvedPart[]): Region | UnsupportedRegion {
-  const reason = findRefusal(parts);
-  if (reason !== null) return { kind: 'unsupported', reason };
   if (parts.length === 0)
     return { kind: 'region', parts, loops: [], ellipses: [], partBoundaries: [] };
   const arrangement = buildArrangement(parts.map(({ figure }) => getPartOutline(figure)));
@@ -60,15 +56,6 @@ export function combineParts(parts: readonly ResolvedPart[]): Region | Unsupport
   });
   const partBoundaries = [...arrangement.fragments, ...arrangement.ellipses];
   return { kind: 'region', parts, loops, ellipses, partBoundaries };
-}
-
-function findRefusal(parts: readonly ResolvedPart[]): string | null {
-  if (parts.length > MAX_REGION_PART_COUNT)
-    return `A region can have at most ${MAX_REGION_PART_COUNT} parts`;
-  return parts.reduce<string | null>(
-    (reason, { figure }) => reason ?? getPartRefusal(figure),
-    null,
-  );
 }
 
 export function isRegionEmpty({ loops, ellipses }: Region): boolean {

@@ -23,7 +23,7 @@ const TOUCH_TOLERANCE = 1e-12;
 const PROBE_PARAMETERS = [0.071, 0.193, 0.337, 0.419, 0.563, 0.701, 0.887];
 
 export function getEllipseRelation(loop: readonly Edge[], edge: EllipseEdge): EllipseRelation {
-  const ellipse = toFloatEdge(edge);
+  const ellipse = toFloatEllipse(edge);
   const leastSemiAxis = Math.min(ellipse.semiAxisX, ellipse.semiAxisY);
   const extent = getLength(ellipse.center) + ellipse.semiAxisX + ellipse.semiAxisY;
   const tolerance = TOUCH_TOLERANCE + (16 * Number.EPSILON * extent) / leastSemiAxis;
@@ -37,6 +37,13 @@ export function getEllipseRelation(loop: readonly Edge[], edge: EllipseEdge): El
   }
   if (hasInnerPoint) return hasOuterPoint ? 'crossing' : 'inside';
   return hasOuterPoint ? 'outside' : 'identical';
+}
+
+function toFloatEllipse(edge: EllipseEdge): FloatEllipse {
+  const floatEdge = toFloatEdge(edge);
+  if (floatEdge.kind !== 'ellipse')
+    throw new TypeError(`Expected an ellipse, not a ${floatEdge.kind}.`);
+  return floatEdge;
 }
 
 /** Negative inside `ellipse`, zero on it and positive outside. */

@@ -1,11 +1,12 @@
 import { Real } from '../exact/real';
-import { getEdgeBounds, mergeBounds } from '../figures/bounds';
+import { getEdgeBounds } from '../figures/bounds';
 import { getCyclicItem } from '../figures/cyclic-list';
 import { createCircleContour, reverseEdge } from '../figures/edges';
 import type {
   ArcEdge,
   Bounds,
   Contour,
+  Edge,
   EllipseEdge,
   Figure,
   LineEdge,
@@ -49,35 +50,33 @@ export const getPartOutline = memoizeByIdentity(({ contours, bounds }: Figure): 
   return { loops: orientLoops([circle]), ellipse: null, bounds };
 });
 
-/** The widest contour runs counterclockwise. The others are holes in it and run clockwise. */
+/** An outline runs counterclockwise. A hole, which is the smaller of two circles, runs clockwise. */
 function orientLoops(contours: readonly Contour[]): BoundedCurve[][] {
-  const loops = contours.map(({ edges }) =>
-    edges
-      .filter(
-        (edge): edge is Curve =>
-          edge.kind === 'arc' ||
-          (edge.kind === 'line' && !areRealPointsEqual(edge.start, edge.end)),
-      )
-      .map((curve) => ({ curve, bounds: getEdgeBounds(toFloatEdge(curve)) })),
-  );
-  const widths = loops.map((loop) => {
-    const { minX, maxX } = loop.map(({ bounds }) => bounds).reduce(mergeBounds);
-    return maxX - minX;
+  const radii = contours.map(({ edges }) => edges.find(isArc)?.radius ?? Real.ZERO);
+  return contours.map(({ edges }, index) => {
+    const isHole = radii.some((radius) => radius.compareTo(getCyclicItem(radii, index)) > 0);
+    const curves = edges.filter(isProperCurve);
+    const orientedCurves =
+      isCounterclockwise(curves) === isHole
+        ? curves.map(reverseEdge).filter(isProperCurve).reverse()
+        : curves;
+    return orientedCurves.map((curve) => ({ curve, bounds: getEdgeBounds(toFloatEdge(curve)) }));
   });
-  const outerIndex = widths.indexOf(Math.max(...widths));
-  return loops.map((loop, index) =>
-    isCounterclockwise(loop) === (index === outerIndex)
-      ? loop
-      : loop.map(({ curve, bounds }) => ({ curve: reverseEdge(curve), bounds })).reverse(),
-  );
+}
+
+function isArc(edge: Edge): edge is ArcEdge {
+  return edge.kind === 'arc';
+}
+
+/** Excludes the side between two merged vertices. */
+function isProperCurve(edge: Edge): edge is Curve {
+  return isArc(edge) || (edge.kind === 'line' && !areRealPointsEqual(edge.start, edge.end));
 }
 
 /** Every arc of a part's loop bulges outward, so it turns the same way as the loop. */
-function isCounterclockwise(loop: readonly BoundedCurve[]): boolean {
-  for (const { curve } of loop) {
-    if (curve.kind === 'arc') return curve.sweepDegrees.float > 0;
-  }
-  return getPolygonWinding(loop.map(({ curve }) => curve.start)) > 0;
+function isCounterclockwise(loop: readonly Curve[]): boolean {
+  const arc = loop.find(isArc);
+  return (arc ? getSweepSign(arc) : getPolygonWinding(loop.map(({ start }) => start))) > 0;
 }
 
 /** The sign of the shoelace sum: 1 for a counterclockwise polygon and 0 for one without area. */

@@ -1,12 +1,40 @@
-import { combineParts, isRegionEmpty, type UnsupportedRegion } from './combine-parts';
+import type { Figure } from '../figures/figure';
+import { MAX_REGION_PART_COUNT } from '../model/limits';
+import { getPolygonRing } from '../polygons/polygon-outline';
+import { combineParts, isRegionEmpty, type Region, type UnsupportedRegion } from './combine-parts';
 import type { ResolvedPart } from './part-outline';
-
-export { getPartRefusal } from './part-refusal';
 
 export type RegionStatus = { readonly kind: 'ready' | 'empty' } | UnsupportedRegion;
 
+/** Why `figure` cannot be a part of any region, or null when it can. */
+export function getPartRefusal(figure: Figure): string | null {
+  const { shape, contours, isExample, localGeometry } = figure;
+  if (shape.parts.length > 0) return 'A region can’t be a part of another region';
+  if (contours.length === 0 || contours.some(({ isClosed }) => !isClosed)) {
+    return 'Only closed shapes can be combined';
+  }
+  if (isExample) return 'An example figure needs more information before it can be combined';
+  const ringKind = getPolygonRing(localGeometry)?.kind;
+  if (ringKind === 'selfIntersecting') return 'A polygon that crosses itself can’t be combined';
+  return ringKind === 'collinear' ? 'A polygon with no area can’t be combined' : null;
+}
+
+export function resolveRegion(parts: readonly ResolvedPart[]): Region | UnsupportedRegion {
+  const reason = findRefusal(parts);
+  return reason === null ? combineParts(parts) : { kind: 'unsupported', reason };
+}
+
 export function getRegionStatus(parts: readonly ResolvedPart[]): RegionStatus {
-  const region = combineParts(parts);
+  const region = resolveRegion(parts);
   if (region.kind === 'unsupported') return region;
   return { kind: isRegionEmpty(region) ? 'empty' : 'ready' };
+}
+
+function findRefusal(parts: readonly ResolvedPart[]): string | null {
+  if (parts.length > MAX_REGION_PART_COUNT)
+    return `A region can have at most ${MAX_REGION_PART_COUNT} parts`;
+  return parts.reduce<string | null>(
+    (reason, { figure }) => reason ?? getPartRefusal(figure),
+    null,
+  );
 }

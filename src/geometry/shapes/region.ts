@@ -2,9 +2,10 @@ import { getCyclicItem } from '../figures/cyclic-list';
 import type { Contour, Figure, ShapeGeometry } from '../figures/figure';
 import type { Variable } from '../formulas/variable';
 import type { Shape } from '../model/shape';
-import { combineParts, type Region } from '../regions/combine-parts';
+import type { Region } from '../regions/combine-parts';
 import { deriveRegionArea } from '../regions/region-area';
 import { deriveRegionPerimeter } from '../regions/region-perimeter';
+import { resolveRegion } from '../regions/region-support';
 import { LazyMeasurement, createUnavailableResult } from '../results/lazy-measurement';
 import type { UnavailableResult } from '../results/measurement';
 import type { ShapeDefinition } from './shape-definition';
@@ -15,7 +16,7 @@ export const regionDefinition: ShapeDefinition = {
 };
 
 function buildRegionGeometry(shape: Shape, partFigures: readonly Figure[]): ShapeGeometry {
-  const region = combineParts(
+  const region = resolveRegion(
     partFigures.map((figure, index) => ({
       figure,
       operation: getCyclicItem(shape.parts, index).operation,
