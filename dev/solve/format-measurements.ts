@@ -35,7 +35,13 @@ function formatResult(measurement: Measurement, options: DisplayOptions): Format
 function formatDisplayedValue(measurement: Measurement, options: DisplayOptions): string {
   // Any dimension but an angle is displayed without a degree sign.
   const display = createMeasurementRow(
-    { key: measurement.key, label: '', isGiven: false, result: measurement.result, dimension: 'ratio' },
+    {
+      key: measurement.key,
+      label: '',
+      isGiven: false,
+      result: measurement.result,
+      dimension: 'ratio',
+    },
     options,
   ).getDisplay();
   return display.kind === 'value' ? formatMathAsText(display.primary) : display.reason;

@@ -16,7 +16,11 @@ function solveCase(input: SolveCase): CaseOutput {
   const { id, precision } = input;
   try {
     const { status, solutions } = measureCase(input);
-    return { id, status, solutions: solutions.map((solution) => formatMeasurements(solution, precision)) };
+    return {
+      id,
+      status,
+      solutions: solutions.map((solution) => formatMeasurements(solution, precision)),
+    };
   } catch (error) {
     if (error instanceof InvalidCaseError) return { id, status: 'invalid', message: error.message };
     throw error;

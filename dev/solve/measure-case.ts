@@ -12,7 +12,8 @@ export interface CaseMeasurements {
 }
 
 export function measureCase(input: SolveCase): CaseMeasurements {
-  if (input.shape === 'pointPair') return { status: 'solved', solutions: [measurePointPair(input)] };
+  if (input.shape === 'pointPair')
+    return { status: 'solved', solutions: [measurePointPair(input)] };
   const shape = createCaseShape(input);
   if (shape.type === 'polygon') {
     return { status: 'solved', solutions: [resolveFigure(shape).getMeasurements()] };
@@ -20,7 +21,10 @@ export function measureCase(input: SolveCase): CaseMeasurements {
   const outcome = solveShape(shape);
   if (outcome.status === 'invalid') throw new InvalidCaseError(outcome.message);
   if (outcome.status === 'empty') throw new InvalidCaseError(outcome.statusText);
-  return { status: outcome.status, solutions: outcome.solutions.map(({ measurements }) => measurements) };
+  return {
+    status: outcome.status,
+    solutions: outcome.solutions.map(({ measurements }) => measurements),
+  };
 }
 
 function measurePointPair({ vertices = [] }: SolveCase): readonly Measurement[] {

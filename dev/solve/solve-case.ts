@@ -23,13 +23,21 @@ export interface SolveCase {
 export class InvalidCaseError extends Error {}
 
 /** Creates a polygon from the case's vertices, or another shape from its givens. */
-export function createCaseShape({ id, shape, givens = {}, variant, vertices = [] }: SolveCase): Shape {
+export function createCaseShape({
+  id,
+  shape,
+  givens = {},
+  variant,
+  vertices = [],
+}: SolveCase): Shape {
   if (shape === 'polygon') {
-    if (vertices.length < MIN_VERTEX_COUNT) throw new InvalidCaseError('Enter three or more corners');
+    if (vertices.length < MIN_VERTEX_COUNT)
+      throw new InvalidCaseError('Enter three or more corners');
     return createShape({ id, type: 'polygon', vertices: vertices.map(parseCasePoint) });
   }
   const type = SHAPE_TYPES.find((candidate) => candidate === shape);
-  if (!type || !getShapeParameters(type)) throw new InvalidCaseError(`There is no shape "${shape}"`);
+  if (!type || !getShapeParameters(type))
+    throw new InvalidCaseError(`There is no shape "${shape}"`);
   const entries = Object.entries(givens).map(
     ([key, text]) => [key, parseCaseValue(text, getDimension(type, key))] as const,
   );

@@ -43,7 +43,10 @@ export function findExample(
   const scale = estimateScale(problem.system, givens);
   let attemptCount = 0;
 
-  const extendAssumptions = (assumedValues: StoredValues, remainingCount: number): Example | null => {
+  const extendAssumptions = (
+    assumedValues: StoredValues,
+    remainingCount: number,
+  ): Example | null => {
     if (attemptCount++ >= MAX_ATTEMPT_COUNT) return null;
     const allGivens = indexGivens([...createGivens(problem, assumedValues), ...givens]);
     const { figures, partialBranches } = findFigures(problem, allGivens);
@@ -62,14 +65,19 @@ export function findExample(
   };
 
   const hasPreferredValues = Object.keys(preferredValues).length === missingCount;
-  return (hasPreferredValues ? extendAssumptions(preferredValues, 0) : null) ?? extendAssumptions({}, missingCount);
+  return (
+    (hasPreferredValues ? extendAssumptions(preferredValues, 0) : null) ??
+    extendAssumptions({}, missingCount)
+  );
 }
 
 /** The geometric mean of the givens' sizes, relative to the typical figure. */
 function estimateScale(system: CompiledSystem, givens: readonly Given[]): number {
   const logRatios = givens.flatMap(({ quantity: { symbol, dimension }, variable: { value } }) => {
     if ((dimension !== 'length' && dimension !== 'area') || value.isZero()) return [];
-    const logRatio = Math.log(value.float / getVariable(getTypicalFigure(system), symbol).value.float);
+    const logRatio = Math.log(
+      value.float / getVariable(getTypicalFigure(system), symbol).value.float,
+    );
     return [dimension === 'area' ? logRatio / 2 : logRatio];
   });
   return Math.exp(logRatios.reduce((sum, logRatio) => sum + logRatio / logRatios.length, 0));

@@ -5,7 +5,13 @@ import { listNames } from './expression';
 import type { Expression } from './expression';
 import type { Formula } from './formula';
 import { parseFormula } from './parse-formula';
-import type { EquationSystem, Intermediate, Quantity, ShapeParameters, ValueRange } from './shape-parameters';
+import type {
+  EquationSystem,
+  Intermediate,
+  Quantity,
+  ShapeParameters,
+  ValueRange,
+} from './shape-parameters';
 import { CONVEX_ANGLE_RANGE, POSITIVE_RANGE } from './value-ranges';
 
 /** A quantity or intermediate. Sets of unknowns are bit masks, so a system has at most 31. */
@@ -80,10 +86,16 @@ function compileSystem(parameters: ShapeParameters, equations: EquationSystem): 
     parameters,
     equations,
     unknowns,
-    formulas: [...variantFormulas, ...parameters.formulas].map((formula) => compileFormula(formula, unknowns)),
+    formulas: [...variantFormulas, ...parameters.formulas].map((formula) =>
+      compileFormula(formula, unknowns),
+    ),
     constraints: parameters.constraints.map(({ condition: text, message }) => {
       const condition = parseCondition(text);
-      return { condition, message, requiredMask: getMask(findUnknowns(condition.symbols, unknowns)) };
+      return {
+        condition,
+        message,
+        requiredMask: getMask(findUnknowns(condition.symbols, unknowns)),
+      };
     }),
     definingQuantities: equations.definingKeys.map((key) => getQuantity(parameters, key)),
   };

@@ -66,7 +66,8 @@ function isConsistent(problem: Problem, givens: Variables, branch: Variables): b
   if (!isOverdetermined && definingQuantities.every(({ symbol }) => givens[symbol])) return true;
 
   const definingVariables: Record<string, Variable> = {};
-  for (const { symbol } of definingQuantities) definingVariables[symbol] = getVariable(branch, symbol);
+  for (const { symbol } of definingQuantities)
+    definingVariables[symbol] = getVariable(branch, symbol);
   const [measured] = propagateGivens(problem, definingVariables).branches;
   return parameters.quantities.every(({ symbol }) => {
     const expected = measured?.[symbol]?.value;
@@ -92,7 +93,8 @@ function isDrawable({ definingQuantities }: CompiledSystem, variables: Variables
 }
 
 function sortByRank({ parameters }: CompiledSystem, figures: readonly Variables[]): Variables[] {
-  const getRank = (figure: Variables): number => parameters.getRank?.(createValueGetter(figure)) ?? 0;
+  const getRank = (figure: Variables): number =>
+    parameters.getRank?.(createValueGetter(figure)) ?? 0;
   return [...figures].sort((first, second) =>
     areNumbersClose(getRank(first), getRank(second))
       ? figures.indexOf(first) - figures.indexOf(second)

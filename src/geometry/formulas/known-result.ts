@@ -106,7 +106,11 @@ function createConversionStep(
   if (convertedInput === undefined) return null;
   const { dimension } = variable;
   const { unit, decimalSeparator } = context.options;
-  const input = parseInput(formatStoredValue(convertedInput, decimalSeparator), { dimension, unit, decimalSeparator });
+  const input = parseInput(formatStoredValue(convertedInput, decimalSeparator), {
+    dimension,
+    unit,
+    decimalSeparator,
+  });
   if (input.status !== 'valid' || !input.value.equals(variable.value)) return null;
 
   const unitText = getUnitText(unit, dimension);

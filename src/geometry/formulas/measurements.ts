@@ -11,10 +11,12 @@ const UNDETERMINED_RESULT: UnavailableResult = {
   reason: 'needs more information',
 };
 
-const getResultQuantities = memoizeByIdentity((parameters: ShapeParameters): readonly Quantity[] => [
-  ...parameters.leadingResultKeys.map((key) => getQuantity(parameters, key)),
-  ...parameters.quantities.filter(({ key }) => !parameters.leadingResultKeys.includes(key)),
-]);
+const getResultQuantities = memoizeByIdentity(
+  (parameters: ShapeParameters): readonly Quantity[] => [
+    ...parameters.leadingResultKeys.map((key) => getQuantity(parameters, key)),
+    ...parameters.quantities.filter(({ key }) => !parameters.leadingResultKeys.includes(key)),
+  ],
+);
 
 /** Returns one measurement per quantity, most important first. */
 export function createMeasurements(
@@ -40,5 +42,7 @@ function createResult(
   const variable = variables[symbol];
   if (!variable) return UNDETERMINED_RESULT;
   const result = createKnownResult(variable);
-  return getNotes ? { ...result, getNotes: (options) => getNotes(key, variables, options) } : result;
+  return getNotes
+    ? { ...result, getNotes: (options) => getNotes(key, variables, options) }
+    : result;
 }

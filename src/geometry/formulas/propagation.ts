@@ -104,7 +104,12 @@ function copyBranch(branch: Branch): Branch {
   };
 }
 
-function setVariable(branch: Branch, unknown: Unknown, variable: Variable, ancestorMask: number): void {
+function setVariable(
+  branch: Branch,
+  unknown: Unknown,
+  variable: Variable,
+  ancestorMask: number,
+): void {
   branch.variables[unknown.symbol] = variable;
   branch.ancestorMasks[unknown.symbol] = ancestorMask | unknown.bit;
   branch.knownMask |= unknown.bit;
@@ -218,7 +223,11 @@ function addVariable(
 }
 
 /** Tests the constraints that the unknowns in `changedMask` have made decidable. */
-function findViolation(system: CompiledSystem, branch: Branch, changedMask: number): Failure | null {
+function findViolation(
+  system: CompiledSystem,
+  branch: Branch,
+  changedMask: number,
+): Failure | null {
   for (const { condition, requiredMask, message } of system.constraints) {
     const isDue = (requiredMask & changedMask) !== 0 && (requiredMask & ~branch.knownMask) === 0;
     if (isDue && !isConditionMet(condition, branch.variables)) {

@@ -32,7 +32,11 @@ export function checkRedundancy(problem: Problem, givens: readonly Given[]): Red
 }
 
 /** Returns no values when `givens` leave the quantity open, or have no solution themselves. */
-function findImpliedValues(problem: Problem, givens: readonly Given[], { quantity }: Given): Real[] {
+function findImpliedValues(
+  problem: Problem,
+  givens: readonly Given[],
+  { quantity }: Given,
+): Real[] {
   const { consistentBranches, partialBranches } = findFigures(problem, indexGivens(givens));
   const impliedValues: Real[] = [];
   for (const branch of [...consistentBranches, ...partialBranches]) {

@@ -30,7 +30,10 @@ export function solveInput(parameters: ShapeParameters, input: SolveInput): Solv
 }
 
 /** Returns the values to draw: a solution, an example, or the typical figure for invalid givens. */
-export function getDrawnFigure({ problem, resolution }: SolvedInput, solutionIndex: number): Variables {
+export function getDrawnFigure(
+  { problem, resolution }: SolvedInput,
+  solutionIndex: number,
+): Variables {
   if (resolution.kind === 'underdetermined') return resolution.example.figure;
   const figures = resolution.kind === 'solved' ? resolution.figures : [];
   return figures[solutionIndex] ?? figures[0] ?? getTypicalFigure(problem.system);

@@ -44,10 +44,15 @@ export function describeUnderdetermined(missingCount: number): string {
 
 export function describeOutOfRange({ problem, vertexNames }: MessageContext, given: Given): string {
   const label = getQuantityLabel(problem.system.parameters, given.quantity, vertexNames);
-  return isTooLong(given) ? `${label} must be at most 1,000,000` : getRange(given.quantity).describe(label);
+  return isTooLong(given)
+    ? `${label} must be at most 1,000,000`
+    : getRange(given.quantity).describe(label);
 }
 
-export function describeConflict(context: MessageContext, { given, impliedValues }: Conflict): string {
+export function describeConflict(
+  context: MessageContext,
+  { given, impliedValues }: Conflict,
+): string {
   const { quantity, variable } = given;
   const name = getName(context, quantity);
   const impliedTexts = impliedValues.map((value) =>
@@ -70,7 +75,9 @@ export function describeUnsupported(context: MessageContext): string {
     );
     return findFigures(problem, typicalGivens).figures.length > 0;
   });
-  const names = suggestions.slice(0, MAX_SUGGESTION_COUNT).map((quantity) => getName(context, quantity));
+  const names = suggestions
+    .slice(0, MAX_SUGGESTION_COUNT)
+    .map((quantity) => getName(context, quantity));
   const addition = names.length > 0 ? joinWords(names, 'or') : 'another value';
   return `These values are enough to fix the ${problem.system.parameters.noun}, but Apothem has no formula for them. Add ${addition}.`;
 }
@@ -94,9 +101,15 @@ export function createCaptions(context: MessageContext, figures: readonly Variab
 }
 
 /** Returns "= 12", "≈ 48.190°" or "= 5√2 ≈ 7.071". */
-function formatValue(context: MessageContext, quantity: Quantity, value: Real, precision: number): string {
+function formatValue(
+  context: MessageContext,
+  quantity: Quantity,
+  value: Real,
+  precision: number,
+): string {
   const decimalText = formatDecimalValue(context, quantity, value, precision);
-  const exactNode = decimalText.startsWith('≈') && createLiteralNode(value, context.decimalSeparator);
+  const exactNode =
+    decimalText.startsWith('≈') && createLiteralNode(value, context.decimalSeparator);
   const exactText = exactNode ? formatMathAsText(exactNode) : '';
   return exactText && exactText.length <= MAX_EXACT_TEXT_LENGTH && quantity.dimension !== 'angle'
     ? `= ${exactText} ${decimalText}`

@@ -18,7 +18,10 @@ import type { InvalidOutcome, Solution, SolveOutcome } from './solve-outcome';
 import type { Variables } from './variable';
 
 /** Solves a type that has `ShapeParameters`. In a conflict, the last of `input.givens` is blamed. */
-export function solveShape(input: SolveInput, decimalSeparator: DecimalSeparator = '.'): SolveOutcome {
+export function solveShape(
+  input: SolveInput,
+  decimalSeparator: DecimalSeparator = '.',
+): SolveOutcome {
   const parameters = getShapeParameters(input.type);
   if (!parameters) throw new Error(`A shape of type "${input.type}" has no givens`);
   if (Object.keys(input.givens).length === 0) {
@@ -26,7 +29,10 @@ export function solveShape(input: SolveInput, decimalSeparator: DecimalSeparator
     return { status: 'empty', statusText: (variant ?? parameters).prompt };
   }
   const { problem, givens, resolution } = solveInput(parameters, input);
-  return createOutcome({ problem, givens, vertexNames: input.vertexNames, decimalSeparator }, resolution);
+  return createOutcome(
+    { problem, givens, vertexNames: input.vertexNames, decimalSeparator },
+    resolution,
+  );
 }
 
 function createOutcome(context: MessageContext, resolution: Resolution): SolveOutcome {
@@ -73,7 +79,10 @@ function createOutcome(context: MessageContext, resolution: Resolution): SolveOu
   }
 }
 
-function createImpossibleOutcome({ problem, givens }: MessageContext, failure: Failure | null): InvalidOutcome {
+function createImpossibleOutcome(
+  { problem, givens }: MessageContext,
+  failure: Failure | null,
+): InvalidOutcome {
   const { parameters, unknowns } = problem.system;
   const faultySymbols = unknowns
     .filter(({ bit }) => !failure || bit & failure.mask)
@@ -81,6 +90,8 @@ function createImpossibleOutcome({ problem, givens }: MessageContext, failure: F
   return {
     status: 'invalid',
     message: failure?.message ?? `No ${parameters.noun} has all of these values`,
-    keys: givens.flatMap(({ quantity }) => (faultySymbols.includes(quantity.symbol) ? [quantity.key] : [])),
+    keys: givens.flatMap(({ quantity }) =>
+      faultySymbols.includes(quantity.symbol) ? [quantity.key] : [],
+    ),
   };
 }

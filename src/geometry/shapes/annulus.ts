@@ -74,7 +74,11 @@ function buildOutline(getValue: GetValue): Outline {
     getPlacements: () => [
       placeDimension('outerRadius', REAL_ORIGIN, outerEnd),
       placeDimension('innerRadius', REAL_ORIGIN, innerEnd),
-      placeDimension('width', { x: Real.ZERO, y: innerRadius.negate() }, { x: Real.ZERO, y: outerRadius.negate() }),
+      placeDimension(
+        'width',
+        { x: Real.ZERO, y: innerRadius.negate() },
+        { x: Real.ZERO, y: outerRadius.negate() },
+      ),
     ],
     getHandles: () => [
       { key: 'outerRadius', kind: 'radius', position: outerEnd },

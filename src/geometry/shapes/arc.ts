@@ -71,7 +71,8 @@ export const arcDefinition = defineSolvedShape({
   title: 'Arc',
   parameters: ARC_PARAMETERS,
   labeledKeys: ['radius', 'angle'],
-  buildOutline: (getValue) => buildArcOutline(getValue, (arc) => ({ edges: [arc], isClosed: false })),
+  buildOutline: (getValue) =>
+    buildArcOutline(getValue, (arc) => ({ edges: [arc], isClosed: false })),
   getDraggedValue: getDraggedArcValue,
 });
 

@@ -20,7 +20,10 @@ const parameters: ShapeParameters = {
   prompt: 'Enter any one value',
   moreCaption: 'Circumference and area',
   quantities: [
-    ...markPrimary(defineLength('radius', 'Radius r', 'r'), defineLength('diameter', 'Diameter d', 'd')),
+    ...markPrimary(
+      defineLength('radius', 'Radius r', 'r'),
+      defineLength('diameter', 'Diameter d', 'd'),
+    ),
     defineLength('circumference', 'Circumference', 'C'),
     AREA,
   ],
@@ -65,7 +68,10 @@ function buildOutline(getValue: GetValue): Outline {
         getRealPolarPoint(REAL_ORIGIN, radius.negate(), DIAMETER_DEGREES),
         getRealPolarPoint(REAL_ORIGIN, radius, DIAMETER_DEGREES),
       ),
-      placeArc('circumference', createArcEdge(REAL_ORIGIN, radius, Real.ZERO, Real.fromInteger(360))),
+      placeArc(
+        'circumference',
+        createArcEdge(REAL_ORIGIN, radius, Real.ZERO, Real.fromInteger(360)),
+      ),
     ],
     getHandles: () => [{ key: 'radius', kind: 'radius', position: radiusEnd }],
   };

@@ -33,7 +33,10 @@ const parameters: ShapeParameters = {
     PERIMETER,
     {
       ...defineLength('focalDistance', 'Centre to focus c', 'c'),
-      range: { contains: (value) => value.getSign() >= 0, describe: (label) => `${label} cannot be negative` },
+      range: {
+        contains: (value) => value.getSign() >= 0,
+        describe: (label) => `${label} cannot be negative`,
+      },
     },
     {
       key: 'eccentricity',
@@ -54,7 +57,9 @@ const parameters: ShapeParameters = {
     defineFormula(AREA_FORMULA, 'Area = πab'),
     defineFormula(CIRCLE, 'P = 2πa', { when: 'a = b' }),
     defineFormula('Measure how much the semi-axes differ', 'h = (a − b)²/(a + b)²'),
-    defineFormula('Use Ramanujan’s second approximation', 'P ≈ π(a + b)(1 + 3h/(10 + √(4 − 3h)))', { when: 'a ≠ b' }),
+    defineFormula('Use Ramanujan’s second approximation', 'P ≈ π(a + b)(1 + 3h/(10 + √(4 − 3h)))', {
+      when: 'a ≠ b',
+    }),
     ...addRenamedCopies(
       [
         defineFormula(FOCUS, 'c = √(a² − b²)', { when: 'a ≥ b' }),
@@ -68,8 +73,13 @@ const parameters: ShapeParameters = {
     defineUnusualFormula('The foci of a circle lie at its centre', 'c = 0', { when: 'e = 0' }),
     defineUnusualFormula('The foci of a circle lie at its centre', 'e = 0', { when: 'c = 0' }),
     defineUnusualFormula(CIRCLE, 'a = P/2π', { when: 'e = 0' }),
-    defineUnusualFormula(FROM_ECCENTRICITY, 'a = c/e', { when: 'e > 0', secondEquation: 'a = c√(1 − e²)/e' }),
-    defineUnusualFormula(FROM_AREA, 'a = √(Area/π√(1 − e²))', { secondEquation: 'a = √(Area√(1 − e²)/π)' }),
+    defineUnusualFormula(FROM_ECCENTRICITY, 'a = c/e', {
+      when: 'e > 0',
+      secondEquation: 'a = c√(1 − e²)/e',
+    }),
+    defineUnusualFormula(FROM_AREA, 'a = √(Area/π√(1 − e²))', {
+      secondEquation: 'a = √(Area√(1 − e²)/π)',
+    }),
     defineUnusualFormula(FROM_AREA, 'a = √((√((c²)² + (2Area/π)²) ± c²)/2)'),
   ],
   constraints: [],
@@ -78,7 +88,8 @@ const parameters: ShapeParameters = {
   assumableKeys: ['semiAxisB', 'semiAxisA'],
   getRank: (getValue) => getValue('Area').float,
   getCongruenceSignature: (getValue) => [getValue('Area').float, getValue('P').float],
-  getNotes: (key, variables, options) => (key === 'perimeter' ? createPerimeterNotes(variables, options) : []),
+  getNotes: (key, variables, options) =>
+    key === 'perimeter' ? createPerimeterNotes(variables, options) : [],
 };
 
 export const ellipseDefinition = defineSolvedShape({
@@ -106,7 +117,10 @@ function computeTruePerimeter(a: number, b: number): number {
   for (let iteration = 0; iteration < MEAN_ITERATION_COUNT; iteration++) {
     const halfDifference = (arithmeticMean - geometricMean) / 2;
     squareSum -= 2 ** iteration * halfDifference * halfDifference;
-    [arithmeticMean, geometricMean] = [arithmeticMean - halfDifference, Math.sqrt(arithmeticMean * geometricMean)];
+    [arithmeticMean, geometricMean] = [
+      arithmeticMean - halfDifference,
+      Math.sqrt(arithmeticMean * geometricMean),
+    ];
   }
   return (2 * Math.PI * squareSum) / arithmeticMean;
 }
@@ -116,11 +130,22 @@ function buildOutline(getValue: GetValue): Outline {
   const endX = { x: semiAxisX, y: Real.ZERO };
   const endY = { x: Real.ZERO, y: semiAxisY };
   const focusOffset = getValue('c').negate();
-  const focus = semiAxisX.float >= semiAxisY.float ? { x: focusOffset, y: Real.ZERO } : { x: Real.ZERO, y: focusOffset };
+  const focus =
+    semiAxisX.float >= semiAxisY.float
+      ? { x: focusOffset, y: Real.ZERO }
+      : { x: Real.ZERO, y: focusOffset };
   return {
     contours: [
       {
-        edges: [{ kind: 'ellipse', center: REAL_ORIGIN, semiAxisX, semiAxisY, rotationDegrees: Real.ZERO }],
+        edges: [
+          {
+            kind: 'ellipse',
+            center: REAL_ORIGIN,
+            semiAxisX,
+            semiAxisY,
+            rotationDegrees: Real.ZERO,
+          },
+        ],
         isClosed: true,
       },
     ],

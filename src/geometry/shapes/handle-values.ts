@@ -10,7 +10,11 @@ const STEP_TOLERANCE = 1e-9;
 const STEP_DIGIT_COUNT = 3;
 
 /** The pointer's distance from the centre, strictly between `minimum` and `maximum`. */
-export function getDraggedRadius(drag: HandleDrag, minimum = 0, maximum = MAX_LENGTH): string | null {
+export function getDraggedRadius(
+  drag: HandleDrag,
+  minimum = 0,
+  maximum = MAX_LENGTH,
+): string | null {
   return roundBetween(getLength(drag.position), drag.lengthStep, minimum, maximum);
 }
 
@@ -25,7 +29,12 @@ export function getDraggedAngle(drag: HandleDrag): string | null {
 }
 
 /** Returns null when no multiple of `step` lies strictly between `minimum` and `maximum`. */
-function roundBetween(value: number, step: number, minimum: number, maximum: number): string | null {
+function roundBetween(
+  value: number,
+  step: number,
+  minimum: number,
+  maximum: number,
+): string | null {
   const minMultiple = Math.floor(minimum / step + STEP_TOLERANCE) + 1;
   const maxMultiple = Math.ceil(maximum / step - STEP_TOLERANCE) - 1;
   if (minMultiple > maxMultiple) return null;

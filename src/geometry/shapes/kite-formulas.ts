@@ -1,6 +1,19 @@
-import { addRenamedCopies, defineAngleFromSine, defineFormula, defineUnusualFormula } from '../formulas/formula';
+import {
+  addRenamedCopies,
+  defineAngleFromSine,
+  defineFormula,
+  defineUnusualFormula,
+} from '../formulas/formula';
 import type { Formula } from '../formulas/formula';
-import { ADD_SIDES, FROM_AREA, FROM_PERIMETER, LAW_OF_COSINES, LAW_OF_SINES, PYTHAGORAS, QUADRATIC } from './step-titles';
+import {
+  ADD_SIDES,
+  FROM_AREA,
+  FROM_PERIMETER,
+  LAW_OF_COSINES,
+  LAW_OF_SINES,
+  PYTHAGORAS,
+  QUADRATIC,
+} from './step-titles';
 
 /** Turns the kite end for end. */
 const SWAP_ENDS = { a: 'b', b: 'a', A: 'C', C: 'A', x: 'y', y: 'x' };
@@ -43,11 +56,27 @@ export const KITE_FORMULAS: readonly Formula[] = [
       defineFormula(HALF_ANGLE, 'A = 2 arccos(x/a)'),
       defineFormula(LAW_OF_SINES, 'a = p sin(C/2)/sin(B)'),
       defineFormula(FROM_AREA, 'a = Area/(b sin(B))'),
-      defineFormula(`${PYTHAGORAS} for the part of the axis up to the crossing`, 'x = √(a² − (q/2)²)', { cost: 3 }),
-      defineUnusualFormula('Solve the law of cosines for a side', 'b = a cos(B) ± √(p² − (a sin(B))²)'),
-      defineUnusualFormula('Put the perimeter into the law of cosines', 'a = ((P/2)² − p²)/(P − 2p cos(A/2))'),
-      defineUnusualFormula('Share the perimeter in the ratio of the sines', 'a = P sin(C/2)/2(sin(A/2) + sin(C/2))'),
-      defineUnusualFormula('Combine the area formula with the law of sines', 'a = √(Area sin(C/2)/(sin(A/2) sin(B)))'),
+      defineFormula(
+        `${PYTHAGORAS} for the part of the axis up to the crossing`,
+        'x = √(a² − (q/2)²)',
+        { cost: 3 },
+      ),
+      defineUnusualFormula(
+        'Solve the law of cosines for a side',
+        'b = a cos(B) ± √(p² − (a sin(B))²)',
+      ),
+      defineUnusualFormula(
+        'Put the perimeter into the law of cosines',
+        'a = ((P/2)² − p²)/(P − 2p cos(A/2))',
+      ),
+      defineUnusualFormula(
+        'Share the perimeter in the ratio of the sines',
+        'a = P sin(C/2)/2(sin(A/2) + sin(C/2))',
+      ),
+      defineUnusualFormula(
+        'Combine the area formula with the law of sines',
+        'a = √(Area sin(C/2)/(sin(A/2) sin(B)))',
+      ),
     ],
     [SWAP_ENDS],
   ),

@@ -42,7 +42,12 @@ export function createPolygonOutline(options: PolygonOutlineOptions): Outline {
   const placeAngles = (): Placement[] =>
     points.map((vertex, index) => {
       const key = angleKeys[index] ?? `angle${getDefaultVertexName(index)}`;
-      return placeAngle(key, vertex, getCyclicItem(points, index + 1), getCyclicItem(points, index - 1));
+      return placeAngle(
+        key,
+        vertex,
+        getCyclicItem(points, index + 1),
+        getCyclicItem(points, index - 1),
+      );
     });
   return {
     contours: [createPolygonContour(points)],
@@ -72,7 +77,12 @@ export function placeHeight(
   return { kind: 'dimension', key, start: apex, end: foot, base: createLineEdge(...base) };
 }
 
-export function placeAngle(key: string, vertex: RealPoint, from: RealPoint, to: RealPoint): Placement {
+export function placeAngle(
+  key: string,
+  vertex: RealPoint,
+  from: RealPoint,
+  to: RealPoint,
+): Placement {
   return { kind: 'angle', key, vertex, from, to };
 }
 

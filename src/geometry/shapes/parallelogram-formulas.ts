@@ -1,4 +1,9 @@
-import { addRenamedCopies, defineAngleFromSine, defineFormula, defineUnusualFormula } from '../formulas/formula';
+import {
+  addRenamedCopies,
+  defineAngleFromSine,
+  defineFormula,
+  defineUnusualFormula,
+} from '../formulas/formula';
 import type { Formula } from '../formulas/formula';
 import {
   ADD_SIDES,
@@ -50,8 +55,14 @@ export const PARALLELOGRAM_FORMULAS: readonly Formula[] = [
       defineFormula(PARALLELOGRAM_LAW, 'p = √(2a² + 2b² − q²)'),
       defineFormula(PYTHAGORAS, 'q = √((b − √(a² − h²))² + h²)', { when: 'A < 90°', cost: 2 }),
       defineFormula(PYTHAGORAS, 'p = √((b + √(a² − h²))² + h²)', { when: 'A < 90°', cost: 2 }),
-      defineUnusualFormula('Solve the law of cosines for a side', 'a = b cos(A) ± √(q² − (b sin(A))²)'),
-      defineUnusualFormula('Solve the law of cosines for a side', 'b = a cos(A) ± √(q² − (a sin(A))²)'),
+      defineUnusualFormula(
+        'Solve the law of cosines for a side',
+        'a = b cos(A) ± √(q² − (b sin(A))²)',
+      ),
+      defineUnusualFormula(
+        'Solve the law of cosines for a side',
+        'b = a cos(A) ± √(q² − (a sin(A))²)',
+      ),
       defineUnusualFormula(AREA_AND_COSINES, 'Area = (p² − q²) tan(A)/4', { when: 'A ≠ 90°' }),
       defineUnusualFormula('The diagonals of a rectangle are equal', 'p = q', { when: 'A = 90°' }),
       defineUnusualFormula(AREA_AND_COSINES, 'Area = ((P/2)² − q²) tan(A/2)/2'),

@@ -49,7 +49,8 @@ export const parallelogramDefinition = defineSolvedShape({
   title: 'Parallelogram',
   parameters,
   labeledKeys: ['base', 'side', 'angle'],
-  buildOutline: (getValue) => buildParallelogramOutline(getValue, getValue('b'), ['base', null, null, 'side']),
+  buildOutline: (getValue) =>
+    buildParallelogramOutline(getValue, getValue('b'), ['base', null, null, 'side']),
 });
 
 /** Reads the symbols a, h and q, which a rhombus has too. */
@@ -59,7 +60,11 @@ export function buildParallelogramOutline(
   sideKeys: readonly (string | null)[],
 ): Outline {
   const height = getValue('h');
-  const offset = getValue('a').square().add(base.square()).subtract(getValue('q').square()).divide(base.multiply(Real.TWO));
+  const offset = getValue('a')
+    .square()
+    .add(base.square())
+    .subtract(getValue('q').square())
+    .divide(base.multiply(Real.TWO));
   const pointA = REAL_ORIGIN;
   const pointB = { x: base, y: Real.ZERO };
   const pointC = { x: base.add(offset), y: height };

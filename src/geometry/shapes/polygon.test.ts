@@ -29,7 +29,10 @@ function sumAngles(figure: Figure): number {
   return figure
     .getMeasurements()
     .filter(({ dimension }) => dimension === 'angle')
-    .reduce((sum, { result }) => sum + (result.status === 'known' ? result.value.toNumber() : NaN), 0);
+    .reduce(
+      (sum, { result }) => sum + (result.status === 'known' ? result.value.toNumber() : NaN),
+      0,
+    );
 }
 
 describe('polygon measurements', () => {
@@ -37,7 +40,11 @@ describe('polygon measurements', () => {
     ['a reflex angle', L_SHAPE, { angleD: '270°', angleSum: '720°' }],
     ['a clockwise ring', reverseWinding(L_SHAPE), { area: '12', angleC: '270°' }],
     ['a straight vertex', '0,0 2,0 4,0 4,3 0,3', { area: '12', angleB: '180°' }],
-    ['merged neighbours', '0,0 4,0 4,0 0,3', { area: '6', angleA: '90°', angleB: '—', angleC: '—' }],
+    [
+      'merged neighbours',
+      '0,0 4,0 4,0 0,3',
+      { area: '6', angleA: '90°', angleB: '—', angleC: '—' },
+    ],
     ['merged last and first vertices', '0,0 0,0 4,0 0,3 0,0', { area: '6', angleA: '—' }],
     ['collinear vertices', '0,0 0.1,0.2 0.3,0.6', { area: '0', angleA: '—', angleB: '—' }],
     ['coincident vertices', '1,1 1,1 1,1', { area: '0', perimeter: '0', angleA: '—' }],
@@ -75,11 +82,15 @@ describe('polygon measurements', () => {
 
   test('moving, rotating and reflecting change no measurement', () => {
     fc.assert(
-      fc.property(createCoordinatesArbitrary(3, 6), transformArbitrary, (coordinates, transform) => {
-        expect(getResultTexts(createPolygonFigure(coordinates, { transform }))).toEqual(
-          getResultTexts(createPolygonFigure(coordinates)),
-        );
-      }),
+      fc.property(
+        createCoordinatesArbitrary(3, 6),
+        transformArbitrary,
+        (coordinates, transform) => {
+          expect(getResultTexts(createPolygonFigure(coordinates, { transform }))).toEqual(
+            getResultTexts(createPolygonFigure(coordinates)),
+          );
+        },
+      ),
       { seed: 1, numRuns: 60 },
     );
   });

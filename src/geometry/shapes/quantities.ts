@@ -13,7 +13,12 @@ export function defineLength(key: string, label: string, symbol: string): Quanti
   return { key, label, symbol, dimension: 'length', isPrimary: false };
 }
 
-export function defineAngle(key: string, label: string, symbol: string, range?: ValueRange): Quantity {
+export function defineAngle(
+  key: string,
+  label: string,
+  symbol: string,
+  range?: ValueRange,
+): Quantity {
   return { key, label, symbol, dimension: 'angle', isPrimary: false, range };
 }
 

@@ -47,7 +47,9 @@ const parameters: ShapeParameters = {
       failureMessage: 'The perimeter must be more than twice the diagonal',
     }),
   ],
-  constraints: [{ condition: 'P² ≤ 8d²', message: 'The diagonal is too short for the other values' }],
+  constraints: [
+    { condition: 'P² ≤ 8d²', message: 'The diagonal is too short for the other values' },
+  ],
   variants: [],
   leadingResultKeys: ['area', 'perimeter', 'diagonal'],
   assumableKeys: ['height', 'width'],
@@ -58,11 +60,16 @@ export const rectangleDefinition = defineSolvedShape({
   title: 'Rectangle',
   parameters,
   labeledKeys: ['width', 'height'],
-  buildOutline: (getValue) => buildRectangleOutline(getValue('w'), getValue('h'), ['width', 'height']),
+  buildOutline: (getValue) =>
+    buildRectangleOutline(getValue('w'), getValue('h'), ['width', 'height']),
 });
 
 /** `sideKeys` names the quantities of the bottom side and the right side. */
-export function buildRectangleOutline(width: Real, height: Real, sideKeys: readonly string[]): Outline {
+export function buildRectangleOutline(
+  width: Real,
+  height: Real,
+  sideKeys: readonly string[],
+): Outline {
   const farCorner = { x: width, y: height };
   return createPolygonOutline({
     points: [REAL_ORIGIN, { x: width, y: Real.ZERO }, farCorner, { x: Real.ZERO, y: height }],

@@ -41,7 +41,10 @@ const parameters: ShapeParameters = {
   moreCaption: 'Apothem, area and more',
   quantities: [
     SIDE_COUNT,
-    ...markPrimary(defineLength('side', 'Side s', 's'), defineLength('circumradius', 'Circumradius R', 'R')),
+    ...markPrimary(
+      defineLength('side', 'Side s', 's'),
+      defineLength('circumradius', 'Circumradius R', 'R'),
+    ),
     defineLength('apothem', 'Apothem a', 'a'),
     AREA,
     PERIMETER,

@@ -1,4 +1,9 @@
-import { addRenamedCopies, defineAngleFromSine, defineFormula, defineUnusualFormula } from '../formulas/formula';
+import {
+  addRenamedCopies,
+  defineAngleFromSine,
+  defineFormula,
+  defineUnusualFormula,
+} from '../formulas/formula';
 import type { ShapeParameters } from '../formulas/shape-parameters';
 import { buildParallelogramOutline } from './parallelogram';
 import { AREA, defineAngle, defineLength, markPrimary, PERIMETER } from './quantities';
@@ -57,7 +62,10 @@ const parameters: ShapeParameters = {
         defineFormula(HALF_ANGLE, 'a = q/(2 sin(A/2))'),
         defineFormula(HALF_ANGLE, 'A = 2 arctan(q/p)'),
         defineFormula(HALF_ANGLE, 'A = 2 arccos(p/2a)', LONG_DIAGONAL),
-        defineFormula(SQUARED_SUM, 'p = √(a² + Area) + √(a² − Area)', { when: 'A < 90°', cost: 1.5 }),
+        defineFormula(SQUARED_SUM, 'p = √(a² + Area) + √(a² − Area)', {
+          when: 'A < 90°',
+          cost: 1.5,
+        }),
         defineUnusualFormula('Equate the two area formulas', 'q = ph/√(p² − h²)', {
           failureMessage: 'The height must be shorter than the diagonals',
         }),

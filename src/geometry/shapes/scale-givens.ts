@@ -16,7 +16,10 @@ export function scaleGivens(shape: Shape, factor: Real): Shape {
     Object.fromEntries(
       Object.entries(values).map(([key, value]) => {
         const keyFactor = factorsByKey.get(key);
-        return [key, keyFactor ? toStoredValue(parseStoredValue(value).multiply(keyFactor)) : value];
+        return [
+          key,
+          keyFactor ? toStoredValue(parseStoredValue(value).multiply(keyFactor)) : value,
+        ];
       }),
     );
   return {

@@ -17,9 +17,17 @@ const parameters: ShapeParameters = {
   exampleGivens: { radius: '4', angle: '140' },
   formulas: [
     ...ARC_PARAMETERS.formulas,
-    defineFormula('Subtract the triangle from the sector', 'Area = θ/360° · πr² − 1/2 · r² sin(θ)', { when: 'θ < 180°' }),
+    defineFormula(
+      'Subtract the triangle from the sector',
+      'Area = θ/360° · πr² − 1/2 · r² sin(θ)',
+      { when: 'θ < 180°' },
+    ),
     defineFormula('The segment is half a circle', 'Area = 1/2 · πr²', { when: 'θ = 180°' }),
-    defineFormula('Add the triangle to the sector', 'Area = θ/360° · πr² + 1/2 · r² sin(360° − θ)', { when: 'θ > 180°' }),
+    defineFormula(
+      'Add the triangle to the sector',
+      'Area = θ/360° · πr² + 1/2 · r² sin(360° − θ)',
+      { when: 'θ > 180°' },
+    ),
     defineFormula('Add the arc and the chord', 'P = L + c'),
     defineFormula(FROM_PERIMETER, 'L = P − c', SHORT_PERIMETER),
     defineFormula(FROM_PERIMETER, 'c = P − L', SHORT_PERIMETER),

@@ -46,11 +46,15 @@ export function defineSolvedShape(options: SolvedShapeOptions): ShapeDefinition 
 
 function buildGeometry(options: SolvedShapeOptions, shape: Shape): ShapeGeometry {
   const solvedInput = solveInput(options.parameters, shape);
-  const outline = options.buildOutline(createValueGetter(getDrawnFigure(solvedInput, shape.solutionIndex)));
+  const outline = options.buildOutline(
+    createValueGetter(getDrawnFigure(solvedInput, shape.solutionIndex)),
+  );
   const getCenter = createLazy(outline.getCenter);
   const getHandles = createLazy(outline.getHandles);
   const getAnnotations = createLazy(() =>
-    outline.getPlacements().map((placement) => createAnnotation(options, solvedInput.problem.getSymbolNode, placement)),
+    outline
+      .getPlacements()
+      .map((placement) => createAnnotation(options, solvedInput.problem.getSymbolNode, placement)),
   );
   return {
     contours: outline.contours,
@@ -100,7 +104,12 @@ export function createAnnotation(
 }
 
 /** Restates `shape` by its defining quantities, of which an assumed one stays assumed. */
-function replaceDefiningValue(shape: Shape, solvedInput: SolvedInput, key: string, value: string): Shape {
+function replaceDefiningValue(
+  shape: Shape,
+  solvedInput: SolvedInput,
+  key: string,
+  value: string,
+): Shape {
   const figure = getDrawnFigure(solvedInput, shape.solutionIndex);
   const determined = getDeterminedVariables(solvedInput, shape.solutionIndex);
   const givens: Record<string, StoredValue> = {};

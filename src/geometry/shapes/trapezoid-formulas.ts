@@ -71,8 +71,12 @@ export const TRAPEZOID_FORMULAS: readonly Formula[] = [
         secondEquation: 'x = −√(c² − h²)',
       }),
       defineUnusualFormula('With equal bases the legs are equal', 'd = c', { when: 'a = b' }),
-      defineUnusualFormula('With equal bases the legs are parallel', 'B = 180° − A', { when: 'a = b' }),
-      defineUnusualFormula('With equal bases the legs are equal', 'c = (P − a − b)/2', { when: 'a = b' }),
+      defineUnusualFormula('With equal bases the legs are parallel', 'B = 180° − A', {
+        when: 'a = b',
+      }),
+      defineUnusualFormula('With equal bases the legs are equal', 'c = (P − a − b)/2', {
+        when: 'a = b',
+      }),
       defineUnusualFormula(BASE_SUM, 'd = P − 2Area/h − c'),
       defineUnusualFormula(LEG_TRIANGLE, 'c = (a − b) cos(A) ± √(d² − ((a − b) sin(A))²)'),
       defineUnusualFormula(LEG_TRIANGLE, 'c = (P − 2a)(P − 2b)/2(P − a − b − (a − b) cos(A))'),
@@ -119,7 +123,11 @@ export const ISOSCELES_TRAPEZOID_FORMULAS: readonly Formula[] = [
       defineFormula(EQUAL_RUNS, 'y = x', { cost: 0.5 }),
       defineFormula(EQUAL_RUNS, 'b = a − 2x'),
       defineFormula(EQUAL_RUNS, 'a = b + 2x'),
-      defineFormula('The equal legs share the rest of the perimeter', 'c = (P − a − b)/2', SHORT_PERIMETER),
+      defineFormula(
+        'The equal legs share the rest of the perimeter',
+        'c = (P − a − b)/2',
+        SHORT_PERIMETER,
+      ),
     ],
     [MIRROR],
   ),

@@ -43,7 +43,10 @@ const parameters: ShapeParameters = {
   constraints: [
     { condition: 'h ≤ c', message: SHORT_LEG },
     { condition: 'h ≤ d', message: SHORT_LEG },
-    ...['a', 'b', 'c', 'd'].map((side) => ({ condition: `2${side} < P`, message: SHORT_PERIMETER })),
+    ...['a', 'b', 'c', 'd'].map((side) => ({
+      condition: `2${side} < P`,
+      message: SHORT_PERIMETER,
+    })),
     { condition: '16Area ≤ P²', message: 'The area is too large for this perimeter' },
   ],
   variants: [

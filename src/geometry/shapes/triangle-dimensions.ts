@@ -20,7 +20,10 @@ export function placeTriangleDimensions(points: TrianglePoints): Placement[] {
     getRealSquaredDistance(pointA, pointB),
   ];
   const squareSum = Real.sum(squares);
-  const incenter = getBarycenter(points, squares.map((square) => square.sqrt()));
+  const incenter = getBarycenter(
+    points,
+    squares.map((square) => square.sqrt()),
+  );
   const circumcenter = getBarycenter(
     points,
     squares.map((square) => square.multiply(squareSum.subtract(square.multiply(Real.TWO)))),
@@ -34,7 +37,12 @@ export function placeTriangleDimensions(points: TrianglePoints): Placement[] {
   ];
 }
 
-function placePerpendicular(key: string, apex: RealPoint, start: RealPoint, end: RealPoint): Placement {
+function placePerpendicular(
+  key: string,
+  apex: RealPoint,
+  start: RealPoint,
+  end: RealPoint,
+): Placement {
   return placeHeight(key, apex, projectOntoRealLine(apex, start, end), [start, end]);
 }
 

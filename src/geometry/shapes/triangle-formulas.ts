@@ -1,8 +1,4 @@
-import {
-  defineAngleFromSine,
-  defineFormula,
-  defineUnusualFormula,
-} from '../formulas/formula';
+import { defineAngleFromSine, defineFormula, defineUnusualFormula } from '../formulas/formula';
 import type { Formula } from '../formulas/formula';
 import type { Constraint } from '../formulas/shape-parameters';
 import {
@@ -16,11 +12,19 @@ import {
   SINE_RATIO,
   TANGENT_RATIO,
 } from './step-titles';
-import { repeatConstraint, repeatForAllOrders, repeatFromA, repeatFromC } from './triangle-symmetry';
+import {
+  repeatConstraint,
+  repeatForAllOrders,
+  repeatFromA,
+  repeatFromC,
+} from './triangle-symmetry';
 
 const EXTENDED_LAW_OF_SINES = 'Use the extended law of sines';
 const RIGHT_ANGLE = { when: 'C = 90°' };
-const SHORT_HYPOTENUSE = { ...RIGHT_ANGLE, failureMessage: 'The hypotenuse must be the longest side' };
+const SHORT_HYPOTENUSE = {
+  ...RIGHT_ANGLE,
+  failureMessage: 'The hypotenuse must be the longest side',
+};
 const SIDE_TOO_SHORT = {
   failureMessage: 'The side opposite the given angle is too short to reach the third side',
 };
@@ -67,14 +71,22 @@ const SIDE_AND_ANGLE_FORMULAS = [
   ...repeatForAllOrders(
     defineFormula(LAW_OF_SINES, 'b = a sin(B)/sin(A)'),
     defineAngleFromSine(LAW_OF_SINES, 'B', 'b sin(A)/a', SIDE_TOO_SHORT),
-    defineFormula('Add the two parts into which the height splits the side', 'c = b cos(A) + √(a² − (b sin(A))²)', {
-      when: 'B < 90°',
-      cost: 2.5,
-    }),
-    defineFormula('The height falls outside, so subtract the overhang', 'c = b cos(A) − √(a² − (b sin(A))²)', {
-      when: 'B > 90°',
-      cost: 2.5,
-    }),
+    defineFormula(
+      'Add the two parts into which the height splits the side',
+      'c = b cos(A) + √(a² − (b sin(A))²)',
+      {
+        when: 'B < 90°',
+        cost: 2.5,
+      },
+    ),
+    defineFormula(
+      'The height falls outside, so subtract the overhang',
+      'c = b cos(A) − √(a² − (b sin(A))²)',
+      {
+        when: 'B > 90°',
+        cost: 2.5,
+      },
+    ),
   ),
   defineFormula(ADD_SIDES, 'P = a + b + c'),
   defineFormula('Find half the perimeter', 's = P/2'),
@@ -115,28 +127,59 @@ const CIRCLE_FORMULAS = [
 /** Routes from givens that include no two sides and no side with two angles. */
 const UNUSUAL_FORMULAS = [
   ...repeatFromA(
-    defineUnusualFormula('Share the perimeter in the ratio of the sines', 'a = P sin(A)/(sin(A) + sin(B) + sin(C))'),
-    defineUnusualFormula('Combine the area formula with the law of sines', 'a = √(2Area sin(A)/(sin(B) sin(C)))'),
+    defineUnusualFormula(
+      'Share the perimeter in the ratio of the sines',
+      'a = P sin(A)/(sin(A) + sin(B) + sin(C))',
+    ),
+    defineUnusualFormula(
+      'Combine the area formula with the law of sines',
+      'a = √(2Area sin(A)/(sin(B) sin(C)))',
+    ),
     defineUnusualFormula('Add the tangents to the incircle', 'a = r/tan(B/2) + r/tan(C/2)'),
-    defineUnusualFormula('Combine the area formula with the law of cosines', 'P = a + √(a² + 4Area/tan(A/2))'),
+    defineUnusualFormula(
+      'Combine the area formula with the law of cosines',
+      'P = a + √(a² + 4Area/tan(A/2))',
+    ),
     defineUnusualFormula(FROM_INRADIUS, 'r = (s − a) tan(A/2)'),
     defineUnusualFormula(FROM_INRADIUS, 'P = 2(a + r/tan(A/2))'),
     defineUnusualFormula(FROM_INRADIUS, 'a = s − r/tan(A/2)'),
     defineUnusualFormula(FROM_INRADIUS, 'A = 2 arctan(r/(s − a))'),
-    defineUnusualFormula('Equate the areas from the height and from the incircle', 'a = 2s² tan(A/2)/(h_a + 2s tan(A/2))'),
-    defineUnusualFormula('Equate the areas from the height and from the incircle', 'a = 2r²/((h_a − 2r) tan(A/2))'),
-    defineUnusualFormula('Use the radii of the incircle and the circumcircle', 'a = 2r√(2R(h_a − 2r) − r²)/(h_a − 2r)'),
-    defineUnusualFormula('The reciprocals of the heights add up to that of the inradius', 'h_a = 1/(1/r − 1/h_b − 1/h_c)'),
-    defineUnusualFormula('Solve Heron’s formula for a side', 'b = (P − a ± √(a² − 4Area²/(s(s − a))))/2', AREA_TOO_LARGE),
+    defineUnusualFormula(
+      'Equate the areas from the height and from the incircle',
+      'a = 2s² tan(A/2)/(h_a + 2s tan(A/2))',
+    ),
+    defineUnusualFormula(
+      'Equate the areas from the height and from the incircle',
+      'a = 2r²/((h_a − 2r) tan(A/2))',
+    ),
+    defineUnusualFormula(
+      'Use the radii of the incircle and the circumcircle',
+      'a = 2r√(2R(h_a − 2r) − r²)/(h_a − 2r)',
+    ),
+    defineUnusualFormula(
+      'The reciprocals of the heights add up to that of the inradius',
+      'h_a = 1/(1/r − 1/h_b − 1/h_c)',
+    ),
+    defineUnusualFormula(
+      'Solve Heron’s formula for a side',
+      'b = (P − a ± √(a² − 4Area²/(s(s − a))))/2',
+      AREA_TOO_LARGE,
+    ),
     defineUnusualFormula('Use the circumradius formula', 'R = bc/2h_a'),
     defineUnusualFormula('Rearrange the circumradius formula', 'h_a = bc/2R'),
   ),
   ...repeatForAllOrders(
-    defineUnusualFormula('Put the perimeter into the law of cosines', 'c = P(P − 2a)/2(P − a − a cos(B))'),
+    defineUnusualFormula(
+      'Put the perimeter into the law of cosines',
+      'c = P(P − 2a)/2(P − a − a cos(B))',
+    ),
     defineUnusualFormula(FROM_INRADIUS, 'C = 2 arctan(r/(a − r/tan(B/2)))'),
     defineUnusualFormula('Rearrange the circumradius formula', 'b = 2R h_a/c'),
   ),
-  defineUnusualFormula('The reciprocals of the heights add up to that of the inradius', 'r = 1/(1/h_a + 1/h_b + 1/h_c)'),
+  defineUnusualFormula(
+    'The reciprocals of the heights add up to that of the inradius',
+    'r = 1/(1/h_a + 1/h_b + 1/h_c)',
+  ),
   defineUnusualFormula(
     'Write Heron’s formula with the heights',
     'Area = r²/√((1 − 2r/h_a)(1 − 2r/h_b)(1 − 2r/h_c))',

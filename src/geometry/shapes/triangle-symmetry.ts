@@ -26,12 +26,19 @@ export function repeatFromC(...formulas: readonly Formula[]): Formula[] {
 
 /** Repeats formulas for all six orders of the vertices. */
 export function repeatForAllOrders(...formulas: readonly Formula[]): Formula[] {
-  return addRenamedCopies(formulas, [SWAP_A_B, SWAP_B_C, SWAP_A_C, ROTATE_FORWARD, ROTATE_BACKWARD]);
+  return addRenamedCopies(formulas, [
+    SWAP_A_B,
+    SWAP_B_C,
+    SWAP_A_C,
+    ROTATE_FORWARD,
+    ROTATE_BACKWARD,
+  ]);
 }
 
 /** Repeats a constraint for the three rotations of the vertices. */
 export function repeatConstraint(condition: string, message: string): Constraint[] {
-  const conditions = [ROTATE_FORWARD, ROTATE_BACKWARD].map((letters) => renameLetters(condition, letters));
+  const conditions = [ROTATE_FORWARD, ROTATE_BACKWARD].map((letters) =>
+    renameLetters(condition, letters),
+  );
   return [condition, ...conditions].map((text) => ({ condition: text, message }));
 }
-

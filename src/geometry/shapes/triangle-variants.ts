@@ -45,7 +45,6 @@ const EQUILATERAL_FORMULAS: readonly Formula[] = [
   ),
 ];
 
-
 export const TRIANGLE_VARIANTS: readonly Variant[] = [
   {
     key: 'isosceles',

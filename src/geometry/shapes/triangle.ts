@@ -79,7 +79,10 @@ export function measureTriangleFromSides(
 }
 
 /** Annotates the heights and radii of a triangle with non-collinear `points` in either winding. */
-export function annotateTriangleDimensions(points: TrianglePoints, vertexNames: readonly string[] | null): Annotation[] {
+export function annotateTriangleDimensions(
+  points: TrianglePoints,
+  vertexNames: readonly string[] | null,
+): Annotation[] {
   const getSymbolNode = createSymbolFormatter(parameters, vertexNames);
   return placeTriangleDimensions(points).map((placement) =>
     createAnnotation({ parameters, labeledKeys: [] }, getSymbolNode, placement),
@@ -87,7 +90,10 @@ export function annotateTriangleDimensions(points: TrianglePoints, vertexNames: 
 }
 
 /** With other vertex names than A, B and C, a side is named by its ends. */
-function renameSymbols([first = 'A', second = 'B', third = 'C']: readonly string[]): Record<string, string> {
+function renameSymbols([first = 'A', second = 'B', third = 'C']: readonly string[]): Record<
+  string,
+  string
+> {
   if (first + second + third === 'ABC') return {};
   return { a: second + third, b: first + third, c: first + second };
 }
@@ -105,7 +111,11 @@ function describeGivens(keys: readonly string[]): string | null {
 function buildOutline(getValue: GetValue): Outline {
   const [a, b, c] = [getValue('a'), getValue('b'), getValue('c')];
   const footX = b.square().add(c.square()).subtract(a.square()).divide(c.multiply(Real.TWO));
-  const points: TrianglePoints = [REAL_ORIGIN, { x: c, y: Real.ZERO }, { x: footX, y: getValue('h_c') }];
+  const points: TrianglePoints = [
+    REAL_ORIGIN,
+    { x: c, y: Real.ZERO },
+    { x: footX, y: getValue('h_c') },
+  ];
   return createPolygonOutline({
     points,
     sideKeys: ['sideC', 'sideA', 'sideB'],
