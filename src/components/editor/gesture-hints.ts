@@ -16,13 +16,13 @@ export const GESTURE_HINTS: readonly GestureHintDefinition[] = [
     key: 'dragHandle',
     message: 'Drag a handle to reshape',
     isRelevant: (figure) => figure?.shape.mode === 'free' && figure.handles.length > 0,
-    isPerformed: ({ drag }) => drag?.label === 'Reshape',
+    isPerformed: ({ drag }) => drag?.kind === 'handle',
   },
   {
     key: 'moveShape',
     message: 'Drag the shape to move it',
     isRelevant: (figure) => figure !== null,
-    isPerformed: ({ drag }) => drag?.label === 'Move',
+    isPerformed: ({ drag }) => drag?.kind === 'shape',
   },
   {
     key: 'tapEdge',
@@ -34,14 +34,14 @@ export const GESTURE_HINTS: readonly GestureHintDefinition[] = [
     key: 'rotateShape',
     message: 'Drag the round arrow to rotate',
     isRelevant: (figure) => figure !== null && figure.vertices.length > 1,
-    isPerformed: ({ drag }) => drag?.label === 'Rotate',
+    isPerformed: ({ drag }) => drag?.kind === 'rotation',
   },
   {
     key: 'moveLabel',
     message: 'Tap a label to change it, drag to move it',
     isRelevant: (figure) => figure !== null && figure.annotations.length > 0,
     isPerformed: ({ drag, selectedElement }) =>
-      drag?.label === 'Move label' || selectedElement?.kind === 'label',
+      drag?.kind === 'label' || selectedElement?.kind === 'label',
   },
   {
     key: 'selectShape',

@@ -2,13 +2,13 @@ import type { ReactElement } from 'react';
 
 import type { Figure } from '../../geometry/figures/figure';
 import { getFigureClassification } from '../../geometry/figures/figure-title';
-import { renameShape, renameVertices } from '../../store/editor/shape-actions';
+import { getVertexNamesError, renameShape, renameVertices } from '../../store/editor/shape-actions';
 import { setLabelOverride } from '../../store/editor/style-actions';
-import { getTitleError, normalizeTitle } from '../../store/persistence/title';
+import { getTitleError } from '../../store/persistence/title';
 import { useEditorStore } from '../canvas/editor-context';
 import { PromptDialog } from '../ui/prompt-dialog';
 import type { FigureLabel } from './figure-labels';
-import { getVertexNamesError, parseVertexNames } from './vertex-name-list';
+import { parseVertexNames } from './vertex-name-list';
 
 const NOTATION_INPUT = { autoCapitalize: 'none', autoCorrect: false } as const;
 const VERTEX_INPUT = { autoCapitalize: 'characters', autoCorrect: false } as const;
@@ -23,6 +23,11 @@ function getOptionalTextError(text: string): string | null {
   return text.trim() === '' ? null : getTitleError(text);
 }
 
+function getNameListError(names: readonly string[], vertexCount: number): string | null {
+  if (names.length === vertexCount) return getVertexNamesError(names);
+  return vertexCount === 1 ? 'Enter one name' : `Enter ${vertexCount} names, one for each vertex`;
+}
+
 export function ShapeNameDialog({ figure, onClose }: FigureDialogProps): ReactElement {
   const store = useEditorStore();
   return (
@@ -32,7 +37,7 @@ export function ShapeNameDialog({ figure, onClose }: FigureDialogProps): ReactEl
       initialText={figure.shape.label ?? ''}
       inputProps={{ placeholder: getFigureClassification(figure) }}
       validateText={getOptionalTextError}
-      onSubmit={(text) => renameShape(store, figure.shape.id, normalizeTitle(text))}
+      onSubmit={(text) => renameShape(store, figure.shape.id, text)}
       onClose={onClose}
     />
   );
@@ -47,7 +52,7 @@ export function VertexNamesDialog({ figure, onClose }: FigureDialogProps): React
       fieldLabel="Names, in order"
       initialText={figure.vertices.map(({ name }) => name).join(' ')}
       inputProps={VERTEX_INPUT}
-      validateText={(text) => getVertexNamesError(parseVertexNames(text, vertexCount), vertexCount)}
+      validateText={(text) => getNameListError(parseVertexNames(text, vertexCount), vertexCount)}
       onSubmit={(text) =>
         renameVertices(store, figure.shape.id, parseVertexNames(text, vertexCount))
       }
@@ -72,7 +77,7 @@ export function LabelTextDialog({
         initialText={figure.shape.labelOverrides[key]?.text ?? ''}
         inputProps={{ ...NOTATION_INPUT, placeholder: 'For example x' }}
         validateText={getOptionalTextError}
-        onSubmit={(text) => setLabelOverride(store, key, { text: normalizeTitle(text) })}
+        onSubmit={(text) => setLabelOverride(store, key, { text })}
         onClose={onClose}
       />
     );
@@ -88,8 +93,7 @@ export function LabelTextDialog({
       initialText={names[vertexIndex] ?? ''}
       inputProps={VERTEX_INPUT}
       validateText={(text) =>
-        getVertexNamesError(parseVertexNames(text, 1), 1) ??
-        getVertexNamesError(replaceName(text), names.length)
+        getNameListError(parseVertexNames(text, 1), 1) ?? getVertexNamesError(replaceName(text))
       }
       onSubmit={(text) => renameVertices(store, figure.shape.id, replaceName(text))}
       onClose={onClose}

@@ -42,9 +42,7 @@ export function LabelRow({ figure, label, onEdit }: LabelRowProps): ReactElement
       <Toggle
         label={`Show ${label.title}`}
         isOn={!isHidden}
-        onChange={(isOn) =>
-          setLabelOverride(store, label.key, { isHidden: isOn ? undefined : true })
-        }
+        onChange={(isOn) => setLabelOverride(store, label.key, { isHidden: !isOn })}
       />
     </View>
   );
