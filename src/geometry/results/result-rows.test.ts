@@ -83,7 +83,11 @@ describe('notes', () => {
   });
 
   test('an acute angle of a right triangle lists its ratios', () => {
-    expect(getNotes(rightTriangle, 'angleB')).toEqual(['sin B = 3/5', 'cos B = 4/5', 'tan B = 3/4']);
+    expect(getNotes(rightTriangle, 'angleB')).toEqual([
+      'sin B = 3/5',
+      'cos B = 4/5',
+      'tan B = 3/4',
+    ]);
   });
 
   test('an angle of another triangle lists none', () => {
@@ -171,7 +175,11 @@ describe('getSummaryRows', () => {
     ['a triangle', rightTriangle, ['area', 'perimeter']],
     ['a self-intersecting polygon', createPolygonFigure('0,0 2,2 2,0 0,2'), ['area', 'perimeter']],
     ['an example figure', exampleTriangle, ['area', 'sideC']],
-    ['a segment', createPolygonFigure('0,0 1,1', { type: 'lineSegment' }), ['distance', 'midpoint']],
+    [
+      'a segment',
+      createPolygonFigure('0,0 1,1', { type: 'lineSegment' }),
+      ['distance', 'midpoint'],
+    ],
   ])('summarises %s', (_, figure, expected) => {
     expect(getSummaryRows(figure, FRACTION_OPTIONS).map(({ key }) => key)).toEqual(expected);
   });
@@ -186,7 +194,7 @@ describe('text', () => {
   test('a worked solution starts with the title and the givens', () => {
     const circle = createSolvedFigure('circle', { radius: '2' });
     expect(formatWorkedSolution(circle, FRACTION_OPTIONS, 'grid')).toMatch(
-      /^Circle\n\nGiven\n {2}Radius = 2\n\nArea = 4π ≈ 12.566\n {2}\S/,
+      /^Circle\n\nGiven\n {2}Radius r = 2\n\nArea = 4π ≈ 12.566\n {2}\S/,
     );
   });
 

@@ -72,7 +72,9 @@ describe('polygon measurements', () => {
 
   test('measures the largest polygon exactly', () => {
     const [area] = createPolygonFigure(LARGEST_POLYGON).getMeasurements();
-    expect(area?.result.status === 'known' && area.result.value.toNumber()).toBe(166_167_000 - 500);
+    expect(area?.result.status === 'known' && area.result.value.toNumber()).toBe(
+      (999 ** 3 - 999) / 6,
+    );
   });
 
   test('names vertices past Z', () => {
