@@ -13,9 +13,8 @@ import {
 import { toWorldPoint } from '../figures/transform';
 import { parseStoredValue, toStoredValue } from '../input/stored-value';
 import { IDENTITY_TRANSFORM } from '../model/shape';
-import type { Shape, ShapeTransform, StoredValue } from '../model/shape';
+import type { Shape, ShapeTransform, StoredPoint, StoredValue } from '../model/shape';
 import { scaleGivens } from '../shapes/scale-givens';
-import { storeWorldVertices } from './free-vertices';
 
 const HALF_TURN = Real.fromInteger(180);
 
@@ -43,11 +42,12 @@ export function reflectShape(shape: Shape, start: RealPoint, end: RealPoint): Sh
   const reflectPoint = (point: RealPoint): RealPoint =>
     subtractRealPoints(scaleRealPoint(projectOntoRealLine(point, start, end), Real.TWO), point);
   // Mirrored coordinates can be exact where the line's angle is not, as with y = 2x.
-  const mirroredVertices = shape.vertices.map((vertex) =>
-    reflectPoint(toWorldPoint(shape.transform, parseStoredPoint(vertex))),
+  const vertices = shape.vertices.map((vertex) =>
+    toStoredPoint(reflectPoint(toWorldPoint(shape.transform, parseStoredPoint(vertex)))),
   );
-  const mirroredShape = shape.vertices.length > 0 && storeWorldVertices(shape, mirroredVertices);
-  if (mirroredShape) return mirroredShape;
+  if (vertices.length > 0 && vertices.every(isExactPoint)) {
+    return { ...shape, vertices, transform: IDENTITY_TRANSFORM };
+  }
   const { x, y } = subtractRealPoints(end, start);
   const doubleAngle = arctan2Degrees(
     x.multiply(y).multiply(Real.TWO),
@@ -83,6 +83,10 @@ export function getPosition(shape: Shape): RealPoint {
 
 export function getRotation(shape: Shape): Real {
   return parseStoredValue(shape.transform.rotation);
+}
+
+function isExactPoint({ x, y }: StoredPoint): boolean {
+  return typeof x === 'string' && typeof y === 'string';
 }
 
 function updateTransform(shape: Shape, changes: Partial<ShapeTransform>): Shape {

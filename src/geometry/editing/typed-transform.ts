@@ -4,7 +4,6 @@ import type { Figure, RealPoint } from '../figures/figure';
 import { areRealPointsEqual, parseStoredPoint, subtractRealPoints } from '../figures/real-vector';
 import { parseStoredValue } from '../input/stored-value';
 import type { Shape, StoredPoint, StoredValue } from '../model/shape';
-import { applyTransformToVertices } from './free-vertices';
 import { reflectShape, rotateShape, scaleShape, translateShape } from './shape-transforms';
 
 /** A null coordinate puts the axis through the figure's anchor. */
@@ -47,10 +46,7 @@ export function applyTypedTransform(
   transform: TypedTransform,
   anchor = getAnchor(figure),
 ): Shape {
-  return applyTransformToVertices(transformAboutAnchor(figure.shape, transform, anchor));
-}
-
-function transformAboutAnchor(shape: Shape, transform: TypedTransform, anchor: RealPoint): Shape {
+  const { shape } = figure;
   const parseCenter = (center: StoredPoint | null): RealPoint =>
     center ? parseStoredPoint(center) : anchor;
   switch (transform.kind) {

@@ -1,5 +1,4 @@
 import type { DragFunction } from '../../geometry/editing/drag-frame';
-import { applyTransformToVertices } from '../../geometry/editing/free-vertices';
 import {
   createCurveHandleDrag,
   createLabelDrag,
@@ -78,7 +77,7 @@ export function updateDrag(store: EditorStore, screenPoint: ScreenPoint): void {
 export function endDrag(store: EditorStore): void {
   const { drag, dragFeedback, draftShapes, panel } = store.getState();
   if (drag === null) return;
-  commitShapes(store, UNDO_LABELS[drag.kind], draftShapes.map(applyTransformToVertices));
+  commitShapes(store, UNDO_LABELS[drag.kind], draftShapes);
   if (panel === 'draw' && dragFeedback?.kind === 'point') {
     const { pointsPerUnit } = drag.viewport;
     drawAtPointer(store, { point: toPoint(dragFeedback.position), pointsPerUnit, labelKey: null });

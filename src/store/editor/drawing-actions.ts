@@ -1,4 +1,3 @@
-import { applyTransformToVertices } from '../../geometry/editing/free-vertices';
 import { scaleShape } from '../../geometry/editing/shape-transforms';
 import type { Real } from '../../geometry/exact/real';
 import { REAL_ORIGIN } from '../../geometry/figures/real-vector';
@@ -54,7 +53,7 @@ export function setUnit(store: EditorStore, unit: Unit, numbers: 'convert' | 'ke
 
 function convertShape(shape: Shape, factor: Real): Shape {
   if (shape.parts.length > 0) return shape;
-  return applyTransformToVertices(scaleShape(shape, factor, REAL_ORIGIN));
+  return scaleShape(shape, factor, REAL_ORIGIN);
 }
 
 /** "15 mm" no longer explains a stored 1.5 once the unit is not centimetres. */

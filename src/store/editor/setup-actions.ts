@@ -1,4 +1,3 @@
-import { applyTransformToVertices } from '../../geometry/editing/free-vertices';
 import { createCircleFields, createSemicircleFields } from '../../geometry/editing/setups';
 import type { CircleKind, EdgeSide } from '../../geometry/editing/setups';
 import { translateShape } from '../../geometry/editing/shape-transforms';
@@ -41,7 +40,7 @@ export function centerShapeOn(
   if (figure === null || target === null) return refuseMissingShape(store);
   const offset = subtractRealPoints(getAnchor(target), getAnchor(figure));
   const movedShapes = getMovableFigures(state, figure).map(({ shape }) =>
-    applyTransformToVertices(translateShape(shape, offset)),
+    translateShape(shape, offset),
   );
   return commitShapes(store, 'Centre shape', movedShapes);
 }

@@ -1,4 +1,3 @@
-import { applyTransformToVertices } from '../../geometry/editing/free-vertices';
 import { centerShapeAt } from '../../geometry/editing/placement';
 import { removeShape } from '../../geometry/editing/region-parts';
 import type { ShapeFields } from '../../geometry/editing/setups';
@@ -136,7 +135,7 @@ export function duplicateShape(store: EditorStore, shapeId: string): EditOutcome
   );
   const offset = getPaperPoint({ x: distance, y: -distance }, background, baseScale);
   const movedShapes = getMovableFigures(state, figure).map(({ shape }) =>
-    applyTransformToVertices(translateShape(shape, offset)),
+    translateShape(shape, offset),
   );
   return appendCopies(store, 'Duplicate', figure.shape, movedShapes);
 }

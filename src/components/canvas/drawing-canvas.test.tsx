@@ -1,0 +1,69 @@
+import type { SkPicture } from '@shopify/react-native-skia';
+import { screen } from '@testing-library/react-native';
+import { createGestureController } from 'react-native-gesture-handler/jest-utils';
+
+import { emitGesture, pressCanvasAt, tapCanvasAt } from '../../../test/canvas-gestures';
+import { RIGHT_TRIANGLE } from '../../../test/canvas-screen';
+import { FakeServices } from '../../../test/fakes/fake-services';
+import { advanceTime, readSavedDrawing, renderDrawing } from '../../../test/render-app';
+import { createTestPainter } from '../../../test/test-painter';
+
+const DRAWING = { shapes: [RIGHT_TRIANGLE] };
+
+test('tells a screen reader how many shapes it holds', async () => {
+  await renderDrawing(DRAWING);
+  expect(screen.getByLabelText('Canvas with 1 shape')).toBeOnTheScreen();
+});
+
+test('one finger on empty paper pans the view', async () => {
+  const { services } = await renderDrawing(DRAWING);
+  const finger = await pressCanvasAt([-4, -4]);
+  await finger.moveTo([-2, -5]);
+  await finger.release();
+  expect((await readSavedDrawing(services)).view).toEqual({ zoom: 1, panX: -2, panY: 1 });
+});
+
+test('a pinch zooms the view', async () => {
+  const { services } = await renderDrawing(DRAWING);
+  const pinch = createGestureController('canvas-pinch');
+  const focalPoint = { focalX: 195, focalY: 320 };
+  await emitGesture(() => {
+    pinch.begin();
+    pinch.activate({ ...focalPoint, scale: 1 });
+    pinch.update({ ...focalPoint, scale: 2 });
+    pinch.end();
+  });
+  expect((await readSavedDrawing(services)).view).toEqual({ zoom: 2, panX: 0, panY: 0 });
+});
+
+test('a drag that the system cancels changes nothing', async () => {
+  const { services } = await renderDrawing(DRAWING);
+  const finger = await pressCanvasAt([4, 0]);
+  await finger.moveTo([5, 0]);
+  await finger.cancel();
+  expect((await readSavedDrawing(services)).shapes).toEqual([RIGHT_TRIANGLE]);
+});
+
+test('disposes of the picture of every finished drag frame', async () => {
+  const services = new FakeServices();
+  const painter = createTestPainter();
+  const livePictures = new Set<SkPicture>();
+  const recordPicture: typeof painter.recordPicture = (nodes, bounds) => {
+    const picture = painter.recordPicture(nodes, bounds);
+    livePictures.add(picture);
+    jest.spyOn(picture, 'dispose').mockImplementation(() => void livePictures.delete(picture));
+    return picture;
+  };
+  jest.spyOn(services, 'loadPainter').mockResolvedValue({ ...painter, recordPicture });
+  await renderDrawing(DRAWING, { services });
+  await tapCanvasAt([1, 1]);
+  await advanceTime(2000);
+  const restingCount = livePictures.size;
+
+  const finger = await pressCanvasAt([4, 0]);
+  for (const y of [1, 2, 3]) await finger.moveTo([5, y]);
+  await finger.release();
+  await advanceTime(2000);
+  expect(restingCount).toBeGreaterThan(0);
+  expect(livePictures.size).toBe(restingCount);
+});

@@ -1,0 +1,181 @@
+import { createSolvedFigure } from '../../../test/figure-fixtures';
+import { TestEditor, createFreePolygon, createGivenShape } from '../../../test/test-editor';
+import type { Shape } from '../../geometry/model/shape';
+import { moveRegionPart, setPartOperation, toggleRegionPart } from './combine-actions';
+import { undo } from './history';
+import { closePanel, openPanel } from './selection-actions';
+import { addCircleOf, addSemicircle, centerShapeOn } from './setup-actions';
+import { addShape, deleteShape, duplicateShape } from './shape-actions';
+import { transformShape } from './transform-actions';
+
+const SQUARE = createGivenShape('square', { side: '8' }, '-4', '-4');
+const CIRCLE = createGivenShape('circle', { radius: '1' });
+
+function openCombine(...shapes: readonly Shape[]): TestEditor {
+  const editor = new TestEditor(shapes);
+  openPanel(editor.store, 'combine');
+  return editor;
+}
+
+/** The square with a hole of radius 1, selected. */
+function createPlate(): TestEditor {
+  const editor = openCombine(SQUARE, CIRCLE);
+  toggleRegionPart(editor.store, 'circle');
+  return editor;
+}
+
+describe('parts', () => {
+  test('a tapped shape inside the first is subtracted', () => {
+    const editor = openCombine(SQUARE, CIRCLE);
+    editor.tap([0, 0]);
+    expect(editor.results.area).toBe('64 − π');
+  });
+
+  test('a shape around the first becomes the one subtracted from', () => {
+    const editor = openCombine(CIRCLE, SQUARE);
+    editor.tap([3, 3]);
+    expect(editor.results.area).toBe('64 − π');
+  });
+
+  test('a shape elsewhere is added', () => {
+    const editor = openCombine(SQUARE, createGivenShape('circle', { radius: '1' }, '0', '7'));
+    editor.tap([0, 7]);
+    expect(editor.results.area).toBe('64 + π');
+  });
+
+  test('tapping the second part again removes the region', () => {
+    const editor = createPlate();
+    editor.tap([0, 0]);
+    expect(editor.shapes).toEqual([SQUARE, CIRCLE]);
+  });
+
+  test('an operation can be changed', () => {
+    const editor = createPlate();
+    setPartOperation(editor.store, 1, 'intersect');
+    expect(editor.results.area).toBe('π');
+  });
+
+  test('swapping the first two parts keeps the operation between them', () => {
+    const editor = createPlate();
+    moveRegionPart(editor.store, 1, 0);
+    expect(editor.figure.shape.parts).toEqual([
+      { shapeId: 'circle', operation: 'add' },
+      { shapeId: 'square', operation: 'subtract' },
+    ]);
+  });
+
+  test('an open shape is refused', () => {
+    const editor = openCombine(SQUARE, createGivenShape('arc', { radius: '1', angle: '90' }));
+    expect(toggleRegionPart(editor.store, 'arc').status).toBe('refused');
+  });
+
+  test('a new shape joins the region, centred on the first part', () => {
+    const editor = openCombine(createGivenShape('square', { side: '8' }, '1', '1'));
+    addShape(editor.store, { type: 'circle', givens: { radius: '4' } });
+    expect(editor.results.area).toBe('64 − 16π');
+  });
+});
+
+describe('a region', () => {
+  test('follows a part during its drag', () => {
+    const editor = createPlate();
+    editor.hold([0, 0], [4, 0]);
+    expect(editor.results.area).toBe('64 − π/2');
+  });
+
+  test('is dragged with all of its parts', () => {
+    const editor = createPlate();
+    closePanel(editor.store);
+    editor.drag([2, 2], [3, 2]);
+    expect(editor.shapes.slice(0, 2).map(({ transform }) => transform.position.x)).toEqual([
+      '-3',
+      '1',
+    ]);
+  });
+
+  test('is scaled through its parts', () => {
+    const editor = createPlate();
+    const transform = { kind: 'scale', factor: '1/2', center: null } as const;
+    transformShape(editor.store, editor.figure.shape.id, transform, { keepOriginal: false });
+    expect(editor.results.area).toBe('16 − π/4');
+  });
+
+  test('is duplicated with parts of its own', () => {
+    const editor = createPlate();
+    duplicateShape(editor.store, editor.figure.shape.id);
+    deleteShape(editor.store, 'circle');
+    expect(editor.results.area).toBe('64 − π');
+  });
+
+  test('loses a deleted part', () => {
+    const editor = createPlate();
+    deleteShape(editor.store, 'circle');
+    expect(editor.results.area).toBe('64');
+  });
+
+  test('gets a deleted part back on undo', () => {
+    const editor = createPlate();
+    deleteShape(editor.store, 'circle');
+    undo(editor.store);
+    expect(editor.results.area).toBe('64 − π');
+  });
+
+  test('goes with its last part', () => {
+    const editor = createPlate();
+    for (const id of ['circle', 'square']) deleteShape(editor.store, id);
+    expect(editor.shapes).toEqual([]);
+  });
+});
+
+describe('set-ups', () => {
+  test('a square minus its incircle is one undo step', () => {
+    const editor = openCombine(SQUARE);
+    addCircleOf(editor.store, 'square', 'incircle');
+    expect(editor.results.area).toBe('64 − 16π');
+    expect(editor.state.undoStack).toHaveLength(1);
+  });
+
+  test('a circumcircle minus its square is exact', () => {
+    const editor = openCombine(SQUARE);
+    addCircleOf(editor.store, 'square', 'circumcircle');
+    expect(editor.results.area).toBe('32π − 64');
+  });
+
+  test('outside the Combine panel the circle is a shape of its own', () => {
+    const editor = new TestEditor([createFreePolygon('triangle', '0,0 4,0 0,3')]);
+    addCircleOf(editor.store, 'triangle', 'incircle');
+    expect(editor.figure.shape).toMatchObject({
+      givens: { radius: '1' },
+      transform: { position: { x: '1', y: '1' } },
+    });
+  });
+
+  test.each([
+    ['outside', '0,0 4,0 4,4 0,4', '16 + 2π'],
+    ['outside', '0,0 0,4 4,4 4,0', '16 + 2π'],
+    ['inside', '0,0 4,0 4,4 0,4', '16 − 2π'],
+  ] as const)('a semicircle %s the polygon %s gives %s', (side, coordinates, expectedArea) => {
+    const editor = openCombine(createFreePolygon('polygon', coordinates));
+    addSemicircle(editor.store, 'polygon', 1, side);
+    expect(editor.results.area).toBe(expectedArea);
+  });
+
+  test('a semicircle on the hypotenuse of a 3-4-5 triangle is exact', () => {
+    const editor = openCombine(createFreePolygon('triangle', '0,0 4,0 0,3'));
+    addSemicircle(editor.store, 'triangle', 1, 'outside');
+    expect(editor.results.area).toBe('6 + 25π/8');
+  });
+
+  test('an example figure gives no circle', () => {
+    const editor = new TestEditor([
+      createSolvedFigure('triangle', { sideC: '6', altitudeC: '4' }).shape,
+    ]);
+    expect(addCircleOf(editor.store, 'triangle', 'incircle').status).toBe('refused');
+  });
+
+  test('a shape is centred on a centroid exactly', () => {
+    const editor = new TestEditor([CIRCLE, createFreePolygon('triangle', '0,0 4,0 0,3')]);
+    centerShapeOn(editor.store, 'circle', 'triangle');
+    expect(editor.figure.shape.transform.position).toEqual({ x: '4/3', y: '1' });
+  });
+});

@@ -1,0 +1,104 @@
+import { TestEditor, createFreePolygon, createGivenShape } from '../../../test/test-editor';
+import { NO_INSETS } from '../../geometry/editing/insets';
+import { DEFAULT_VIEW } from '../../geometry/model/drawing';
+import { projectBounds } from '../../geometry/scene/rectangle';
+import type { Rectangle } from '../../geometry/scene/scene-node';
+import { getDisplayedView, getDisplayedViewport } from './selectors';
+import { fitView, previewView, resetView, setCoveredInsets, setView } from './view-actions';
+
+const CIRCLE = createGivenShape('circle', { radius: '3' });
+
+function coverBottom(editor: TestEditor, bottom: number): void {
+  setCoveredInsets(editor.store, { ...NO_INSETS, bottom });
+}
+
+function getScreenBounds({ state, figure }: TestEditor): Rectangle {
+  return projectBounds(getDisplayedViewport(state), figure.bounds);
+}
+
+describe('Fit and Reset view', () => {
+  test('Fit fills the width of the canvas, less a margin for labels', () => {
+    const editor = new TestEditor([createFreePolygon('triangle', '20,20 24,20 20,23')]);
+    fitView(editor.store);
+    expect(getScreenBounds(editor)).toMatchObject({ left: 44, right: 346 });
+  });
+
+  test('Fit changes the base scale for a field that 10% cannot show', () => {
+    const editor = new TestEditor([createGivenShape('square', { side: '1500' })]);
+    fitView(editor.store);
+    expect(editor.state.drawing.baseScale).toBe(200);
+  });
+
+  test('Fit returns an empty drawing to the default base scale', () => {
+    const editor = new TestEditor([], { baseScale: 200 });
+    fitView(editor.store);
+    expect(editor.state.drawing.baseScale).toBe(1);
+  });
+
+  test('Reset view is 100% with the origin centred', () => {
+    const editor = new TestEditor([], { view: { zoom: 3, panX: 5, panY: 5 } });
+    resetView(editor.store);
+    expect(getDisplayedView(editor.state)).toEqual(DEFAULT_VIEW);
+  });
+
+  test('a pan in progress is not stored', () => {
+    const editor = new TestEditor();
+    previewView(editor.store, { zoom: 2, panX: 1, panY: 1 });
+    expect(editor.state.drawing.view).toBe(DEFAULT_VIEW);
+  });
+});
+
+describe('the view shift', () => {
+  test('does not happen while the figure is clear of the panel', () => {
+    const editor = new TestEditor([CIRCLE]);
+    coverBottom(editor, 150);
+    expect(editor.state.shiftedView).toBeNull();
+  });
+
+  test('moves a covered figure up without zooming', () => {
+    const editor = new TestEditor([CIRCLE]);
+    coverBottom(editor, 340);
+    expect(getScreenBounds(editor)).toMatchObject({ top: 80, bottom: 272 });
+  });
+
+  test('shrinks a figure that does not fit above the panel', () => {
+    const editor = new TestEditor([CIRCLE]);
+    coverBottom(editor, 480);
+    expect(getScreenBounds(editor).top).toBeCloseTo(0);
+    expect(getScreenBounds(editor).bottom).toBeCloseTo(140);
+  });
+
+  test('moves a figure clear of a side panel', () => {
+    const editor = new TestEditor([CIRCLE]);
+    setCoveredInsets(editor.store, { ...NO_INSETS, right: 150 });
+    expect(getScreenBounds(editor).right).toBeCloseTo(212);
+  });
+
+  test('is not stored', () => {
+    const editor = new TestEditor([CIRCLE]);
+    const { drawing } = editor.state;
+    coverBottom(editor, 480);
+    expect(editor.state.drawing).toBe(drawing);
+  });
+
+  test('ends when the panel closes', () => {
+    const editor = new TestEditor([CIRCLE]);
+    coverBottom(editor, 480);
+    coverBottom(editor, 0);
+    expect(getDisplayedView(editor.state)).toBe(DEFAULT_VIEW);
+  });
+
+  test('leaves a figure alone that the user has zoomed into', () => {
+    const editor = new TestEditor([CIRCLE]);
+    setView(editor.store, { zoom: 8, panX: 0, panY: 0 });
+    coverBottom(editor, 300);
+    expect(editor.state.shiftedView).toBeNull();
+  });
+
+  test('never moves the view under a dragging finger', () => {
+    const editor = new TestEditor([CIRCLE]);
+    editor.hold([0, 0], [0, -1]);
+    coverBottom(editor, 340);
+    expect(editor.state.shiftedView).toBeNull();
+  });
+});

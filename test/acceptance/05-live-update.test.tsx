@@ -1,0 +1,19 @@
+import { screen } from '@testing-library/react-native';
+
+import { pressCanvasAt, tapCanvasAt } from '../canvas-gestures';
+import { RIGHT_TRIANGLE } from '../canvas-screen';
+import { renderDrawing } from '../render-app';
+
+test('the area changes from 6 to 9 while a vertex is dragged from (4, 0) to (6, 0)', async () => {
+  await renderDrawing({ background: 'cartesian', shapes: [RIGHT_TRIANGLE] });
+  await tapCanvasAt([1, 1]);
+  expect(screen.getByRole('button', { name: 'Area, 6' })).toBeOnTheScreen();
+
+  const finger = await pressCanvasAt([4, 0]);
+  await finger.moveTo([5, 0]);
+  expect(screen.getByRole('button', { name: /^Area, 7\.5/ })).toBeOnTheScreen();
+
+  await finger.moveTo([6, 0]);
+  await finger.release();
+  expect(screen.getByRole('button', { name: 'Area, 9' })).toBeOnTheScreen();
+});
