@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 
 import { createExactNode } from '../format/exact-form';
 import { parseStoredValue, toStoredValue } from '../input/stored-value';

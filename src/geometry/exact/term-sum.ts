@@ -34,7 +34,7 @@ export type TermSum = readonly Term[];
 
 const SIGN_FILTER_TOLERANCE = 1e-13;
 
-export const SUM_ONE: TermSum = createSum(RATIONAL_ONE);
+export const SUM_ONE = createSum(RATIONAL_ONE);
 
 export function createSum(coefficient: Rational, radicand = 1n, piPower = 0): TermSum {
   return coefficient.numerator === 0n ? [] : [{ coefficient, radicand, piPower }];

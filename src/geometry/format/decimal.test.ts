@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 
 import { Real } from '../exact/real';
 import { parseStoredValue } from '../input/stored-value';

@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 
 import { formatMathAsText } from '../notation/plain-text';
 import { parseInput, type InputContext, type ValidInput } from './parse-input';

@@ -1,0 +1,417 @@
+import * as fc from 'fast-check';
+
+import type { Real } from '../exact/real';
+import { isPointInsideContours } from '../figures/containment';
+import type { Figure } from '../figures/figure';
+import { resolveFigure } from '../figures/resolve-figures';
+import { createExactNode } from '../format/exact-form';
+import { DEFAULT_DISPLAY_OPTIONS } from '../model/display-options';
+import {
+  REGION_OPERATIONS,
+  createShape,
+  type RegionOperation,
+  type Shape,
+  type ShapeType,
+  type StoredValue,
+} from '../model/shape';
+import { formatMathAsText } from '../notation/plain-text';
+import type { KnownResult, Measurement } from '../results/measurement';
+
+type Part = readonly [RegionOperation, Shape];
+type Pose = readonly [
+  x: StoredValue,
+  y: StoredValue,
+  rotation?: StoredValue,
+  isReflected?: boolean,
+];
+
+function createPosedShape(
+  type: ShapeType,
+  givens: Shape['givens'],
+  pose: Pose = ['0', '0'],
+): Shape {
+  const [x, y, rotation = '0', isReflected = false] = pose;
+  return createShape({
+    id: '',
+    type,
+    givens,
+    transform: { position: { x, y }, rotation, isReflected },
+  });
+}
+
+function createCircle(radius: string, pose?: Pose): Shape {
+  return createPosedShape('circle', { radius }, pose);
+}
+
+function createRectangle(width: string, height: string, pose?: Pose): Shape {
+  return createPosedShape('rectangle', { width, height }, pose);
+}
+
+function createEllipse(semiAxisA: string, semiAxisB: string, pose?: Pose): Shape {
+  return createPosedShape('ellipse', { semiAxisA, semiAxisB }, pose);
+}
+
+function createPolygon(points: readonly (readonly [number, number])[]): Shape {
+  const vertices = points.map(([x, y]) => ({ x: String(x), y: String(y) }));
+  return createShape({ id: '', type: 'polygon', vertices });
+}
+
+function resolveRegionFigure(parts: readonly Part[]): Figure {
+  const shapes = parts.map(([, shape], index) => ({ ...shape, id: String(index) }));
+  const regionParts = parts.map(([operation], index) => ({ shapeId: String(index), operation }));
+  return resolveFigure(createShape({ id: 'region', type: 'region', parts: regionParts }), shapes);
+}
+
+function findResult(figure: Figure, key: string): Measurement['result'] | undefined {
+  return figure.getMeasurements().find((measurement) => measurement.key === key)?.result;
+}
+
+function getKnownResult(figure: Figure, key: string): KnownResult {
+  const result = findResult(figure, key);
+  if (result?.status !== 'known') throw new Error(`${key} is unavailable: ${result?.reason ?? ''}`);
+  return result;
+}
+
+function getArea(parts: readonly Part[]): Real {
+  return getKnownResult(resolveRegionFigure(parts), 'area').value;
+}
+
+function formatExact(figure: Figure, key: string): string | null {
+  const node = createExactNode(getKnownResult(figure, key).value);
+  return node && formatMathAsText(node);
+}
+
+function getAreaEquations(parts: readonly Part[], options = DEFAULT_DISPLAY_OPTIONS): string[] {
+  const steps = getKnownResult(resolveRegionFigure(parts), 'area').getSteps(options);
+  return steps.map(({ equation }) => formatMathAsText(equation));
+}
+
+const SQUARE = createRectangle('8', '8', ['-4', '-4']);
+const SQUARE_MINUS_INCIRCLE: Part[] = [
+  ['add', SQUARE],
+  ['subtract', createCircle('4')],
+];
+const LENS: Part[] = [
+  ['add', createCircle('6')],
+  ['intersect', createCircle('6', ['6', '0'])],
+];
+
+test.each<[string, Shape, RegionOperation, Shape, string, string]>([
+  ['a square minus its incircle', SQUARE, 'subtract', createCircle('4'), '64 − 16π', '32 + 8π'],
+  ['a lens', createCircle('6'), 'intersect', createCircle('6', ['6', '0']), '24π − 18√3', '8π'],
+  ['a crescent', createCircle('6'), 'subtract', createCircle('6', ['6', '0']), '18√3 + 12π', '12π'],
+  [
+    'rectangles that share part of a side',
+    SQUARE,
+    'add',
+    createRectangle('2', '1', ['4', '0']),
+    '66',
+    '36',
+  ],
+  ['a notch in a side', SQUARE, 'subtract', createRectangle('2', '1', ['2', '0']), '62', '36'],
+  [
+    'rectangles that share a corner',
+    SQUARE,
+    'add',
+    createRectangle('1', '1', ['4', '4']),
+    '65',
+    '36',
+  ],
+  [
+    'circles that touch outside',
+    createCircle('0.1'),
+    'add',
+    createCircle('0.4', ['0.3', '0.4']),
+    '17π/100',
+    'π',
+  ],
+  [
+    'circles that touch inside',
+    createCircle('2'),
+    'subtract',
+    createCircle('1', ['0', '1']),
+    '3π',
+    '6π',
+  ],
+  [
+    'identical circles, one rotated',
+    createCircle('2'),
+    'add',
+    createCircle('2', ['0', '0', '37']),
+    '4π',
+    '4π',
+  ],
+  ['a circle minus itself', createCircle('2'), 'subtract', createCircle('2'), '0', '0'],
+  [
+    'the intersection of disjoint parts',
+    SQUARE,
+    'intersect',
+    createCircle('1', ['9', '0']),
+    '0',
+    '0',
+  ],
+  [
+    'an annulus with its hole filled',
+    createPosedShape('annulus', { outerRadius: '3', innerRadius: '1' }),
+    'add',
+    createCircle('1'),
+    '9π',
+    '6π',
+  ],
+  [
+    'a circle minus one of its sectors',
+    createCircle('6'),
+    'subtract',
+    createPosedShape('sector', { radius: '6', angle: '75' }, ['0', '0', '30']),
+    '57π/2',
+    '12 + 19π/2',
+  ],
+  [
+    'a leaf of two quarter circles',
+    createPosedShape('sector', { radius: '2', angle: '90' }),
+    'intersect',
+    createPosedShape('sector', { radius: '2', angle: '90' }, ['2', '2', '180']),
+    '2π − 4',
+    '2π',
+  ],
+  [
+    'a square rotated by 37° in a circle',
+    createCircle('9'),
+    'subtract',
+    createRectangle('2', '2', ['0', '0', '37']),
+    '81π − 4',
+    '8 + 18π',
+  ],
+  [
+    'a sliver that floats cannot resolve',
+    createRectangle('1 + 1e-20', '1'),
+    'subtract',
+    createRectangle('1', '2', ['0', '-0.5']),
+    '1/100000000000000000000',
+    '100000000000000000001/50000000000000000000',
+  ],
+  [
+    'a round ellipse that crosses a side',
+    SQUARE,
+    'subtract',
+    createEllipse('2', '2', ['4', '0']),
+    '64 − 2π',
+    '28 + 2π',
+  ],
+])('%s has an exact area and perimeter', (_name, first, operation, second, area, perimeter) => {
+  const figure = resolveRegionFigure([
+    ['add', first],
+    [operation, second],
+  ]);
+  expect([formatExact(figure, 'area'), formatExact(figure, 'perimeter')]).toEqual([
+    area,
+    perimeter,
+  ]);
+});
+
+test.each<[string, Shape, RegionOperation, Shape, string]>([
+  [
+    'inscribed in a rectangle',
+    createRectangle('8', '4', ['-4', '-2']),
+    'subtract',
+    createEllipse('4', '2'),
+    '32 − 8π',
+  ],
+  [
+    'around a circle that it touches',
+    createEllipse('4', '2', ['0', '0', '20']),
+    'subtract',
+    createCircle('2'),
+    '4π',
+  ],
+  ['inside a circle that it touches', createCircle('4'), 'subtract', createEllipse('4', '2'), '8π'],
+  ['beside a square', SQUARE, 'add', createEllipse('2', '1', ['6', '0']), '64 + 2π'],
+  [
+    'added to an identical one',
+    createEllipse('4', '2'),
+    'add',
+    createEllipse('2', '4', ['0', '0', '90']),
+    '8π',
+  ],
+])('an ellipse %s has an exact area', (_name, first, operation, second, area) => {
+  expect(
+    formatExact(
+      resolveRegionFigure([
+        ['add', first],
+        [operation, second],
+      ]),
+      'area',
+    ),
+  ).toBe(area);
+});
+
+test.each<[string, Shape, string]>([
+  [
+    'an ellipse that crosses a side by 10⁻⁸',
+    createEllipse('4.00000001', '1', ['0', '0.7']),
+    'An ellipse can’t cross',
+  ],
+  ['an arc', createPosedShape('arc', { radius: '1', angle: '90' }), 'Only closed shapes'],
+  [
+    'a polygon that crosses itself',
+    createPolygon([
+      [0, 0],
+      [2, 2],
+      [2, 0],
+      [0, 2],
+    ]),
+    'crosses itself',
+  ],
+  [
+    'a polygon without area',
+    createPolygon([
+      [0, 0],
+      [1, 1],
+      [2, 2],
+    ]),
+    'no area',
+  ],
+  [
+    'an example figure',
+    createPosedShape('triangle', { sideA: '6', altitudeA: '4' }),
+    'needs more information',
+  ],
+])('%s is refused with the reason', (_name, shape, reason) => {
+  const figure = resolveRegionFigure([
+    ['add', SQUARE],
+    ['subtract', shape],
+  ]);
+  expect(findResult(figure, 'area')).toMatchObject({
+    reason: expect.stringContaining(reason) as string,
+  });
+});
+
+test('21 parts are refused', () => {
+  const figure = resolveRegionFigure(Array.from({ length: 21 }, (): Part => ['add', SQUARE]));
+  expect(findResult(figure, 'area')).toMatchObject({
+    reason: 'A region can have at most 20 parts',
+  });
+});
+
+describe('steps', () => {
+  test('nested parts are subtracted whole', () => {
+    expect(getAreaEquations(SQUARE_MINUS_INCIRCLE)).toEqual([
+      'square = 64',
+      'circle = 16π',
+      'Area = square − circle = 64 − 16π ≈ 13.735',
+    ]);
+  });
+
+  test('a part’s step expands to its own derivation', () => {
+    const steps = getKnownResult(resolveRegionFigure(SQUARE_MINUS_INCIRCLE), 'area').getSteps(
+      DEFAULT_DISPLAY_OPTIONS,
+    );
+    expect(steps[1]?.substeps?.map(({ equation }) => formatMathAsText(equation))).toEqual([
+      expect.stringContaining('πr²'),
+    ]);
+  });
+
+  test('a partial overlap is split into circular segments', () => {
+    expect(getAreaEquations(LENS)).toEqual([
+      'segment = 12π − 9√3',
+      expect.stringMatching(/^Area = 2 · segment = .* = 24π − 18√3 ≈ 44.221$/),
+    ]);
+  });
+
+  test('the chosen value of π is used', () => {
+    const equations = getAreaEquations(SQUARE_MINUS_INCIRCLE, {
+      ...DEFAULT_DISPLAY_OPTIONS,
+      piValue: '3.14',
+    });
+    expect(equations[2]).toMatch(/64 − 50.24 = 13.76$/);
+  });
+});
+
+describe('random parts on a coarse grid, where tangencies and shared edges are common', () => {
+  const coordinate = fc.integer({ min: -2, max: 2 });
+  const length = fc.constantFrom('1', '2', '3', '4', '√2', '2.5');
+  const angle = fc.constantFrom('37', '60', '90', '180', '270');
+  const storedCoordinate = fc.oneof(
+    { weight: 5, arbitrary: coordinate.map(String) },
+    { weight: 1, arbitrary: coordinate },
+  );
+  const pose = fc.tuple(
+    storedCoordinate,
+    storedCoordinate,
+    fc.constantFrom<StoredValue>('0', '0', '90', '180', '45', '30', '37', 90, 53),
+    fc.boolean(),
+  );
+  const createArbitrary = (
+    type: ShapeType,
+    givens: Record<string, fc.Arbitrary<string>>,
+  ): fc.Arbitrary<Shape> =>
+    fc
+      .tuple(fc.record(givens), pose)
+      .map(([values, shapePose]) => createPosedShape(type, values, shapePose));
+  const shapeArbitrary = fc.oneof(
+    createArbitrary('circle', { radius: length }),
+    createArbitrary('rectangle', { width: length, height: length }),
+    createArbitrary('sector', { radius: length, angle }),
+    createArbitrary('segment', { radius: length, angle }),
+    createArbitrary('annulus', { innerRadius: length, width: fc.constantFrom('1', '2') }),
+    createArbitrary('regularPolygon', {
+      sideCount: fc.constantFrom('3', '5', '6', '7'),
+      circumradius: length,
+    }),
+    fc
+      .array(fc.tuple(coordinate, coordinate), { minLength: 3, maxLength: 6 })
+      .map(createPolygon)
+      .filter(
+        (shape) => findResult(resolveRegionFigure([['add', shape]]), 'area')?.status === 'known',
+      ),
+  );
+  const partsArbitrary = fc
+    .tuple(
+      shapeArbitrary,
+      fc.array(fc.tuple(fc.constantFrom(...REGION_OPERATIONS), shapeArbitrary), {
+        minLength: 1,
+        maxLength: 4,
+      }),
+    )
+    .map(([first, others]): Part[] => [['add', first], ...others]);
+
+  test('area(A ∪ B) + area(A ∩ B) = area(A) + area(B)', () => {
+    fc.assert(
+      fc.property(partsArbitrary, shapeArbitrary, (partsA, shapeB) => {
+        const combined = getArea([...partsA, ['add', shapeB]]).add(
+          getArea([...partsA, ['intersect', shapeB]]),
+        );
+        const separate = getArea(partsA).add(getArea([['add', shapeB]]));
+        expect(combined.toNumber()).toBeCloseTo(separate.toNumber(), 10);
+      }),
+      { seed: 5, numRuns: 300 },
+    );
+  });
+
+  test('the area agrees with dense point sampling of the parts', () => {
+    const step = 0.125;
+    const coordinates = Array.from({ length: 128 }, (_, index) => (index - 64) * step);
+    // A sheared grid keeps rows of samples from lining up with the parts' edges.
+    const points = coordinates.flatMap((x) =>
+      coordinates.map((y) => ({
+        x: x + (((y + 8) * 0.618) % step),
+        y: y + (((x + 8) * 0.414) % step),
+      })),
+    );
+    fc.assert(
+      fc.property(partsArbitrary, (parts) => {
+        const coveredPoints = parts.reduce<typeof points>((covered, [operation, shape]) => {
+          const { contours } = resolveFigure(shape);
+          const isInPart = (point: (typeof points)[number]): boolean =>
+            isPointInsideContours(point, contours);
+          if (operation === 'add') return [...new Set([...covered, ...points.filter(isInPart)])];
+          return covered.filter((point) => isInPart(point) === (operation === 'intersect'));
+        }, []);
+        expect(
+          Math.abs(getArea(parts).toNumber() - coveredPoints.length * step * step),
+        ).toBeLessThan(0.4);
+      }),
+      { seed: 6, numRuns: 25 },
+    );
+  });
+});
