@@ -1,6 +1,15 @@
+import type { Point } from '../src/geometry/figures/figure';
 import { DEFAULT_DISPLAY_OPTIONS } from '../src/geometry/model/display-options';
+import { createDrawing } from '../src/geometry/model/drawing';
+import type { Drawing } from '../src/geometry/model/drawing';
+import { buildExportScene } from '../src/geometry/scene/export/export-scene';
+import type {
+  ExportLayout,
+  ExportScene,
+  ExportSource,
+} from '../src/geometry/scene/export/export-scene';
 import type { SceneContext } from '../src/geometry/scene/scene-context';
-import type { SceneNode } from '../src/geometry/scene/scene-node';
+import type { PathNode, SceneNode } from '../src/geometry/scene/scene-node';
 import type { MeasureText } from '../src/geometry/scene/text-metrics';
 import type { Viewport } from '../src/geometry/scene/viewport';
 
@@ -24,6 +33,41 @@ export function createTestContext(
   };
 }
 
+/** By default, the view of a phone's canvas on its paper. */
+export function buildTestExportScene(
+  fields: Partial<Drawing>,
+  layout: Partial<ExportLayout> = {},
+  source: Partial<ExportSource> = {},
+): ExportScene {
+  return buildExportScene(
+    {
+      drawing: createDrawing({ id: 'drawing', title: 'Drawing', createdAt: '', ...fields }),
+      canvasSize: { width: 390, height: 600 },
+      selectedShapeId: null,
+      displayOptions: DEFAULT_DISPLAY_OPTIONS,
+      measureText: measureTestText,
+      ...source,
+    },
+    { area: 'view', background: 'paper', hasCaption: false, ...layout },
+  );
+}
+
 export function getSceneTexts(nodes: readonly SceneNode[]): string[] {
   return nodes.flatMap((node) => (node.kind === 'text' ? [node.text] : []));
+}
+
+export function getPathNodes(nodes: readonly SceneNode[]): PathNode[] {
+  return nodes.filter((node) => node.kind === 'path');
+}
+
+/** The end point of every command of the paths in `nodes`. */
+export function getPathPoints(nodes: readonly SceneNode[]): Point[] {
+  return getPathNodes(nodes)
+    .flatMap(({ commands }) => commands)
+    .flatMap((command) => {
+      if (command[0] === 'Z') return [];
+      return command[0] === 'C'
+        ? { x: command[5], y: command[6] }
+        : { x: command[1], y: command[2] };
+    });
 }

@@ -1,0 +1,226 @@
+import fc from 'fast-check';
+
+import {
+  FRACTION_OPTIONS,
+  createCoordinatesArbitrary,
+  createPolygonFigure,
+  createSolvedFigure,
+  createTransform,
+} from '../../../../test/figure-fixtures';
+import { createTestContext, getPathNodes } from '../../../../test/scene-fixtures';
+import type { Figure } from '../../figures/figure';
+import { DEFAULT_DISPLAY_OPTIONS } from '../../model/display-options';
+import { DEFAULT_STYLE } from '../../model/shape';
+import { getAxisStrips } from '../axes';
+import { buildFigureScenes } from '../figure-scenes';
+import { doRectanglesIntersect } from '../rectangle';
+import type { SceneContext } from '../scene-context';
+import type { LabelBox } from '../scene-node';
+import { doesCrossAnyLine, doesOverlapAny } from './obstacles';
+
+const CONTEXT = createTestContext({ width: 800, height: 800 });
+const SIDES = { sideA: '7', sideB: '8', sideC: '9' };
+
+function getLabelBoxes(figure: Figure, overrides: Partial<SceneContext> = {}): LabelBox[] {
+  return buildFigureScenes([figure], { ...CONTEXT, ...overrides }).flatMap(
+    ({ labelBoxes }) => labelBoxes,
+  );
+}
+
+/** Label key to text. */
+function getLabels(figure: Figure, overrides: Partial<SceneContext> = {}): Record<string, string> {
+  return Object.fromEntries(getLabelBoxes(figure, overrides).map(({ key, text }) => [key, text]));
+}
+
+/** The keys of the labels that overlap another label or an outline. */
+function findCollisions(figures: readonly Figure[]): string[] {
+  const scenes = buildFigureScenes(figures, CONTEXT);
+  const boxes = scenes.flatMap(({ labelBoxes }) => labelBoxes).filter(({ text }) => text !== '90°');
+  const lines = scenes.flatMap(({ body }) => body.getOutlineObstacles());
+  return boxes
+    .filter(
+      (box) =>
+        doesCrossAnyLine(box, lines) ||
+        boxes.some((other) => other !== box && doRectanglesIntersect(box, other)),
+    )
+    .map(({ key }) => key);
+}
+
+function countTicks(figure: Figure): number {
+  const nodes = buildFigureScenes([figure], CONTEXT).flatMap((scene) => getPathNodes(scene.nodes));
+  const ticks = nodes.find(
+    ({ stroke }) =>
+      stroke?.color === DEFAULT_STYLE.strokeColor && stroke.width < DEFAULT_STYLE.strokeWidth,
+  );
+  return (ticks?.commands.length ?? 0) / 2;
+}
+
+function createRingCoordinates(vertexCount: number, radius: number): string {
+  return Array.from({ length: vertexCount }, (_, index) => {
+    const radians = (2 * Math.PI * index) / vertexCount;
+    return `${(radius * Math.cos(radians)).toFixed(5)},${(radius * Math.sin(radians)).toFixed(5)}`;
+  }).join(' ');
+}
+
+describe('content', () => {
+  test('a triangle shows its vertex names, sides with their unit, and short angles', () => {
+    const displayOptions = { ...DEFAULT_DISPLAY_OPTIONS, unit: 'cm' } as const;
+    expect(getLabels(createSolvedFigure('triangle', SIDES), { displayOptions })).toEqual({
+      'vertex:0': 'A',
+      'vertex:1': 'B',
+      'vertex:2': 'C',
+      sideA: '7 cm',
+      sideB: '8 cm',
+      sideC: '9 cm',
+      angleA: '48.2°',
+      angleB: '58.4°',
+      angleC: '73.4°',
+    });
+  });
+
+  test('fraction mode shows an exact length', () => {
+    expect(
+      getLabels(createPolygonFigure('0,0 6,0 0,3'), { displayOptions: FRACTION_OPTIONS }).sideA,
+    ).toBe('3√5');
+  });
+
+  test('fraction mode shows an inexact angle as a short decimal', () => {
+    expect(
+      getLabels(createPolygonFigure('0,0 8,0 0,6'), { displayOptions: FRACTION_OPTIONS }).angleB,
+    ).toBe('36.9°');
+  });
+
+  test('a radius is labelled with its symbol', () => {
+    expect(getLabels(createSolvedFigure('circle', { radius: '4' })).radius).toBe('r = 4');
+  });
+
+  test('a rounded radius follows "≈"', () => {
+    expect(getLabels(createSolvedFigure('circle', { area: '50' })).radius).toBe('r ≈ 3.99');
+  });
+
+  test('an example figure says so and shows no assumed value', () => {
+    const labels = getLabels(createSolvedFigure('triangle', { sideC: '8', altitudeC: '5' }));
+    const valueKeys = Object.keys(labels).filter((key) => !key.startsWith('vertex'));
+    expect(valueKeys.sort()).toEqual(['altitudeC', 'example', 'sideC']);
+  });
+});
+
+describe('marks', () => {
+  test('a right angle has a mark', () => {
+    expect(getLabels(createPolygonFigure('0,0 4,0 0,3')).angleA).toBe('90°');
+  });
+
+  test('an angle that only rounds to 90° has a value, not a mark', () => {
+    expect(getLabels(createPolygonFigure('0,0 4,0 0.001,3')).angleA).toBe('90.0°');
+  });
+
+  test('equal sides have ticks', () => {
+    expect(countTicks(createPolygonFigure('0,0 6,0 3,5'))).toBe(2);
+  });
+
+  test('nearly equal sides have no ticks', () => {
+    expect(countTicks(createPolygonFigure('0,0 6,0 3.0001,5'))).toBe(0);
+  });
+});
+
+describe('visibility', () => {
+  const getValueKeys = (
+    figure: Figure,
+    labelVisibility: SceneContext['labelVisibility'],
+  ): string[] =>
+    Object.keys(getLabels(figure, { labelVisibility })).filter((key) => !key.startsWith('vertex'));
+
+  test('"givens" hides derived values', () => {
+    expect(getValueKeys(createSolvedFigure('triangle', SIDES), 'givens')).toEqual([
+      'sideA',
+      'sideB',
+      'sideC',
+    ]);
+  });
+
+  test('"none" leaves only the vertex names', () => {
+    const labels = getLabels(createSolvedFigure('triangle', SIDES), { labelVisibility: 'none' });
+    expect(Object.values(labels)).toEqual(['A', 'B', 'C']);
+  });
+
+  test('a question keeps the "x" of its unknown', () => {
+    const figure = createSolvedFigure('triangle', SIDES, {
+      labelOverrides: { angleA: { text: 'x' } },
+    });
+    expect(getLabels(figure, { labelVisibility: 'givens' }).angleA).toBe('x');
+  });
+
+  test('a hidden label is left out', () => {
+    const figure = createSolvedFigure('triangle', SIDES, {
+      labelOverrides: { sideA: { isHidden: true } },
+    });
+    expect(getLabels(figure)).not.toHaveProperty('sideA');
+  });
+});
+
+describe('placement', () => {
+  test('an offset moves a label from its automatic position', () => {
+    const findBox = (figure: Figure): LabelBox | undefined =>
+      getLabelBoxes(figure).find(({ key }) => key === 'sideA');
+    const automatic = findBox(createSolvedFigure('triangle', SIDES));
+    const moved = findBox(
+      createSolvedFigure('triangle', SIDES, {
+        labelOverrides: { sideA: { offset: { x: 30, y: -12 } } },
+      }),
+    );
+    expect(moved?.left).toBeCloseTo((automatic?.left ?? NaN) + 30);
+    expect(moved?.top).toBeCloseTo((automatic?.top ?? NaN) - 12);
+  });
+
+  test('a thin triangle keeps its names and sides, and drops its angles', () => {
+    const labels = getLabels(createPolygonFigure('0,0 10,0 5,0.3'));
+    expect(Object.values(labels).sort()).toEqual(['10', '5.01', '5.01', 'A', 'B', 'C']);
+  });
+
+  test('a given angle is shown even when it is too narrow for its label', () => {
+    expect(
+      getLabels(createSolvedFigure('triangle', { sideB: '9', sideC: '10', angleA: '4' })).angleA,
+    ).toBe('4°');
+  });
+
+  test('the labels of a regular 20-gon do not collide', () => {
+    expect(
+      findCollisions([createSolvedFigure('regularPolygon', { sideCount: '20', side: '1.5' })]),
+    ).toEqual([]);
+  });
+
+  test('the labels of a square and its incircle do not collide', () => {
+    const square = createSolvedFigure(
+      'square',
+      { side: '8' },
+      { transform: createTransform('-4', '-4') },
+    );
+    expect(findCollisions([square, createSolvedFigure('circle', { radius: '4' })])).toEqual([]);
+  });
+
+  test('the labels of any polygon avoid each other and its outline', () => {
+    const property = fc.property(createCoordinatesArbitrary(3, 8), (coordinates) => {
+      expect(findCollisions([createPolygonFigure(coordinates)])).toEqual([]);
+    });
+    fc.assert(property, { seed: 1, numRuns: 200 });
+  });
+
+  test('a polygon of 1,000 vertices is too crowded to label', () => {
+    expect(getLabels(createPolygonFigure(createRingCoordinates(1000, 10)))).toEqual({});
+  });
+
+  test('a polygon of 1,000 vertices is labelled when zoomed in', () => {
+    const viewport = { ...CONTEXT.viewport, center: { x: 40, y: 0 }, pointsPerUnit: 320 };
+    expect(
+      getLabels(createPolygonFigure(createRingCoordinates(1000, 40)), { viewport }),
+    ).toHaveProperty('vertex:0', 'A');
+  });
+
+  test('a side on an axis is labelled clear of the axis numbers', () => {
+    const strips = getAxisStrips({ ...CONTEXT, hasNumberedAxes: true });
+    const sideBoxes = getLabelBoxes(createPolygonFigure('0,0 4,0 0,3'), {
+      hasNumberedAxes: true,
+    }).filter(({ key }) => key.startsWith('side'));
+    expect(sideBoxes.filter((box) => !doesOverlapAny(box, strips))).toHaveLength(3);
+  });
+});
