@@ -3,6 +3,7 @@ import { parseStoredPoint } from '../../src/geometry/figures/real-vector';
 import { resolveFigure } from '../../src/geometry/figures/resolve-figures';
 import { solveShape } from '../../src/geometry/formulas/solve-shape';
 import type { Measurement } from '../../src/geometry/results/measurement';
+import { resolveRegionCase } from './region-case';
 import { createCaseShape, InvalidCaseError, parseCasePoint } from './solve-case';
 import type { SolveCase } from './solve-case';
 
@@ -14,6 +15,9 @@ export interface CaseMeasurements {
 export function measureCase(input: SolveCase): CaseMeasurements {
   if (input.shape === 'pointPair')
     return { status: 'solved', solutions: [measurePointPair(input)] };
+  if (input.shape === 'region') {
+    return { status: 'solved', solutions: [resolveRegionCase(input).getMeasurements()] };
+  }
   const shape = createCaseShape(input);
   if (shape.type === 'polygon') {
     return { status: 'solved', solutions: [resolveFigure(shape).getMeasurements()] };

@@ -16,7 +16,14 @@ export interface SolveCase {
   readonly givens?: Readonly<Record<string, string>>;
   readonly variant?: string;
   readonly vertices?: readonly (readonly [string, string])[];
+  readonly parts?: readonly CasePart[];
   readonly precision?: number;
+}
+
+export interface CasePart extends Omit<SolveCase, 'id'> {
+  readonly operation: string;
+  readonly center?: readonly [string, string];
+  readonly rotation?: string;
 }
 
 /** Carries the message that the app shows to the user. */
