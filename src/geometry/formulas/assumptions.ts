@@ -12,7 +12,7 @@ import { getDefaultSymbolNode } from './symbols';
 import type { Variables } from './variable';
 
 const FALLBACK_ANGLES = [60, 90, 45, 120, 30, 150, 15, 5, 175, 1];
-const LENGTH_FACTORS = [1, 0.7, 1.4, 0.4, 2.5, 0.1, 6, 0.01];
+const LENGTH_FACTORS = [1, 0.7, 1.4, 0.4, 2, 0.85, 1.2, 3, 0.1, 6, 0.01];
 /** Bounds the time that impossible givens take. */
 const MAX_ATTEMPT_COUNT = 80;
 
@@ -90,6 +90,8 @@ function listCandidates(system: CompiledSystem, quantity: Quantity, scale: numbe
       return [...new Set([Math.round(typicalValue), ...FALLBACK_ANGLES])].map(String);
     case 'length':
       return LENGTH_FACTORS.map((factor) => roundToTwoDigits(typicalValue * scale * factor));
+    case 'ratio':
+      return [roundToTwoDigits(typicalValue), '0'];
     default:
       return [roundToTwoDigits(typicalValue)];
   }

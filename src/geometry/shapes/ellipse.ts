@@ -85,7 +85,7 @@ const parameters: ShapeParameters = {
   constraints: [],
   variants: [],
   leadingResultKeys: ['area', 'perimeter'],
-  assumableKeys: ['semiAxisB', 'semiAxisA'],
+  assumableKeys: ['eccentricity', 'semiAxisB', 'semiAxisA'],
   getRank: (getValue) => getValue('Area').float,
   getCongruenceSignature: (getValue) => [getValue('Area').float, getValue('P').float],
   getNotes: (key, variables, options) =>

@@ -66,6 +66,10 @@ export const KITE_FORMULAS: readonly Formula[] = [
         'b = a cos(B) ± √(p² − (a sin(B))²)',
       ),
       defineUnusualFormula(
+        'Solve the law of cosines for a side',
+        'b = p cos(C/2) ± √(a² − (p sin(C/2))²)',
+      ),
+      defineUnusualFormula(
         'Put the perimeter into the law of cosines',
         'a = ((P/2)² − p²)/(P − 2p cos(A/2))',
       ),

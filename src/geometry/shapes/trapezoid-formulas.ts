@@ -138,4 +138,13 @@ export const ISOSCELES_TRAPEZOID_FORMULAS: readonly Formula[] = [
 
 export const RIGHT_TRAPEZOID_FORMULAS: readonly Formula[] = [
   defineFormula('A right trapezoid has a right angle at the base', 'A = 90°', { cost: 0 }),
+  ...addRenamedCopies(
+    [
+      defineUnusualFormula(
+        'Put the perimeter into Pythagoras’ theorem',
+        'h = (P − 2a − d ± √(2d² − (P − 2a − d)²))/2',
+      ),
+    ],
+    [SWAP_BASES],
+  ),
 ];
