@@ -69,8 +69,8 @@ export function deriveLength(
 ): Variable {
   const run = end.x.subtract(start.x).abs();
   const rise = end.y.subtract(start.y).abs();
-  if (rise.isZero()) return createGivenVariable(symbol, 'length', run);
-  if (run.isZero()) return createGivenVariable(symbol, 'length', rise);
+  if (rise.toNumber() === 0) return createGivenVariable(symbol, 'length', run);
+  if (run.toNumber() === 0) return createGivenVariable(symbol, 'length', rise);
   const inputs = {
     x: createGivenVariable(createSymbol('Δx'), 'length', run),
     y: createGivenVariable(createSymbol('Δy'), 'length', rise),

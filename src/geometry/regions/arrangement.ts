@@ -1,16 +1,9 @@
 import { doBoundsIntersect, expandBounds, isPointInBounds } from '../figures/bounds';
 import { getCyclicItem } from '../figures/cyclic-list';
-import type { Edge, EllipseEdge, RealPoint } from '../figures/figure';
-import {
-  addRealPoints,
-  getRealDistance,
-  getRealMidpoint,
-  scaleRealPoint,
-  subtractRealPoints,
-  toPoint,
-} from '../figures/real-vector';
+import type { Edge, EllipseEdge } from '../figures/figure';
+import { toPoint } from '../figures/real-vector';
 import { getEllipseRelation, isEllipseInsidePart, listEdgeLoops } from './ellipse-relation';
-import { splitIntoFragments, type Fragment } from './fragments';
+import { getFragmentMidpoint, splitIntoFragments, type Fragment } from './fragments';
 import { JunctionSet, appendToGroup } from './junctions';
 import { isPointInsideLoops } from './part-containment';
 import { getSweepSign, type PartOutline } from './part-outline';
@@ -197,14 +190,4 @@ function findContainingParts(
       isPointInsideLoops(midpoint, outline, junctions.floatMargin);
     return isInside ? mask | (1 << index) : mask;
   }, 0);
-}
-
-function getFragmentMidpoint({ source: { curve }, start, end }: Fragment): RealPoint {
-  if (curve.kind === 'line') return getRealMidpoint(start.position, end.position);
-  const { center, radius } = curve;
-  if (start === end) return addRealPoints(center, subtractRealPoints(center, start.position));
-  const chord = subtractRealPoints(end.position, start.position);
-  const scale = radius.divide(getRealDistance(start.position, end.position));
-  const rightNormal = scaleRealPoint({ x: chord.y, y: chord.x.negate() }, scale);
-  return (getSweepSign(curve) > 0 ? addRealPoints : subtractRealPoints)(center, rightNormal);
 }

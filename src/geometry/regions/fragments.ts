@@ -1,7 +1,16 @@
 import { expandBounds } from '../figures/bounds';
 import { getCyclicItem } from '../figures/cyclic-list';
-import type { Bounds } from '../figures/figure';
-import { getOrientation, getRealDotProduct, subtractRealPoints } from '../figures/real-vector';
+import type { Bounds, RealPoint } from '../figures/figure';
+import {
+  addRealPoints,
+  getOrientation,
+  getRealDotProduct,
+  getRealMidpoint,
+  scaleRealPoint,
+  subtractRealPoints,
+  toPoint,
+} from '../figures/real-vector';
+import { getLength } from '../figures/vector';
 import { findContactPoints } from './intersections';
 import type { Junction, JunctionSet } from './junctions';
 import { getSweepSign, type BoundedCurve, type Curve, type PartOutline } from './part-outline';
@@ -103,4 +112,19 @@ function compareAlongCurve(
     subtractRealPoints(a, b),
     subtractRealPoints(curve.end, curve.start),
   ).getSign();
+}
+
+export function getFragmentMidpoint({ source: { curve }, start, end }: Fragment): RealPoint {
+  const chordMidpoint = getRealMidpoint(start.position, end.position);
+  if (curve.kind === 'line') return chordMidpoint;
+  const { center, radius } = curve;
+  const offset = subtractRealPoints(chordMidpoint, center);
+  if (start === end) return subtractRealPoints(center, offset);
+  const chord = subtractRealPoints(end.position, start.position);
+  // Both vectors lie along the arc's axis. The longer one has the more accurate direction.
+  const normal = { x: chord.y, y: chord.x.negate() };
+  const axis = getLength(toPoint(normal)) > getLength(toPoint(offset)) ? normal : offset;
+  const isOutward = getRealDotProduct(axis, normal).float * getSweepSign(curve) > 0;
+  const radiusVector = scaleRealPoint(axis, radius.divide(getRealDotProduct(axis, axis).sqrt()));
+  return (isOutward ? addRealPoints : subtractRealPoints)(center, radiusVector);
 }

@@ -1,5 +1,10 @@
+import type { Real } from '../exact/real';
 import type { ArcEdge, RealPoint } from '../figures/figure';
-import { getOrientation, getRealSquaredDistance } from '../figures/real-vector';
+import {
+  getRealCrossProduct,
+  getRealSquaredDistance,
+  subtractRealPoints,
+} from '../figures/real-vector';
 import { isFullCircle } from './intersections';
 import { getSweepSign, type Curve, type PartOutline } from './part-outline';
 
@@ -26,17 +31,29 @@ export function isPointInsideLoops(
 
 /** The ray leaves `point` in the positive x direction. */
 function doesRayCrossChord(point: RealPoint, curve: Curve): boolean {
-  const isStartAbove = curve.start.y.compareTo(point.y) > 0;
-  const isEndAbove = curve.end.y.compareTo(point.y) > 0;
+  const isStartAbove = isAbove(curve.start.y, point.y);
+  const isEndAbove = isAbove(curve.end.y, point.y);
   return isStartAbove !== isEndAbove && getChordSide(point, curve) > 0 === isEndAbove;
 }
 
 function isInsideSegment(point: RealPoint, arc: ArcEdge): boolean {
-  if (getRealSquaredDistance(point, arc.center).compareTo(arc.radius.square()) >= 0) return false;
+  if (getStrictSign(getRealSquaredDistance(point, arc.center).subtract(arc.radius.square())) >= 0)
+    return false;
   return isFullCircle(arc) || getChordSide(point, arc) !== getSweepSign(arc);
 }
 
 /** 1 on the left and −1 on the right. A point on the chord is displaced right, and then up. */
 function getChordSide(point: RealPoint, { start, end }: Curve): number {
-  return getOrientation(start, end, point) || start.y.compareTo(end.y) || end.x.compareTo(start.x);
+  const chord = subtractRealPoints(end, start);
+  const side = getRealCrossProduct(chord, subtractRealPoints(point, start));
+  return getStrictSign(side) || -getStrictSign(chord.y) || getStrictSign(chord.x);
+}
+
+function isAbove(y: Real, referenceY: Real): boolean {
+  return getStrictSign(y.subtract(referenceY)) > 0;
+}
+
+/** The point is known to be off the outline, so an approximate value gets no tolerance. */
+function getStrictSign(value: Real): number {
+  return value.isApproximate ? Math.sign(value.float) : value.getSign();
 }

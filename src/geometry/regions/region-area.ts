@@ -63,7 +63,7 @@ function splitAtChords(region: Region): Summand[] {
 
 /** The polygon that remains when each arc of `loop` is replaced by its chord, if it has an area. */
 function createPolygonSummands(loop: readonly Curve[]): Summand[] {
-  const points = loop.map(({ start }) => start);
+  const points = translateApproximatePoints(loop.map(({ start }) => start));
   const winding = points.length < 3 ? 0 : getPolygonWinding(points);
   if (winding === 0) return [];
   if (isRectangle(points))
@@ -72,6 +72,14 @@ function createPolygonSummands(loop: readonly Curve[]): Summand[] {
     points.map((position, index) => createPointVariables({ name: String(index + 1), position })),
   );
   return [createSummand(points.length === 3 ? 'triangle' : 'polygon', area, winding < 0)];
+}
+
+/** Moves the first point to the origin, because products of large approximate coordinates cancel. */
+function translateApproximatePoints(points: readonly RealPoint[]): readonly RealPoint[] {
+  const isApproximate = points.some(({ x, y }) => x.isApproximate || y.isApproximate);
+  return isApproximate
+    ? points.map((point) => subtractRealPoints(point, getCyclicItem(points, 0)))
+    : points;
 }
 
 function isRectangle(points: readonly RealPoint[]): boolean {
