@@ -1,6 +1,5 @@
 import type { Figure } from '../src/geometry/figures/figure';
 import { toStoredPoint } from '../src/geometry/figures/real-vector';
-import { createDrawing } from '../src/geometry/model/drawing';
 import type { Drawing } from '../src/geometry/model/drawing';
 import { createShape } from '../src/geometry/model/shape';
 import type { Shape, ShapeType } from '../src/geometry/model/shape';
@@ -17,6 +16,7 @@ import { getDisplayedViewport, getSelectedFigure } from '../src/store/editor/sel
 import { tapCanvas } from '../src/store/editor/tap-actions';
 import { createTransform, getResultTexts, parseStoredPoints } from './figure-fixtures';
 import { createTestContext } from './scene-fixtures';
+import { createTestDrawing } from './stored-drawings';
 
 export type Coordinates = readonly [x: number, y: number];
 
@@ -49,14 +49,7 @@ export class TestEditor {
 
   /** The first of `shapes` starts selected. */
   constructor(shapes: readonly Shape[] = [], fields: Partial<Drawing> = {}) {
-    const drawing = createDrawing({
-      id: 'drawing',
-      title: 'Drawing',
-      createdAt: '2020-01-01T12:00:00.000Z',
-      background: 'cartesian',
-      shapes,
-      ...fields,
-    });
+    const drawing = createTestDrawing({ background: 'cartesian', shapes, ...fields });
     this.store = createEditorStore(drawing, {
       createId: () => `shape-${++this.idCount}`,
       isSnapEnabled: () => this.isSnapEnabled,

@@ -29,7 +29,7 @@ export function findFiguresAt(
   figures.forEach((figure, index) => {
     const { bounds } = figure;
     if (!isPointInBounds(point, expandBounds(bounds, margin))) return;
-    const isOnOutline = isPointOnOutline(figure, point, pointsPerUnit);
+    const isOnOutline = isOutlineHit(figure, point, pointsPerUnit);
     if (!isOnOutline && !isPointInsideContours(point, figure.contours)) return;
     const partRank = isOnOutline ? 1 : 2;
     const rank = figure.shape.parts.length > 0 ? 0 : partRank;
@@ -44,14 +44,16 @@ export function findFiguresAt(
   return hits.map(({ figure }) => figure);
 }
 
-function isPointOnOutline(figure: Figure, point: Point, pointsPerUnit: number): boolean {
+function isOutlineHit(figure: Figure, point: Point, pointsPerUnit: number): boolean {
   if (figure.contours.length === 0) {
     return findNearestIndex(figure.vertices, point, HANDLE_HIT_RADIUS / pointsPerUnit) !== null;
   }
+  return isPointNearOutline(point, figure, OUTLINE_HIT_DISTANCE / pointsPerUnit);
+}
+
+export function isPointNearOutline(point: Point, figure: Figure, distance: number): boolean {
   return figure.contours.some(({ edges }) =>
-    edges.some(
-      (edge) => getDistanceToEdge(point, toFloatEdge(edge)) * pointsPerUnit <= OUTLINE_HIT_DISTANCE,
-    ),
+    edges.some((edge) => getDistanceToEdge(point, toFloatEdge(edge)) <= distance),
   );
 }
 

@@ -1,9 +1,13 @@
-import { expandBounds, isPointInBounds } from '../figures/bounds';
+import { isPointInsideContours } from '../figures/containment';
 import type { Figure } from '../figures/figure';
+import { sampleEdge, toFloatEdge } from '../figures/float-edge';
 import type { RegionOperation, RegionPart, Shape } from '../model/shape';
+import { isPointNearOutline } from './hit-testing';
 
-/** Bounds of tangent figures may differ by this fraction of their width through rounding. */
-const BOUNDS_TOLERANCE = 1e-9;
+const SAMPLES_PER_EDGE = 12;
+const MAX_SAMPLE_COUNT = 64;
+/** A point of contact may lie outside by this fraction of the figure's width, through rounding. */
+const TANGENCY_TOLERANCE = 1e-9;
 
 /** A region starts from its first part, so that part is always added. */
 export function normalizeParts(parts: readonly RegionPart[]): RegionPart[] {
@@ -33,17 +37,24 @@ export function appendPart(
     shapeId: shape.id,
     operation,
   });
-  if (isWithinBounds(figure, base)) return [...parts, createPart(figure, 'subtract')];
-  if (parts.length === 1 && isWithinBounds(base, figure)) {
+  if (isFigureWithin(figure, base)) return [...parts, createPart(figure, 'subtract')];
+  if (parts.length === 1 && isFigureWithin(base, figure)) {
     return [createPart(figure, 'add'), createPart(base, 'subtract')];
   }
   return [...parts, createPart(figure, 'add')];
 }
 
-function isWithinBounds({ bounds: inner }: Figure, { bounds: outer }: Figure): boolean {
-  const bounds = expandBounds(outer, (outer.maxX - outer.minX) * BOUNDS_TOLERANCE);
-  return (
-    isPointInBounds({ x: inner.minX, y: inner.minY }, bounds) &&
-    isPointInBounds({ x: inner.maxX, y: inner.maxY }, bounds)
+/** Decided on a sample of the outline: it only chooses the operation that the user starts from. */
+function isFigureWithin(inner: Figure, outer: Figure): boolean {
+  const points = inner.contours.flatMap(({ edges }) =>
+    edges.flatMap((edge) => sampleEdge(toFloatEdge(edge), SAMPLES_PER_EDGE)),
   );
+  const stride = Math.ceil(points.length / MAX_SAMPLE_COUNT);
+  const tolerance = (outer.bounds.maxX - outer.bounds.minX) * TANGENCY_TOLERANCE;
+  return points
+    .filter((_, index) => index % stride === 0)
+    .every(
+      (point) =>
+        isPointInsideContours(point, outer.contours) || isPointNearOutline(point, outer, tolerance),
+    );
 }
