@@ -9,7 +9,7 @@ import { MathField, useMathForm } from './math-field';
 import type { MathFieldState } from './math-field';
 import { useFormLayout } from './use-form-layout';
 
-const MAX_THREE_COLUMN_LABEL_LENGTH = 12;
+const MAX_THREE_COLUMN_LABEL_LENGTH = 13;
 
 interface FieldGridProps {
   readonly fields: readonly MathFieldState[];
@@ -33,7 +33,7 @@ export function FieldGrid({ fields, errors }: FieldGridProps): ReactElement {
 
 function getColumnCount(fields: readonly MathFieldState[]): number {
   const hasShortLabels = fields.every(({ label }) => label.length <= MAX_THREE_COLUMN_LABEL_LENGTH);
-  return hasShortLabels && fields.length % 3 === 0 ? 3 : 2;
+  return hasShortLabels && fields.length !== 4 ? 3 : 2;
 }
 
 function FieldRow({ fields, errors }: FieldGridProps): ReactElement {

@@ -13,6 +13,8 @@ import { createThemedStyles, useColors } from '../ui/theme';
 import { MAX_FONT_SCALE, RADII, SPACING } from '../ui/tokens';
 import type { FieldFocus } from './use-field-focus';
 
+const EN_SPACE = '\u2002';
+
 export interface MathFieldState extends FieldContent {
   /** Unique within the form. */
   readonly name: string;
@@ -94,7 +96,7 @@ export function MathField({ field, isInvalid, shortLabel }: MathFieldProps): Rea
           ref={inputRef}
           aria-label={label}
           accessibilityHint={impliedText && `Works out as ${impliedText}`}
-          value={text}
+          value={isFocused ? text : widenMixedNumberSpaces(text)}
           selection={requestedSelection ? clampSelection(text, requestedSelection) : undefined}
           inputMode="none"
           autoCapitalize="none"
@@ -114,6 +116,11 @@ export function MathField({ field, isInvalid, shortLabel }: MathFieldProps): Rea
       </View>
     </Pressable>
   );
+}
+
+/** With an ordinary space, 1 3/4 looks like 13/4 in the serif font. */
+function widenMixedNumberSpaces(text: string): string {
+  return text.replace(/(\d) (?=\d)/g, `$1${EN_SPACE}`);
 }
 
 const useStyles = createThemedStyles((colors) => ({

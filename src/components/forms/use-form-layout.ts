@@ -1,8 +1,12 @@
 import { useWindowDimensions } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-const MIN_REGULAR_HEIGHT = 760;
-const MIN_TABLET_HEIGHT = 1000;
+const MIN_REGULAR_HEIGHT = 700;
 const MAX_REGULAR_FONT_SCALE = 1.3;
+/** The header, the triangle's fields, the submit button and the keypad of a regular layout. */
+const CONTROLS_HEIGHT = 636;
+const MIN_PREVIEW_HEIGHT = 112;
+const MAX_PREVIEW_HEIGHT = 220;
 
 interface FormLayout {
   /** The submit button moves into the header, and the preview scrolls with the fields. */
@@ -13,14 +17,16 @@ interface FormLayout {
 }
 
 export function useFormLayout(): FormLayout {
-  const { width, height, fontScale } = useWindowDimensions();
+  const { width, height: windowHeight, fontScale } = useWindowDimensions();
+  const { top, bottom } = useSafeAreaInsets();
+  const height = windowHeight - top - bottom;
   const isShort = height < MIN_REGULAR_HEIGHT;
   const hasLargeText = fontScale > MAX_REGULAR_FONT_SCALE;
-  const regularPreviewHeight = height < MIN_TABLET_HEIGHT ? 156 : 240;
+  const spareHeight = Math.min(height - CONTROLS_HEIGHT, MAX_PREVIEW_HEIGHT);
   return {
     isCompact: isShort || hasLargeText,
-    isKeypadBeside: isShort && width > height,
-    previewHeight: isShort ? 104 : regularPreviewHeight,
+    isKeypadBeside: isShort && width > windowHeight,
+    previewHeight: hasLargeText ? MIN_PREVIEW_HEIGHT : Math.max(spareHeight, MIN_PREVIEW_HEIGHT),
     maxColumnCount: hasLargeText ? 2 : 3,
   };
 }

@@ -149,7 +149,9 @@ function readGivens(
 function createInvalidEvaluation(errors: readonly FormError[]): ParameterEvaluation {
   return {
     status: 'invalid',
-    statusText: 'Check the marked values',
+    statusText: errors.some(({ fieldNames }) => fieldNames.length > 0)
+      ? 'Check the marked values'
+      : 'No figure yet',
     errors,
     candidates: [],
     chosenFigure: null,
