@@ -1,12 +1,12 @@
-import { getIntegerRoot } from './integer';
+import { convertIntegerToFloat, getIntegerRoot } from './integer';
 import { convertFloatToRational, type Rational } from './rational';
 
 /** A real number times 2³²⁰, which gives about 96 decimal places. */
 export type FixedPoint = bigint;
 
-export const FRACTION_BIT_COUNT = 320n;
+const FRACTION_BIT_COUNT = 320n;
 export const FIXED_ONE: FixedPoint = 1n << FRACTION_BIT_COUNT;
-const SCALE = Number(FIXED_ONE);
+const SCALE = convertIntegerToFloat(FIXED_ONE);
 /** Bounds the rounding error of any one function in this module. */
 export const FIXED_ROUNDING_ERROR = 1e6 / SCALE;
 
@@ -19,7 +19,7 @@ export function convertFloatToFixed(value: number): FixedPoint {
 }
 
 export function convertFixedToFloat(value: FixedPoint): number {
-  return Number(value) / SCALE;
+  return convertIntegerToFloat(value) / SCALE;
 }
 
 export function multiplyFixed(a: FixedPoint, b: FixedPoint): FixedPoint {

@@ -19,6 +19,14 @@ export function getAbsoluteInteger(value: bigint): bigint {
   return value < 0n ? -value : value;
 }
 
+/** `Number(value)` is wrong from 2⁶³ up on some Hermes versions, so this converts 53 bits at a time. */
+export function convertIntegerToFloat(value: bigint): number {
+  if (value < 0n) return -convertIntegerToFloat(-value);
+  if (value <= MAX_SAFE_INTEGER) return Number(value);
+  const lowBits = Number(value & MAX_SAFE_INTEGER);
+  return convertIntegerToFloat(value >> 53n) * (Number.MAX_SAFE_INTEGER + 1) + lowBits;
+}
+
 export function getPowerOfTen(exponent: number): bigint {
   return BigInt(`1${'0'.repeat(exponent)}`);
 }
@@ -42,9 +50,10 @@ function getSafeIntegerGcd(a: number, b: number): number {
 /** Returns ⌊√value⌋ for a non-negative `value`, by Newton's method from above. */
 export function getIntegerRoot(value: bigint): bigint {
   if (value === 0n) return 0n;
-  const halfShift = BigInt(Math.max(0, value.toString(16).length * 2 - 48));
-  const leadingBits = Number(value >> (halfShift * 2n));
-  let root = BigInt(Math.ceil(Math.sqrt(leadingBits)) + 1) << halfShift;
+  const estimate = Math.sqrt(convertIntegerToFloat(value)) * (1 + 4 * Number.EPSILON);
+  let root = Number.isFinite(estimate)
+    ? BigInt(Math.ceil(estimate))
+    : (getIntegerRoot(value >> 512n) + 1n) << 256n;
   for (;;) {
     const nextRoot = (root + value / root) >> 1n;
     if (nextRoot >= root) return root;

@@ -1,4 +1,4 @@
-import { getGcd } from './integer';
+import { convertIntegerToFloat, getGcd } from './integer';
 import { MAX_INTEGER, NoExactFormError } from './work-budget';
 
 /** A reduced fraction with a positive denominator. */
@@ -33,7 +33,7 @@ export function convertFloatToRational(value: number): Rational {
 }
 
 export function convertRationalToFloat(value: Rational): number {
-  return Number(value.numerator) / Number(value.denominator);
+  return convertIntegerToFloat(value.numerator) / convertIntegerToFloat(value.denominator);
 }
 
 export function addRationals(a: Rational, b: Rational): Rational {

@@ -4,7 +4,7 @@ import { evaluatePrecise } from './evaluate-precise';
 import { createRationalExact, getExactAsRational, type Exact } from './exact';
 import type { Expression, Operation, PreciseValue } from './expression';
 import { convertFixedToFloat } from './fixed-point';
-import { getNumericSign, type Sign } from './integer';
+import { convertIntegerToFloat, getNumericSign, type Sign } from './integer';
 import { convertRationalToFloat, createRational } from './rational';
 import { getSumSign } from './term-sum';
 
@@ -51,7 +51,7 @@ export class Real implements Expression {
   }
 
   static fromInteger(value: number | bigint): Real {
-    const float = Number(value);
+    const float = typeof value === 'number' ? value : convertIntegerToFloat(value);
     if (Number.isSafeInteger(float)) return new Real('constant', null, null, float + 0, 0, false);
     const real = new Real('constant', null, null, float, getRoundingError(float), false);
     real.exactCache = createRationalExact(createRational(BigInt(value)));

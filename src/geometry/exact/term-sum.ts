@@ -6,7 +6,7 @@ import {
   multiplyFixed,
   type FixedPoint,
 } from './fixed-point';
-import { getGcd, getNumericSign, type Sign } from './integer';
+import { convertIntegerToFloat, getGcd, getNumericSign, type Sign } from './integer';
 import {
   RATIONAL_ONE,
   RATIONAL_ZERO,
@@ -121,7 +121,7 @@ export function getSumSign(sum: TermSum): Sign {
   let total = 0;
   let magnitude = 0;
   for (const { coefficient, radicand, piPower } of sum) {
-    const factor = Math.sqrt(Number(radicand)) * Math.pow(Math.PI, piPower);
+    const factor = Math.sqrt(convertIntegerToFloat(radicand)) * Math.pow(Math.PI, piPower);
     const value = convertRationalToFloat(coefficient) * factor;
     total += value;
     magnitude += Math.abs(value);

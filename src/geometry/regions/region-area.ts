@@ -15,7 +15,13 @@ import {
 import { isRegionEmpty, type Region } from './combine-parts';
 import { isFullCircle } from './intersections';
 import { getPolygonWinding, getSweepSign, type Curve } from './part-outline';
-import { createPartSummand, createSummand, deriveTotal, type Summand } from './summands';
+import {
+  createEllipseSummands,
+  createSummand,
+  deriveTotal,
+  findPartSummands,
+  type Summand,
+} from './summands';
 import { findAreaTerms } from './whole-parts';
 
 const AREA_SYMBOL = createText('Area');
@@ -30,11 +36,14 @@ const ARC_PIECES = {
 
 /** Adds and subtracts whole parts where it can, and otherwise polygons and circular segments. */
 export function deriveRegionArea(region: Region): Variable {
-  const partTerms = findAreaTerms(region);
-  const summands = partTerms
-    ? partTerms.map((term) => createPartSummand(region.parts, term, 'area'))
-    : splitAtChords(region);
-  return deriveTotal(getTitle(region, summands, partTerms !== null), AREA_SYMBOL, 'area', summands);
+  const partSummands = findPartSummands(region.parts, findAreaTerms(region), 'area');
+  const summands = partSummands ?? splitAtChords(region);
+  return deriveTotal(
+    getTitle(region, summands, partSummands !== null),
+    AREA_SYMBOL,
+    'area',
+    summands,
+  );
 }
 
 function getTitle(region: Region, summands: readonly Summand[], hasWholeParts: boolean): string {
@@ -55,9 +64,7 @@ function splitAtChords(region: Region): Summand[] {
   return [
     ...region.loops.flatMap(createPolygonSummands),
     ...groupArcs(region, true).map(createArcSummand),
-    ...region.ellipses.map(({ partIndex, isHole }) =>
-      createPartSummand(region.parts, { partIndex, isSubtracted: isHole }, 'area'),
-    ),
+    ...createEllipseSummands(region, 'area'),
   ];
 }
 

@@ -5,7 +5,13 @@ import { createSymbol } from '../notation/math-builders';
 import { deriveLength, getArcInputs, groupArcs, type ArcGroup } from './arc-variables';
 import { isRegionEmpty, type Region } from './combine-parts';
 import { isFullCircle } from './intersections';
-import { createPartSummand, createSummand, deriveTotal, type Summand } from './summands';
+import {
+  createEllipseSummands,
+  createSummand,
+  deriveTotal,
+  findPartSummands,
+  type Summand,
+} from './summands';
 import { findPerimeterTerms } from './whole-parts';
 
 /** With more straight sides, their lengths are added without a derivation of each. */
@@ -15,7 +21,7 @@ const LENGTH_SYMBOL = createSymbol('L');
 /** The length of the whole boundary, that of the holes included. */
 export function deriveRegionPerimeter(region: Region): Variable {
   const summands =
-    findPerimeterTerms(region)?.map((term) => createPartSummand(region.parts, term, 'length')) ??
+    findPartSummands(region.parts, findPerimeterTerms(region), 'length') ??
     listBoundaryPieces(region);
   const title = isRegionEmpty(region)
     ? 'Nothing is left of the region'
@@ -28,9 +34,7 @@ function listBoundaryPieces(region: Region): Summand[] {
   return [
     ...(sides.length > 0 ? [createSidesSummand(sides)] : []),
     ...groupArcs(region, false).map(createArcSummand),
-    ...region.ellipses.map(({ partIndex }) =>
-      createPartSummand(region.parts, { partIndex, isSubtracted: false }, 'length'),
-    ),
+    ...createEllipseSummands(region, 'length'),
   ];
 }
 

@@ -9,6 +9,7 @@ import type { MathNode } from '../notation/math-node';
 import { classifyPolygon } from '../polygons/classification';
 import { getCorners } from '../polygons/polygon-outline';
 import type { KnownResult } from '../results/measurement';
+import type { Region } from './combine-parts';
 import type { ResolvedPart } from './part-outline';
 import type { PartTerm } from './whole-parts';
 
@@ -36,20 +37,36 @@ export function createSummand(
   return { name, quantity, result: createKnownResult(variable), isSubtracted, count };
 }
 
-export function createPartSummand(
+/** Returns null when `terms` is null, or when one of the parts lacks the measurement. */
+export function findPartSummands(
   parts: readonly ResolvedPart[],
-  { partIndex, isSubtracted }: PartTerm,
+  terms: readonly PartTerm[] | null,
   dimension: RegionDimension,
-): Summand {
-  const { figure } = getCyclicItem(parts, partIndex);
-  const measurement = figure
-    .getMeasurements()
-    .find(({ key }) => PART_KEYS[dimension].includes(key));
-  if (measurement?.result.status !== 'known') {
-    throw new Error(`The part at index ${partIndex} has no known ${dimension} measurement.`);
-  }
-  const { label, result } = measurement;
-  return { name: getPartName(figure), quantity: label, result, isSubtracted, count: 1 };
+): Summand[] | null {
+  const summands = terms?.map(({ partIndex, isSubtracted }): Summand | null => {
+    const { figure } = getCyclicItem(parts, partIndex);
+    const measurement = figure
+      .getMeasurements()
+      .find(({ key }) => PART_KEYS[dimension].includes(key));
+    if (measurement?.result.status !== 'known') return null;
+    const { label, result } = measurement;
+    return { name: getPartName(figure), quantity: label, result, isSubtracted, count: 1 };
+  });
+  return summands?.every((summand) => summand !== null) ? summands : null;
+}
+
+/** A hole's area is subtracted, but its perimeter is added. */
+export function createEllipseSummands(
+  { parts, ellipses }: Region,
+  dimension: RegionDimension,
+): Summand[] {
+  const terms = ellipses.map(({ partIndex, isHole }) => ({
+    partIndex,
+    isSubtracted: isHole && dimension === 'area',
+  }));
+  const summands = findPartSummands(parts, terms, dimension);
+  if (summands === null) throw new Error(`An ellipse has no known ${dimension} measurement.`);
+  return summands;
 }
 
 /** The type of a curved shape is also its name. */
