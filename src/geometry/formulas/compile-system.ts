@@ -6,6 +6,7 @@ import type { Expression } from './expression';
 import type { Formula } from './formula';
 import { parseFormula } from './parse-formula';
 import type {
+  Constraint,
   EquationSystem,
   Intermediate,
   Quantity,
@@ -36,6 +37,8 @@ export interface CompiledFormula {
 
 export interface CompiledConstraint {
   readonly condition: Condition;
+  readonly when: Condition | null;
+  readonly required: readonly Unknown[];
   readonly requiredMask: number;
   readonly message: string;
 }
@@ -89,14 +92,9 @@ function compileSystem(parameters: ShapeParameters, equations: EquationSystem): 
     formulas: [...variantFormulas, ...parameters.formulas].map((formula) =>
       compileFormula(formula, unknowns),
     ),
-    constraints: parameters.constraints.map(({ condition: text, message }) => {
-      const condition = parseCondition(text);
-      return {
-        condition,
-        message,
-        requiredMask: getMask(findUnknowns(condition.symbols, unknowns)),
-      };
-    }),
+    constraints: parameters.constraints.map((constraint) =>
+      compileConstraint(constraint, unknowns),
+    ),
     definingQuantities: equations.definingKeys.map((key) => getQuantity(parameters, key)),
   };
 }
@@ -119,6 +117,22 @@ function compileFormula(definition: Formula, unknowns: readonly Unknown[]): Comp
     required,
     requiredMask: getMask(required),
     angleMask: getMask(inputs.filter(({ dimension }) => dimension === 'angle')),
+  };
+}
+
+function compileConstraint(
+  constraint: Constraint,
+  unknowns: readonly Unknown[],
+): CompiledConstraint {
+  const condition = parseCondition(constraint.condition);
+  const when = constraint.when ? parseCondition(constraint.when) : null;
+  const required = findUnknowns([...condition.symbols, ...(when?.symbols ?? [])], unknowns);
+  return {
+    condition,
+    when,
+    required,
+    requiredMask: getMask(required),
+    message: constraint.message,
   };
 }
 

@@ -9,14 +9,14 @@ export interface ChainLink {
   readonly isEmphasized?: boolean;
 }
 
-/** Joins `links` to `head`. Of consecutive links that read the same, one remains. */
+/** Joins `links` to `head`. Of consecutive links that differ at most in the order of their summands, the last remains. */
 export function createChain(head: MathNode, links: readonly ChainLink[]): MathNode {
   const distinctLinks: ChainLink[] = [];
   for (const link of links) {
     const previous = distinctLinks[distinctLinks.length - 1];
-    if (previous && formatMathAsText(previous.node) === formatMathAsText(link.node)) {
+    if (previous && getSortedText(previous.node) === getSortedText(link.node)) {
       const isEmphasized = previous.isEmphasized === true || link.isEmphasized === true;
-      distinctLinks[distinctLinks.length - 1] = { ...previous, isEmphasized };
+      distinctLinks[distinctLinks.length - 1] = { ...previous, node: link.node, isEmphasized };
     } else {
       distinctLinks.push(link);
     }
@@ -28,4 +28,9 @@ export function createChain(head: MathNode, links: readonly ChainLink[]): MathNo
       isEmphasized ? createEmphasis(node) : node,
     ]),
   );
+}
+
+function getSortedText(node: MathNode): string {
+  const text = formatMathAsText(node);
+  return text.includes('(') ? text : text.split(' + ').sort().join(' + ');
 }

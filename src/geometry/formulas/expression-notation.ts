@@ -14,7 +14,7 @@ import {
 import type { MathNode } from '../notation/math-node';
 import type { Constant, Expression, FunctionName, Sum } from './expression';
 
-export type FormatConstant = (constant: Constant) => MathNode;
+type FormatConstant = (constant: Constant) => MathNode;
 
 /** Typesets `expression`, with its variables as symbols. */
 export function createExpressionNode(
@@ -44,7 +44,7 @@ export function createExpressionNode(
 }
 
 /** Parenthesizes a sum or a negative value. */
-export function createOperandNode(node: MathNode): MathNode {
+function createOperandNode(node: MathNode): MathNode {
   return isSum(node) || isNegative(node) ? createParentheses(node) : node;
 }
 
@@ -64,7 +64,9 @@ function createProductNode(factors: readonly MathNode[]): MathNode {
   return createRow(
     ...operands.flatMap((operand, index) => {
       const previous = operands[index - 1];
-      return !previous || canJuxtapose(previous, operand)
+      const isInnerNumber =
+        index > 1 && previous?.kind === 'number' && !isLetter(getBase(operand));
+      return !previous || (!isInnerNumber && canJuxtapose(previous, operand))
         ? [operand]
         : [createOperator('·'), operand];
     }),

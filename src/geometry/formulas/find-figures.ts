@@ -1,8 +1,9 @@
 import type { Real } from '../exact/real';
 import { MAX_LENGTH } from '../model/limits';
+import type { Failure } from './branch';
 import type { CompiledSystem } from './compile-system';
 import { propagateGivens } from './propagation';
-import type { Failure, Problem } from './propagation';
+import type { Problem } from './propagation';
 import type { GetValue } from './shape-parameters';
 import type { Variable, Variables } from './variable';
 

@@ -1,3 +1,4 @@
+import { createExactNode } from '../format/exact-form';
 import type { DisplayOptions } from '../model/display-options';
 import { createNumber, createRoot, joinNodes } from '../notation/math-builders';
 import type { MathNode } from '../notation/math-node';
@@ -40,7 +41,8 @@ export function createFormulaSteps(
     (node) => node.kind !== 'sum' || node.terms.length <= MAX_TERM_COUNT,
   );
   const isRounded = hasRoundedNumber(substitution, style);
-  const stages = isRounded || !isWrittenOut ? [] : selectSimplifications(substitution, style);
+  const isSimplified = isWrittenOut && !isRounded && !source.isApproximation;
+  const stages = isSimplified ? selectSimplifications(substitution, style) : [];
   const isPiReplaced = options.piValue !== 'pi';
 
   const links: ChainLink[] = [];
@@ -104,15 +106,16 @@ function createPremiseStep(premise: Premise, source: FormulaSource, style: Numbe
 }
 
 function selectSimplifications(substitution: Expression, style: NumberStyle): Expression[] {
-  const stages = listSimplifications(substitution, (value) => isCompact(value, style));
+  const stages = listSimplifications(substitution, (constant) => isCompact(constant, style));
   const omittedCount = Math.max(0, stages.length - MAX_SIMPLIFICATION_COUNT);
   return stages.filter((_, index) => index === 0 || index > omittedCount);
 }
 
 function createNode(expression: Expression, style: NumberStyle): MathNode {
-  return createExpressionNode(expression, ({ value, isAngle }) =>
-    appendDegreeSign(formatExactly(value, style) ?? formatWithGuardDigits(value, style), isAngle),
-  );
+  return createExpressionNode(expression, ({ value, isAngle, isFraction }) => {
+    const node = isFraction ? createExactNode(value) : formatExactly(value, style);
+    return appendDegreeSign(node ?? formatWithGuardDigits(value, style), isAngle);
+  });
 }
 
 function hasRoundedNumber(expression: Expression, style: NumberStyle): boolean {

@@ -4,11 +4,12 @@ import { getUnitText } from '../input/units';
 import type { DisplayOptions } from '../model/display-options';
 import { createRow, createText } from '../notation/math-builders';
 import type { KnownResult, Step } from '../results/measurement';
+import { parenthesizeSum } from './expression-notation';
 import { createChain } from './equation-chain';
 import type { ChainLink } from './equation-chain';
 import { createFormulaSteps, formatPi } from './formula-steps';
 import type { StepContext } from './formula-steps';
-import { chooseNumberStyle } from './number-style';
+import { appendDegreeSign, chooseNumberStyle } from './number-style';
 import { getDisplayedValue } from './pi-substitution';
 import { createValueLinks } from './value-links';
 import { listDependencies } from './variable';
@@ -87,7 +88,10 @@ function createGivenSteps(variable: Variable, source: GivenSource, context: Step
   const steps = conversionStep ? [conversionStep] : [];
   const valueLinks = createOwnValueLinks(variable, context);
   if (options.piValue !== 'pi') {
-    const links = [...createOwnValueLinks(variable, truePiContext), ...valueLinks];
+    const exactLinks = createOwnValueLinks(variable, truePiContext).filter(
+      ({ relation }) => relation === '=',
+    );
+    const links = [...exactLinks, ...valueLinks];
     const title = `Use ${formatPi(options)} for π`;
     return [...steps, { title, equation: createChain(variable.symbol, links) }];
   }
@@ -117,7 +121,7 @@ function createConversionStep(
   const appendUnit = (link: ChainLink): ChainLink =>
     unitText ? { ...link, node: createRow(link.node, createText(` ${unitText}`)) } : link;
   const conversionLinks: ChainLink[] = input.conversion
-    ? [{ relation: '=', node: input.conversion }]
+    ? [{ relation: '=', node: appendDegreeSign(parenthesizeSum(input.conversion), dimension === 'angle') }]
     : [];
   return {
     title: `Convert to ${dimension === 'angle' ? 'degrees' : unitText}`,

@@ -3,10 +3,15 @@ import { getPiReal } from '../exact/substitute-pi';
 import { formatDecimal } from '../format/decimal';
 import { createExactNode, createLiteralNode } from '../format/exact-form';
 import type { DisplayOptions } from '../model/display-options';
-import { createNumber, createRow, DEGREE_SIGN_NODE } from '../notation/math-builders';
+import {
+  createNumber,
+  createParentheses,
+  createRow,
+  DEGREE_SIGN_NODE,
+} from '../notation/math-builders';
 import type { MathNode } from '../notation/math-node';
 import { formatMathAsText } from '../notation/plain-text';
-import { createOperandNode } from './expression-notation';
+import type { Constant } from './expression';
 import type { Variable } from './variable';
 
 /** An exact form with more characters is harder to follow than its rounded value. */
@@ -58,9 +63,10 @@ export function formatExactly(value: Real, style: NumberStyle): MathNode | null 
 }
 
 /** True for a value that is short enough for a line of simplification. */
-export function isCompact(value: Real, style: NumberStyle): boolean {
+export function isCompact({ value, isAngle }: Constant, style: NumberStyle): boolean {
   const node = formatExactly(value, style);
-  return node !== null && formatMathAsText(node).length <= MAX_COMPACT_LENGTH;
+  if (!node || (isAngle && !isDecimal(node))) return false;
+  return formatMathAsText(node).length <= MAX_COMPACT_LENGTH;
 }
 
 export function formatWithGuardDigits(value: Real, { options }: NumberStyle): MathNode {
@@ -74,11 +80,11 @@ export function formatWithGuardDigits(value: Real, { options }: NumberStyle): Ma
 
 export function appendDegreeSign(node: MathNode, isAngle: boolean): MathNode {
   if (!isAngle) return node;
-  return createRow(isDecimal(node) ? node : createOperandNode(node), DEGREE_SIGN_NODE);
+  return createRow(isDecimal(node) ? node : createParentheses(node), DEGREE_SIGN_NODE);
 }
 
 /** True for digits with an optional sign. */
-export function isDecimal(node: MathNode): boolean {
+function isDecimal(node: MathNode): boolean {
   const parts = node.kind === 'row' ? node.children : [node];
   return parts.every((part) => part.kind === 'number' || part.kind === 'mark');
 }

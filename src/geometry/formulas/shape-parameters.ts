@@ -20,6 +20,8 @@ export interface Intermediate {
 export interface Quantity extends Intermediate {
   readonly key: string;
   readonly label: string;
+  /** The name within a sentence, where `label` does not read well there. */
+  readonly name?: string;
   /** A primary quantity's field is always shown; the others are behind "more". */
   readonly isPrimary: boolean;
   /** Replaces the dimension's default range. */
@@ -36,6 +38,8 @@ export interface ValueRange {
 export interface Constraint {
   /** In the notation of `parseCondition`, such as `a < b + c`. */
   readonly condition: string;
+  /** The special case in which `condition` must hold. */
+  readonly when?: string;
   readonly message: string;
 }
 

@@ -1,8 +1,7 @@
-import type { Real } from '../exact/real';
 import { createConstant, evaluateExpression, getOperands, mapOperands } from './expression';
-import type { Expression } from './expression';
+import type { Constant, Expression } from './expression';
 
-type IsPrintable = (value: Real) => boolean;
+type IsPrintable = (constant: Constant) => boolean;
 
 /**
  * Returns the stages of evaluating a numeric `expression` by hand: each stage carries out the
@@ -32,25 +31,43 @@ function simplifyOnce(expression: Expression, isPrintable: IsPrintable): Express
     return multiplyCoefficients(expression, isPrintable);
   }
   let index = 0;
-  return dropGroup(mapOperands(expression, (operand) => simplifiedOperands[index++] ?? operand));
+  return tidyExpression(
+    mapOperands(expression, (operand) => simplifiedOperands[index++] ?? operand),
+  );
 }
 
 /** Turns 2 · π · 5 into 10π. */
 function multiplyCoefficients(expression: Expression, isPrintable: IsPrintable): Expression | null {
   if (expression.kind !== 'product') return null;
   const numbers = expression.factors.filter(isNumber);
-  if (numbers.length < 2) return null;
+  const hasPi = numbers.some((number) => number.kind === 'constant' && number.value.hasPi);
+ if (numbers.length < 2 || hasPi) return null;
   const coefficient = evaluateIfPrintable({ kind: 'product', factors: numbers }, isPrintable);
   const otherFactors = expression.factors.filter((factor) => !isNumber(factor));
   return coefficient && { kind: 'product', factors: [coefficient, ...otherFactors] };
 }
 
 function evaluateIfPrintable(expression: Expression, isPrintable: IsPrintable): Expression | null {
-  const value = evaluateExpression(expression);
-  return isPrintable(value) ? createConstant(value, isAngle(expression)) : null;
+  const isFraction =
+    expression.kind === 'function' && ['sin', 'cos', 'tan'].includes(expression.name);
+  const constant = {
+    ...createConstant(evaluateExpression(expression), isAngle(expression)),
+    isFraction,
+  };
+  return isPrintable(constant) ? constant : null;
 }
 
-function dropGroup(expression: Expression): Expression {
+/** Turns (5) into 5, and π · 9 into 9π. */
+function tidyExpression(expression: Expression): Expression {
+  const [first, second, third] = getOperands(expression);
+  if (
+    expression.kind === 'product' &&
+    first?.kind === 'pi' &&
+    second?.kind === 'constant' &&
+    !third
+  ) {
+    return { kind: 'product', factors: [second, first] };
+  }
   const isGroup = expression.kind === 'function' && expression.name === 'group';
   return isGroup && expression.argument.kind === 'constant' ? expression.argument : expression;
 }

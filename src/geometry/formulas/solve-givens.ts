@@ -1,10 +1,11 @@
 import type { StoredValue } from '../model/shape';
 import { findExample } from './assumptions';
 import type { Example } from './assumptions';
+import type { Failure } from './branch';
 import { findFigures } from './find-figures';
 import { indexGivens, isWithinLimits } from './givens';
 import type { Given } from './givens';
-import type { Failure, Problem } from './propagation';
+import type { Problem } from './propagation';
 import { checkRedundancy } from './redundancy';
 import type { Conflict } from './redundancy';
 import type { Variable, Variables } from './variable';

@@ -60,7 +60,7 @@ export function describeConflict(
   );
   const subject = context.givens.length === 2 ? 'The other value gives' : 'The other values give';
   const opening = context.givens.length === 1 ? 'This shape has' : subject;
-  return `${opening} ${name} ${impliedTexts.join(' or ')}. Change or clear ${name}.`;
+  return `${opening} ${name} ${impliedTexts.join(' or ')}. Change or clear it.`;
 }
 
 /** Suggests the quantities that would open a route, judged on the typical figure. */
@@ -136,7 +136,7 @@ function getDistinguishingPrecision(implied: Real, given: Real): number {
 /** The label as it reads within a sentence. */
 function getName({ problem, vertexNames }: MessageContext, quantity: Quantity): string {
   const label = getQuantityLabel(problem.system.parameters, quantity, vertexNames);
-  return label.charAt(0).toLowerCase() + label.slice(1);
+  return quantity.name ?? label.charAt(0).toLowerCase() + label.slice(1);
 }
 
 function joinWords(words: readonly string[], conjunction: string): string {

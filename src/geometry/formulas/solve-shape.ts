@@ -1,7 +1,8 @@
 import type { DecimalSeparator } from '../model/display-options';
 import { getShapeParameters } from '../shapes/definitions';
+import type { Failure } from './branch';
 import { createMeasurements } from './measurements';
-import type { Failure } from './propagation';
+
 import type { Resolution } from './solve-givens';
 import { solveInput } from './solve-input';
 import type { SolveInput } from './solve-input';

@@ -6,7 +6,7 @@ import { createPolygonOutline, placeDimension } from './outline';
 import type { Outline } from './outline';
 import { AREA, defineLength, markPrimary, PERIMETER } from './quantities';
 import { defineSolvedShape } from './solved-shape';
-import { ADD_SIDES, FROM_AREA, FROM_PERIMETER, PYTHAGORAS, QUADRATIC } from './step-titles';
+import { ADD_SIDES, FROM_AREA, FROM_PERIMETER, PYTHAGORAS } from './step-titles';
 
 const SQUARED_SUM = 'Expand (w + h)² and use Pythagoras’ theorem';
 
@@ -39,9 +39,13 @@ const parameters: ShapeParameters = {
       ],
       [{ w: 'h', h: 'w' }],
     ),
-    defineFormula(QUADRATIC, 'w = (P ± √(P² − 16Area))/4', {
-      failureMessage: 'The area is too large for the other values',
-    }),
+    defineFormula(
+      'The sides are the solutions of x² − (P/2)x + Area = 0',
+      'w = (P ± √(P² − 16Area))/4',
+      {
+        failureMessage: 'The area is too large for the other values',
+      },
+    ),
     defineUnusualFormula(SQUARED_SUM, 'P = 2√(d² + 2Area)'),
     defineUnusualFormula(SQUARED_SUM, 'Area = ((P/2)² − d²)/2', {
       failureMessage: 'The perimeter must be more than twice the diagonal',

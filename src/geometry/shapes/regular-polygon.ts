@@ -23,6 +23,7 @@ const FRACTIONAL_COUNT = {
 const SIDE_COUNT: Quantity = {
   key: 'sideCount',
   label: 'Sides n',
+  name: 'the number of sides',
   symbol: 'n',
   dimension: 'count',
   isPrimary: true,

@@ -59,7 +59,11 @@ export const TRAPEZOID_FORMULAS: readonly Formula[] = [
       defineFormula(RUN, 'x = c cos(A)'),
       defineFormula(RUN, 'x = h/tan(A)', { when: 'A ≠ 90°' }),
       defineFormula(BASE_PARTS, 'y = a − b − x'),
-      defineFormula(RUN, 'x = ((a − b)² + c² − d²)/2(a − b)', UNEQUAL_BASES),
+      defineFormula(
+        `${RUN}, since both legs reach the same height`,
+        'x = ((a − b)² + c² − d²)/2(a − b)',
+        UNEQUAL_BASES,
+      ),
       defineFormula(PYTHAGORAS, 'h = √(c² − x²)', {
         failureMessage: 'The legs and the difference of the bases must form a triangle',
       }),
@@ -117,10 +121,10 @@ const EQUAL_RUNS = 'The equal legs share the difference of the bases';
 export const ISOSCELES_TRAPEZOID_FORMULAS: readonly Formula[] = [
   ...addRenamedCopies(
     [
-      defineFormula('The legs of an isosceles trapezoid are equal', 'd = c', { cost: 0.5 }),
-      defineFormula('The base angles of an isosceles trapezoid are equal', 'B = A', { cost: 0.5 }),
+      defineFormula('The legs of an isosceles trapezoid are equal', 'd = c', { cost: 0 }),
+      defineFormula('The base angles of an isosceles trapezoid are equal', 'B = A', { cost: 0 }),
       defineFormula(EQUAL_RUNS, 'x = (a − b)/2'),
-      defineFormula(EQUAL_RUNS, 'y = x', { cost: 0.5 }),
+      defineFormula(EQUAL_RUNS, 'y = x', { cost: 0 }),
       defineFormula(EQUAL_RUNS, 'b = a − 2x'),
       defineFormula(EQUAL_RUNS, 'a = b + 2x'),
       defineFormula(

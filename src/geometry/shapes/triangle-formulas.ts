@@ -21,10 +21,7 @@ import {
 
 const EXTENDED_LAW_OF_SINES = 'Use the extended law of sines';
 const RIGHT_ANGLE = { when: 'C = 90°' };
-const SHORT_HYPOTENUSE = {
-  ...RIGHT_ANGLE,
-  failureMessage: 'The hypotenuse must be the longest side',
-};
+const LONGEST_SIDE = 'The side opposite a right or obtuse angle must be the longest';
 const SIDE_TOO_SHORT = {
   failureMessage: 'The side opposite the given angle is too short to reach the third side',
 };
@@ -44,9 +41,9 @@ const RIGHT_TRIANGLE_FORMULAS = [
     defineFormula('Use the inradius of a right triangle', 'r = (a + b − c)/2', RIGHT_ANGLE),
   ),
   ...repeatForAllOrders(
-    defineFormula(PYTHAGORAS, 'a = √(c² − b²)', SHORT_HYPOTENUSE),
+    defineFormula(PYTHAGORAS, 'a = √(c² − b²)', RIGHT_ANGLE),
     defineFormula('The acute angles of a right triangle add up to 90°', 'A = 90° − B', RIGHT_ANGLE),
-    defineFormula(SINE_RATIO, 'A = arcsin(a/c)', SHORT_HYPOTENUSE),
+    defineFormula(SINE_RATIO, 'A = arcsin(a/c)', RIGHT_ANGLE),
     defineFormula(COSINE_RATIO, 'A = arccos(b/c)', RIGHT_ANGLE),
     defineFormula(TANGENT_RATIO, 'A = arctan(a/b)', RIGHT_ANGLE),
     defineFormula(SINE_RATIO, 'a = c sin(A)', RIGHT_ANGLE),
@@ -62,6 +59,7 @@ const RIGHT_TRIANGLE_FORMULAS = [
 ];
 
 const SIDE_AND_ANGLE_FORMULAS = [
+  ...repeatForAllOrders(defineFormula(LAW_OF_SINES, 'b = a sin(B)/sin(A)')),
   ...repeatFromC(
     defineFormula('The angles of a triangle add up to 180°', 'C = 180° − A − B'),
     defineFormula('Subtract the other sides from the perimeter', 'c = P − a − b'),
@@ -69,7 +67,6 @@ const SIDE_AND_ANGLE_FORMULAS = [
     defineFormula(LAW_OF_COSINES, 'C = arccos((a² + b² − c²)/2ab)'),
   ),
   ...repeatForAllOrders(
-    defineFormula(LAW_OF_SINES, 'b = a sin(B)/sin(A)'),
     defineAngleFromSine(LAW_OF_SINES, 'B', 'b sin(A)/a', SIDE_TOO_SHORT),
     defineFormula(
       'Add the two parts into which the height splits the side',
@@ -198,6 +195,8 @@ export const TRIANGLE_FORMULAS: readonly Formula[] = [
 export const TRIANGLE_CONSTRAINTS: readonly Constraint[] = [
   ...repeatConstraint('a < b + c', 'Any two sides must add up to more than the third'),
   ...repeatConstraint('B + C < 180°', 'Any two angles must add up to less than 180°'),
+  ...repeatConstraint('b < a', LONGEST_SIDE, 'A ≥ 90°'),
+  ...repeatConstraint('c < a', LONGEST_SIDE, 'A ≥ 90°'),
   ...repeatConstraint('2a < P', 'The perimeter must be more than twice any side'),
   ...repeatConstraint('h_a ≤ b', 'A height cannot be longer than a side next to it'),
   ...repeatConstraint('h_a ≤ c', 'A height cannot be longer than a side next to it'),

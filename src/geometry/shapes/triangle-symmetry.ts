@@ -36,9 +36,10 @@ export function repeatForAllOrders(...formulas: readonly Formula[]): Formula[] {
 }
 
 /** Repeats a constraint for the three rotations of the vertices. */
-export function repeatConstraint(condition: string, message: string): Constraint[] {
-  const conditions = [ROTATE_FORWARD, ROTATE_BACKWARD].map((letters) =>
-    renameLetters(condition, letters),
-  );
-  return [condition, ...conditions].map((text) => ({ condition: text, message }));
+export function repeatConstraint(condition: string, message: string, when?: string): Constraint[] {
+  return [{}, ROTATE_FORWARD, ROTATE_BACKWARD].map((letters) => ({
+    condition: renameLetters(condition, letters),
+    when: when && renameLetters(when, letters),
+    message,
+  }));
 }

@@ -5,20 +5,24 @@ import { ADD_SIDES, AREA_FORMULA, FROM_AREA, FROM_INRADIUS, FROM_PERIMETER } fro
 import { repeatForAllOrders, repeatFromA, SWAP_A_B } from './triangle-symmetry';
 
 const EQUAL_LEGS = 'The legs of an isosceles triangle are equal';
+const HALF_TRIANGLE = 'The height splits it into two right triangles';
 const HALVED_BASE = 'The height halves the base, so use Pythagoras’ theorem';
 
 /** For a = b. */
 const ISOSCELES_FORMULAS: readonly Formula[] = [
   ...addRenamedCopies(
     [
-      defineFormula(EQUAL_LEGS, 'a = b', { cost: 0.5 }),
-      defineFormula('The base angles of an isosceles triangle are equal', 'A = B', { cost: 0.5 }),
-      defineFormula('The heights to the equal legs are equal', 'h_a = h_b', { cost: 0.5 }),
+      defineFormula(EQUAL_LEGS, 'a = b', { cost: 0 }),
+      defineFormula('The base angles of an isosceles triangle are equal', 'A = B', { cost: 0 }),
+      defineFormula('The heights to the equal legs are equal', 'h_a = h_b', { cost: 0 }),
       defineFormula('The equal base angles share what the apex leaves', 'A = (180° − C)/2'),
       defineFormula(HALVED_BASE, 'h_c = √(a² − (c/2)²)'),
       defineFormula(HALVED_BASE, 'a = √(h_c² + (c/2)²)'),
       defineFormula(HALVED_BASE, 'c = 2√(a² − h_c²)'),
       defineFormula(FROM_PERIMETER, 'a = (P − c)/2'),
+      defineFormula(HALF_TRIANGLE, 'A = arctan(h_c/(c/2))'),
+      defineFormula(HALF_TRIANGLE, 'A = arccos((c/2)/a)'),
+      defineFormula(HALF_TRIANGLE, 'h_c = c/2 · tan(A)'),
     ],
     [SWAP_A_B],
   ),
@@ -32,16 +36,17 @@ const ISOSCELES_FORMULAS: readonly Formula[] = [
 
 const EQUILATERAL_FORMULAS: readonly Formula[] = [
   ...repeatFromA(
-    defineFormula('Each angle of an equilateral triangle is 60°', 'A = 60°', { cost: 0.5 }),
+    defineFormula('Each angle of an equilateral triangle is 60°', 'A = 60°', { cost: 0 }),
     defineFormula(ADD_SIDES, 'P = 3a'),
     defineFormula(FROM_PERIMETER, 'a = P/3'),
     defineFormula(AREA_FORMULA, 'Area = √3/4 · a²'),
     defineFormula(FROM_AREA, 'a = √(4Area/√3)'),
+    defineFormula('The height splits it into two 30°–60°–90° triangles', 'h_a = a√3/2'),
     defineFormula('Use the 30°–60°–90° triangle at the centre', 'r = a√3/6'),
     defineFormula('Use the 30°–60°–90° triangle at the centre', 'a = 2r√3'),
   ),
   ...repeatForAllOrders(
-    defineFormula('The sides of an equilateral triangle are equal', 'b = a', { cost: 0.5 }),
+    defineFormula('The sides of an equilateral triangle are equal', 'b = a', { cost: 0 }),
   ),
 ];
 
