@@ -1,7 +1,8 @@
 import { classifyPolygon } from '../polygons/classification';
 import { getCorners, getPolygonRing } from '../polygons/polygon-outline';
 import { getShapeDefinition } from '../shapes/definitions';
-import type { Figure } from './figure';
+import type { Figure, ShapeGeometry } from './figure';
+import { memoizeByIdentity } from './memoize';
 
 /** The name that the user gave the figure, or else what it is. */
 export function getFigureTitle(figure: Figure): string {
@@ -10,15 +11,19 @@ export function getFigureTitle(figure: Figure): string {
 
 /** An example figure keeps the name of its kind, because its proportions are assumed. */
 export function getFigureClassification({ shape, localGeometry, isExample }: Figure): string {
-  const ring = isExample || shape.parts.length > 0 ? null : getPolygonRing(localGeometry);
-  switch (ring?.kind) {
+  const name = isExample || shape.parts.length > 0 ? null : classifyOutline(localGeometry);
+  return name ?? getShapeDefinition(shape.type).title;
+}
+
+const classifyOutline = memoizeByIdentity((geometry: ShapeGeometry): string | null => {
+  switch (getPolygonRing(geometry)?.kind) {
     case undefined:
-      return getShapeDefinition(shape.type).title;
+      return null;
     case 'collinear':
       return 'Degenerate polygon';
     case 'selfIntersecting':
       return 'Self-intersecting polygon';
     case 'simple':
-      return classifyPolygon(getCorners(localGeometry));
+      return classifyPolygon(getCorners(geometry));
   }
-}
+});

@@ -2,12 +2,7 @@ import { getEqualityClasses } from '../polygons/equality-classes';
 import { getMeasurementsByKey } from '../results/measurement-index';
 import type { AngleAnnotation, Annotation, Figure, ShapeGeometry } from './figure';
 import { memoizeByIdentity } from './memoize';
-import {
-  getRealCrossProduct,
-  getRealDotProduct,
-  getRealSquaredDistance,
-  subtractRealPoints,
-} from './real-vector';
+import { getCosineSign, getOrientation, getRealSquaredDistance } from './real-vector';
 
 /** Both members refer to annotations by key. */
 export interface FigureMarks {
@@ -18,13 +13,15 @@ export interface FigureMarks {
 
 /** More ticks on one side cannot be counted at a glance. */
 const MAX_TICK_COUNT = 3;
+/** On a polygon with more sides, ticks are clutter. */
+const MAX_TICKED_SIDE_COUNT = 20;
 
 const getLocalMarks = memoizeByIdentity((geometry: ShapeGeometry): FigureMarks => {
   const annotations = geometry.annotations.filter((annotation) =>
     isDetermined(annotation, geometry),
   );
   return {
-    tickCounts: getTickCounts(annotations),
+    tickCounts: getTickCounts(geometry.vertices.length > MAX_TICKED_SIDE_COUNT ? [] : annotations),
     rightAngleKeys: new Set(
       annotations
         .filter((annotation) => annotation.kind === 'angle' && isRightAngle(annotation))
@@ -43,11 +40,7 @@ function isDetermined({ key }: Annotation, geometry: ShapeGeometry): boolean {
 }
 
 function isRightAngle({ vertex, from, to }: AngleAnnotation): boolean {
-  const first = subtractRealPoints(from, vertex);
-  const second = subtractRealPoints(to, vertex);
-  return (
-    getRealDotProduct(first, second).isZero() && getRealCrossProduct(first, second).getSign() > 0
-  );
+  return getCosineSign(vertex, from, to) === 0 && getOrientation(vertex, from, to) > 0;
 }
 
 function getTickCounts(annotations: readonly Annotation[]): Map<string, number> {

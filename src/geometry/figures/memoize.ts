@@ -21,3 +21,9 @@ export function createLazy<Value>(compute: () => Value): () => Value {
     return value;
   };
 }
+
+/** Caches `compute` for each array index. */
+export function memoizeByIndex<Value>(compute: (index: number) => Value): (index: number) => Value {
+  const values: Value[] = [];
+  return (index) => (values[index] ??= compute(index));
+}

@@ -4,6 +4,9 @@ import { parseStoredValue, toStoredValue } from '../input/stored-value';
 import type { StoredPoint } from '../model/shape';
 import type { Point, RealPoint } from './figure';
 
+/** Exceeds both float rounding and the tolerance of approximate values, relative to a product. */
+const PRODUCT_MARGIN = 1e-8;
+
 export const REAL_ORIGIN: RealPoint = { x: Real.ZERO, y: Real.ZERO };
 
 export function toPoint(point: RealPoint): Point {
@@ -41,7 +44,32 @@ export function getRealCrossProduct(a: RealPoint, b: RealPoint): Real {
 
 /** 1 when `a`, `b`, `c` turn counterclockwise, −1 when clockwise, 0 when they are collinear. */
 export function getOrientation(a: RealPoint, b: RealPoint, c: RealPoint): number {
+  const estimate =
+    (b.x.float - a.x.float) * (c.y.float - a.y.float) -
+    (b.y.float - a.y.float) * (c.x.float - a.x.float);
+  if (isSignCertain(estimate, a, b, c)) return estimate > 0 ? 1 : -1;
   return getRealCrossProduct(subtractRealPoints(b, a), subtractRealPoints(c, a)).getSign();
+}
+
+/** 1 when the smaller angle at `a` between `b` and `c` is acute, −1 when obtuse, 0 when right. */
+export function getCosineSign(a: RealPoint, b: RealPoint, c: RealPoint): number {
+  const estimate =
+    (b.x.float - a.x.float) * (c.x.float - a.x.float) +
+    (b.y.float - a.y.float) * (c.y.float - a.y.float);
+  if (isSignCertain(estimate, a, b, c)) return estimate > 0 ? 1 : -1;
+  return getRealDotProduct(subtractRealPoints(b, a), subtractRealPoints(c, a)).getSign();
+}
+
+/** `estimate` is the dot or cross product of `b − a` and `c − a`, computed in floats. */
+function isSignCertain(estimate: number, a: RealPoint, b: RealPoint, c: RealPoint): boolean {
+  const error = a.x.error + a.y.error + b.x.error + b.y.error + c.x.error + c.y.error;
+  const size =
+    Math.abs(b.x.float - a.x.float) +
+    Math.abs(b.y.float - a.y.float) +
+    Math.abs(c.x.float - a.x.float) +
+    Math.abs(c.y.float - a.y.float) +
+    error;
+  return Math.abs(estimate) > size * (2 * error + size * PRODUCT_MARGIN);
 }
 
 export function getRealSquaredDistance(a: RealPoint, b: RealPoint): Real {

@@ -26,6 +26,7 @@ import type { PointMapper } from './transform';
 
 /** Maps each member of a local geometry to world coordinates when that member is first read. */
 export class WorldFigure implements Figure {
+  private readonly isIdentity: boolean;
   private readonly mapPoint: PointMapper;
   private worldContours?: readonly Contour[];
   private worldVertices?: readonly Vertex[];
@@ -38,7 +39,8 @@ export class WorldFigure implements Figure {
     readonly localGeometry: ShapeGeometry,
     private readonly transform: ShapeTransform,
   ) {
-    this.mapPoint = createPointMapper(transform);
+    this.isIdentity = isIdentityTransform(transform);
+    this.mapPoint = this.isIdentity ? (point) => point : createPointMapper(transform);
   }
 
   get isExample(): boolean {
@@ -46,6 +48,7 @@ export class WorldFigure implements Figure {
   }
 
   get contours(): readonly Contour[] {
+    if (this.isIdentity) return this.localGeometry.contours;
     return (this.worldContours ??= this.localGeometry.contours.map(({ edges, isClosed }) => ({
       edges: edges.map((edge) => toWorldEdge(this.transform, edge, this.mapPoint)),
       isClosed,
@@ -65,6 +68,7 @@ export class WorldFigure implements Figure {
   }
 
   get annotations(): readonly Annotation[] {
+    if (this.isIdentity) return this.localGeometry.annotations;
     return (this.worldAnnotations ??= this.localGeometry.annotations.map((annotation) =>
       toWorldAnnotation(this.transform, annotation, this.mapPoint),
     ));
@@ -94,7 +98,6 @@ export class WorldFigure implements Figure {
 
 /** A vertex recurs in edges, annotations and handles, and is transformed once for all of them. */
 function createPointMapper(transform: ShapeTransform): PointMapper {
-  if (isIdentityTransform(transform)) return (point) => point;
   const worldPoints = new Map<RealPoint, RealPoint>();
   return (localPoint) => {
     let worldPoint = worldPoints.get(localPoint);
@@ -111,7 +114,6 @@ function toWorldAnnotation(
   annotation: Annotation,
   mapPoint: PointMapper,
 ): Annotation {
-  if (isIdentityTransform(transform)) return annotation;
   switch (annotation.kind) {
     case 'side':
     case 'dimension':
@@ -134,11 +136,16 @@ function toWorldAnnotation(
   }
 }
 
-function getFigureBounds({ contours, vertices }: Figure): Bounds {
-  if (contours.length === 0) {
-    return getPointsBounds(vertices.map((vertex) => toPoint(vertex.position)));
+function getFigureBounds(figure: Figure): Bounds {
+  if (figure.contours.length === 0) {
+    return getPointsBounds(figure.vertices.map(({ position }) => toPoint(position)));
   }
-  return getPointsBounds(
-    contours.flatMap(({ edges }) => edges.flatMap((edge) => getExtremePoints(toFloatEdge(edge)))),
-  );
+  const points: Point[] = [];
+  for (const { edges } of figure.contours) {
+    for (const edge of edges) {
+      if (edge.kind === 'line') points.push(toPoint(edge.start), toPoint(edge.end));
+      else points.push(...getExtremePoints(toFloatEdge(edge)));
+    }
+  }
+  return getPointsBounds(points);
 }

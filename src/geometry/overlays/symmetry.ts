@@ -11,7 +11,7 @@ import {
   subtractPoints,
 } from '../figures/vector';
 import { getEqualityClasses } from '../polygons/equality-classes';
-import { getCorners } from '../polygons/polygon-outline';
+import { getCornerDotProduct, getCorners, getSquaredSideLength } from '../polygons/polygon-outline';
 import { getCornerVertices } from './figure-triangle';
 import type { Line } from './overlay';
 
@@ -27,10 +27,11 @@ export interface Symmetry {
  */
 const findMirrorIndexes = memoizeByIdentity((geometry: ShapeGeometry): readonly number[] => {
   const corners = getCorners(geometry);
-  const angleClasses = getEqualityClasses(corners.map(({ dotProduct }) => dotProduct));
-  const sequence = corners.flatMap(({ isReflex, sideClass }, index) => [
+  const angleClasses = getEqualityClasses(corners.map(getCornerDotProduct));
+  const sideClasses = getEqualityClasses(corners.map(getSquaredSideLength));
+  const sequence = corners.flatMap(({ isReflex }, index) => [
     2 * getCyclicItem(angleClasses, index) + Number(isReflex),
-    sideClass,
+    getCyclicItem(sideClasses, index),
   ]);
   const isMirrorIndex = (index: number): boolean =>
     corners.every(

@@ -11,6 +11,7 @@ import {
   subtractPoints,
 } from '../figures/vector';
 import { getDefaultVertexName } from '../figures/vertex-names';
+import { compareToRightAngle } from '../polygons/polygon-outline';
 import { getCornerVertices, getFigureCorners, getTriangleCenters } from './figure-triangle';
 import type { OverlayGeometry, OverlaySegment, RightAngleMark, Segment } from './overlay';
 import { toRealPoint } from './triangle-centers';
@@ -52,7 +53,7 @@ export function buildAngleBisectors(
 export function buildAltitudes(figure: Figure, cornerIndexes: readonly number[]): OverlayParts {
   const corners = getFigureCorners(figure);
   const isObtuseAt = (index: number): boolean =>
-    getCyclicItem(corners, index).dotProduct.getSign() < 0;
+    compareToRightAngle(getCyclicItem(corners, index)) > 0;
   const reachesOrthocenter = cornerIndexes.length > 1 && cornerIndexes.some(isObtuseAt);
   const extensions: Segment[] = [];
   const rightAngles: RightAngleMark[] = [];

@@ -1,6 +1,13 @@
+import type { Real } from '../exact/real';
 import { getCyclicItem } from '../figures/cyclic-list';
 import { getRealCrossProduct } from '../figures/real-vector';
-import { isEquilateral, isRightAngle } from './polygon-outline';
+import { getEqualityClasses } from './equality-classes';
+import {
+  compareToRightAngle,
+  getCornerDotProduct,
+  getSideVector,
+  getSquaredSideLength,
+} from './polygon-outline';
 import type { Corner } from './polygon-outline';
 
 const POLYGON_NAMES = new Map([
@@ -25,26 +32,36 @@ export function classifyPolygon(corners: readonly Corner[]): string {
 }
 
 function isRegular(corners: readonly Corner[]): boolean {
-  const { dotProduct } = getCyclicItem(corners, 0);
-  return isEquilateral(corners) && corners.every((corner) => corner.dotProduct.equals(dotProduct));
+  return isUniform(corners, getSquaredSideLength) && isUniform(corners, getCornerDotProduct);
+}
+
+function isUniform(corners: readonly Corner[], measure: (corner: Corner) => Real): boolean {
+  const firstValue = measure(getCyclicItem(corners, 0));
+  return corners.slice(1).every((corner) => measure(corner).equals(firstValue));
+}
+
+function isRightAngle(corner: Corner): boolean {
+  return compareToRightAngle(corner) === 0;
 }
 
 function classifyTriangle(corners: readonly Corner[]): string {
-  const lengthCount = new Set(corners.map(({ sideClass }) => sideClass)).size;
+  const lengthCount = new Set(getEqualityClasses(corners.map(getSquaredSideLength))).size;
   if (lengthCount === 1) return 'Equilateral triangle';
   const isIsosceles = lengthCount === 2;
-  if (corners.some(isRightAngle)) return isIsosceles ? 'Right isosceles triangle' : 'Right triangle';
-  const isObtuse = corners.some(({ dotProduct }) => dotProduct.getSign() < 0);
+  if (corners.some(isRightAngle))
+    return isIsosceles ? 'Right isosceles triangle' : 'Right triangle';
+  const isObtuse = corners.some((corner) => compareToRightAngle(corner) > 0);
   return `${isObtuse ? 'Obtuse' : 'Acute'} ${isIsosceles ? 'isosceles' : 'scalene'} triangle`;
 }
 
 function classifyConvexQuadrilateral(corners: readonly Corner[]): string {
+  const sideClasses = getEqualityClasses(corners.map(getSquaredSideLength));
   const areSidesEqual = (a: number, b: number): boolean =>
-    getCyclicItem(corners, a).sideClass === getCyclicItem(corners, b).sideClass;
+    getCyclicItem(sideClasses, a) === getCyclicItem(sideClasses, b);
   const baseIndexes = [0, 1].filter((index) =>
     getRealCrossProduct(
-      getCyclicItem(corners, index).side,
-      getCyclicItem(corners, index + 2).side,
+      getSideVector(getCyclicItem(corners, index)),
+      getSideVector(getCyclicItem(corners, index + 2)),
     ).isZero(),
   );
   const hasRightAngle = corners.some(isRightAngle);
@@ -59,6 +76,6 @@ function classifyConvexQuadrilateral(corners: readonly Corner[]): string {
     if (hasRightAngle) return 'Right trapezoid';
     return areSidesEqual(baseIndex + 1, baseIndex + 3) ? 'Isosceles trapezoid' : 'Trapezoid';
   }
-  if (isEquilateral(corners)) return hasRightAngle ? 'Square' : 'Rhombus';
+  if (areSidesEqual(0, 1)) return hasRightAngle ? 'Square' : 'Rhombus';
   return hasRightAngle ? 'Rectangle' : 'Parallelogram';
 }

@@ -1,9 +1,6 @@
-import { deriveDistance, getPairInputs } from '../coordinates/point-formulas';
-import type { PointVariables } from '../coordinates/point-formulas';
+import { getPairInputs } from '../coordinates/point-formulas';
 import { Real } from '../exact/real';
-import { getCyclicItem } from '../figures/cyclic-list';
-import { createSum } from '../formulas/expression';
-import { createExpression } from '../formulas/parse-formula';
+import { createConstant, createSum } from '../formulas/expression';
 import { createGivenVariable, deriveVariable } from '../formulas/variable';
 import type { Variable } from '../formulas/variable';
 import {
@@ -16,9 +13,10 @@ import {
   createSymbol,
   createText,
 } from '../notation/math-builders';
+import type { MeasuredEdge } from './measured-edge';
 
-/** The perimeter of a polygon with more sides omits the derivation of each side. */
-const MAX_DERIVED_SIDE_COUNT = 12;
+/** The steps of a polygon with more edges show each edge's term as a number, not its derivation. */
+const MAX_DERIVED_EDGE_COUNT = 12;
 
 const SHOELACE_GENERAL_FORM = createFraction(
   createAbsolute(
@@ -38,10 +36,9 @@ const SHOELACE_GENERAL_FORM = createFraction(
   createNumber('2'),
 );
 
-export function deriveShoelaceArea(points: readonly PointVariables[]): Variable {
-  const terms = points.map((point, index) =>
-    createExpression('(x_1y_2 − x_2y_1)', getPairInputs(point, getCyclicItem(points, index + 1))),
-  );
+export function deriveShoelaceArea(edges: readonly MeasuredEdge[]): Variable {
+  const isAbridged = edges.length > MAX_DERIVED_EDGE_COUNT;
+  const terms = edges.map((edge) => (isAbridged ? edge.shoelaceValue : edge.shoelaceTerm));
   return deriveVariable({
     title: 'Use the shoelace formula',
     symbol: createText('Area'),
@@ -52,13 +49,11 @@ export function deriveShoelaceArea(points: readonly PointVariables[]): Variable 
   });
 }
 
-export function derivePerimeter(sides: readonly Variable[]): Variable {
-  const isAbridged = sides.length > MAX_DERIVED_SIDE_COUNT;
-  const terms = isAbridged
-    ? sides.map(({ symbol, value }) => createGivenVariable(symbol, 'length', value))
-    : sides;
+export function derivePerimeter(edges: readonly MeasuredEdge[]): Variable {
+  const isAbridged = edges.length > MAX_DERIVED_EDGE_COUNT;
+  const terms = edges.map(({ length }) => (isAbridged ? createConstant(length.value) : length));
   return deriveVariable({
-    title: isAbridged ? `Add the ${sides.length} sides listed in the results` : 'Add the sides',
+    title: isAbridged ? `Add the ${edges.length} sides listed in the results` : 'Add the sides',
     symbol: createSymbol('P'),
     dimension: 'length',
     formula: 'S',
@@ -67,17 +62,19 @@ export function derivePerimeter(sides: readonly Variable[]): Variable {
   });
 }
 
-/** The interior angle at `vertex`, between the edges to its two neighbours. */
+/** The interior angle where `incoming` ends and `outgoing` starts. */
 export function deriveInteriorAngle(
-  [previous, vertex, next]: readonly [PointVariables, PointVariables, PointVariables],
+  incoming: MeasuredEdge,
+  outgoing: MeasuredEdge,
   isReflex: boolean,
 ): Variable {
+  const vertex = outgoing.start;
   const dotProduct = deriveVariable({
     title: 'Find the dot product of the two edge vectors',
     symbol: createSymbol('p'),
     dimension: 'area',
     formula: '(x_1 − x)(x_2 − x) + (y_1 − y)(y_2 − y)',
-    inputs: { ...getPairInputs(previous, next), x: vertex.x, y: vertex.y },
+    inputs: { ...getPairInputs(incoming.start, outgoing.end), x: vertex.x, y: vertex.y },
   });
   return deriveVariable({
     title: isReflex
@@ -86,7 +83,7 @@ export function deriveInteriorAngle(
     symbol: createSymbol(vertex.name),
     dimension: 'angle',
     formula: isReflex ? '360° − arccos(p/(a · b))' : 'arccos(p/(a · b))',
-    inputs: { p: dotProduct, a: deriveDistance(previous, vertex), b: deriveDistance(vertex, next) },
+    inputs: { p: dotProduct, a: incoming.length, b: outgoing.length },
   });
 }
 

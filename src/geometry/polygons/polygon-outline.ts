@@ -2,22 +2,22 @@ import type { Real } from '../exact/real';
 import { getCyclicItem } from '../figures/cyclic-list';
 import type { RealPoint, ShapeGeometry } from '../figures/figure';
 import { memoizeByIdentity } from '../figures/memoize';
-import { getRealDotProduct, subtractRealPoints } from '../figures/real-vector';
-import { getEqualityClasses } from './equality-classes';
+import {
+  getCosineSign,
+  getRealDotProduct,
+  getRealSquaredDistance,
+  subtractRealPoints,
+} from '../figures/real-vector';
 import { analyzePolygon } from './polygon-ring';
 import type { PolygonRing, SimpleRing } from './polygon-ring';
 
-/** A vertex at which the outline changes direction. */
+/** A vertex at which the outline changes direction. Its side leads to the next corner. */
 export interface Corner {
   /** The index in the figure's vertex list. */
   readonly vertexIndex: number;
   readonly position: RealPoint;
-  /** The vector to the next corner. */
-  readonly side: RealPoint;
-  /** Equal for exactly those corners whose sides have equal lengths. */
-  readonly sideClass: number;
-  /** Of the vectors to both neighbours: positive at an acute angle and zero at a right angle. */
-  readonly dotProduct: Real;
+  readonly previous: RealPoint;
+  readonly next: RealPoint;
   readonly isReflex: boolean;
 }
 
@@ -39,29 +39,32 @@ export const getCorners = memoizeByIdentity((geometry: ShapeGeometry): readonly 
   return ring?.kind === 'simple' ? findCorners(ring) : [];
 });
 
-export function isRightAngle(corner: Corner): boolean {
-  return !corner.isReflex && corner.dotProduct.isZero();
+export function getSideVector({ position, next }: Corner): RealPoint {
+  return subtractRealPoints(next, position);
 }
 
-export function isEquilateral(corners: readonly Corner[]): boolean {
-  return new Set(corners.map(({ sideClass }) => sideClass)).size === 1;
+export function getSquaredSideLength({ position, next }: Corner): Real {
+  return getRealSquaredDistance(position, next);
+}
+
+/** Of the vectors to both neighbours. With the lengths of both sides, it determines the angle. */
+export function getCornerDotProduct(corner: Corner): Real {
+  const { position, previous } = corner;
+  return getRealDotProduct(subtractRealPoints(previous, position), getSideVector(corner));
+}
+
+/** −1, 0 or 1 as the angle at the convex `corner` is less than, equal to or greater than 90°. */
+export function compareToRightAngle({ position, previous, next }: Corner): number {
+  return -getCosineSign(position, previous, next);
 }
 
 function findCorners(ring: SimpleRing): Corner[] {
   const turningVertices = ring.vertices.filter(({ turn }) => turn !== 0);
-  const sides = turningVertices.map(({ position }, index) =>
-    subtractRealPoints(getCyclicItem(turningVertices, index + 1).position, position),
-  );
-  const sideClasses = getEqualityClasses(sides.map((side) => getRealDotProduct(side, side)));
-  return turningVertices.map((vertex, index) => {
-    const side = getCyclicItem(sides, index);
-    return {
-      vertexIndex: vertex.index,
-      position: vertex.position,
-      side,
-      sideClass: getCyclicItem(sideClasses, index),
-      dotProduct: getRealDotProduct(getCyclicItem(sides, index - 1), side).negate(),
-      isReflex: vertex.turn !== ring.winding,
-    };
-  });
+  return turningVertices.map(({ index, position, turn }, cornerIndex) => ({
+    vertexIndex: index,
+    position,
+    previous: getCyclicItem(turningVertices, cornerIndex - 1).position,
+    next: getCyclicItem(turningVertices, cornerIndex + 1).position,
+    isReflex: turn !== ring.winding,
+  }));
 }

@@ -1,7 +1,12 @@
 import { Real } from '../exact/real';
 import { getCyclicItem } from '../figures/cyclic-list';
 import type { Point, RealPoint } from '../figures/figure';
-import { areRealPointsEqual, getRealCrossProduct, subtractRealPoints } from '../figures/real-vector';
+import {
+  areRealPointsEqual,
+  getOrientation,
+  getRealCrossProduct,
+  subtractRealPoints,
+} from '../figures/real-vector';
 import { findSelfIntersection } from './self-intersection';
 
 /** A vertex of the outline after merged neighbours are reduced to one. */
@@ -10,9 +15,6 @@ export interface RingVertex {
   readonly index: number;
   readonly position: RealPoint;
   readonly isMerged: boolean;
-  /** The edge vectors that arrive at and leave the vertex. */
-  readonly incoming: RealPoint;
-  readonly outgoing: RealPoint;
   /** 1 for a left turn, −1 for a right turn, 0 for none. */
   readonly turn: number;
 }
@@ -79,19 +81,14 @@ function getRingVertices(points: readonly RealPoint[]): RingVertex[] {
     if (!areRealPointsEqual(point, getCyclicItem(points, index - 1))) indexes.push(index);
   });
   const positions = indexes.map((index) => getCyclicItem(points, index));
-  const edgeVectors = positions.map((position, ringIndex) =>
-    subtractRealPoints(getCyclicItem(positions, ringIndex + 1), position),
-  );
-  return edgeVectors.map((outgoing, ringIndex) => {
+  return positions.map((position, ringIndex) => {
     const index = getCyclicItem(indexes, ringIndex);
-    const incoming = getCyclicItem(edgeVectors, ringIndex - 1);
+    const previous = getCyclicItem(positions, ringIndex - 1);
     return {
       index,
-      position: getCyclicItem(points, index),
+      position,
       isMerged: getCyclicItem(indexes, ringIndex + 1) !== (index + 1) % points.length,
-      incoming,
-      outgoing,
-      turn: getRealCrossProduct(incoming, outgoing).getSign(),
+      turn: getOrientation(position, getCyclicItem(positions, ringIndex + 1), previous),
     };
   });
 }

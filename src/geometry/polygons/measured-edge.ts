@@ -1,0 +1,56 @@
+import { createPointVariables, deriveDistance, getPairInputs } from '../coordinates/point-formulas';
+import type { PointVariables } from '../coordinates/point-formulas';
+import type { Vertex } from '../figures/figure';
+import { createConstant, evaluateExpression } from '../formulas/expression';
+import type { Constant, Expression } from '../formulas/expression';
+import { createExpression } from '../formulas/parse-formula';
+import type { Variable } from '../formulas/variable';
+
+/** The quantities of one polygon edge, each computed when it is first read. */
+export class MeasuredEdge {
+  private cachedStart?: PointVariables;
+  private cachedEnd?: PointVariables;
+  private cachedLength?: Variable;
+  private cachedShoelaceTerm?: Expression;
+  private cachedShoelaceValue?: Constant;
+
+  constructor(
+    readonly startVertex: Vertex,
+    readonly endVertex: Vertex,
+  ) {}
+
+  get start(): PointVariables {
+    return (this.cachedStart ??= createPointVariables(this.startVertex));
+  }
+
+  get end(): PointVariables {
+    return (this.cachedEnd ??= createPointVariables(this.endVertex));
+  }
+
+  get length(): Variable {
+    return (this.cachedLength ??= deriveDistance(this.start, this.end));
+  }
+
+  get shoelaceTerm(): Expression {
+    return (this.cachedShoelaceTerm ??= createExpression(
+      '(x_1y_2 − x_2y_1)',
+      getPairInputs(this.start, this.end),
+    ));
+  }
+
+  get shoelaceValue(): Constant {
+    return (this.cachedShoelaceValue ??= createConstant(evaluateExpression(this.shoelaceTerm)));
+  }
+}
+
+const edgesByStart = new WeakMap<Vertex, MeasuredEdge>();
+
+/** Returns the same edge for the same two vertices, so a drag measures only the edges that move. */
+export function getMeasuredEdge(start: Vertex, end: Vertex): MeasuredEdge {
+  let edge = edgesByStart.get(start);
+  if (edge?.endVertex !== end) {
+    edge = new MeasuredEdge(start, end);
+    edgesByStart.set(start, edge);
+  }
+  return edge;
+}
