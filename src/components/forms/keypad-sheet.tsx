@@ -146,6 +146,7 @@ function KeypadArea({ field, nextLabel }: KeypadAreaProps): ReactElement {
       <View style={styles.keypadContent}>
         <FieldPreviewBar field={field} />
         <MathKeypad
+          fieldName={field.name}
           dimension={field.dimension}
           nextLabel={nextLabel}
           onCommand={runCommand}

@@ -21,6 +21,8 @@ const MAX_KEY_FONT_SCALE = 1.25;
 const KEY_GAP = 5;
 
 interface MathKeypadProps {
+  /** The keypad returns to its number page when this changes. */
+  readonly fieldName: string;
   /** Decides which unit keys apply. */
   readonly dimension: Dimension;
   readonly nextLabel: string;
@@ -30,6 +32,7 @@ interface MathKeypadProps {
 }
 
 export function MathKeypad({
+  fieldName,
   dimension,
   nextLabel,
   onCommand,
@@ -38,7 +41,9 @@ export function MathKeypad({
 }: MathKeypadProps): ReactElement {
   const styles = useStyles();
   const { decimalSeparator } = useServices();
-  const [isSymbolPage, setIsSymbolPage] = useState(false);
+  const [symbolPageFieldName, setSymbolPageFieldName] = useState<string | null>(null);
+  const isSymbolPage = symbolPageFieldName === fieldName;
+  if (!isSymbolPage && symbolPageFieldName !== null) setSymbolPageFieldName(null);
   const page = isSymbolPage
     ? createSymbolPage(dimension, nextLabel)
     : createNumberPage(decimalSeparator, nextLabel);
@@ -46,7 +51,7 @@ export function MathKeypad({
   function runAction(action: KeyAction): void {
     switch (action.kind) {
       case 'switchPage':
-        return setIsSymbolPage(!isSymbolPage);
+        return setSymbolPageFieldName(isSymbolPage ? null : fieldName);
       case 'moveCaret':
       case 'deleteBackward':
         return onCommand(action);
@@ -60,7 +65,7 @@ export function MathKeypad({
       default:
         onCommand(action);
     }
-    setIsSymbolPage(false);
+    setSymbolPageFieldName(null);
   }
 
   return (

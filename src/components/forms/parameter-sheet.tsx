@@ -140,6 +140,7 @@ export function ParameterSheet({
           </>
         }
       >
+        <FieldGrid fields={primaryFields} errors={errors} />
         {parameters.variants.length > 0 && (
           <SegmentedControl
             label="Kind"
@@ -151,7 +152,7 @@ export function ParameterSheet({
             onChange={(value) => setValue('variant', value, { shouldDirty: true })}
           />
         )}
-        <FieldGrid fields={primaryFields} errors={errors} />
+
         {furtherFields.length > 0 && (
           <TextButton
             label={parameters.moreCaption}

@@ -19,6 +19,9 @@ const PADDING = 2;
 /** SVG collapses leading and trailing spaces, but not no-break spaces. */
 const NO_BREAK_SPACE = '\u00A0';
 
+/** Notation shrinks by up to this factor before a root or fraction is written on one line. */
+const MIN_SCALE = 0.7;
+
 export interface MathViewProps {
   readonly node: MathNode;
   /** Points at the default system font scale. */
@@ -28,6 +31,8 @@ export interface MathViewProps {
   readonly unitText?: string;
   /** Longer notation breaks into lines. */
   readonly maxWidth?: number;
+  /** Notation that is wider than `maxWidth` shrinks down to this size before it breaks. */
+  readonly minFontSize?: number;
 }
 
 /** Typeset notation that a screen reader speaks as words. */
@@ -38,22 +43,25 @@ export function MathView({
   color = 'text',
   unitText = '',
   maxWidth = Infinity,
+  minFontSize = fontSize,
 }: MathViewProps): ReactElement {
   const colors = useColors();
   const { measureText } = usePainter();
   const scaledFontSize = fontSize * Math.min(useWindowDimensions().fontScale, MAX_FONT_SCALE);
+  const lineWidth = (maxWidth * fontSize) / minFontSize - 2 * PADDING;
   const box = useMemo(
     () =>
       layoutMathLines(
         appendUnit(node, unitText),
         { fontSize: scaledFontSize, font, measureText },
-        maxWidth - 2 * PADDING,
+        lineWidth,
+        MIN_SCALE,
       ),
-    [node, unitText, scaledFontSize, font, measureText, maxWidth],
+    [node, unitText, scaledFontSize, font, measureText, lineWidth],
   );
   const width = box.width + 2 * PADDING;
   const height = box.ascent + box.descent + 2 * PADDING;
-  // A single token, such as a long numerator, cannot break, so it shrinks instead.
+
   const scale = Math.min(1, maxWidth / width);
   const getColor = (isEmphasized: boolean): string => colors[isEmphasized ? 'accent' : color];
 

@@ -98,6 +98,7 @@ function RowContent({ row, display, width }: RowContentProps): ReactElement {
             node={display.primary}
             unitText={display.unitText}
             fontSize={20}
+            minFontSize={17}
             maxWidth={width}
           />
         </View>

@@ -19,7 +19,7 @@ import { ResultsList } from './results-list';
 import { ResultsSummary } from './results-summary';
 import { ResultsToolbar } from './results-toolbar';
 
-/** A longer title uses a smaller font, so that its two lines fit beside the format control. */
+/** A longer title uses a smaller font, so that its lines fit beside the format control. */
 const MAX_LARGE_TITLE_LENGTH = 14;
 
 interface ResultsPanelProps {
@@ -79,12 +79,14 @@ function ResultsHeader({ onRename }: Pick<ResultsPanelProps, 'onRename'>): React
       <Touchable label={`Rename ${title}`} onPress={onRename} style={styles.titleButton}>
         <AppText
           variant={title.length > MAX_LARGE_TITLE_LENGTH ? 'bodyStrong' : 'heading'}
-          numberOfLines={2}
+          numberOfLines={3}
           style={styles.title}
         >
           {title}
         </AppText>
-        <Icon icon={Pencil} color="textMuted" size={16} />
+        <View>
+          <Icon icon={Pencil} color="textMuted" size={16} />
+        </View>
       </Touchable>
       <NumberFormatControl />
     </View>

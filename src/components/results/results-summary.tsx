@@ -105,6 +105,7 @@ const SummaryCell = memo(function SummaryCell({
             node={display.primary}
             unitText={display.unitText}
             fontSize={26}
+            minFontSize={16}
             maxWidth={width}
           />
           {display.secondary && <MathView node={display.secondary} {...detailProps} />}

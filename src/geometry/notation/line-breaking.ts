@@ -10,12 +10,20 @@ const LINE_GAP_EM = 0.4;
 const MAX_INDENT_RATIO = 0.25;
 
 type NodeList = readonly MathNode[];
+/** Tests whether `nodes` fit a line, or with `isShrunk`, a line at the caller's minimum scale. */
+type FitTest = (nodes: NodeList, isShrunk?: boolean) => boolean;
 
 /**
  * Typesets `node` in lines of at most `maxWidth`. A line breaks before a relation where it can,
- * then before another operator. Only a single token that is wider than `maxWidth` overflows.
+ * then before another operator. A single token that is wider than `maxWidth` overflows, and so does
+ * a root or fraction that stays whole when the caller shrinks the box by at most `minScale`.
  */
-export function layoutMathLines(node: MathNode, style: MathStyle, maxWidth: number): MathBox {
+export function layoutMathLines(
+  node: MathNode,
+  style: MathStyle,
+  maxWidth: number,
+  minScale = 1,
+): MathBox {
   const singleLine = layoutMath(node, style);
   if (singleLine.width <= maxWidth) return singleLine;
 
@@ -24,7 +32,8 @@ export function layoutMathLines(node: MathNode, style: MathStyle, maxWidth: numb
   const clauses = splitBefore(getChildren(node), isRelation);
   const subjectWidth = measureWidth(clauses[0] ?? []) + measureOperatorSpace(style);
   const indent = subjectWidth <= MAX_INDENT_RATIO * maxWidth ? subjectWidth : style.fontSize;
-  const fits = (children: NodeList): boolean => measureWidth(children) <= maxWidth - indent;
+  const fits: FitTest = (children, isShrunk) =>
+    measureWidth(children) <= maxWidth / (isShrunk ? minScale : 1) - indent;
   const chunks = clauses.flatMap((clause) => splitToFit(clause, fits));
 
   const lines: MathNode[][] = [];
@@ -60,12 +69,13 @@ function stackLines(boxes: readonly MathBox[], indent: number, gap: number): Mat
 }
 
 /** Splits `nodes` into chunks that fit, at the loosest operators first. */
-function splitToFit(nodes: NodeList, fits: (nodes: NodeList) => boolean): NodeList[] {
+function splitToFit(nodes: NodeList, fits: FitTest): NodeList[] {
   if (fits(nodes)) return [nodes];
   for (const isBreak of [isAdditive, isOperator]) {
     const parts = splitBefore(nodes, isBreak);
     if (parts.length > 1) return parts.flatMap((part) => splitToFit(part, fits));
   }
+  if (fits(nodes, true)) return [nodes];
   const overflowIndex = findOverflowIndex(nodes, fits);
   const overflowNode = nodes[overflowIndex];
   const inlineNodes = overflowNode && toInlineNodes(overflowNode);
@@ -77,12 +87,12 @@ function splitToFit(nodes: NodeList, fits: (nodes: NodeList) => boolean): NodeLi
 }
 
 /** The index of the first compound node that does not fit after a leading operator, or −1. */
-function findOverflowIndex(nodes: NodeList, fits: (nodes: NodeList) => boolean): number {
+function findOverflowIndex(nodes: NodeList, fits: FitTest): number {
   const leadingNodes = nodes.slice(0, 1).filter(isOperator);
   return nodes.findIndex((node) => toInlineNodes(node) !== null && !fits([...leadingNodes, node]));
 }
 
-function splitInHalf(nodes: NodeList, fits: (nodes: NodeList) => boolean): NodeList[] {
+function splitInHalf(nodes: NodeList, fits: FitTest): NodeList[] {
   const middleIndex = Math.ceil(nodes.length / 2);
   return [nodes.slice(0, middleIndex), nodes.slice(middleIndex)].flatMap((half) =>
     splitToFit(half, fits),

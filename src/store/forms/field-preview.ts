@@ -30,7 +30,7 @@ export interface FieldContent {
 const EMPTY_FIELD_HINTS: Readonly<Record<Dimension, string>> = {
   length: 'Such as 2, 3/4 or 5√2',
   area: 'Such as 24, 6√3 or 36π',
-  angle: 'In degrees, or such as π/3 rad',
+  angle: 'Such as 60, or π/3 rad',
   count: 'A whole number',
   ratio: 'Such as 2 or 3/4',
 };
