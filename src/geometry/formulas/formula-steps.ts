@@ -8,7 +8,7 @@ import type { ChainLink } from './equation-chain';
 import { bindNames, evaluateExpression, listNodes } from './expression';
 import type { Expression } from './expression';
 import { createExpressionNode } from './expression-notation';
-import { appendDegreeSign, formatExactly, formatWithGuardDigits, isCompact } from './number-style';
+import { markAngle, formatExactly, formatWithGuardDigits, isCompact } from './number-style';
 import type { NumberStyle } from './number-style';
 import { getDisplayedValue, substituteValues } from './pi-substitution';
 import { listSimplifications } from './simplify-expression';
@@ -29,52 +29,70 @@ export interface StepContext {
   readonly isResult: boolean;
 }
 
+/** The part of a chain between a variable's symbol and its value. */
+interface Working {
+  readonly links: readonly ChainLink[];
+  /** The relation between the last link and the exact value. */
+  readonly relation: ChainLink['relation'];
+  /** The last link, when it is an expression of exact numbers. */
+  readonly exactExpression: Expression | null;
+}
+
 /** Writes formula = substitution = simplification = value. */
 export function createFormulaSteps(
   variable: Variable,
   source: FormulaSource,
-  { style, options, isResult }: StepContext,
+  context: StepContext,
 ): Step[] {
+  const { style, options, isResult } = context;
   const value = getDisplayedValue(variable, options);
-  const substitution = substituteValues(source, options);
-  const isWrittenOut = listNodes(substitution).every(
-    (node) => node.kind !== 'sum' || node.terms.length <= MAX_TERM_COUNT,
-  );
-  const isRounded = hasRoundedNumber(substitution, style);
-  const isSimplified = isWrittenOut && !isRounded && !source.isApproximation;
-  const stages = isSimplified ? selectSimplifications(substitution, style) : [];
-  const isPiReplaced = options.piValue !== 'pi';
-
-  const links: ChainLink[] = [];
-  const generalForm = isWrittenOut ? getGeneralForm(source, style) : source.generalForm;
-  if (generalForm) links.push({ relation: source.isApproximation ? '≈' : '=', node: generalForm });
-  if (isWrittenOut) {
-    const relation = isRounded || isPiReplaced ? '≈' : '=';
-    links.push({ relation, node: createNode(substitution, style) });
-  }
-  for (const stage of stages) links.push({ relation: '=', node: createNode(stage, style) });
-
-  const relation = isWrittenOut ? (isRounded ? '≈' : '=') : isPiReplaced ? '≈' : '=';
+  const { links, relation, exactExpression } = createWorking(source, context);
   const isAngle = variable.dimension === 'angle';
   const valueLinks = createValueLinks({ value, isAngle, isResult, relation }, style);
-  const hasOwnPi = listNodes(getBoundExpression(source)).some((node) => node.kind === 'pi');
-  const title =
-    isPiReplaced && hasOwnPi ? `${source.title}, with π ≈ ${formatPi(options)}` : source.title;
-  const premiseSteps = source.premise ? [createPremiseStep(source.premise, source, style)] : [];
+  const title = createTitle(source, options);
+  const steps = source.premise ? [createPremiseStep(source.premise, source, style)] : [];
 
-  const isExact = !isRounded && formatExactly(value, style) !== null;
-  const factoredRoot = isExact ? factorRoot(stages[stages.length - 1] ?? substitution) : null;
-  if (factoredRoot && isResult) {
-    return [
-      ...premiseSteps,
+  const isRootStepShown = isResult && exactExpression && formatExactly(value, style);
+  const factoredRoot = isRootStepShown ? factorRoot(exactExpression) : null;
+  if (factoredRoot) {
+    steps.push(
       { title, equation: createChain(variable.symbol, links) },
       { title: 'Simplify the root', equation: createChain(factoredRoot, valueLinks) },
-    ];
+    );
+  } else {
+    steps.push({ title, equation: createChain(variable.symbol, [...links, ...valueLinks]) });
   }
-  return [
-    ...premiseSteps,
-    { title, equation: createChain(variable.symbol, [...links, ...valueLinks]) },
-  ];
+  return steps;
+}
+
+function createWorking(source: FormulaSource, { style, options }: StepContext): Working {
+  const substitution = substituteValues(source, options);
+  const isTooLong = listNodes(substitution).some(
+    (node) => node.kind === 'sum' && node.terms.length > MAX_TERM_COUNT,
+  );
+  const generalForm = isTooLong ? source.generalForm : getGeneralForm(source, style);
+  const links: ChainLink[] = generalForm
+    ? [{ relation: source.isApproximation ? '≈' : '=', node: generalForm }]
+    : [];
+  const piRelation = options.piValue === 'pi' ? '=' : '≈';
+  if (isTooLong || substitution.kind === 'constant') {
+    return { links, relation: piRelation, exactExpression: null };
+  }
+  if (hasRoundedNumber(substitution, style)) {
+    links.push({ relation: '≈', node: createNode(substitution, style) });
+    return { links, relation: '≈', exactExpression: null };
+  }
+  const stages = source.isApproximation ? [] : selectSimplifications(substitution, style);
+  links.push({ relation: piRelation, node: createNode(substitution, style) });
+  for (const stage of stages) links.push({ relation: '=', node: createNode(stage, style) });
+  return { links, relation: '=', exactExpression: stages[stages.length - 1] ?? substitution };
+}
+
+function createTitle(source: FormulaSource, options: DisplayOptions): string {
+  const isPiReplaced =
+    options.piValue !== 'pi' &&
+    listNodes(getBoundExpression(source)).some(({ kind }) => kind === 'pi');
+  return isPiReplaced ? `${source.title}, with π ≈ ${formatPi(options)}` : source.title;
 }
 
 export function formatPi({ piValue, decimalSeparator }: DisplayOptions): string {
@@ -114,7 +132,7 @@ function selectSimplifications(substitution: Expression, style: NumberStyle): Ex
 function createNode(expression: Expression, style: NumberStyle): MathNode {
   return createExpressionNode(expression, ({ value, isAngle, isFraction }) => {
     const node = isFraction ? createExactNode(value) : formatExactly(value, style);
-    return appendDegreeSign(node ?? formatWithGuardDigits(value, style), isAngle);
+    return markAngle(node ?? formatWithGuardDigits(value, style), isAngle);
   });
 }
 

@@ -4,12 +4,12 @@ import { getUnitText } from '../input/units';
 import type { DisplayOptions } from '../model/display-options';
 import { createRow, createText } from '../notation/math-builders';
 import type { KnownResult, Step } from '../results/measurement';
-import { parenthesizeSum } from './expression-notation';
+import { parenthesizeSum } from '../results/value-format';
 import { createChain } from './equation-chain';
 import type { ChainLink } from './equation-chain';
 import { createFormulaSteps, formatPi } from './formula-steps';
 import type { StepContext } from './formula-steps';
-import { appendDegreeSign, chooseNumberStyle } from './number-style';
+import { chooseNumberStyle, markAngle } from './number-style';
 import { getDisplayedValue } from './pi-substitution';
 import { createValueLinks } from './value-links';
 import { listDependencies } from './variable';
@@ -121,7 +121,7 @@ function createConversionStep(
   const appendUnit = (link: ChainLink): ChainLink =>
     unitText ? { ...link, node: createRow(link.node, createText(` ${unitText}`)) } : link;
   const conversionLinks: ChainLink[] = input.conversion
-    ? [{ relation: '=', node: appendDegreeSign(parenthesizeSum(input.conversion), dimension === 'angle') }]
+    ? [{ relation: '=', node: markAngle(parenthesizeSum(input.conversion), dimension === 'angle') }]
     : [];
   return {
     title: `Convert to ${dimension === 'angle' ? 'degrees' : unitText}`,

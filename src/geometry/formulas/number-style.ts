@@ -3,14 +3,10 @@ import { getPiReal } from '../exact/substitute-pi';
 import { formatDecimal } from '../format/decimal';
 import { createExactNode, createLiteralNode } from '../format/exact-form';
 import type { DisplayOptions } from '../model/display-options';
-import {
-  createNumber,
-  createParentheses,
-  createRow,
-  DEGREE_SIGN_NODE,
-} from '../notation/math-builders';
+import { createNumber, createParentheses, isAtom } from '../notation/math-builders';
 import type { MathNode } from '../notation/math-node';
 import { formatMathAsText } from '../notation/plain-text';
+import { appendDegreeSign } from '../results/value-format';
 import type { Constant } from './expression';
 import type { Variable } from './variable';
 
@@ -78,9 +74,13 @@ export function formatWithGuardDigits(value: Real, { options }: NumberStyle): Ma
   return createNumber(formatDecimal(value, { ...options, precision }).text);
 }
 
-export function appendDegreeSign(node: MathNode, isAngle: boolean): MathNode {
+/** Writes an angle as 60° or (360/π)°, and returns another value as it is. */
+export function markAngle(node: MathNode, isAngle: boolean): MathNode {
   if (!isAngle) return node;
-  return createRow(isDecimal(node) ? node : createParentheses(node), DEGREE_SIGN_NODE);
+  return appendDegreeSign(
+    isAtom(node) || isDecimal(node) ? node : createParentheses(node),
+    'angle',
+  );
 }
 
 /** True for digits with an optional sign. */
