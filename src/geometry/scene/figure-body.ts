@@ -1,5 +1,7 @@
-import type { Figure } from '../figures/figure';
+import { getPointsBounds, mergeBounds } from '../figures/bounds';
+import type { Bounds, Figure } from '../figures/figure';
 import { createLazy } from '../figures/memoize';
+import { toPoint } from '../figures/real-vector';
 import { getOverlayBounds } from '../overlays/overlay-geometry';
 import { FILL_OPACITY, resolveColor } from './colors';
 import { LABEL_REACH } from './labels/label-layout';
@@ -8,7 +10,7 @@ import type { LineObstacle } from './labels/obstacles';
 import { createDashedStroke, createDotNode } from './marks';
 import { buildOutlineNodes, projectContour } from './outline';
 import type { ScreenContour } from './outline';
-import { MIN_DETAILED_SIZE, buildOverlayScene } from './overlay-nodes';
+import { buildOverlayScene } from './overlay-nodes';
 import {
   doRectanglesIntersect,
   expandRectangle,
@@ -25,8 +27,9 @@ export interface FigureBody {
   readonly figure: Figure;
   /** Encloses the outline and the overlays. */
   readonly rectangle: Rectangle;
-  /** The fill and the overlays. */
+  /** The fill and the overlays' lines. */
   readonly interiorNodes: readonly SceneNode[];
+  readonly overlayMarkNodes: readonly SceneNode[];
   readonly outlineNodes: readonly SceneNode[];
   readonly hasRoomForLabels: () => boolean;
   readonly getOutlineObstacles: () => readonly LineObstacle[];
@@ -35,6 +38,8 @@ export interface FigureBody {
 
 const REGION_FILL_OPACITY = 0.3;
 const OUTLINE_DASH_PATTERN = [2.4, 2.8];
+/** Below this size in points, a figure has no room for marks and labels. */
+const MIN_DETAILED_SIZE = 40;
 /** With more of its edges in view, a polygon is too crowded to label. */
 const MAX_LABELLED_EDGE_COUNT = 64;
 
@@ -48,15 +53,12 @@ export function buildFigureBody(
   const clip = getClipRectangle(context);
   const labelArea = expandRectangle(clip, LABEL_REACH);
   const outlineRectangle = projectBounds(viewport, figure.bounds);
-  const rectangle =
-    figure.shape.overlays.length === 0
-      ? outlineRectangle
-      : projectBounds(viewport, getOverlayBounds(figure));
+  const rectangle = projectBounds(viewport, getBodyBounds(figure));
   if (!doRectanglesIntersect(expandRectangle(rectangle, getMaxLabelOffset(figure)), labelArea)) {
     return null;
   }
 
-  const { left, top, right, bottom } = outlineRectangle;
+  const { left, top, right, bottom } = rectangle;
   const size = Math.max(right - left, bottom - top);
   const contours = figure.contours.map((contour) => projectContour(viewport, contour));
   const overlays = buildOverlayScene(figure, context);
@@ -68,7 +70,8 @@ export function buildFigureBody(
   return {
     figure,
     rectangle,
-    interiorNodes: fillNodes.concat(overlays.nodes),
+    interiorNodes: fillNodes.concat(overlays.lineNodes),
+    overlayMarkNodes: overlays.markNodes,
     outlineNodes: buildStrokeNodes(figure, contours, outlineRectangle, context),
     hasRoomForLabels: () =>
       (isPoint || size >= MIN_DETAILED_SIZE) &&
@@ -77,6 +80,13 @@ export function buildFigureBody(
     getOutlineObstacles,
     getOverlayObstacles: createLazy(() => createLineObstacles(overlays.contours, labelArea)),
   };
+}
+
+/** The centre of an arc or segment lies outside its outline, and its radius is drawn from there. */
+function getBodyBounds(figure: Figure): Bounds {
+  const bounds = getOverlayBounds(figure);
+  const center = figure.vertices.length === 2 ? figure.center : null;
+  return center ? mergeBounds(bounds, getPointsBounds([toPoint(center)])) : bounds;
 }
 
 function getMaxLabelOffset({ shape }: Figure): number {

@@ -5,6 +5,7 @@ import type { FigureBody } from './figure-body';
 import { NO_LABELS, buildFigureLabels } from './labels/figure-labels';
 import type { Surroundings } from './labels/figure-labels';
 import { LABEL_REACH } from './labels/label-layout';
+import type { PlacedLabel } from './labels/label-layout';
 import type { LineObstacle } from './labels/obstacles';
 import { expandRectangle } from './rectangle';
 import { getClipRectangle } from './scene-context';
@@ -17,6 +18,7 @@ export interface FigureScene {
   readonly figure: Figure;
   readonly body: FigureBody;
   readonly nodes: readonly SceneNode[];
+  readonly labels: readonly PlacedLabel[];
   readonly labelBoxes: readonly LabelBox[];
 }
 
@@ -131,7 +133,7 @@ function getScene(
   if (previousScene && areListsEqual(entry.dependencies ?? [], dependencies, Object.is)) {
     return previousScene;
   }
-  const { markNodes, labelNodes, labelBoxes } = body.hasRoomForLabels()
+  const { markNodes, labelNodes, labels, labelBoxes } = body.hasRoomForLabels()
     ? buildFigureLabels(body, getSurroundings(neighbors), context)
     : NO_LABELS;
   // Unmoved labels keep their identity, so that a change does not spread through the drawing.
@@ -141,6 +143,7 @@ function getScene(
     figure: body.figure,
     body,
     nodes: body.interiorNodes.concat(markNodes, body.outlineNodes, labelNodes),
+    labels,
     labelBoxes: isUnmoved ? previousScene.labelBoxes : labelBoxes,
   };
   return entry.scene;

@@ -1,25 +1,27 @@
 import { findOverlayHighlight } from '../overlays/overlay-geometry';
 import { findMeasurement } from '../results/figure-measurements';
 import { getAxisStrips } from './axes';
+import { resolveColor } from './colors';
 import type { FigureScene } from './figure-scenes';
-import {
-  buildAnnotationNodes,
-  createAnnotationAnchor,
-  projectAnnotation,
-} from './labels/annotation-geometry';
+import { createAnnotationAnchor } from './labels/annotation-anchors';
+import { projectAnnotation, projectOwnLines } from './labels/annotation-geometry';
+import { buildAnnotationNodes } from './labels/annotation-nodes';
 import type { LabelFrame } from './labels/label-frame';
 import { buildLabelNodes, placeLabels } from './labels/label-layout';
+import { createLineObstacles, doesCrossAnyLine } from './labels/obstacles';
 import { typesetMeasurement } from './labels/value-labels';
 import { buildOutlineNodes, projectContour, projectSegment } from './outline';
-import type { OutlineStyle } from './outline';
+import type { OutlineStyle, ScreenContour } from './outline';
 import { PALETTES } from './palette';
 import { getClipRectangle } from './scene-context';
 import type { SceneContext } from './scene-context';
 import type { SceneNode } from './scene-node';
 
-const LINE_WIDTH = 3;
-const GLOW = { width: 12, opacity: 0.18 };
-const AREA_OPACITY = 0.16;
+/** A glow is this many points wider than its line. */
+export const GLOW_WIDTH = 7;
+export const GLOW_OPACITY = 0.15;
+
+const AREA_OPACITY = 0.2;
 const OUTLINE_KEYS = ['perimeter', 'circumference'];
 
 /** Shows what the measurement `key` of a figure measures, with its value if it has no label. */
@@ -28,51 +30,79 @@ export function buildHighlight(
   key: string,
   context: SceneContext,
 ): SceneNode[] {
-  const { figure } = scene;
-  const frame = { figure, context };
+  const frame = { figure: scene.figure, context };
   const color = PALETTES[context.scheme].overlay;
-  const clip = getClipRectangle(context);
-  const stroke = { color, width: Math.max(LINE_WIDTH, figure.shape.style.strokeWidth) };
-  const annotations = figure.annotations.filter((annotation) => annotation.key === key);
-  const [annotation] = annotations;
-  if (!annotation) {
-    const segment = findOverlayHighlight(figure, key);
-    if (!segment) return buildMeasurementHighlight(frame, key, color);
-    const contours = [projectSegment(context.viewport, segment)];
-    return [{ color, ...GLOW }, stroke].flatMap((each) =>
-      buildOutlineNodes(contours, { stroke: each }, clip),
-    );
+  return buildEmphasis(frame, key, color).concat(
+    raiseCrossedLabels(scene, frame, key),
+    buildMissingLabel(scene, frame, key, color),
+  );
+}
+
+/** Draws the lines, arcs or area that the measurement `key` measures in `color`, with a glow. */
+export function buildEmphasis(frame: LabelFrame, key: string, color: string): SceneNode[] {
+  const { figure, context } = frame;
+  const { strokeColor, strokeWidth } = figure.shape.style;
+  if (key === 'area') {
+    const fill = { color: resolveColor(strokeColor, context.scheme), opacity: AREA_OPACITY };
+    return traceFigure(frame, { fill });
   }
-  const contours = annotations.map((each) => projectAnnotation(each, context));
-  const nodes: SceneNode[] = buildOutlineNodes(contours, { stroke: { color, ...GLOW } }, clip);
-  nodes.push(...annotations.flatMap((each) => buildAnnotationNodes(each, frame, stroke)));
+  const clip = getClipRectangle(context);
+  const glow = { color, width: strokeWidth + GLOW_WIDTH, opacity: GLOW_OPACITY };
+  const stroke = { color, width: strokeWidth + 0.5 };
+  const annotations = figure.annotations.filter((annotation) => annotation.key === key);
+  if (annotations.length === 0) {
+    const contours = projectUnannotatedLength(frame, key);
+    return [glow, stroke].flatMap((style) => buildOutlineNodes(contours, { stroke: style }, clip));
+  }
+  return annotations.flatMap((annotation) => [
+    ...buildOutlineNodes([projectAnnotation(annotation, frame)], { stroke: glow }, clip),
+    ...buildAnnotationNodes(annotation, frame, stroke),
+  ]);
+}
+
+/** The outline for a perimeter, or the line of an overlay's measurement. */
+function projectUnannotatedLength({ figure, context }: LabelFrame, key: string): ScreenContour[] {
+  if (OUTLINE_KEYS.includes(key)) {
+    return figure.contours.map((contour) => projectContour(context.viewport, contour));
+  }
+  const segment = findOverlayHighlight(figure, key);
+  return segment ? [projectSegment(context.viewport, segment)] : [];
+}
+
+/** Draws again, on a patch of paper, the labels that the highlighted line runs through. */
+function raiseCrossedLabels(scene: FigureScene, frame: LabelFrame, key: string): SceneNode[] {
+  const contours = frame.figure.annotations
+    .filter((annotation) => annotation.key === key)
+    .flatMap((annotation) => projectOwnLines(annotation, frame));
+  const lines = createLineObstacles(contours, getClipRectangle(frame.context));
+  const crossedLabels = scene.labels
+    .filter(({ rectangle }) => doesCrossAnyLine(rectangle, lines))
+    .map((label) => ({ ...label, coversLine: true }));
+  return buildLabelNodes(crossedLabels, frame.context);
+}
+
+function buildMissingLabel(
+  scene: FigureScene,
+  frame: LabelFrame,
+  key: string,
+  color: string,
+): SceneNode[] {
+  const { figure, context } = frame;
+  const annotation = figure.annotations.find((candidate) => candidate.key === key);
   const measurement = findMeasurement(figure, key);
-  const label = measurement && typesetMeasurement(annotation, measurement, frame);
-  if (!label || scene.labelBoxes.some((box) => box.key === key)) return nodes;
-  const anchor = createAnnotationAnchor(annotation, frame, true);
+  const isLabelled = scene.labelBoxes.some((box) => box.key === key);
+  if (!annotation || !measurement || isLabelled) return [];
+  const label = typesetMeasurement(annotation, measurement, frame);
+  if (!label) return [];
+  const anchor = createAnnotationAnchor(annotation, frame, true, []);
   const obstacles = {
     outline: scene.body.getOutlineObstacles(),
     labels: scene.labelBoxes,
     lines: scene.body.getOverlayObstacles(),
     strips: getAxisStrips(context),
   };
-  const labels = placeLabels(
-    [{ key, label, color, anchor, fallback: 'coverLines' }],
-    obstacles,
-    context,
-  );
-  return nodes.concat(buildLabelNodes(labels, context));
-}
-
-/** Tints the figure for its area, or traces its outline for its perimeter. */
-export function buildMeasurementHighlight(
-  frame: LabelFrame,
-  key: string,
-  color: string,
-): SceneNode[] {
-  if (key === 'area') return traceFigure(frame, { fill: { color, opacity: AREA_OPACITY } });
-  const width = Math.max(LINE_WIDTH, frame.figure.shape.style.strokeWidth);
-  return OUTLINE_KEYS.includes(key) ? traceFigure(frame, { stroke: { color, width } }) : [];
+  const request = { key, label, color, anchor, fallback: 'coverLines' } as const;
+  return buildLabelNodes(placeLabels([request], obstacles, context), context);
 }
 
 /** Draws the figure's contours in another `style`. */

@@ -12,7 +12,7 @@ import {
   buildWarningBadge,
 } from './handle-nodes';
 import type { InteractionHandle } from './handle-nodes';
-import { buildHighlight, traceFigure } from './highlight';
+import { GLOW_OPACITY, GLOW_WIDTH, buildHighlight, traceFigure } from './highlight';
 import { createDashedStroke, createDotNode } from './marks';
 import { buildOutlineNodes, projectSegment } from './outline';
 import { PALETTES } from './palette';
@@ -20,7 +20,7 @@ import { createRoundedRectangleCommands } from './path-commands';
 import { expandRectangle, isPointInRectangle } from './rectangle';
 import { getClipRectangle, projectPoint, projectRealPoint } from './scene-context';
 import type { SceneContext } from './scene-context';
-import type { SceneNode } from './scene-node';
+import type { LabelBox, SceneNode } from './scene-node';
 import { buildDrawPreview, buildPointPair } from './tool-nodes';
 
 /** What the canvas shows over the drawing while it is edited. Positions are world points. */
@@ -41,6 +41,8 @@ export interface Interaction {
   readonly pickablePoints?: readonly Point[];
   /** The Coordinates tool's points: none, the first, or both. */
   readonly pickedPoints?: readonly RealPoint[];
+  /** The labels on the canvas, which the labels of `pickedPoints` avoid. */
+  readonly labelBoxes?: readonly LabelBox[];
   readonly pickedParts?: readonly PickedPart[];
 }
 
@@ -49,8 +51,6 @@ interface PickedPart {
   readonly operation: RegionOperation;
 }
 
-const GLOW_WIDTH = 7;
-const GLOW_OPACITY = 0.15;
 /** Keeps the handles and badges whose centres are just out of view. */
 const MARKER_MARGIN = 24;
 
@@ -81,7 +81,7 @@ export function buildInteractionScene(
     handles.flatMap((handle) =>
       buildMarker(handle.position, (center) => buildHandle(handle, center, context)),
     ),
-    buildPointPair(pickedPoints, interaction.selectedScene?.labelBoxes ?? [], context),
+    buildPointPair(pickedPoints, interaction.labelBoxes ?? [], context),
     (interaction.warningPoints ?? []).flatMap((point) =>
       buildMarker(point, (center) => buildWarningBadge(center, context)),
     ),
@@ -136,7 +136,9 @@ function buildPickedPart({ figure, operation }: PickedPart, context: SceneContex
   const glow = { color, width: strokeWidth + GLOW_WIDTH, opacity: GLOW_OPACITY };
   const nodes = traceFigure(frame, { stroke: glow });
   if (operation !== 'subtract') return nodes;
+  const width = strokeWidth + 0.5;
   return nodes.concat(
-    traceFigure(frame, { stroke: createDashedStroke(color, strokeWidth + 0.5, [2, 3]) }),
+    traceFigure(frame, { stroke: { color: palette.paper, width } }),
+    traceFigure(frame, { stroke: createDashedStroke(color, width, [2, 2.5]) }),
   );
 }

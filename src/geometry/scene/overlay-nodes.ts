@@ -23,13 +23,15 @@ import {
 import { buildOutlineNodes, createArcContour, projectSegment } from './outline';
 import type { ScreenContour } from './outline';
 import { createCircularArc } from './path-commands';
-import { isPointInRectangle, projectBounds } from './rectangle';
+import { isPointInRectangle } from './rectangle';
 import { getClipRectangle, projectPoint } from './scene-context';
 import type { SceneContext } from './scene-context';
 import type { SceneNode, Stroke } from './scene-node';
 
 export interface OverlayScene {
-  readonly nodes: readonly SceneNode[];
+  readonly lineNodes: readonly SceneNode[];
+  /** Right-angle marks and the dots of centres. */
+  readonly markNodes: readonly SceneNode[];
   /** The drawn lines and circles, which labels avoid. */
   readonly contours: readonly ScreenContour[];
 }
@@ -45,13 +47,12 @@ const DASH_PATTERNS: Partial<Record<OverlayKey, readonly number[]>> = {
 };
 
 /** Points by which an infinite line is drawn past the figure and its marked centres. */
-export const LINE_OVERSHOOT = 22;
-/** Below this size in points, a figure has no room for marks and labels. */
-export const MIN_DETAILED_SIZE = 40;
+const LINE_OVERSHOOT = 22;
+
 const CURVE_SAMPLE_COUNT = 32;
 const CROSSING_TOLERANCE = 1e-6;
 
-const EMPTY_OVERLAY_SCENE: OverlayScene = { nodes: [], contours: [] };
+const EMPTY_OVERLAY_SCENE: OverlayScene = { lineNodes: [], markNodes: [], contours: [] };
 
 export function buildOverlayScene(figure: Figure, context: SceneContext): OverlayScene {
   if (figure.shape.overlays.length === 0) return EMPTY_OVERLAY_SCENE;
@@ -60,21 +61,20 @@ export function buildOverlayScene(figure: Figure, context: SceneContext): Overla
   const clip = getClipRectangle(context);
   const color = resolveColor(style.overlayColor, scheme);
   const extensionStroke = createDashedStroke(color, style.overlayWidth * 0.7, EXTENSION_PATTERN);
-  const { left, top, right, bottom } = projectBounds(viewport, figure.bounds);
-  const figureSize = Math.max(right - left, bottom - top);
-  const nodes: SceneNode[] = [];
+  const lineNodes: SceneNode[] = [];
+  const markNodes: SceneNode[] = [];
   const contours: ScreenContour[] = [];
   for (const overlay of getOverlayGeometry(figure)) {
     const lines = projectOverlay(overlay, figure, context);
     const extensions = overlay.extensions.map((segment) => projectSegment(viewport, segment));
-    nodes.push(
+    lineNodes.push(
       ...buildOutlineNodes(extensions, { stroke: extensionStroke }, clip),
       ...buildOutlineNodes(lines, { stroke: createStroke(overlay.key, color, style) }, clip),
-      ...(figureSize >= MIN_DETAILED_SIZE ? buildMarks(overlay, color, style, context) : []),
     );
+    markNodes.push(...buildMarks(overlay, color, style, context));
     contours.push(...lines, ...extensions);
   }
-  return { nodes, contours };
+  return { lineNodes, markNodes, contours };
 }
 
 function createStroke(key: OverlayKey, color: string, { overlayWidth }: ShapeStyle): Stroke {

@@ -26,7 +26,7 @@ test('a triangle is labelled with symbols and no values', () => {
 test('a focused height is drawn and named', () => {
   const { nodes } = buildPreviewScene(TRIANGLE, { ...OPTIONS, focusedKey: 'altitudeC' });
   expect(nodes).toContainEqual(
-    expect.objectContaining({ text: 'h', color: PALETTES.light.overlay }),
+    expect.objectContaining({ text: 'h', color: PALETTES.light.accent }),
   );
 });
 

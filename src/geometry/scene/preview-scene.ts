@@ -1,21 +1,18 @@
-import { getPointsBounds, mergeBounds } from '../figures/bounds';
-import type { Annotation, Bounds, Figure } from '../figures/figure';
-import { toPoint } from '../figures/real-vector';
+import type { Annotation, Figure } from '../figures/figure';
 import { resolveFigure } from '../figures/resolve-figures';
 import { DEFAULT_STYLE } from '../model/shape';
 import { formatMathAsText } from '../notation/plain-text';
 import { buildFigureBody } from './figure-body';
-import { buildMeasurementHighlight } from './highlight';
-import {
-  buildAnnotationNodes,
-  createAnnotationAnchor,
-  projectAnnotation,
-} from './labels/annotation-geometry';
+import type { FigureBody } from './figure-body';
+import { buildEmphasis } from './highlight';
+import { createAnnotationAnchor } from './labels/annotation-anchors';
+import { includeAnnotations, projectOwnLines } from './labels/annotation-geometry';
+import { buildAnnotationNodes } from './labels/annotation-nodes';
 import type { LabelFrame } from './labels/label-frame';
 import { buildLabelNodes, placeLabels } from './labels/label-layout';
 import type { LabelRequest } from './labels/label-layout';
-import { typesetLabel } from './labels/label-text';
-import { SERIF_SCALE, requestVertexNames } from './labels/name-labels';
+import { SERIF_SCALE, typesetLabel } from './labels/label-text';
+import { requestVertexNames } from './labels/name-labels';
 import { createLineObstacles } from './labels/obstacles';
 import { PALETTES } from './palette';
 import type { ColorScheme } from './palette';
@@ -40,70 +37,70 @@ const LABELLED_PADDING: Size = { width: 40, height: 29 };
 const UNLABELLED_PADDING: Size = { width: 40, height: 16 };
 const FONT_SIZE = 13.5;
 const LINE_WIDTH = 2;
-const EMPHASIZED_LINE_WIDTH = 3.5;
+const DIMENSION_LINE_WIDTH = 1.25;
 
 /** A form's picture of `figure`: fitted to `options.size`, and labelled with symbols only. */
 export function buildPreviewScene(figure: Figure, options: PreviewOptions): Scene {
   const { size, scheme, focusedKey, invalidKeys } = options;
-  const palette = PALETTES[scheme];
   const annotations = selectAnnotations(figure, options);
-  const hasOuterLabels =
-    figure.vertices.length > 0 || annotations.some(({ kind }) => kind !== 'dimension');
-  const padding = hasOuterLabels ? LABELLED_PADDING : UNLABELLED_PADDING;
-  const viewport = createFittedViewport(getPreviewBounds(figure), size, padding);
+  // Every annotation counts, so that the figure stays still as the focus moves between fields.
+  const bounds = includeAnnotations(figure.bounds, figure.annotations);
+  const padding = figure.vertices.length > 0 ? LABELLED_PADDING : UNLABELLED_PADDING;
+  const viewport = createFittedViewport(bounds, size, padding);
   const context = createPictureContext(viewport, scheme, options.measureText);
   const frame = { figure: restyleFigure(figure, options.isMuted), context };
   const body = buildFigureBody(frame.figure, context, false);
   if (!body) return { ...size, nodes: [] };
 
-  const getColor = (key: string): string | null => {
-    if (invalidKeys.includes(key)) return palette.danger;
-    return key === focusedKey ? palette.overlay : null;
+  const stroke = { color: PALETTES[scheme].axis, width: DIMENSION_LINE_WIDTH };
+  const dimensionNodes = annotations
+    .filter((annotation) => annotation.kind === 'dimension' || annotation.kind === 'angle')
+    .filter((annotation) => !isNamedByVertex(annotation, figure))
+    .flatMap((annotation) => buildAnnotationNodes(annotation, frame, stroke));
+  const emphasizedKeys = new Set(invalidKeys.concat(focusedKey ?? []));
+  const emphasisNodes = Array.from(emphasizedKeys).flatMap((key) =>
+    buildEmphasis(frame, key, getKeyColor(key, options)),
+  );
+  const labelNodes = buildSymbolLabels(annotations, body, frame, options);
+  return {
+    ...size,
+    nodes: body.interiorNodes.concat(dimensionNodes, body.outlineNodes, emphasisNodes, labelNodes),
   };
-  const plainNodes: SceneNode[] = [];
-  const emphasizedNodes: SceneNode[] = [];
-  const requests: LabelRequest[] = [];
-  for (const annotation of annotations) {
-    const color = getColor(annotation.key);
-    const isOnOutline = annotation.kind === 'side' || annotation.kind === 'arc';
-    if (color !== null) {
-      const width = isOnOutline ? EMPHASIZED_LINE_WIDTH : LINE_WIDTH;
-      emphasizedNodes.push(...buildAnnotationNodes(annotation, frame, { color, width }));
-    } else if (!isOnOutline && !isNamedByVertex(annotation, figure)) {
-      plainNodes.push(
-        ...buildAnnotationNodes(annotation, frame, { color: palette.axis, width: 1.25 }),
-      );
-    }
-    const isRepeated = requests.some(({ key }) => key === annotation.key);
-    if (!isRepeated && !isNamedByVertex(annotation, figure)) {
-      requests.push(requestSymbol(annotation, frame, color ?? palette.text));
-    }
-  }
-  for (const key of focusedKey === null ? invalidKeys : [focusedKey, ...invalidKeys]) {
-    emphasizedNodes.push(
-      ...buildMeasurementHighlight(frame, key, getColor(key) ?? palette.overlay),
-    );
-  }
+}
+
+function getKeyColor(key: string, { scheme, focusedKey, invalidKeys }: PreviewOptions): string {
+  if (invalidKeys.includes(key)) return PALETTES[scheme].danger;
+  return key === focusedKey ? PALETTES[scheme].accent : PALETTES[scheme].text;
+}
+
+function buildSymbolLabels(
+  annotations: readonly Annotation[],
+  body: FigureBody,
+  frame: LabelFrame,
+  options: PreviewOptions,
+): SceneNode[] {
+  const { figure, context } = frame;
+  const symbolRequests = annotations
+    .filter(
+      (annotation, index) => annotations.findIndex(({ key }) => key === annotation.key) === index,
+    )
+    .filter((annotation) => !isNamedByVertex(annotation, figure))
+    .map((annotation): LabelRequest => ({
+      key: annotation.key,
+      label: typesetLabel(annotation.symbol, 'serif', SERIF_SCALE * FONT_SIZE, context.measureText),
+      color: getKeyColor(annotation.key, options),
+      anchor: createAnnotationAnchor(annotation, frame, true, annotations),
+      fallback: 'coverLines',
+    }));
+  const requests = symbolRequests.concat(body.hasRoomForLabels() ? requestVertexNames(frame) : []);
+  const ownLines = annotations.flatMap((annotation) => projectOwnLines(annotation, frame));
   const obstacles = {
     outline: body.getOutlineObstacles(),
-    lines: createLineObstacles(
-      annotations
-        .filter(({ kind }) => kind === 'dimension')
-        .map((annotation) => projectAnnotation(annotation, context)),
-      getClipRectangle(context),
-    ),
+    lines: createLineObstacles(ownLines, getClipRectangle(context)),
     labels: [],
     strips: [],
   };
-  const names = body.hasRoomForLabels() ? requestVertexNames(frame) : [];
-  const labelNodes = buildLabelNodes(
-    placeLabels(requests.concat(names), obstacles, context),
-    context,
-  );
-  return {
-    ...size,
-    nodes: body.interiorNodes.concat(plainNodes, body.outlineNodes, emphasizedNodes, labelNodes),
-  };
+  return buildLabelNodes(placeLabels(requests, obstacles, context), context);
 }
 
 /** The annotations of the form's fields that are prominent, filled in, focused or invalid. */
@@ -121,29 +118,10 @@ function selectAnnotations(
   );
 }
 
-/** Includes every annotation, so that the figure stays still as the focus moves between fields. */
-function getPreviewBounds({ bounds, annotations }: Figure): Bounds {
-  const points = annotations.flatMap((annotation) =>
-    annotation.kind === 'dimension' ? [toPoint(annotation.start), toPoint(annotation.end)] : [],
-  );
-  return points.length > 0 ? mergeBounds(bounds, getPointsBounds(points)) : bounds;
-}
-
 /** True for a polygon's angle such as A, which its vertex's name already labels. */
 function isNamedByVertex(annotation: Annotation, { vertices }: Figure): boolean {
   const symbolText = formatMathAsText(annotation.symbol);
   return annotation.kind === 'angle' && vertices.some(({ name }) => symbolText.endsWith(name));
-}
-
-function requestSymbol(annotation: Annotation, frame: LabelFrame, color: string): LabelRequest {
-  const fontSize = SERIF_SCALE * FONT_SIZE;
-  return {
-    key: annotation.key,
-    label: typesetLabel(annotation.symbol, 'serif', fontSize, frame.context.measureText),
-    color,
-    anchor: createAnnotationAnchor(annotation, frame, true),
-    fallback: 'coverLines',
-  };
 }
 
 function restyleFigure(figure: Figure, isMuted: boolean): Figure {

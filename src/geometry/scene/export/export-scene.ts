@@ -7,9 +7,11 @@ import { getOverlayBounds } from '../../overlays/overlay-geometry';
 import { buildScene } from '../build-scene';
 import { buildFigureScenes, getRegionPartIds } from '../figure-scenes';
 import type { FigureScene } from '../figure-scenes';
+import { includeAnnotations } from '../labels/annotation-geometry';
+import { requestValueLabels } from '../labels/value-labels';
 import { hasCoordinateGrid, hasNumberedAxes } from '../paper';
 import { createFittedViewport } from '../picture-context';
-import { getRectangleCenter, mergeRectangles } from '../rectangle';
+import { getRectangleCenter, mergeRectangles, projectBounds } from '../rectangle';
 import type { SceneContext } from '../scene-context';
 import type { Rectangle, Scene } from '../scene-node';
 import type { MeasureText } from '../text-metrics';
@@ -88,7 +90,14 @@ function getContentViewport(
   minWidth: number,
 ): Viewport {
   const drawnFigures = figures.filter(({ shape }) => shape.type !== 'region');
-  const bounds = mergeAllBounds(drawnFigures.map(getOverlayBounds));
+  const bounds = mergeAllBounds(
+    drawnFigures.map((figure) =>
+      includeAnnotations(
+        getOverlayBounds(figure),
+        requestValueLabels({ figure, context }).dimensions,
+      ),
+    ),
+  );
   if (!bounds) return context.viewport;
   const viewport = getBoundsViewport(bounds, context.viewport.pointsPerUnit);
   const scenes = buildFigureScenes(figures, {
@@ -96,7 +105,9 @@ function getContentViewport(
     viewport,
     overscan: MEASUREMENT_OVERSCAN,
   });
-  const extent = scenes.flatMap(listExtents).reduce(mergeRectangles);
+  const extent = scenes
+    .flatMap(listExtents)
+    .reduce(mergeRectangles, projectBounds(viewport, bounds));
   const { x: screenX, y: screenY } = getRectangleCenter(extent);
   return {
     width: Math.max(minWidth, Math.ceil(extent.right - extent.left + 2 * MARGIN)),
@@ -117,9 +128,9 @@ function getBoundsViewport(bounds: Bounds, pointsPerUnit: number): Viewport {
   return longSide === 0 ? { ...viewport, pointsPerUnit } : viewport;
 }
 
-/** Rectangles that together enclose everything in `scene`. */
+/** Rectangles around the labels and overlay lines, which reach beyond the figure's bounds. */
 function listExtents({ body, labelBoxes }: FigureScene): Rectangle[] {
-  return [body.rectangle, ...labelBoxes, ...body.getOverlayObstacles()];
+  return [...labelBoxes, ...body.getOverlayObstacles()];
 }
 
 /** A region stands for its parts, whose own results would only be noise. */

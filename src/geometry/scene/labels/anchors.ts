@@ -1,6 +1,5 @@
 import type { Point } from '../../figures/figure';
 import {
-  getDistance,
   getPerpendicular,
   interpolatePoints,
   movePoint,
@@ -30,32 +29,36 @@ export interface ScreenAngle {
   readonly shorterArmLength: number;
   /** The arc that marks the angle, from the first arm to the second. */
   readonly arc: ScreenArc;
+  readonly arcRadius: number;
+  readonly rightAngleSize: number;
 }
 
 const POINT_ROTATIONS = [0, 30, -30, 60, -60, 95, -95, 135, -135, 180];
-/** A label that has no room beside its line moves out this far, past a row of axis numbers. */
-const OUTER_RING_GAP = 14;
-const LINE_FRACTIONS = [0.5, 0.6, 0.4, 0.7, 0.3, 0.8];
+/** A label that has no room around its point moves out this far. */
+const OUTER_RING_GAP = 7;
+const LINE_FRACTIONS = [0.5, 0.6, 0.4, 0.7, 0.3, 0.8, 0.2];
 const ANGLE_GAP = 4;
-const INNER_ANGLE_CANDIDATES = [
-  { fraction: 0.5, extraDistance: 0 },
-  { fraction: 0.5, extraDistance: 10 },
-  { fraction: 0.25, extraDistance: 0 },
-  { fraction: 0.75, extraDistance: 0 },
-];
+/** Points added to the least distance at which a label fits on an angle's bisector. */
+const ANGLE_EXTRA_DISTANCES = [0, 12];
 /** An angle's label stays within this share of its shorter arm, and this many label widths. */
 const MAX_ARM_FRACTION = 0.62;
 const MAX_ANGLE_DISTANCE_IN_WIDTHS = 3.4;
 
-/** Around `position`, starting in the unit `direction`. */
-export function createPointAnchor(position: Point, direction: Point, gap: number): LabelAnchor {
+/** Around `position`, starting in the unit `direction` and turning to those that `isAllowed` accepts. */
+export function createPointAnchor(
+  position: Point,
+  direction: Point,
+  gap: number,
+  isAllowed?: (direction: Point) => boolean,
+): LabelAnchor {
   return {
     position,
     candidateCount: 2 * POINT_ROTATIONS.length,
     getCandidate: (index, size) => {
       const rotation = POINT_ROTATIONS[index % POINT_ROTATIONS.length] ?? 0;
-      const ringGap = index < POINT_ROTATIONS.length ? gap : gap + OUTER_RING_GAP / 2;
-      const outward = rotateVector(direction, rotation);
+      const ringGap = index < POINT_ROTATIONS.length ? gap : gap + OUTER_RING_GAP;
+      const outward = rotation === 0 ? direction : rotateVector(direction, rotation);
+      if (rotation !== 0 && isAllowed?.(outward) === false) return null;
       // The label's inscribed ellipse touches the circle of radius `ringGap`.
       return {
         x: position.x + outward.x * (ringGap + size.width / 2),
@@ -65,7 +68,7 @@ export function createPointAnchor(position: Point, direction: Point, gap: number
   };
 }
 
-/** Beside a segment: on the side of the unit `normal`, then on the other side, then further out. */
+/** Beside a segment: on the side of the unit `normal`, then on the other side. */
 export function createSegmentAnchor(
   start: Point,
   end: Point,
@@ -74,13 +77,12 @@ export function createSegmentAnchor(
 ): LabelAnchor {
   return {
     position: interpolatePoints(start, end, 0.5),
-    candidateCount: 2 * LINE_FRACTIONS.length + 1,
+    candidateCount: 2 * LINE_FRACTIONS.length,
     getCandidate: (index, size) => {
-      const pass = Math.floor(index / LINE_FRACTIONS.length);
       const fraction = LINE_FRACTIONS[index % LINE_FRACTIONS.length] ?? 0.5;
-      const distance = (pass === 2 ? gap + OUTER_RING_GAP : gap) + getHalfExtent(size, normal);
+      const distance = gap + getHalfExtent(size, normal);
       const foot = interpolatePoints(start, end, fraction);
-      return movePoint(foot, normal, pass === 1 ? -distance : distance);
+      return movePoint(foot, normal, index < LINE_FRACTIONS.length ? distance : -distance);
     },
   };
 }
@@ -94,6 +96,21 @@ export function combineAnchors(first: LabelAnchor, second: LabelAnchor): LabelAn
       index < first.candidateCount
         ? first.getCandidate(index, size)
         : second.getCandidate(index - first.candidateCount, size),
+  };
+}
+
+/** The candidates of `anchor` that `isAllowed` accepts. */
+export function restrictAnchor(
+  anchor: LabelAnchor,
+  isAllowed: (center: Point) => boolean,
+): LabelAnchor {
+  return {
+    position: anchor.position,
+    candidateCount: anchor.candidateCount,
+    getCandidate: (index, size) => {
+      const center = anchor.getCandidate(index, size);
+      return center && isAllowed(center) ? center : null;
+    },
   };
 }
 
@@ -112,46 +129,47 @@ export function createArcAnchor(arc: ScreenArc, gap: number): LabelAnchor {
   };
 }
 
-/**
- * Between the arms of `angle`, where `isAllowed` accepts the position. With `canOverflow`, a label
- * that does not fit there goes outside, next to the arc.
- */
-export function createAngleAnchor(
-  angle: ScreenAngle,
-  isAllowed: (center: Point) => boolean,
-  canOverflow: boolean,
-): LabelAnchor {
-  const { vertex, arc } = angle;
-  const position = getArcPoint(arc, arc.startRadians + arc.sweepRadians / 2);
-  const arcRadius = getDistance(vertex, position);
+/** On the bisector of `angle`. Beside it, a label would seem to measure a part of the angle. */
+export function createAngleAnchor(angle: ScreenAngle, isImportant: boolean): LabelAnchor {
+  const { vertex, arc, arcRadius } = angle;
+  const radians = arc.startRadians + arc.sweepRadians / 2;
+  const bisector = { x: Math.cos(radians), y: Math.sin(radians) };
   return {
-    position,
-    candidateCount: INNER_ANGLE_CANDIDATES.length + (canOverflow ? 2 : 0),
+    position: movePoint(vertex, bisector, arcRadius),
+    candidateCount: ANGLE_EXTRA_DISTANCES.length,
     getCandidate: (index, size) => {
-      const candidate = INNER_ANGLE_CANDIDATES[index];
-      if (!candidate) return getOverflowCandidate(angle, arcRadius, index % 2 === 0, size);
-      const radians = arc.startRadians + candidate.fraction * arc.sweepRadians;
-      const direction = { x: Math.cos(radians), y: Math.sin(radians) };
-      // An off-centre candidate fits between one arm and a line that bisects the angle.
-      const halfWedge =
-        Math.abs(arc.sweepRadians) * Math.min(candidate.fraction, 1 - candidate.fraction);
-      const nearestDistance = arcRadius + ANGLE_GAP + getHalfExtent(size, direction);
+      const nearestDistance = arcRadius + ANGLE_GAP + getHalfExtent(size, bisector);
       const distance =
-        Math.max(nearestDistance, getWedgeDistance(angle, halfWedge, size)) +
-        candidate.extraDistance;
+        Math.max(nearestDistance, getWedgeDistance(angle, size)) +
+        (ANGLE_EXTRA_DISTANCES[index] ?? 0);
       const maxDistance = Math.min(
         MAX_ARM_FRACTION * angle.shorterArmLength,
         MAX_ANGLE_DISTANCE_IN_WIDTHS * Math.max(size.width, arcRadius),
       );
-      const center = movePoint(vertex, direction, distance);
-      const isNearVertex = distance <= Math.max(maxDistance, canOverflow ? nearestDistance : 0);
-      return isNearVertex && isAllowed(center) ? center : null;
+      const isNearVertex = distance <= Math.max(maxDistance, isImportant ? 2 * nearestDistance : 0);
+      return isNearVertex ? movePoint(vertex, bisector, distance) : null;
+    },
+  };
+}
+
+/** Outside either arm of `angle`, next to its arc: for an angle too narrow to hold its label. */
+export function createOuterAngleAnchor(angle: ScreenAngle): LabelAnchor {
+  return {
+    position: angle.vertex,
+    candidateCount: 2,
+    getCandidate: (index, size) => {
+      const arm = index === 0 ? angle.firstDirection : angle.secondDirection;
+      const outwardSign = Math.sign(angle.arc.sweepRadians) * (index === 0 ? -1 : 1);
+      const normal = scalePoint(getPerpendicular(arm), outwardSign);
+      const foot = movePoint(angle.vertex, arm, angle.arcRadius + getHalfExtent(size, arm) / 2);
+      return movePoint(foot, normal, 1.5 * ANGLE_GAP + getHalfExtent(size, normal));
     },
   };
 }
 
 /** The distance from the vertex at which a label clears both arms. */
-function getWedgeDistance(angle: ScreenAngle, halfWedgeRadians: number, size: Size): number {
+function getWedgeDistance(angle: ScreenAngle, size: Size): number {
+  const halfWedgeRadians = Math.abs(angle.arc.sweepRadians) / 2;
   if (halfWedgeRadians >= Math.PI / 2) return 0;
   const clearance = Math.max(
     getHalfExtent(size, getPerpendicular(angle.firstDirection)),
@@ -160,17 +178,11 @@ function getWedgeDistance(angle: ScreenAngle, halfWedgeRadians: number, size: Si
   return (clearance + ANGLE_GAP) / Math.sin(halfWedgeRadians);
 }
 
-function getOverflowCandidate(
-  angle: ScreenAngle,
-  arcRadius: number,
-  isFirstArm: boolean,
-  size: Size,
-): Point {
-  const arm = isFirstArm ? angle.firstDirection : angle.secondDirection;
-  const outwardSign = Math.sign(angle.arc.sweepRadians) * (isFirstArm ? -1 : 1);
-  const normal = scalePoint(getPerpendicular(arm), outwardSign);
-  const foot = movePoint(angle.vertex, arm, arcRadius + getHalfExtent(size, arm) / 2);
-  return movePoint(foot, normal, 1.5 * ANGLE_GAP + getHalfExtent(size, normal));
+/** The normal of a line that points up the screen, or to the right of a vertical line. */
+export function getUpwardNormal(direction: Point): Point {
+  const normal = getPerpendicular(direction);
+  const isUpward = Math.abs(normal.y) < 1e-6 ? normal.x > 0 : normal.y < 0;
+  return isUpward ? normal : scalePoint(normal, -1);
 }
 
 /** How far a rectangle of `size` reaches from its centre along the unit `direction`. */

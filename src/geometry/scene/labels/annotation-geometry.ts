@@ -1,182 +1,117 @@
-import type { AngleAnnotation, Annotation, LengthAnnotation, Point } from '../../figures/figure';
+import { getPointsBounds, mergeBounds } from '../../figures/bounds';
+import type { AngleAnnotation, Annotation, Bounds, Figure, RealPoint } from '../../figures/figure';
+import { toPoint } from '../../figures/real-vector';
 import {
   getDistance,
   getDistanceToSegment,
-  getMidpoint,
-  getPerpendicular,
-  getProjectionParameter,
   normalizeVector,
-  scalePoint,
   subtractPoints,
 } from '../../figures/vector';
-import {
-  EXTENSION_PATTERN,
-  RIGHT_ANGLE_SIZE,
-  createDashedStroke,
-  createDotNode,
-  createRightAngleCommands,
-} from '../marks';
-import { buildOutlineNodes, createArcContour, createSegmentContour, projectArc } from '../outline';
+import { RIGHT_ANGLE_SIZE } from '../marks';
+import { createArcContour, createSegmentContour, projectArc } from '../outline';
 import type { ScreenContour } from '../outline';
 import { FULL_TURN, createCircularArc } from '../path-commands';
-import { isPointInRectangle } from '../rectangle';
-import { getClipRectangle, projectRealPoint } from '../scene-context';
-import type { SceneContext } from '../scene-context';
-import type { SceneNode, Stroke } from '../scene-node';
-import {
-  combineAnchors,
-  createAngleAnchor,
-  createArcAnchor,
-  createPointAnchor,
-  createSegmentAnchor,
-} from './anchors';
-import type { LabelAnchor, ScreenAngle } from './anchors';
-import { getLabelGap, isInsideFigure, isInward } from './label-frame';
+import { projectRealPoint } from '../scene-context';
+import type { ScreenAngle } from './anchors';
 import type { LabelFrame } from './label-frame';
 
-const ANGLE_ARC_RADIUS = 20;
+const ANGLE_ARC_RADIUS = 18;
 /** An angle's mark reaches at most this share of its shorter arm. */
 const MAX_MARK_FRACTION = 0.3;
-const DIMENSION_GAP = 5;
 
 /** The line or arc that `annotation` measures. */
-export function projectAnnotation(annotation: Annotation, context: SceneContext): ScreenContour {
-  const { viewport } = context;
+export function projectAnnotation(annotation: Annotation, frame: LabelFrame): ScreenContour {
   switch (annotation.kind) {
     case 'side':
     case 'dimension':
-      return createSegmentContour(
-        projectRealPoint(viewport, annotation.start),
-        projectRealPoint(viewport, annotation.end),
-      );
+      return projectLine(annotation.start, annotation.end, frame);
     case 'angle':
-      return createArcContour(projectAngle(annotation, context).arc);
+      return createArcContour(projectAngle(annotation, frame).arc);
     case 'arc':
-      return createArcContour(projectArc(viewport, annotation.arc));
+      return createArcContour(projectArc(frame.context.viewport, annotation.arc));
   }
 }
 
-export function projectAngle(annotation: AngleAnnotation, { viewport }: SceneContext): ScreenAngle {
-  const vertex = projectRealPoint(viewport, annotation.vertex);
-  const from = projectRealPoint(viewport, annotation.from);
-  const to = projectRealPoint(viewport, annotation.to);
+export function projectAngle(
+  annotation: AngleAnnotation,
+  { figure, context }: LabelFrame,
+): ScreenAngle {
+  const vertex = projectRealPoint(context.viewport, annotation.vertex);
+  const from = projectRealPoint(context.viewport, annotation.from);
+  const to = projectRealPoint(context.viewport, annotation.to);
   const firstDirection = normalizeVector(subtractPoints(from, vertex));
   const secondDirection = normalizeVector(subtractPoints(to, vertex));
   const startRadians = Math.atan2(firstDirection.y, firstDirection.x);
   const endRadians = Math.atan2(secondDirection.y, secondDirection.x);
   const sweep = (startRadians - endRadians + FULL_TURN) % FULL_TURN;
   const shorterArmLength = Math.min(getDistance(vertex, from), getDistance(vertex, to));
+  const maxSize = MAX_MARK_FRACTION * shorterArmLength;
+  const { strokeWidth } = figure.shape.style;
   // A narrow angle needs a larger arc to be seen, and a wide one looks heavy unless it is smaller.
-  const preferredRadius = ANGLE_ARC_RADIUS * Math.min(1.6, Math.max(0.7, sweep ** -0.4));
-  const radius = Math.min(preferredRadius, MAX_MARK_FRACTION * shorterArmLength);
-  const arc = createCircularArc(vertex, radius, startRadians, -sweep);
-  return { vertex, firstDirection, secondDirection, shorterArmLength, arc };
+  const radiusScale = Math.min(1.6, Math.max(0.7, sweep ** -0.4));
+  const arcRadius = Math.min(maxSize, (ANGLE_ARC_RADIUS + strokeWidth) * radiusScale);
+  return {
+    vertex,
+    firstDirection,
+    secondDirection,
+    shorterArmLength,
+    arc: createCircularArc(vertex, arcRadius, startRadians, -sweep),
+    arcRadius,
+    rightAngleSize: Math.min(maxSize, RIGHT_ANGLE_SIZE + strokeWidth / 2),
+  };
 }
 
-export function getRightAngleSize(angle: ScreenAngle): number {
-  return Math.min(RIGHT_ANGLE_SIZE + 1, MAX_MARK_FRACTION * angle.shorterArmLength);
+/** True for a dimension, and for a central or exterior angle with an arm that is not a side. */
+export function hasOwnLines(annotation: Annotation, figure: Figure): boolean {
+  return annotation.kind === 'angle'
+    ? getOwnArmEnds(annotation, figure).length > 0
+    : annotation.kind === 'dimension';
 }
 
-/** With `isImportant`, an angle's label may sit outside an angle that is too narrow for it. */
-export function createAnnotationAnchor(
-  annotation: Annotation,
-  frame: LabelFrame,
-  isImportant: boolean,
-): LabelAnchor {
-  switch (annotation.kind) {
-    case 'side':
-    case 'dimension':
-      return createLengthAnchor(annotation, frame);
-    case 'arc':
-      return createArcAnchor(
-        projectArc(frame.context.viewport, annotation.arc),
-        getLabelGap(frame),
-      );
-    case 'angle': {
-      // The interior angle of a polygon is labelled inside it, never beyond an opposite side.
-      const isInterior = frame.figure.contours.every(
-        ({ edges, isClosed }) => isClosed && edges.every(({ kind }) => kind === 'line'),
-      );
-      const isAllowed = (center: Point): boolean => !isInterior || isInsideFigure(frame, center);
-      return createAngleAnchor(projectAngle(annotation, frame.context), isAllowed, isImportant);
-    }
-  }
+/** The straight lines of `annotation` that the outline does not draw. */
+export function projectOwnLines(annotation: Annotation, frame: LabelFrame): ScreenContour[] {
+  if (annotation.kind === 'dimension') return [projectAnnotation(annotation, frame)];
+  if (annotation.kind !== 'angle') return [];
+  return getOwnArmEnds(annotation, frame.figure).map((end) =>
+    projectLine(annotation.vertex, end, frame),
+  );
 }
 
-function createLengthAnchor(annotation: LengthAnnotation, frame: LabelFrame): LabelAnchor {
-  const { viewport } = frame.context;
-  const start = projectRealPoint(viewport, annotation.start);
-  const end = projectRealPoint(viewport, annotation.end);
-  const direction = normalizeVector(subtractPoints(end, start));
-  const normal = getUpwardNormal(direction);
-  if (annotation.kind === 'dimension') {
-    return combineAnchors(
-      createSegmentAnchor(start, end, normal, DIMENSION_GAP),
-      createPointAnchor(end, direction, getLabelGap(frame)),
+function getOwnArmEnds({ vertex, from, to }: AngleAnnotation, figure: Figure): RealPoint[] {
+  // Every angle of a polygon from coordinates lies between two of its sides.
+  if (figure.shape.vertices.length > 0) return [];
+  const edges = figure.contours[0]?.edges ?? [];
+  const tolerance = 1e-6 * getDistance(toPoint(vertex), toPoint(from));
+  const isNear = (a: RealPoint, b: RealPoint): boolean =>
+    Math.abs(a.x.float - b.x.float) + Math.abs(a.y.float - b.y.float) <= tolerance;
+  const isSide = (end: RealPoint): boolean =>
+    edges.some(
+      (edge) =>
+        edge.kind === 'line' &&
+        ((isNear(edge.start, vertex) && isNear(edge.end, end)) ||
+          (isNear(edge.end, vertex) && isNear(edge.start, end))),
     );
-  }
-  const outward = isInward(frame, getMidpoint(start, end), normal)
-    ? scalePoint(normal, -1)
-    : normal;
-  return createSegmentAnchor(start, end, outward, getLabelGap(frame));
+  return [from, to].filter((end) => !isSide(end));
 }
 
-/** The normal of a line that points up the screen, or to the right of a vertical line. */
-export function getUpwardNormal(direction: Point): Point {
-  const normal = getPerpendicular(direction);
-  const isUpward = Math.abs(normal.y) < 1e-6 ? normal.x > 0 : normal.y < 0;
-  return isUpward ? normal : scalePoint(normal, -1);
-}
-
-/** Draws what `annotation` measures, with a dimension's centre dot or right-angle mark. */
-export function buildAnnotationNodes(
-  annotation: Annotation,
-  { figure, context }: LabelFrame,
-  stroke: Stroke,
-): SceneNode[] {
-  const clip = getClipRectangle(context);
-  const contour = projectAnnotation(annotation, context);
-  const nodes: SceneNode[] = buildOutlineNodes([contour], { stroke }, clip);
-  if (annotation.kind !== 'dimension') return nodes;
-  nodes.push(...buildFootNodes(annotation, context, stroke));
-  const center = figure.center && projectRealPoint(context.viewport, figure.center);
-  const end = projectRealPoint(context.viewport, annotation.end);
-  const isOnLine = center !== null && getDistanceToSegment(center, contour.start, end) < 0.01;
-  const isRadial =
-    isOnLine && (figure.vertices.length === 0 || getDistance(center, contour.start) < 0.01);
-  if (isRadial && isPointInRectangle(center, clip)) {
-    nodes.push(createDotNode(center, 2.25 + stroke.width / 2, stroke.color));
-  }
-  return nodes;
-}
-
-/** The right-angle mark at the foot of a height, and the extension of its base to that foot. */
-function buildFootNodes(
-  { base, start, end }: LengthAnnotation,
-  context: SceneContext,
-  { color, width }: Stroke,
-): SceneNode[] {
-  if (!base) return [];
+function projectLine(start: RealPoint, end: RealPoint, { context }: LabelFrame): ScreenContour {
   const { viewport } = context;
-  const clip = getClipRectangle(context);
-  const apex = projectRealPoint(viewport, start);
-  const foot = projectRealPoint(viewport, end);
-  const baseStart = projectRealPoint(viewport, base.start);
-  const baseEnd = projectRealPoint(viewport, base.end);
-  const parameter = getProjectionParameter(foot, baseStart, baseEnd);
-  const [nearEnd, farEnd] = parameter < 0.5 + 1e-9 ? [baseStart, baseEnd] : [baseEnd, baseStart];
-  const markWidth = Math.min(width, 1.5);
-  const extensions = parameter < 0 || parameter > 1 ? [createSegmentContour(nearEnd, foot)] : [];
-  const stroke = createDashedStroke(color, markWidth, EXTENSION_PATTERN);
-  const nodes: SceneNode[] = buildOutlineNodes(extensions, { stroke }, clip);
-  if (isPointInRectangle(foot, clip)) {
-    const commands = createRightAngleCommands(
-      foot,
-      normalizeVector(subtractPoints(apex, foot)),
-      normalizeVector(subtractPoints(farEnd, foot)),
-      Math.min(RIGHT_ANGLE_SIZE - 1, MAX_MARK_FRACTION * getDistance(apex, foot)),
-    );
-    nodes.push({ kind: 'path', commands, stroke: { color, width: markWidth } });
-  }
-  return nodes;
+  return createSegmentContour(projectRealPoint(viewport, start), projectRealPoint(viewport, end));
+}
+
+/** Extends `bounds` to the centres and feet that `annotations` draw outside the outline. */
+export function includeAnnotations(bounds: Bounds, annotations: readonly Annotation[]): Bounds {
+  const points = annotations.flatMap((annotation) => {
+    if (annotation.kind === 'angle') return [annotation.vertex, annotation.from, annotation.to];
+    return annotation.kind === 'dimension' ? [annotation.start, annotation.end] : [];
+  });
+  return points.length > 0 ? mergeBounds(bounds, getPointsBounds(points.map(toPoint))) : bounds;
+}
+
+/** True for a side through the point where the figure's outline crosses itself. */
+export function isCrossedSide(annotation: Annotation, { selfIntersection }: Figure): boolean {
+  if (annotation.kind !== 'side' || selfIntersection === null) return false;
+  const start = toPoint(annotation.start);
+  const end = toPoint(annotation.end);
+  return getDistanceToSegment(selfIntersection, start, end) <= 1e-6 * getDistance(start, end);
 }

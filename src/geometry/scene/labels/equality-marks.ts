@@ -12,7 +12,7 @@ import { createRightAngleCommands, createTickCommands } from '../marks';
 import { createCenteredRectangle, isPointInRectangle } from '../rectangle';
 import { getClipRectangle, projectRealPoint } from '../scene-context';
 import type { LabelBox, PathCommand, PathNode, SceneNode } from '../scene-node';
-import { getRightAngleSize, projectAngle } from './annotation-geometry';
+import { isCrossedSide, projectAngle } from './annotation-geometry';
 import type { LabelFrame } from './label-frame';
 import { getMarkStroke } from './value-labels';
 
@@ -25,11 +25,14 @@ export interface EqualityMarks {
 /** In points. Smaller marks, or ticks on shorter sides, would be blots. */
 const MIN_RIGHT_ANGLE_SIZE = 4;
 const MIN_TICKED_LENGTH = 20;
+/** On a polygon with more vertices, ticks would make the outline look like a dial. */
+const MAX_TICKED_VERTEX_COUNT = 12;
 
 const NO_MARKS: EqualityMarks = { nodes: [], labelBoxes: [] };
 
 /** The figure's right-angle marks and equal-side ticks. */
-export function buildEqualityMarks({ figure, context }: LabelFrame): EqualityMarks {
+export function buildEqualityMarks(frame: LabelFrame): EqualityMarks {
+  const { figure, context } = frame;
   const { tickCounts, rightAngleKeys } = getFigureMarks(figure);
   if (tickCounts.size === 0 && rightAngleKeys.size === 0) return NO_MARKS;
   const { id: shapeId, style, labelOverrides } = figure.shape;
@@ -40,8 +43,13 @@ export function buildEqualityMarks({ figure, context }: LabelFrame): EqualityMar
   const labelBoxes: LabelBox[] = [];
   for (const annotation of figure.annotations) {
     const { key } = annotation;
-    const tickCount = tickCounts.get(key);
-    if (annotation.kind === 'side' && tickCount !== undefined) {
+    const tickCount =
+      figure.vertices.length <= MAX_TICKED_VERTEX_COUNT ? tickCounts.get(key) : undefined;
+    if (
+      annotation.kind === 'side' &&
+      tickCount !== undefined &&
+      !isCrossedSide(annotation, figure)
+    ) {
       const start = projectRealPoint(context.viewport, annotation.start);
       const end = projectRealPoint(context.viewport, annotation.end);
       const middle = getMidpoint(start, end);
@@ -52,9 +60,12 @@ export function buildEqualityMarks({ figure, context }: LabelFrame): EqualityMar
     } else if (annotation.kind === 'angle' && rightAngleKeys.has(key)) {
       const override = labelOverrides[key];
       if (override?.isHidden || override?.text !== undefined) continue;
-      const angle = projectAngle(annotation, context);
-      const { vertex, firstDirection, secondDirection } = angle;
-      const size = getRightAngleSize(angle);
+      const {
+        vertex,
+        firstDirection,
+        secondDirection,
+        rightAngleSize: size,
+      } = projectAngle(annotation, frame);
       if (size < MIN_RIGHT_ANGLE_SIZE || !isPointInRectangle(vertex, clip)) continue;
       cornerCommands.push(
         ...createRightAngleCommands(vertex, firstDirection, secondDirection, size),

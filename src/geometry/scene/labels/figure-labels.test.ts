@@ -128,7 +128,9 @@ describe('visibility', () => {
     figure: Figure,
     labelVisibility: SceneContext['labelVisibility'],
   ): string[] =>
-    Object.keys(getLabels(figure, { labelVisibility })).filter((key) => !key.startsWith('vertex'));
+    Object.keys(getLabels(figure, { labelVisibility }))
+      .filter((key) => !key.startsWith('vertex'))
+      .sort();
 
   test('"givens" hides derived values', () => {
     expect(getValueKeys(createSolvedFigure('triangle', SIDES), 'givens')).toEqual([

@@ -5,9 +5,11 @@ import { expandRectangle } from '../rectangle';
 import { getClipRectangle } from '../scene-context';
 import type { SceneContext } from '../scene-context';
 import type { LabelBox, Rectangle, SceneNode } from '../scene-node';
-import { buildAnnotationNodes, projectAnnotation } from './annotation-geometry';
+import { projectOwnLines } from './annotation-geometry';
+import { buildAnnotationNodes } from './annotation-nodes';
 import { buildEqualityMarks } from './equality-marks';
 import { LABEL_REACH, buildLabelNodes, placeLabels } from './label-layout';
+import type { PlacedLabel } from './label-layout';
 import { requestCenterNames, requestExampleNote, requestVertexNames } from './name-labels';
 import { createLineObstacles } from './obstacles';
 import type { LineObstacle } from './obstacles';
@@ -17,6 +19,7 @@ export interface FigureLabels {
   /** Dimension lines and marks, which go under the outline. */
   readonly markNodes: readonly SceneNode[];
   readonly labelNodes: readonly SceneNode[];
+  readonly labels: readonly PlacedLabel[];
   readonly labelBoxes: readonly LabelBox[];
 }
 
@@ -26,7 +29,12 @@ export interface Surroundings {
   readonly labels: readonly Rectangle[];
 }
 
-export const NO_LABELS: FigureLabels = { markNodes: [], labelNodes: [], labelBoxes: [] };
+export const NO_LABELS: FigureLabels = {
+  markNodes: [],
+  labelNodes: [],
+  labels: [],
+  labelBoxes: [],
+};
 
 /** Labels a figure. Where room is short, givens and names are kept, and derived angles go first. */
 export function buildFigureLabels(
@@ -40,7 +48,7 @@ export function buildFigureLabels(
   const marks = buildEqualityMarks(frame);
   const { importantRequests, derivedRequests, dimensions } = requestValueLabels(frame);
   const dimensionLines = createLineObstacles(
-    dimensions.map((annotation) => projectAnnotation(annotation, context)),
+    dimensions.flatMap((annotation) => projectOwnLines(annotation, frame)),
     expandRectangle(getClipRectangle(context), LABEL_REACH),
   );
   const requests = importantRequests.concat(
@@ -72,10 +80,12 @@ export function buildFigureLabels(
     width: 1.25 * style.annotationWidth,
   };
   return {
-    markNodes: marks.nodes.concat(
+    markNodes: body.overlayMarkNodes.concat(
+      marks.nodes,
       dimensions.flatMap((annotation) => buildAnnotationNodes(annotation, frame, stroke)),
     ),
     labelNodes: buildLabelNodes(placedLabels, context),
+    labels: placedLabels,
     labelBoxes: labelBoxes.concat(marks.labelBoxes),
   };
 }

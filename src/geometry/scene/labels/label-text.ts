@@ -3,6 +3,8 @@ import { memoizeByIdentity } from '../../figures/memoize';
 import { getUnitText } from '../../input/units';
 import type { DisplayOptions } from '../../model/display-options';
 import { layoutMath } from '../../notation/layout';
+import type { MathStyle } from '../../notation/layout';
+import { concatenateBoxes } from '../../notation/math-box';
 import type { MathBox } from '../../notation/math-box';
 import { createRow, createSymbol, createText } from '../../notation/math-builders';
 import type { MathNode } from '../../notation/math-node';
@@ -19,6 +21,10 @@ export interface LabelText {
   readonly height: number;
 }
 
+/** STIX Two's letters are smaller than Inter's at the same size. */
+export const SERIF_SCALE = 1.25;
+
+const INLINE_SYMBOL_SCALE = 1.15;
 const MAX_CACHED_LABEL_COUNT = 4000;
 /** Most of a line's descent is empty under digits. */
 const IGNORED_DESCENT_EM = 0.16;
@@ -36,12 +42,23 @@ export function typesetLabel(
   const cacheKey = `${font} ${fontSize} ${content.kind} ${text}`;
   const cachedLabel = cache.get(cacheKey);
   if (cachedLabel) return cachedLabel;
-  const box = layoutMath(content, { font, fontSize, measureText });
+  const box = layoutLabel(content, { font, fontSize, measureText });
   const height = box.ascent + box.descent - IGNORED_DESCENT_EM * fontSize;
   const label = { text, box, width: box.width, height };
   if (cache.size >= MAX_CACHED_LABEL_COUNT) cache.clear();
   cache.set(cacheKey, label);
   return label;
+}
+
+/** Enlarges the serif symbols of a sans-serif label, such as the r of "r = 4", to match its digits. */
+function layoutLabel(content: MathNode, style: MathStyle): MathBox {
+  if (style.font === 'serif' || content.kind !== 'row') return layoutMath(content, style);
+  const symbolStyle = { ...style, fontSize: INLINE_SYMBOL_SCALE * style.fontSize };
+  return concatenateBoxes(
+    content.children.map((child) =>
+      layoutMath(child, child.kind === 'symbol' ? symbolStyle : style),
+    ),
+  );
 }
 
 /** `value` with its unit, after "`symbol` =" when a symbol is given. */

@@ -20,19 +20,18 @@ import type { LabelAnchor } from './anchors';
 import { getLabelGap, isInward } from './label-frame';
 import type { LabelFrame } from './label-frame';
 import type { LabelRequest } from './label-layout';
-import { createNameContent, createTypedContent, typesetLabel } from './label-text';
+import { SERIF_SCALE, createNameContent, createTypedContent, typesetLabel } from './label-text';
 
-/** STIX Two's letters are smaller than Inter's at the same size. */
-export const SERIF_SCALE = 1.25;
-/** On a polygon with many sides, a side shorter than this many label sizes is not labelled. */
-export const MIN_SIDE_LENGTH_EM = 1.6;
 export const MAX_SIMPLE_VERTEX_COUNT = 6;
+/** With more vertices, one is named only between sides of at least this many label sizes. */
+const MIN_SIDE_LENGTH_EM = 1.6;
 
 const UP_RIGHT: Point = { x: Math.SQRT1_2, y: -Math.SQRT1_2 };
 const DOWN_LEFT: Point = { x: -Math.SQRT1_2, y: Math.SQRT1_2 };
 const DOWN: Point = { x: 0, y: 1 };
 const CENTER_GAP = 7;
-const EXAMPLE_NOTE = 'Example: not to scale';
+const HANDLE_CLEARANCE = 3;
+const EXAMPLE_NOTE = 'Example figure';
 const EXAMPLE_NOTE_GAP = 34;
 
 export function requestVertexNames(frame: LabelFrame): LabelRequest[] {
@@ -44,6 +43,7 @@ export function requestVertexNames(frame: LabelFrame): LabelRequest[] {
   );
   const minSideLength =
     positions.length > MAX_SIMPLE_VERTEX_COUNT ? MIN_SIDE_LENGTH_EM * annotationSize : 0;
+  const gap = getLabelGap(frame) + HANDLE_CLEARANCE;
   const requests: LabelRequest[] = [];
   positions.forEach((position, index) => {
     const previous = positions[(index + positions.length - 1) % positions.length] ?? position;
@@ -54,7 +54,12 @@ export function requestVertexNames(frame: LabelFrame): LabelRequest[] {
     const request = requestName(frame, {
       key: `vertex:${index}`,
       content: createNameContent(figure.vertices[index]?.name ?? ''),
-      anchor: createPointAnchor(position, direction, getLabelGap(frame) + 3),
+      anchor: createPointAnchor(
+        position,
+        direction,
+        gap,
+        (turned) => !isInward(frame, position, turned),
+      ),
       color,
       fontSize: SERIF_SCALE * annotationSize,
     });

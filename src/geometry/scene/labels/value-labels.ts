@@ -9,23 +9,27 @@ import { mixColors, resolveColor } from '../colors';
 import { PALETTES } from '../palette';
 import type { ColorScheme } from '../palette';
 import type { SceneNode, Stroke } from '../scene-node';
-import { buildAnnotationNodes, createAnnotationAnchor } from './annotation-geometry';
+import { createAnnotationAnchor } from './annotation-anchors';
+import { hasOwnLines, isCrossedSide } from './annotation-geometry';
+import { buildAnnotationNodes } from './annotation-nodes';
 import type { LabelFrame } from './label-frame';
 import type { LabelRequest } from './label-layout';
-import { createTypedContent, createValueContent, typesetLabel } from './label-text';
+import { SERIF_SCALE, createTypedContent, createValueContent, typesetLabel } from './label-text';
 import type { LabelText } from './label-text';
-import { MAX_SIMPLE_VERTEX_COUNT, MIN_SIDE_LENGTH_EM, SERIF_SCALE } from './name-labels';
+import { MAX_SIMPLE_VERTEX_COUNT } from './name-labels';
 
 export interface ValueLabels {
   /** Givens and labels that the user wrote. */
   readonly importantRequests: readonly LabelRequest[];
   /** Derived lengths, then derived angles. */
   readonly derivedRequests: readonly LabelRequest[];
-  /** The labelled radii, heights and diagonals, which need lines of their own. */
+  /** The labelled radii, heights, diagonals and central angles, which need lines of their own. */
   readonly dimensions: readonly Annotation[];
 }
 
 const ANGLE_SCALE = 0.86;
+/** The length, in label sizes, that a side of a many-sided polygon needs for a value and two names. */
+const MIN_SIDE_LENGTH_EM = 3.8;
 /** How far the colour of marks and derived angles moves towards the paper's. */
 const MUTED_RATIO = 0.3;
 
@@ -53,8 +57,8 @@ export function requestValueLabels(frame: LabelFrame): ValueLabels {
         : typesetTypedText(override.text, frame);
     if (!label) continue;
     labelledKeys.add(key);
-    const request = createRequest(annotation, label, frame, isImportant);
-    if (annotation.kind === 'dimension') dimensions.push(annotation);
+    if (hasOwnLines(annotation, figure)) dimensions.push(annotation);
+    const request = createRequest(annotation, label, frame, isImportant, dimensions);
     if (isImportant) importantRequests.push(request);
     else if (annotation.kind === 'angle') angleRequests.push(request);
     else lengthRequests.push(request);
@@ -62,13 +66,18 @@ export function requestValueLabels(frame: LabelFrame): ValueLabels {
   return { importantRequests, derivedRequests: lengthRequests.concat(angleRequests), dimensions };
 }
 
-/** Among many short sides, a label would not clearly belong to one of them. */
+/** Among many short sides, or where sides cross, a label would not clearly belong to one. */
 function hasRoomForLabel(annotation: Annotation, { figure, context }: LabelFrame): boolean {
-  if (figure.vertices.length <= MAX_SIMPLE_VERTEX_COUNT) return true;
-  if (annotation.kind !== 'side' || annotation.key in figure.shape.givens) return true;
-  const length = getDistance(toPoint(annotation.start), toPoint(annotation.end));
-  const minLength = MIN_SIDE_LENGTH_EM * figure.shape.style.annotationSize;
-  return length * context.viewport.pointsPerUnit >= minLength;
+  const { givens, labelOverrides, style } = figure.shape;
+  if (annotation.key in givens || annotation.key in labelOverrides) return true;
+  if (isCrossedSide(annotation, figure)) return false;
+  if (figure.vertices.length <= MAX_SIMPLE_VERTEX_COUNT || annotation.kind === 'arc') return true;
+  const [start, end] =
+    annotation.kind === 'angle'
+      ? [annotation.vertex, annotation.from]
+      : [annotation.start, annotation.end];
+  const length = getDistance(toPoint(start), toPoint(end)) * context.viewport.pointsPerUnit;
+  return length >= MIN_SIDE_LENGTH_EM * style.annotationSize;
 }
 
 /** Null for an unknown value, and for a right angle, whose mark says it all. */
@@ -116,6 +125,7 @@ function createRequest(
   label: LabelText,
   frame: LabelFrame,
   isImportant: boolean,
+  dimensions: readonly Annotation[],
 ): LabelRequest {
   const { key, kind } = annotation;
   const { style, labelOverrides } = frame.figure.shape;
@@ -129,10 +139,10 @@ function createRequest(
     color: isDerivedAngle
       ? getMutedColor(style, scheme)
       : resolveColor(style.annotationColor, scheme),
-    anchor: createAnnotationAnchor(annotation, frame, isImportant),
+    anchor: createAnnotationAnchor(annotation, frame, isImportant, dimensions),
     fallback: isDerivedAngle ? 'drop' : 'coverLines',
     offset: labelOverrides[key]?.offset,
-    buildMarks: kind === 'angle' ? buildArc : undefined,
+    buildMarks: kind === 'angle' && !hasOwnLines(annotation, frame.figure) ? buildArc : undefined,
   };
 }
 

@@ -1,0 +1,113 @@
+import type { AngleAnnotation, Annotation, LengthAnnotation, Point } from '../../figures/figure';
+import { getFigureMarks } from '../../figures/marks';
+import {
+  getDistanceToSegment,
+  getMidpoint,
+  normalizeVector,
+  scalePoint,
+  subtractPoints,
+} from '../../figures/vector';
+import { projectArc } from '../outline';
+import { projectRealPoint } from '../scene-context';
+import {
+  combineAnchors,
+  createAngleAnchor,
+  createArcAnchor,
+  createOuterAngleAnchor,
+  createPointAnchor,
+  createSegmentAnchor,
+  getUpwardNormal,
+  restrictAnchor,
+} from './anchors';
+import type { LabelAnchor } from './anchors';
+import { hasOwnLines, projectAngle } from './annotation-geometry';
+import { getLabelGap, isInsideFigure, isInward } from './label-frame';
+import type { LabelFrame } from './label-frame';
+
+const DIMENSION_GAP = 5;
+const TICK_CLEARANCE = 2.5;
+/** A label clearly belongs to a line when every other line is this many times as far away. */
+const MIN_DISTANCE_RATIO = 1.7;
+
+/**
+ * Where the label of `annotation` can go. With `isImportant`, it may sit outside an angle that is
+ * too narrow for it. `drawnAnnotations` is read when the label is placed.
+ */
+export function createAnnotationAnchor(
+  annotation: Annotation,
+  frame: LabelFrame,
+  isImportant: boolean,
+  drawnAnnotations: readonly Annotation[],
+): LabelAnchor {
+  switch (annotation.kind) {
+    case 'side':
+      return createSideAnchor(annotation, frame);
+    case 'dimension':
+      return createDimensionAnchor(annotation, frame, drawnAnnotations);
+    case 'angle':
+      return createInteriorAngleAnchor(annotation, frame, isImportant);
+    case 'arc':
+      return createArcAnchor(
+        projectArc(frame.context.viewport, annotation.arc),
+        getLabelGap(frame),
+      );
+  }
+}
+
+function createSideAnchor(annotation: LengthAnnotation, frame: LabelFrame): LabelAnchor {
+  const start = projectRealPoint(frame.context.viewport, annotation.start);
+  const end = projectRealPoint(frame.context.viewport, annotation.end);
+  const normal = getUpwardNormal(normalizeVector(subtractPoints(end, start)));
+  const outward = isInward(frame, getMidpoint(start, end), normal)
+    ? scalePoint(normal, -1)
+    : normal;
+  const hasTicks = getFigureMarks(frame.figure).tickCounts.has(annotation.key);
+  return createSegmentAnchor(
+    start,
+    end,
+    outward,
+    getLabelGap(frame) + (hasTicks ? TICK_CLEARANCE : 0),
+  );
+}
+
+/** Beside the line and away from the other dimensions, then anywhere beside it, then past its end. */
+function createDimensionAnchor(
+  annotation: LengthAnnotation,
+  frame: LabelFrame,
+  drawnAnnotations: readonly Annotation[],
+): LabelAnchor {
+  const { viewport } = frame.context;
+  const start = projectRealPoint(viewport, annotation.start);
+  const end = projectRealPoint(viewport, annotation.end);
+  const direction = normalizeVector(subtractPoints(end, start));
+  const measureDistance = (center: Point, line: LengthAnnotation): number =>
+    getDistanceToSegment(
+      center,
+      projectRealPoint(viewport, line.start),
+      projectRealPoint(viewport, line.end),
+    );
+  const isUnambiguous = (center: Point): boolean =>
+    drawnAnnotations.every(
+      (other) =>
+        other === annotation ||
+        other.kind !== 'dimension' ||
+        measureDistance(center, other) >= MIN_DISTANCE_RATIO * measureDistance(center, annotation),
+    );
+  const sideAnchor = createSegmentAnchor(start, end, getUpwardNormal(direction), DIMENSION_GAP);
+  const endAnchor = createPointAnchor(end, direction, getLabelGap(frame));
+  return [restrictAnchor(sideAnchor, isUnambiguous), sideAnchor, endAnchor].reduce(combineAnchors);
+}
+
+/** An angle between sides is labelled inside the figure, never beyond an opposite side. */
+function createInteriorAngleAnchor(
+  annotation: AngleAnnotation,
+  frame: LabelFrame,
+  isImportant: boolean,
+): LabelAnchor {
+  const angle = projectAngle(annotation, frame);
+  const bisectorAnchor = createAngleAnchor(angle, isImportant);
+  const innerAnchor = hasOwnLines(annotation, frame.figure)
+    ? bisectorAnchor
+    : restrictAnchor(bisectorAnchor, (center) => isInsideFigure(frame, center));
+  return isImportant ? combineAnchors(innerAnchor, createOuterAngleAnchor(angle)) : innerAnchor;
+}
