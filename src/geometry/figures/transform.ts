@@ -1,4 +1,4 @@
-import type { Real } from '../exact/real';
+import { Real } from '../exact/real';
 import { cosDegrees, sinDegrees } from '../exact/trigonometry';
 import { parseStoredValue } from '../input/stored-value';
 import type { ShapeTransform } from '../model/shape';
@@ -26,6 +26,11 @@ const parseTransform = memoizeByIdentity((transform: ShapeTransform): ParsedTran
 export function isIdentityTransform(transform: ShapeTransform): boolean {
   const { translation, rotation } = parseTransform(transform);
   return translation === null && rotation === null && !transform.isReflected;
+}
+
+/** The number of right angles in `degrees`, or null when it is not a whole number. */
+export function countQuarterTurns(degrees: Real): number | null {
+  return degrees.divide(Real.fromInteger(90)).toInteger();
 }
 
 export function toWorldPoint(transform: ShapeTransform, localPoint: RealPoint): RealPoint {

@@ -12,8 +12,15 @@ import type { MathNode } from '../notation/math-node';
 import { measurePolygon } from '../polygons/polygon-measurements';
 import { LazyMeasurement, createUnavailableResult } from '../results/lazy-measurement';
 import type { Measurement } from '../results/measurement';
+import { attachWorldSteps } from '../results/world-steps';
+import { getTriangleSideSymbol } from '../shapes/triangle';
 import { getActiveOverlayKeys } from './availability';
-import { getCornerVertices, getOverlayCornerIndexes, isTriangle } from './figure-triangle';
+import {
+  getCornerVertices,
+  getFigureCorners,
+  getOverlayCornerIndexes,
+  isTriangle,
+} from './figure-triangle';
 import {
   CIRCUMRADIUS_KEYS,
   INRADIUS_KEYS,
@@ -51,9 +58,7 @@ export function measureOverlays(
 ): Measurement[] {
   // A triangle with a straight or merged vertex is listed as a polygon, without triangle results.
   const getOutlineMeasurements = createLazy(() =>
-    isTriangle(figure) && figure.vertices.length > 3
-      ? measurePolygon(getCornerVertices(figure))
-      : measurements,
+    isTriangle(figure) && figure.vertices.length > 3 ? measureCornerTriangle(figure) : measurements,
   );
   return getActiveOverlayKeys(figure)
     .flatMap((key) => measureOverlay(figure, key, getOutlineMeasurements()))
@@ -93,16 +98,17 @@ function measureCevian(
   measurements: readonly Measurement[],
 ): Measurement {
   const { label, letter, title, formula } = CEVIANS[name];
-  const getName = (offset: number): string =>
-    getCyclicItem(getCornerVertices(figure), cornerIndex + offset).name;
-  const getSide = (offset: number): MeasuredInput => [
-    findByKeys(measurements, [`side${getDefaultVertexName((cornerIndex + offset) % 3)}`]),
-    createSymbol(getName(offset + 1) + getName(offset + 2)),
-  ];
+  const names = getCornerVertices(figure).map((vertex) => vertex.name);
+  const vertexName = getCyclicItem(names, cornerIndex);
+  const getSide = (offset: number): MeasuredInput => {
+    const index = (cornerIndex + offset) % 3;
+    const side = findByKeys(measurements, [`side${getDefaultVertexName(index)}`]);
+    return [side, getTriangleSideSymbol(index, names)];
+  };
   const key = getCevianKey(name, cornerIndex);
-  return new LazyMeasurement(key, `${label} from ${getName(0)}`, 'length', () =>
+  return new LazyMeasurement(key, `${label} from ${vertexName}`, 'length', () =>
     deriveLength(
-      { title, symbol: createSymbol(letter, getName(0)), formula },
+      { title, symbol: createSymbol(letter, vertexName), formula },
       { a: getSide(0), b: getSide(1), c: getSide(2) },
     ),
   );
@@ -138,7 +144,7 @@ function measureCircumradius(figure: Figure, measurements: readonly Measurement[
 /** The radius is approximate where the other corners are only within tolerance of the circle. */
 function measureThreePointRadius(figure: Figure): Measurement['result'] {
   const vertices = getCornerVertices(figure);
-  const triangle = measurePolygon(selectSpreadVertices(vertices));
+  const triangle = measureCornerTriangle(figure);
   const result = findByKeys(triangle, CIRCUMRADIUS_KEYS)?.result;
   const circle = findCircumcircle(figure);
   if (figure.isExample || result?.status !== 'known' || !circle) return MISSING_INFORMATION;
@@ -148,6 +154,18 @@ function measureThreePointRadius(figure: Figure): Measurement['result'] {
   if (isExactlyCyclic) return result;
   const value = Real.fromFloat(result.value.toNumber());
   return { ...result, value, getDisplayedValue: () => value, isApproximation: true };
+}
+
+/** Measures the triangle of three corners of `figure`; of a triangle, those are all its corners. */
+function measureCornerTriangle(figure: Figure): readonly Measurement[] {
+  const worldVertices = getCornerVertices(figure);
+  const localVertices = getFigureCorners(figure).map(({ position }, index) => ({
+    name: getCyclicItem(worldVertices, index).name,
+    position,
+  }));
+  return attachWorldSteps(figure, measurePolygon(selectSpreadVertices(localVertices)), () =>
+    measurePolygon(selectSpreadVertices(worldVertices)),
+  );
 }
 
 function deriveLength(

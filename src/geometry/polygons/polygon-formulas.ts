@@ -7,12 +7,13 @@ import {
   createAbsolute,
   createFraction,
   createNumber,
-  createOperator,
   createParentheses,
   createRow,
   createSymbol,
   createText,
+  joinNodes,
 } from '../notation/math-builders';
+import type { MathNode } from '../notation/math-node';
 import type { MeasuredEdge } from './measured-edge';
 
 /** The steps of a polygon with more edges show each edge's term as a number, not its derivation. */
@@ -20,21 +21,18 @@ const MAX_DERIVED_EDGE_COUNT = 12;
 
 const SHOELACE_GENERAL_FORM = createFraction(
   createAbsolute(
-    createRow(
-      createText('Σ'),
-      createParentheses(
-        createRow(
-          createSymbol('x', 'i'),
-          createSymbol('y', 'i+1'),
-          createOperator('−'),
-          createSymbol('x', 'i+1'),
-          createSymbol('y', 'i'),
-        ),
-      ),
-    ),
+    joinNodes([createGeneralTerm('1', '2'), createText('…'), createGeneralTerm('n', '1')], '+'),
   ),
   createNumber('2'),
 );
+
+function createGeneralTerm(first: string, second: string): MathNode {
+  const products = [
+    createRow(createSymbol('x', first), createSymbol('y', second)),
+    createRow(createSymbol('x', second), createSymbol('y', first)),
+  ];
+  return createParentheses(joinNodes(products, '−'));
+}
 
 export function deriveShoelaceArea(edges: readonly MeasuredEdge[]): Variable {
   const isAbridged = edges.length > MAX_DERIVED_EDGE_COUNT;

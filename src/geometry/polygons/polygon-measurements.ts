@@ -4,7 +4,7 @@ import { createLazy, memoizeByIndex } from '../figures/memoize';
 import { getDefaultVertexName } from '../figures/vertex-names';
 import { LazyMeasurement, createUnavailableResult } from '../results/lazy-measurement';
 import type { Measurement } from '../results/measurement';
-import { measureTriangleFromSides } from '../shapes/triangle';
+import { getTriangleSideSymbol, measureTriangleFromSides } from '../shapes/triangle';
 import { getMeasuredEdge } from './measured-edge';
 import type { MeasuredEdge } from './measured-edge';
 import { deriveInteriorAngle, derivePerimeter, deriveShoelaceArea } from './polygon-formulas';
@@ -37,11 +37,12 @@ export function measurePolygon(
     getMeasuredEdge(vertex, getCyclicItem(vertices, index + 1)),
   );
   if (edges.length === 3 && ring.kind === 'simple') {
-    return measureTriangleFromSides(
-      [1, 2, 0].map((index) => getCyclicItem(edges, index).length),
-      vertices.map(({ name }) => name),
-      deriveShoelaceArea(edges),
-    );
+    const names = vertices.map(({ name }) => name);
+    const sides = names.map((_, index) => ({
+      ...getCyclicItem(edges, index + 1).length,
+      symbol: getTriangleSideSymbol(index, names),
+    }));
+    return measureTriangleFromSides(sides, names, deriveShoelaceArea(edges));
   }
   const area = new LazyMeasurement('area', 'Area', 'area', () =>
     ring.kind === 'selfIntersecting' ? UNDEFINED_AREA : deriveShoelaceArea(edges),

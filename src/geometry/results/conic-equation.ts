@@ -1,5 +1,6 @@
 import { Real } from '../exact/real';
 import type { ArcEdge, EllipseEdge, Figure } from '../figures/figure';
+import { countQuarterTurns } from '../figures/transform';
 import {
   createFraction,
   createNumber,
@@ -11,8 +12,6 @@ import type { MathNode } from '../notation/math-node';
 import type { Equation } from './composite-rows';
 import { appendSignedTerm } from './equation-terms';
 import type { ValueFormatter } from './value-format';
-
-const QUARTER_TURN_DEGREES = Real.fromInteger(90);
 
 /** The equation of a circle, or of an ellipse whose axes are parallel to the coordinate axes. */
 export function findConicEquation({ contours, isExample }: Figure): Equation | null {
@@ -38,7 +37,7 @@ function createCircleEquation({ center, radius }: ArcEdge): Equation {
 
 function createEllipseEquation(ellipse: EllipseEdge): Equation | null {
   const { center, semiAxisX, semiAxisY, rotationDegrees } = ellipse;
-  const quarterTurnCount = rotationDegrees.divide(QUARTER_TURN_DEGREES).toInteger();
+  const quarterTurnCount = countQuarterTurns(rotationDegrees);
   if (quarterTurnCount === null) return null;
   const semiAxes =
     quarterTurnCount % 2 === 0 ? { x: semiAxisX, y: semiAxisY } : { x: semiAxisY, y: semiAxisX };

@@ -156,6 +156,11 @@ describe('overlay rows', () => {
     expect(getResultTexts(figure)).toMatchObject({ inradius: '4', circumradius: '4√2' });
   });
 
+  test('a rotation keeps a circumradius exact', () => {
+    const fields = { overlays: OVERLAY_KEYS, transform: createTransform('1', '2', '37') };
+    expect(getResultTexts(createPolygonFigure('0,0 4,0 4,3 0,3', fields)).circumradius).toBe('5/2');
+  });
+
   test('the circumradius of a nearly cyclic polygon is approximate', () => {
     const figure = createPolygonFigure('0,0 4,0 4,3 0,3.000001', { overlays: ['circumcircle'] });
     expect(getResultTexts(figure).circumradius).toBe('≈ 5/2');

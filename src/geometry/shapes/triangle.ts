@@ -7,6 +7,7 @@ import { propagateGivens } from '../formulas/propagation';
 import type { GetValue, ShapeParameters } from '../formulas/shape-parameters';
 import { createSymbolFormatter } from '../formulas/symbols';
 import type { Variable } from '../formulas/variable';
+import type { MathNode } from '../notation/math-node';
 import type { Measurement } from '../results/measurement';
 import { createPolygonOutline } from './outline';
 import type { Outline } from './outline';
@@ -87,6 +88,11 @@ export function annotateTriangleDimensions(
   return placeTriangleDimensions(points).map((placement) =>
     createAnnotation({ parameters, labeledKeys: [] }, getSymbolNode, placement),
   );
+}
+
+/** The symbol of the side opposite the vertex at `index`. */
+export function getTriangleSideSymbol(index: number, vertexNames: readonly string[]): MathNode {
+  return createSymbolFormatter(parameters, vertexNames)('abc'.charAt(index));
 }
 
 /** With other vertex names than A, B and C, a side is named by its ends. */
