@@ -1,6 +1,6 @@
 import type { LucideIcon } from 'lucide-react-native';
 import type { ReactElement } from 'react';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { useEditor } from '../canvas/editor-context';
 import { AppText } from '../ui/app-text';
@@ -8,6 +8,9 @@ import { Icon } from '../ui/icon';
 import { SPACING } from '../ui/tokens';
 import { Touchable } from '../ui/touchable';
 import { FloatingCard } from './floating-card';
+
+/** Below this window width, six actions fit only without their padding. */
+const MIN_PADDED_WINDOW_WIDTH = 340;
 
 export interface BarAction {
   readonly label: string;
@@ -25,6 +28,7 @@ interface ActionBarProps {
 /** Floating actions. During a drag the bar is invisible but keeps its space. */
 export function ActionBar({ label, actions }: ActionBarProps): ReactElement {
   const isDragging = useEditor((state) => state.drag !== null);
+  const isNarrow = useWindowDimensions().width < MIN_PADDED_WINDOW_WIDTH;
   return (
     <View style={[styles.area, isDragging && styles.hidden]}>
       <FloatingCard role="toolbar" aria-label={label} style={styles.card}>
@@ -34,7 +38,7 @@ export function ActionBar({ label, actions }: ActionBarProps): ReactElement {
               key={action.label}
               label={action.label}
               onPress={action.onPress}
-              style={styles.action}
+              style={[styles.action, isNarrow && styles.narrowAction]}
             >
               <Icon icon={action.icon} size={20} color={action.isDestructive ? 'danger' : 'text'} />
               <AppText variant="small" color={action.isDestructive ? 'danger' : 'textMuted'}>
@@ -60,4 +64,5 @@ const styles = StyleSheet.create({
   card: { flexShrink: 1 },
   content: { paddingHorizontal: 2 },
   action: { alignItems: 'center', gap: 2, paddingHorizontal: 6, paddingVertical: 6 },
+  narrowAction: { paddingHorizontal: 3 },
 });

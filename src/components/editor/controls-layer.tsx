@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useEditor } from '../canvas/editor-context';
@@ -15,10 +15,13 @@ import { SelectionBar } from './selection-bar';
 import { useVisibleAreaLayout } from './use-visible-area-layout';
 import { ViewControls } from './view-controls';
 
+const MIN_HINT_WINDOW_HEIGHT = 480;
+
 /** Everything that floats over the canvas. Touches between the controls reach the canvas. */
 export function ControlsLayer(dockProps: PanelDockProps): ReactElement {
   const isWide = useIsWideLayout();
   const safeArea = useSafeAreaInsets();
+  const hasRoomForHints = useWindowDimensions().height >= MIN_HINT_WINDOW_HEIGHT;
   const handleVisibleAreaLayout = useVisibleAreaLayout();
   const isToolOpen = useEditor((state) => state.panel !== 'results');
   const hasSelection = useEditor((state) => state.selectedShapeId !== null);
@@ -34,13 +37,15 @@ export function ControlsLayer(dockProps: PanelDockProps): ReactElement {
     <View style={[styles.fill, isWide && styles.row]}>
       <View style={[styles.fill, isWide && wideInsets]}>
         <ViewControls />
+        <View style={styles.messages}>
+          <SaveErrorBanner />
+          {isIdle && !isEmpty && hasRoomForHints && <GestureHint />}
+        </View>
         <View onLayout={handleVisibleAreaLayout} style={styles.fill}>
           {isIdle && isEmpty && <EmptyCanvasCard />}
-          <View style={styles.messageArea}>
+          <View style={styles.noticeArea}>
             <View style={styles.messages}>
-              <SaveErrorBanner />
               <NoticeBanner />
-              {isIdle && !isEmpty && <GestureHint />}
             </View>
           </View>
         </View>
@@ -54,18 +59,13 @@ export function ControlsLayer(dockProps: PanelDockProps): ReactElement {
 const styles = StyleSheet.create({
   fill: { flex: 1, pointerEvents: 'box-none' },
   row: { flexDirection: 'row' },
-  messageArea: {
-    position: 'absolute',
-    top: SPACING.sm,
-    left: SPACING.md,
-    right: SPACING.md,
-    alignItems: 'center',
-    pointerEvents: 'box-none',
-  },
+  noticeArea: { position: 'absolute', width: '100%', pointerEvents: 'box-none' },
   messages: {
+    alignSelf: 'center',
     width: '100%',
     maxWidth: MAX_CONTENT_WIDTH,
-    gap: SPACING.sm,
+    gap: SPACING.xs,
+    paddingHorizontal: SPACING.md,
     pointerEvents: 'box-none',
   },
 });

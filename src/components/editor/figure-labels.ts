@@ -1,5 +1,5 @@
 import type { Figure } from '../../geometry/figures/figure';
-import { findMeasurement } from '../../geometry/results/figure-measurements';
+import { findMeasurement, getFigureMeasurements } from '../../geometry/results/figure-measurements';
 
 const VERTEX_KEY_PREFIX = 'vertex:';
 
@@ -23,11 +23,16 @@ export function describeLabel(figure: Figure, key: string): FigureLabel {
 /** The keys of the figure's labels, hidden ones included: measurements first, then vertices. */
 export function getLabelKeys(figure: Figure): readonly string[] {
   const { givens, labelOverrides } = figure.shape;
-  const measurementKeys = figure.annotations
-    .filter(({ key, isPrimary }) => isPrimary || key in givens || key in labelOverrides)
-    .map(({ key }) => key);
+  const annotationKeys = new Set(
+    figure.annotations
+      .filter(({ key, isPrimary }) => isPrimary || key in givens || key in labelOverrides)
+      .map(({ key }) => key),
+  );
+  const measurementKeys = getFigureMeasurements(figure)
+    .map(({ key }) => key)
+    .filter((key) => annotationKeys.has(key));
   const vertexKeys = figure.vertices.map((_, index) => `${VERTEX_KEY_PREFIX}${index}`);
-  return [...new Set([...measurementKeys, ...vertexKeys])];
+  return [...measurementKeys, ...vertexKeys];
 }
 
 /** The name of the edge that starts at vertex `index`, such as "Side AB". */

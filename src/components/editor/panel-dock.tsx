@@ -22,7 +22,7 @@ const TOOL_PANELS: Readonly<Record<Exclude<PanelName, 'results'>, ComponentType>
   combine: CombinePanel,
 };
 
-const SIDE_PANEL_WIDTH = { min: 300, max: 380, windowFraction: 0.4 };
+const SIDE_PANEL_WIDTH = { min: 256, max: 380, windowFraction: 0.4 };
 
 export interface PanelDockProps {
   readonly isToolbarCovered: boolean;

@@ -3,7 +3,7 @@ import Scan from 'lucide-react-native/icons/scan';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
-import { getActiveMode, getDisplayedView } from '../../store/editor/selectors';
+import { getActiveMode, getDisplayedView, getSelectedShape } from '../../store/editor/selectors';
 import { setMode } from '../../store/editor/shape-actions';
 import { fitView, resetView } from '../../store/editor/view-actions';
 import { useEditor, useEditorStore } from '../canvas/editor-context';
@@ -27,16 +27,19 @@ export function ViewControls(): ReactElement {
   const styles = useStyles();
   const store = useEditorStore();
   const mode = useEditor(getActiveMode);
+  const hasModes = useEditor((state) => getSelectedShape(state)?.type !== 'region');
   const isEmpty = useEditor((state) => state.drawing.shapes.length === 0);
   return (
     <View style={styles.row}>
-      <SegmentedControl
-        label="Mode"
-        options={MODE_OPTIONS}
-        value={mode}
-        onChange={(value) => setMode(store, value)}
-        style={styles.modeToggle}
-      />
+      {hasModes && (
+        <SegmentedControl
+          label="Mode"
+          options={MODE_OPTIONS}
+          value={mode}
+          onChange={(value) => setMode(store, value)}
+          style={styles.modeToggle}
+        />
+      )}
       <FloatingCard style={styles.card}>
         <SnapToggle />
         <IconButton
@@ -92,15 +95,13 @@ const useStyles = createThemedStyles((colors) => ({
     flexDirection: 'row',
     flexWrap: 'wrap',
     alignItems: 'center',
-    justifyContent: 'space-between',
     gap: SPACING.xs,
-    paddingTop: SPACING.sm,
-    paddingHorizontal: SPACING.md,
+    padding: SPACING.sm,
     pointerEvents: 'box-none',
   },
   modeToggle: { boxShadow: SHADOWS.floating },
-  card: { flexDirection: 'row' },
+  card: { flexDirection: 'row', marginLeft: 'auto' },
   snapIndicator: { alignSelf: 'center', padding: SPACING.sm, borderRadius: 10 },
   activeSnapIndicator: { backgroundColor: colors.accentMuted },
-  zoomButton: { alignItems: 'center', minWidth: 50, paddingRight: SPACING.sm },
+  zoomButton: { alignItems: 'center', minWidth: 46, paddingRight: SPACING.sm },
 }));

@@ -43,6 +43,7 @@ export function ColorPage({ colorKey, onClose }: ColorPageProps): ReactElement {
     <ToolPanel
       title={COLOR_LABELS[colorKey]}
       headerControls={<Chip label={displayedColor} onPress={() => setIsTyping(true)} />}
+      hasDoneButton
       onClose={onClose}
     >
       <PanelBody>

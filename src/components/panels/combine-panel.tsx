@@ -14,10 +14,9 @@ export function CombinePanel(): ReactElement {
   const [firstPart] = parts;
   const canAddParts = firstPart !== undefined && getPartRefusal(firstPart.figure) === null;
   return (
-    <ToolPanel title="Combine">
+    <ToolPanel title="Combine" hasDoneButton={parts.length > 1}>
       <PanelBody>
         <CombineStatus parts={parts} />
-        {canAddParts && <CombineSetups parts={parts} />}
         {parts.length > 1 && (
           <List>
             {parts.map((part, index) => (
@@ -25,6 +24,7 @@ export function CombinePanel(): ReactElement {
             ))}
           </List>
         )}
+        {canAddParts && <CombineSetups parts={parts} />}
       </PanelBody>
     </ToolPanel>
   );

@@ -8,7 +8,9 @@ import { useState } from 'react';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { getAnchor } from '../../geometry/editing/typed-transform';
 import { getFigureTitle } from '../../geometry/figures/figure-title';
+import { areRealPointsEqual } from '../../geometry/figures/real-vector';
 import {
   moveRegionPart,
   setPartOperation,
@@ -25,6 +27,7 @@ import { IconButton } from '../ui/icon-button';
 import type { ActionRowProps } from '../ui/list';
 import { SegmentedControl } from '../ui/segmented-control';
 import { SPACING } from '../ui/tokens';
+import { RowOption } from './row-option';
 import type { PartFigure } from './use-part-figures';
 
 const OPERATION_OPTIONS = [
@@ -40,10 +43,12 @@ interface PartProps {
 }
 
 export function CombinePartRow(props: PartProps): ReactElement {
-  const { part, index } = props;
+  const { part, index, parts } = props;
   const store = useEditorStore();
   const [isMenuOpen, setIsMenuOpen] = useState(false);
   const title = getFigureTitle(part.figure);
+  const firstFigure = (parts[0] ?? part).figure;
+  const isCentered = areRealPointsEqual(getAnchor(part.figure), getAnchor(firstFigure));
   return (
     <View style={styles.part}>
       <View style={styles.row}>
@@ -52,6 +57,14 @@ export function CombinePartRow(props: PartProps): ReactElement {
           {index === 0 && <AppText color="textMuted">Start with </AppText>}
           {title}
         </AppText>
+        {!isCentered && (
+          <RowOption
+            label={`Centre ${title} on ${getFigureTitle(firstFigure)}`}
+            text="Centre"
+            icon={LocateFixed}
+            onPress={() => centerShapeOn(store, part.figure.shape.id, firstFigure.shape.id)}
+          />
+        )}
         <IconButton
           icon={Ellipsis}
           color="textMuted"
@@ -82,13 +95,7 @@ function PartMenu({
 }: PartProps & { readonly onClose: () => void }): ReactElement {
   const store = useEditorStore();
   const shapeId = part.figure.shape.id;
-  const centeringActions = parts.slice(0, index === 0 ? 0 : 1).map(({ figure }) => ({
-    label: `Centre on ${getFigureTitle(figure)}`,
-    icon: LocateFixed,
-    onPress: () => centerShapeOn(store, shapeId, figure.shape.id),
-  }));
   const actions: ActionRowProps[] = [
-    ...centeringActions,
     {
       label: 'Move up',
       icon: ArrowUp,

@@ -1,14 +1,13 @@
 import Circle from 'lucide-react-native/icons/circle';
 import CircleDot from 'lucide-react-native/icons/circle-dot';
 import List from 'lucide-react-native/icons/list';
-import LocateFixed from 'lucide-react-native/icons/locate-fixed';
 import Plus from 'lucide-react-native/icons/plus';
 import Rainbow from 'lucide-react-native/icons/rainbow';
 import { useState } from 'react';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { addCircleOf, centerShapeOn } from '../../store/editor/setup-actions';
+import { addCircleOf } from '../../store/editor/setup-actions';
 import { useEditor, useEditorStore } from '../canvas/editor-context';
 import { useOpenSheetRoute } from '../editor/use-open-sheet-route';
 import { Chip } from '../ui/chip';
@@ -27,19 +26,10 @@ export function CombineSetups({ parts }: { readonly parts: readonly PartFigure[]
   );
   const [openSheet, setOpenSheet] = useState<'parts' | 'semicircle' | null>(null);
   const closeSheet = (): void => setOpenSheet(null);
-  const { incircle, circumcircle, semicircle, centering } = findSetupOffers(
-    parts.map(({ figure }) => figure),
-  );
+  const { incircle, circumcircle, semicircle } = findSetupOffers(parts.map(({ figure }) => figure));
 
   return (
     <View style={styles.chips}>
-      {centering && (
-        <Chip
-          label="Centre the last part"
-          icon={LocateFixed}
-          onPress={() => centerShapeOn(store, centering.shapeId, centering.targetShapeId)}
-        />
-      )}
       {hasOtherShapes && (
         <Chip label="From a list" icon={List} onPress={() => setOpenSheet('parts')} />
       )}

@@ -4,24 +4,29 @@ import { useState } from 'react';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { parseStoredPoint } from '../../geometry/figures/real-vector';
+import { formatPoint } from '../../geometry/results/value-format';
 import {
   addDrawPoint,
   cancelDrawing,
   finishDrawing,
   removeLastDrawPoint,
 } from '../../store/editor/draw-actions';
-import { useEditor, useEditorStore } from '../canvas/editor-context';
+import { useDisplayOptions, useEditor, useEditorStore } from '../canvas/editor-context';
 import { PointSheet } from '../forms/value-sheet';
+import { MathView } from '../math/math-view';
 import { AppText } from '../ui/app-text';
 import { Button } from '../ui/button';
 import { ButtonRow } from '../ui/button-row';
 import { IconButton } from '../ui/icon-button';
+import { ControlRow, List } from '../ui/list';
 import { useAnnouncement } from '../ui/use-announcement';
+import { useIsWideLayout } from '../ui/use-is-wide-layout';
 import { PanelBody, ToolPanel } from './tool-panel';
 
 /** The texts after zero, one and two points. */
 const FIRST_STAGES = [
-  { instruction: 'Tap the canvas to place the first corner.', finishLabel: 'Finish' },
+  { instruction: 'Tap where the first corner goes.', finishLabel: 'Finish' },
   { instruction: 'Tap the next corner, or finish here.', finishLabel: 'Finish point' },
   { instruction: 'Tap the next corner, or finish here.', finishLabel: 'Finish line' },
 ];
@@ -30,9 +35,12 @@ const POLYGON_STAGE = {
   finishLabel: 'Finish shape',
 };
 
+const MAX_LISTED_POINT_COUNT = 12;
+
 export function DrawPanel(): ReactElement {
   const store = useEditorStore();
   const pointCount = useEditor((state) => state.drawPoints.length);
+  const isWide = useIsWideLayout();
   const [isTyping, setIsTyping] = useState(false);
   const { instruction, finishLabel } = FIRST_STAGES[pointCount] ?? POLYGON_STAGE;
   useAnnouncement(instruction);
@@ -61,6 +69,7 @@ export function DrawPanel(): ReactElement {
             onPress={() => finishDrawing(store)}
           />
         </ButtonRow>
+        {isWide && <DrawnPointList />}
       </PanelBody>
       {isTyping && (
         <PointSheet
@@ -70,6 +79,22 @@ export function DrawPanel(): ReactElement {
         />
       )}
     </ToolPanel>
+  );
+}
+
+/** The coordinates of the most recent points. */
+function DrawnPointList(): ReactElement {
+  const options = useDisplayOptions();
+  const points = useEditor((state) => state.drawPoints);
+  const firstIndex = Math.max(0, points.length - MAX_LISTED_POINT_COUNT);
+  return (
+    <List>
+      {points.slice(firstIndex).map((point, offset) => (
+        <ControlRow key={firstIndex + offset} label={`Point ${firstIndex + offset + 1}`}>
+          <MathView node={formatPoint(parseStoredPoint(point), options)} fontSize={19} />
+        </ControlRow>
+      ))}
+    </List>
   );
 }
 

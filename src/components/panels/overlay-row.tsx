@@ -1,5 +1,6 @@
 import Check from 'lucide-react-native/icons/check';
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
+import ChevronUp from 'lucide-react-native/icons/chevron-up';
 import Plus from 'lucide-react-native/icons/plus';
 import { useState } from 'react';
 import type { ReactElement } from 'react';
@@ -21,6 +22,7 @@ import { Icon } from '../ui/icon';
 import { createThemedStyles } from '../ui/theme';
 import { SPACING } from '../ui/tokens';
 import { Touchable } from '../ui/touchable';
+import { RowOption } from './row-option';
 
 interface OverlayRowProps {
   readonly figure: Figure;
@@ -74,29 +76,21 @@ export function OverlayRow({ figure, overlayKey }: OverlayRowProps): ReactElemen
           </View>
         </Touchable>
         {targets.length > 0 && (
-          <Touchable
+          <RowOption
             label={`${label} shown: ${targetLabel}`}
+            text={targetLabel}
+            icon={isTargetListOpen ? ChevronUp : ChevronDown}
             aria-expanded={isTargetListOpen}
             onPress={() => setIsTargetListOpen(!isTargetListOpen)}
-            style={styles.option}
-          >
-            <AppText variant="captionMedium" color="accent">
-              {targetLabel}
-            </AppText>
-            <Icon icon={ChevronDown} color="accent" size={16} />
-          </Touchable>
+          />
         )}
         {isChecked && isCircle && getAvailableSetups(figure)[overlayKey] && (
-          <Touchable
+          <RowOption
             label={`Add the ${overlayKey} as a shape`}
+            text="Add as shape"
+            icon={Plus}
             onPress={() => addCircleOf(store, figure.shape.id, overlayKey)}
-            style={styles.option}
-          >
-            <Icon icon={Plus} color="accent" size={16} />
-            <AppText variant="captionMedium" color="accent">
-              Add as shape
-            </AppText>
-          </Touchable>
+          />
         )}
       </View>
       {isTargetListOpen && targets.length > 0 && (
@@ -136,12 +130,6 @@ const useStyles = createThemedStyles((colors) => ({
     alignItems: 'center',
     justifyContent: 'space-between',
     columnGap: SPACING.md,
-  },
-  option: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    justifyContent: 'flex-end',
-    gap: SPACING.xs,
   },
   targets: {
     flexDirection: 'row',

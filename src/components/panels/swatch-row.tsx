@@ -1,5 +1,5 @@
 import type { ReactElement, ReactNode } from 'react';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import Svg, { Circle } from 'react-native-svg';
 
 import { resolveColor, SWATCHES } from '../../geometry/scene/colors';
@@ -10,10 +10,13 @@ import { AppText } from '../ui/app-text';
 import { useThemeScheme } from '../ui/theme';
 import { MIN_TOUCH_SIZE, SPACING } from '../ui/tokens';
 import { Touchable } from '../ui/touchable';
+import { useLayoutWidth } from '../ui/use-layout-width';
 import { COLOR_LABELS, createColorPatch, getStyleColor } from './style-colors';
 import type { ColorKey } from './style-colors';
 
 const SWATCH_SIZE = 34;
+const SINGLE_ROW_WIDTH = (SWATCHES.length + 1) * MIN_TOUCH_SIZE;
+const WRAPPED_COLUMN_COUNT = 4;
 const WHEEL_SWATCHES = SWATCHES.slice(1);
 
 interface SwatchRowProps {
@@ -28,6 +31,11 @@ export function SwatchRow({ colorKey, onOpenCustomColor }: SwatchRowProps): Reac
   const selectedColor = useEditor((state) => getStyleColor(getActiveStyle(state), colorKey));
   const isCustom = !SWATCHES.some(({ color }) => color === selectedColor);
   const ringColor = resolveColor(selectedColor, scheme);
+  const [width, handleLayout] = useLayoutWidth(SINGLE_ROW_WIDTH);
+  const isWrapped = width < SINGLE_ROW_WIDTH;
+  const wrappedGap = Math.floor(
+    (width - WRAPPED_COLUMN_COUNT * MIN_TOUCH_SIZE) / WRAPPED_COLUMN_COUNT,
+  );
 
   function selectColor(color: string): void {
     setStyle(store, createColorPatch(getActiveStyle(store.getState()), colorKey, color));
@@ -40,12 +48,7 @@ export function SwatchRow({ colorKey, onOpenCustomColor }: SwatchRowProps): Reac
           {COLOR_LABELS[colorKey]}
         </AppText>
       )}
-      <ScrollView
-        horizontal
-        bounces={false}
-        style={styles.row}
-        contentContainerStyle={styles.rowContent}
-      >
+      <View onLayout={handleLayout} style={[styles.row, isWrapped && { columnGap: wrappedGap }]}>
         {SWATCHES.map(({ name, color }) => (
           <SwatchButton
             key={color}
@@ -65,7 +68,7 @@ export function SwatchRow({ colorKey, onOpenCustomColor }: SwatchRowProps): Reac
             <ColorWheel centerColor={isCustom ? ringColor : 'none'} />
           </SwatchButton>
         )}
-      </ScrollView>
+      </View>
     </View>
   );
 }
@@ -118,8 +121,13 @@ function ColorWheel({ centerColor }: { readonly centerColor: string }): ReactEle
 
 const styles = StyleSheet.create({
   heading: { marginVertical: SPACING.xs },
-  row: { marginHorizontal: -SPACING.screen, marginBottom: SPACING.sm },
-  rowContent: { flexGrow: 1, justifyContent: 'space-between', paddingHorizontal: SPACING.lg },
+  row: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'space-between',
+    marginHorizontal: -SPACING.sm,
+    marginBottom: SPACING.sm,
+  },
   button: {
     alignItems: 'center',
     width: MIN_TOUCH_SIZE,

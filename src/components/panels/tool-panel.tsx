@@ -10,6 +10,7 @@ import { SPACING } from '../ui/tokens';
 interface ToolPanelProps {
   readonly title: string;
   readonly headerControls?: ReactNode;
+  readonly hasDoneButton?: boolean;
   /** Replaces the default, which closes the panel. */
   readonly onClose?: () => void;
   readonly children: ReactNode;
@@ -19,6 +20,7 @@ interface ToolPanelProps {
 export function ToolPanel({
   title,
   headerControls,
+  hasDoneButton,
   onClose,
   children,
 }: ToolPanelProps): ReactElement {
@@ -28,7 +30,7 @@ export function ToolPanel({
     <Panel
       onDragDown={close}
       header={
-        <TitleBar title={title} onClose={close}>
+        <TitleBar title={title} hasDoneButton={hasDoneButton} onClose={close}>
           {headerControls}
         </TitleBar>
       }

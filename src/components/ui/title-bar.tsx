@@ -3,6 +3,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { AppText } from './app-text';
+import { Button } from './button';
 import { IconButton } from './icon-button';
 import { createThemedStyles } from './theme';
 import { SPACING } from './tokens';
@@ -14,12 +15,14 @@ export function Grabber(): ReactElement {
 interface TitleBarProps {
   readonly title: string;
   readonly onClose: () => void;
+  /** Shows "Done" in place of the cross, where a cross would suggest that changes are discarded. */
+  readonly hasDoneButton?: boolean;
   /** Controls between the title and the close button. */
   readonly children?: ReactNode;
 }
 
 /** The header of a sheet or panel. */
-export function TitleBar({ title, onClose, children }: TitleBarProps): ReactElement {
+export function TitleBar({ title, onClose, hasDoneButton, children }: TitleBarProps): ReactElement {
   const styles = useStyles();
   return (
     <View style={styles.bar}>
@@ -27,7 +30,11 @@ export function TitleBar({ title, onClose, children }: TitleBarProps): ReactElem
         {title}
       </AppText>
       {children}
-      <IconButton icon={X} color="textMuted" label="Close" onPress={onClose} />
+      {hasDoneButton ? (
+        <Button label="Done" variant="plain" isCompact onPress={onClose} />
+      ) : (
+        <IconButton icon={X} color="textMuted" label="Close" onPress={onClose} />
+      )}
     </View>
   );
 }
