@@ -3,7 +3,12 @@ import { getCyclicItem } from '../figures/cyclic-list';
 import type { Edge, EllipseEdge } from '../figures/figure';
 import { toPoint } from '../figures/real-vector';
 import { getEllipseRelation, isEllipseInsidePart, listEdgeLoops } from './ellipse-relation';
-import { getFragmentMidpoint, splitIntoFragments, type Fragment } from './fragments';
+import {
+  getFragmentMidpoint,
+  splitIntoFragments,
+  type CutFragment,
+  type Fragment,
+} from './fragments';
 import { JunctionSet, appendToGroup } from './junctions';
 import { isPointInsideLoops } from './part-containment';
 import { getSweepSign, type PartOutline } from './part-outline';
@@ -115,22 +120,22 @@ interface ClassificationContext {
   readonly fragmentsByEnds: ReadonlyMap<number, readonly Fragment[]>;
 }
 
-/** A loop can enter or leave a part only at a junction with it, so it is tested only there. */
+/** A loop can enter or leave a part only at a junction with it, so it is tested only there, and not at a plain crossing. */
 function classifyLoop(
-  loop: readonly Fragment[],
+  loop: readonly CutFragment[],
   ellipseMask: number,
   context: ClassificationContext,
 ): ClassifiedFragment[] {
   const classifiedFragments: ClassifiedFragment[] = [];
   let insideMask = 0;
   loop.forEach((fragment, index) => {
-    const { source, start, end } = fragment;
+    const { source, start, end, crossedMask } = fragment;
     const owners = findOwners(fragment, context);
     const ownerMask = owners.leftMask | owners.rightMask;
-    const changedMask = index === 0 ? ~0 : start.partMask;
+    const testedMask = index === 0 ? ~0 : start.partMask & ~crossedMask;
     insideMask =
-      (insideMask & ~changedMask) |
-      findContainingParts(fragment, changedMask & ~ownerMask, context);
+      ((insideMask ^ crossedMask) & ~testedMask) |
+      findContainingParts(fragment, testedMask & ~ownerMask, context);
     if (hasEarlierPart(ownerMask, source.partIndex)) return;
     const coverMask = insideMask | ellipseMask;
     classifiedFragments.push({

@@ -79,6 +79,7 @@ function isContinuation(a: DirectedFragment, b: DirectedFragment, junctions: Jun
   if (a.source.curve.kind === 'arc' && b.source.curve.kind === 'arc') {
     return junctions.areOnSameCircle(a.source.curve, b.source.curve);
   }
+  if (a.source.partIndex === b.source.partIndex) return false;
   return getOrientation(a.start.position, a.end.position, b.end.position) === 0;
 }
 

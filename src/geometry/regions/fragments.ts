@@ -1,6 +1,7 @@
 import { expandBounds } from '../figures/bounds';
 import { getCyclicItem } from '../figures/cyclic-list';
-import type { Bounds, RealPoint } from '../figures/figure';
+import type { Bounds, Point, RealPoint } from '../figures/figure';
+import { toFloatEdge, type FloatEdge } from '../figures/float-edge';
 import {
   addRealPoints,
   getOrientation,
@@ -10,8 +11,15 @@ import {
   subtractRealPoints,
   toPoint,
 } from '../figures/real-vector';
-import { getLength } from '../figures/vector';
-import { findContactPoints } from './intersections';
+import {
+  RADIANS_PER_DEGREE,
+  getDirectionDegrees,
+  getDistance,
+  getLength,
+  normalizeDegrees,
+  subtractPoints,
+} from '../figures/vector';
+import { findContacts } from './intersections';
 import type { Junction, JunctionSet } from './junctions';
 import { getSweepSign, type BoundedCurve, type Curve, type PartOutline } from './part-outline';
 
@@ -22,8 +30,14 @@ export interface SourceCurve {
   readonly start: Junction;
   readonly end: Junction;
   readonly bounds: Bounds;
-  /** The junctions strictly between `start` and `end`. */
-  readonly cuts: Junction[];
+  readonly cuts: Cut[];
+}
+
+/** A junction strictly inside a source curve. */
+interface Cut {
+  readonly junction: Junction;
+  /** The parts whose boundaries the curve crosses here, away from their corners. */
+  crossedMask: number;
 }
 
 /** A stretch of a source curve that no other part's boundary crosses, touches or leaves. */
@@ -33,6 +47,11 @@ export interface Fragment {
   readonly end: Junction;
 }
 
+export interface CutFragment extends Fragment {
+  /** The parts that the loop certainly enters or leaves at `start`. */
+  readonly crossedMask: number;
+}
+
 /** Bounds the work for outlines that cross each other very often. */
 const MAX_CONTACT_COUNT = 5000;
 
@@ -40,12 +59,14 @@ const MAX_CONTACT_COUNT = 5000;
 export function splitIntoFragments(
   outlines: readonly PartOutline[],
   junctions: JunctionSet,
-): Fragment[][] | null {
+): CutFragment[][] | null {
   const loops = outlines.flatMap((outline, partIndex) =>
     outline.loops.map((loop) => createSourceCurves(loop, partIndex, junctions)),
   );
   if (!recordCuts(loops.flat(), junctions)) return null;
-  return loops.map((loop) => loop.flatMap(splitSourceCurve));
+  return loops.map((loop) =>
+    loop.flatMap((source) => splitSourceCurve(source, junctions.floatMargin)),
+  );
 }
 
 function createSourceCurves(
@@ -75,30 +96,75 @@ function recordCuts(sources: SourceCurve[], junctions: JunctionSet): boolean {
         return contactCount <= MAX_CONTACT_COUNT;
       if (a.partIndex === b.partIndex) continue;
       if (b.bounds.minY > a.bounds.maxY || a.bounds.minY > b.bounds.maxY) continue;
-      for (const point of findContactPoints(a.curve, b.curve, junctions)) {
-        const junction = junctions.addPoint(point, (1 << a.partIndex) | (1 << b.partIndex));
-        addCut(a, junction);
-        addCut(b, junction);
-        contactCount++;
-      }
+      contactCount += cutAtContacts(a, b, junctions);
     }
   });
 }
 
-function addCut({ start, end, cuts }: SourceCurve, junction: Junction): void {
-  if (junction !== start && junction !== end && !cuts.includes(junction)) cuts.push(junction);
+/** Returns the number of contacts. */
+function cutAtContacts(a: SourceCurve, b: SourceCurve, junctions: JunctionSet): number {
+  const { points, isTangent } = findContacts(a.curve, b.curve, junctions);
+  for (const point of points) {
+    const junction = junctions.addPoint(point, (1 << a.partIndex) | (1 << b.partIndex));
+    const cutA = addCut(a, junction);
+    const cutB = addCut(b, junction);
+    if (isTangent || cutA === null || cutB === null) continue;
+    cutA.crossedMask ^= 1 << b.partIndex;
+    cutB.crossedMask ^= 1 << a.partIndex;
+  }
+  return points.length;
 }
 
-function splitSourceCurve(source: SourceCurve): Fragment[] {
+/** Returns null at an end of the curve. */
+function addCut({ start, end, cuts }: SourceCurve, junction: Junction): Cut | null {
+  if (junction === start || junction === end) return null;
+  let cut = cuts.find((existingCut) => existingCut.junction === junction);
+  if (cut === undefined) {
+    cut = { junction, crossedMask: 0 };
+    cuts.push(cut);
+  }
+  return cut;
+}
+
+function splitSourceCurve(source: SourceCurve, floatMargin: number): CutFragment[] {
   const { curve, start, end, cuts } = source;
   if (curve.kind === 'line' && start === end) return [];
-  if (cuts.length === 0) return [{ source, start, end }];
-  cuts.sort((a, b) => compareAlongCurve(curve, a, b));
-  return [start, ...cuts].map((junction, index) => ({
-    source,
-    start: junction,
-    end: cuts[index] ?? end,
-  }));
+  if (cuts.length === 0) return [{ source, start, end, crossedMask: 0 }];
+  return [{ junction: start, crossedMask: 0 }, ...sortCuts(source, floatMargin)].map(
+    ({ junction, crossedMask }, index, starts) => ({
+      source,
+      start: junction,
+      end: starts[index + 1]?.junction ?? end,
+      crossedMask,
+    }),
+  );
+}
+
+/** Floating-point distances along the curve order the cuts, unless they are too close to decide. */
+function sortCuts({ curve, cuts }: SourceCurve, floatMargin: number): Cut[] {
+  const floatCurve = toFloatEdge(curve);
+  return cuts
+    .map((cut) => ({
+      cut,
+      distance: estimateDistanceAlong(floatCurve, toPoint(cut.junction.position), floatMargin),
+    }))
+    .sort((a, b) =>
+      Math.abs(a.distance - b.distance) > floatMargin
+        ? a.distance - b.distance
+        : compareAlongCurve(curve, a.cut.junction, b.cut.junction),
+    )
+    .map(({ cut }) => cut);
+}
+
+/** NaN within `floatMargin` of an arc's start, where the float cannot tell 0° from 360°. */
+function estimateDistanceAlong(edge: FloatEdge, point: Point, floatMargin: number): number {
+  if (edge.kind === 'ellipse') return NaN;
+  const distance = getDistance(edge.start, point);
+  if (edge.kind === 'line') return distance;
+  const degrees = getDirectionDegrees(subtractPoints(point, edge.center)) - edge.startDegrees;
+  const length =
+    normalizeDegrees(degrees * Math.sign(edge.sweepDegrees)) * RADIANS_PER_DEGREE * edge.radius;
+  return distance > floatMargin ? length : NaN;
 }
 
 /** Three points of a circle, in the order of a counterclockwise arc, form a left turn. */

@@ -1,5 +1,6 @@
 import { Real } from '../exact/real';
 import type { ArcEdge, LineEdge, RealPoint } from '../figures/figure';
+import { memoizeByIdentity } from '../figures/memoize';
 import {
   addRealPoints,
   getOrientation,
@@ -11,11 +12,29 @@ import {
 import type { JunctionSet } from './junctions';
 import { getSweepSign, type Curve } from './part-outline';
 
-/** The points at which two curves cross or touch, and the ends of any stretch that they share. */
-export function findContactPoints(a: Curve, b: Curve, junctions: JunctionSet): RealPoint[] {
-  return findCandidates(a, b, junctions).filter(
-    (point) => isWithinCurve(point, a, junctions) && isWithinCurve(point, b, junctions),
-  );
+export interface Contacts {
+  /** Where two curves cross or touch, and the ends of any stretch that they share. */
+  readonly points: readonly RealPoint[];
+  readonly isTangent: boolean;
+}
+
+/** During a drag, only the curves of the dragged part are new. */
+const getContactCache = memoizeByIdentity<Curve, WeakMap<Curve, Contacts>>(() => new WeakMap());
+
+export function findContacts(a: Curve, b: Curve, junctions: JunctionSet): Contacts {
+  const cache = getContactCache(a);
+  let contacts = cache.get(b);
+  if (contacts === undefined) {
+    const candidates = findCandidates(a, b, junctions);
+    contacts = {
+      points: candidates.filter(
+        (point) => isWithinCurve(point, a, junctions) && isWithinCurve(point, b, junctions),
+      ),
+      isTangent: candidates.length === 1 && (a.kind === 'arc' || b.kind === 'arc'),
+    };
+    cache.set(b, contacts);
+  }
+  return contacts;
 }
 
 /** Points on the lines or circles of both curves that include all of their contact points. */
