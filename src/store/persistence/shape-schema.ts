@@ -1,6 +1,6 @@
 import { z } from 'zod';
 
-import { isStoredValueValid } from '../../geometry/input/stored-value';
+import { isStoredValueValid, parseStoredValue } from '../../geometry/input/stored-value';
 import {
   MAX_LABEL_SIZE,
   MAX_LINE_WIDTH,
@@ -15,12 +15,32 @@ import {
   SHAPE_MODES,
   SHAPE_TYPES,
   type Shape,
+  type ShapeType,
   type StoredValue,
 } from '../../geometry/model/shape';
 
 /** Far above what any text field accepts; it only bounds the cost of laying a text out. */
 const MAX_TEXT_LENGTH = 1000;
 const MAX_LABEL_OFFSET = 1e6;
+/** Above the largest area, and small enough that no formula overflows. */
+const MAX_MAGNITUDE = 1e15;
+
+/** The types that are defined by vertices. Every other type has none. */
+const VERTEX_COUNT_RANGES: Readonly<Partial<Record<ShapeType, readonly [number, number]>>> = {
+  point: [1, 1],
+  lineSegment: [2, 2],
+  polygon: [3, MAX_POLYGON_VERTEX_COUNT],
+};
+
+function isStoredValue(value: unknown): boolean {
+  if (typeof value !== 'string' && typeof value !== 'number') return false;
+  return isStoredValueValid(value) && Math.abs(parseStoredValue(value).float) <= MAX_MAGNITUDE;
+}
+
+function hasValidVertexCount({ type, vertices }: Shape): boolean {
+  const [minCount, maxCount] = VERTEX_COUNT_RANGES[type] ?? [0, 0];
+  return vertices.length >= minCount && vertices.length <= maxCount;
+}
 
 /** An id is part of a storage key, a route and a file name. */
 export const idSchema = z.string().regex(/^[\w-]{1,64}$/);
@@ -29,9 +49,7 @@ const textSchema = z.string().max(MAX_TEXT_LENGTH);
 const colorSchema = z.string().regex(/^#[0-9a-f]{6}$/i);
 const lineWidthSchema = z.number().min(MIN_LINE_WIDTH).max(MAX_LINE_WIDTH);
 const labelOffsetSchema = z.number().min(-MAX_LABEL_OFFSET).max(MAX_LABEL_OFFSET);
-const storedValueSchema = z.custom<StoredValue>(
-  (value) => (typeof value === 'string' || typeof value === 'number') && isStoredValueValid(value),
-);
+const storedValueSchema = z.custom<StoredValue>(isStoredValue);
 const pointSchema = z.object({ x: storedValueSchema, y: storedValueSchema });
 
 const styleSchema = z.object({
@@ -52,7 +70,7 @@ const labelOverrideSchema = z.object({
   text: textSchema.optional(),
 });
 
-export const shapeSchema: z.ZodType<Shape> = z.object({
+const shapeFieldsSchema = z.object({
   id: idSchema,
   type: z.enum(SHAPE_TYPES),
   mode: z.enum(SHAPE_MODES),
@@ -62,7 +80,7 @@ export const shapeSchema: z.ZodType<Shape> = z.object({
   variant: textSchema.nullable(),
   solutionIndex: z.int().min(0),
   assumedValues: z.record(z.string(), storedValueSchema),
-  vertices: z.array(pointSchema).max(MAX_POLYGON_VERTEX_COUNT),
+  vertices: z.array(pointSchema),
   vertexNames: z.array(textSchema).max(MAX_POLYGON_VERTEX_COUNT).nullable(),
   parts: z
     .array(z.object({ shapeId: idSchema, operation: z.enum(REGION_OPERATIONS) }))
@@ -77,3 +95,7 @@ export const shapeSchema: z.ZodType<Shape> = z.object({
   overlayVertexIndexes: z.partialRecord(z.enum(OVERLAY_KEYS), z.int().min(0).max(2).optional()),
   labelOverrides: z.record(z.string(), labelOverrideSchema),
 });
+
+export const shapeSchema: z.ZodType<Shape> = shapeFieldsSchema
+  .refine(hasValidVertexCount, { path: ['vertices'] })
+  .refine(({ type, parts }) => type === 'region' || parts.length === 0, { path: ['parts'] });
