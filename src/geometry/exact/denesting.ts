@@ -6,6 +6,7 @@ import {
   getSumAsRational,
   getSumSign,
   multiplySums,
+  negateSum,
   scaleSum,
   squareSum,
   subtractSums,
@@ -43,13 +44,13 @@ function multiplyByPiPower(sum: TermSum, piPower: number): TermSum {
   return piPower === 0 ? sum : multiplySums(sum, createSum(RATIONAL_ONE, 1n, piPower));
 }
 
-/** Extends `leadingRoot` by one power of π at a time until its square is `sum`. */
+/** Extends `leadingRoot` by one power of π at a time until its square is `sum`. That fixes it up to sign. */
 function completePolynomialRoot(sum: TermSum, leadingRoot: TermSum): TermSum | null {
   const factor = scaleSum(invertHomogeneousSum(leadingRoot), RATIONAL_HALF);
   let root = leadingRoot;
   for (;;) {
     const remainder = subtractSums(sum, squareSum(root));
-    if (remainder.length === 0) return root;
+    if (remainder.length === 0) return getSumSign(root) < 0 ? negateSum(root) : root;
     const nextTerms = multiplySums(getLeadingTerms(remainder), factor);
     if (2 * getHighestPiPower(nextTerms) < getLowestPiPower(sum)) return null;
     root = addSums(root, nextTerms);

@@ -55,6 +55,7 @@ describe('simplest forms', () => {
     ['√(2 + √2)√(2 − √2)', '√2'],
     ['√(2 + √2) + √(2 − √2)', '√(4 + 2√2)'],
     ['√(4 + 4π + π²)', '2 + π'],
+    ['√(100 − 60π + 9π²)', '10 − 3π'],
     ['(40 + 10π/3)/(2 + π/6)', '20'],
     ['√999999999989', '√999999999989'],
     ['√(3 × 999983²)', '999983√3'],
@@ -179,12 +180,16 @@ describe('properties', () => {
 
   test('the root of an expanded square is denested', () => {
     const termArbitrary = fc
-      .tuple(fc.integer({ min: -9, max: 9 }), fc.constantFrom(1, 2, 3, 5, 6, 7, 10, 15))
-      .map(([factor, radicand]) => `${factor}√${radicand}`);
+      .tuple(
+        fc.integer({ min: -9, max: 9 }),
+        fc.constantFrom('', '√2', '√3', '√5', '√6', '√7', '√10', 'π', 'π√2', '/π'),
+      )
+      .map(([factor, suffix]) => `${factor}${suffix}`);
     fc.assert(
       fc.property(fc.array(termArbitrary, { minLength: 1, maxLength: 4 }), (terms) => {
         const value = parseStoredValue(terms.join(' + '));
         const expandedSquare = parseStoredValue(toStoredValue(value.square()));
+        fc.pre(!expandedSquare.isApproximate);
         expect(formatExact(expandedSquare.sqrt())).toBe(formatExact(value.abs()));
       }),
       PROPERTY_OPTIONS,

@@ -1,9 +1,10 @@
-import { createPointVariables } from '../coordinates/point-formulas';
 import { getCyclicItem } from '../figures/cyclic-list';
-import type { ArcEdge, RealPoint } from '../figures/figure';
+import type { ArcEdge, RealPoint, Vertex } from '../figures/figure';
+import { memoizeByIdentity } from '../figures/memoize';
 import { getRealDotProduct, subtractRealPoints } from '../figures/real-vector';
 import { deriveVariable, type Variable } from '../formulas/variable';
 import { createSymbol, createText } from '../notation/math-builders';
+import { getMeasuredEdge } from '../polygons/measured-edge';
 import { deriveShoelaceArea } from '../polygons/polygon-formulas';
 import {
   deriveLength,
@@ -33,6 +34,12 @@ const ARC_PIECES = {
     formula: 'θ/360° · πr² − r² sin(θ)/2',
   },
 };
+
+/** Stable identities let a drag reuse the terms of the sides that did not move. */
+const getUnnamedVertex = memoizeByIdentity((position: RealPoint): Vertex => ({
+  name: '',
+  position,
+}));
 
 /** Adds and subtracts whole parts where it can, and otherwise polygons and circular segments. */
 export function deriveRegionArea(region: Region): Variable {
@@ -75,8 +82,9 @@ function createPolygonSummands(loop: readonly Curve[]): Summand[] {
   if (winding === 0) return [];
   if (isRectangle(points))
     return [createSummand('rectangle', deriveRectangleArea(points), winding < 0)];
+  const vertices = points.map(getUnnamedVertex);
   const area = deriveShoelaceArea(
-    points.map((position, index) => createPointVariables({ name: String(index + 1), position })),
+    vertices.map((vertex, index) => getMeasuredEdge(vertex, getCyclicItem(vertices, index + 1))),
   );
   return [createSummand(points.length === 3 ? 'triangle' : 'polygon', area, winding < 0)];
 }
