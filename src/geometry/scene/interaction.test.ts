@@ -36,6 +36,11 @@ test('two picked points show their signed Δx and Δy', () => {
   expect(getSceneTexts(nodes).join('')).toBe('Δx=4Δy=−2');
 });
 
+test('a Δy label at the edge of the screen moves to the inner side of its line', () => {
+  const nodes = buildInteractionScene({ pickedPoints: parseRealPoints('-5.5,0 0,5') }, CONTEXT);
+  expect(nodes.filter((node) => node.kind === 'text' && node.x < 0)).toEqual([]);
+});
+
 test('a vertical pair of points has no Δx', () => {
   const nodes = buildInteractionScene({ pickedPoints: parseRealPoints('0,0 0,3') }, CONTEXT);
   expect(getSceneTexts(nodes).join('')).toBe('Δy=3');

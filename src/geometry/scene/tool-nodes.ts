@@ -14,7 +14,12 @@ import { DEFAULT_STYLE } from '../model/shape';
 import { createRow, createSymbol, createText } from '../notation/math-builders';
 import { getAxisStrips } from './axes';
 import { FILL_OPACITY } from './colors';
-import { createSegmentAnchor, getUpwardNormal } from './labels/anchors';
+import {
+  combineAnchors,
+  createSegmentAnchor,
+  getUpwardNormal,
+  restrictAnchor,
+} from './labels/anchors';
 import type { LabelAnchor } from './labels/anchors';
 import { buildLabelNodes, placeLabels } from './labels/label-layout';
 import type { LabelRequest } from './labels/label-layout';
@@ -25,10 +30,11 @@ import { buildOutlineNodes, createSegmentContour } from './outline';
 import type { ScreenContour } from './outline';
 import { PALETTES } from './palette';
 import { createCircleCommands } from './path-commands';
-import { isPointInRectangle } from './rectangle';
+import { createCenteredRectangle, isPointInRectangle, isRectangleInside } from './rectangle';
 import { getClipRectangle, projectRealPoint } from './scene-context';
 import type { SceneContext } from './scene-context';
 import type { Rectangle, SceneNode } from './scene-node';
+import type { Size, Viewport } from './viewport';
 
 const FONT_SIZE = DEFAULT_STYLE.annotationSize;
 const LABEL_GAP = 7;
@@ -88,11 +94,12 @@ function requestEdgeLengths(points: readonly RealPoint[], context: SceneContext)
       'length',
       displayOptions,
     );
+    const label = typesetLabel(content, 'sansMedium', FONT_SIZE, measureText);
     requests.unshift({
       key: `edge:${index}`,
-      label: typesetLabel(content, 'sansMedium', FONT_SIZE, measureText),
+      label,
       color: PALETTES[context.scheme].text,
-      anchor: createOuterAnchor(start, end, middle),
+      anchor: preferViewport(createOuterAnchor(start, end, middle), label, viewport),
       fallback: 'coverLines',
     });
   });
@@ -123,7 +130,7 @@ export function buildPointPair(
     const symbol = createRow(createText('Δ'), createSymbol(axis));
     const content = createValueContent(delta, 'length', displayOptions, symbol);
     const label = typesetLabel(content, 'sansMedium', FONT_SIZE, measureText);
-    const anchor = createOuterAnchor(corner, legEnd, middle);
+    const anchor = preferViewport(createOuterAnchor(corner, legEnd, middle), label, viewport);
     return [{ key: axis, label, color, anchor, fallback: 'show' }];
   };
   const requests = [
@@ -146,6 +153,14 @@ function createOuterAnchor(start: Point, end: Point, innerPoint: Point): LabelAn
   const normal = getUpwardNormal(normalizeVector(subtractPoints(end, start)));
   const isInward = getDotProduct(normal, subtractPoints(innerPoint, start)) > 0.01;
   return createSegmentAnchor(start, end, isInward ? scalePoint(normal, -1) : normal, LABEL_GAP);
+}
+
+/** Tries first the candidates at which a label of `size` is wholly on screen. */
+function preferViewport(anchor: LabelAnchor, size: Size, viewport: Viewport): LabelAnchor {
+  const screen = getClipRectangle({ viewport, overscan: 0 });
+  const isOnScreen = (center: Point): boolean =>
+    isRectangleInside(createCenteredRectangle(center, size), screen);
+  return combineAnchors(restrictAnchor(anchor, isOnScreen), anchor);
 }
 
 function buildToolLabels(
