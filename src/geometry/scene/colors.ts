@@ -27,9 +27,12 @@ const resolvedColors: Record<ColorScheme, Map<string, string>> = {
 
 /** The colour that shows the stored `#RRGGBB` `color` on the paper of `scheme`. */
 export function resolveColor(color: string, scheme: ColorScheme): string {
-  const key = color.toUpperCase();
-  const resolvedColor = resolvedColors[scheme].get(key) ?? raiseContrast(key, scheme);
-  resolvedColors[scheme].set(key, resolvedColor);
+  const cachedColor = resolvedColors[scheme].get(color);
+  if (cachedColor !== undefined) return cachedColor;
+  const upperCaseColor = color.toUpperCase();
+  const resolvedColor =
+    resolvedColors[scheme].get(upperCaseColor) ?? raiseContrast(upperCaseColor, scheme);
+  resolvedColors[scheme].set(color, resolvedColor);
   return resolvedColor;
 }
 

@@ -1,5 +1,4 @@
 import { findOverlayHighlight } from '../overlays/overlay-geometry';
-import { findMeasurement } from '../results/figure-measurements';
 import { getAxisStrips } from './axes';
 import { resolveColor } from './colors';
 import type { FigureScene } from './figure-scenes';
@@ -89,10 +88,10 @@ function buildMissingLabel(
 ): SceneNode[] {
   const { figure, context } = frame;
   const annotation = figure.annotations.find((candidate) => candidate.key === key);
-  const measurement = findMeasurement(figure, key);
+
   const isLabelled = scene.labelBoxes.some((box) => box.key === key);
-  if (!annotation || !measurement || isLabelled) return [];
-  const label = typesetMeasurement(annotation, measurement, frame);
+  if (!annotation || isLabelled) return [];
+  const label = typesetMeasurement(annotation, frame);
   if (!label) return [];
   const anchor = createAnnotationAnchor(annotation, frame, true, []);
   const obstacles = {

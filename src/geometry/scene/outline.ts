@@ -1,5 +1,5 @@
 import type { Contour, Edge, Point } from '../figures/figure';
-import { RADIANS_PER_DEGREE, getLength, rotateVector } from '../figures/vector';
+import { RADIANS_PER_DEGREE, rotateVector } from '../figures/vector';
 import type { Segment } from '../overlays/overlay';
 import { clipPolygon, clipPolyline } from './clipping';
 import {
@@ -8,6 +8,7 @@ import {
   createCircularArc,
   createPolygonCommands,
   getArcPoint,
+  getMaxRadius,
 } from './path-commands';
 import type { ScreenArc } from './path-commands';
 import {
@@ -176,10 +177,6 @@ function flattenArc(points: Point[], arc: ScreenArc, area: Rectangle, tolerance:
   }
 
   appendPart(getArcPoint(arc, arc.startRadians), arc.startRadians, arc.sweepRadians, 0);
-}
-
-function getMaxRadius({ xAxis, yAxis }: ScreenArc): number {
-  return Math.max(getLength(xAxis), getLength(yAxis));
 }
 
 function isArc(step: Point | ScreenArc): step is ScreenArc {

@@ -1,4 +1,5 @@
 import type { Point } from '../figures/figure';
+import { getLength } from '../figures/vector';
 import type { PathCommand, Rectangle } from './scene-node';
 
 /** The screen curve `center + xAxis·cos t + yAxis·sin t`: an arc of a circle or an ellipse. */
@@ -11,8 +12,8 @@ export interface ScreenArc {
 }
 
 export const FULL_TURN = 2 * Math.PI;
-/** A cubic curve over this angle is within 5·10⁻⁶ radii of the arc. */
-const MAX_CURVE_RADIANS = Math.PI / 4;
+/** A cubic curve is within 3·10⁻⁴ radii of a quarter circle, and 5·10⁻⁶ of an eighth. */
+const MAX_QUARTER_CURVE_RADIUS = 60;
 
 /** Angles run clockwise on the screen, from the positive x axis. */
 export function createCircularArc(
@@ -34,10 +35,15 @@ export function getArcPoint({ center, xAxis, yAxis }: ScreenArc, radians: number
   };
 }
 
+export function getMaxRadius({ xAxis, yAxis }: ScreenArc): number {
+  return Math.max(getLength(xAxis), getLength(yAxis));
+}
+
 /** Appends the cubic curves of `arc` to a path whose current point is the arc's start. */
 export function appendArc(commands: PathCommand[], arc: ScreenArc): void {
   const { xAxis, yAxis, startRadians, sweepRadians } = arc;
-  const curveCount = Math.max(1, Math.ceil(Math.abs(sweepRadians) / MAX_CURVE_RADIANS));
+  const maxCurveRadians = getMaxRadius(arc) <= MAX_QUARTER_CURVE_RADIUS ? Math.PI / 2 : Math.PI / 4;
+  const curveCount = Math.max(1, Math.ceil(Math.abs(sweepRadians) / maxCurveRadians));
   const step = sweepRadians / curveCount;
   const controlScale = (4 / 3) * Math.tan(step / 4);
   const getControlOffset = (radians: number): Point => ({

@@ -3,12 +3,16 @@ import { projectPoint } from './scene-context';
 import type { Rectangle } from './scene-node';
 import type { Size, Viewport } from './viewport';
 
-export function createCenteredRectangle(center: Point, { width, height }: Size): Rectangle {
+export function createCenteredRectangle(
+  center: Point,
+  { width, height }: Size,
+  margin = 0,
+): Rectangle {
   return {
-    left: center.x - width / 2,
-    top: center.y - height / 2,
-    right: center.x + width / 2,
-    bottom: center.y + height / 2,
+    left: center.x - width / 2 - margin,
+    top: center.y - height / 2 - margin,
+    right: center.x + width / 2 + margin,
+    bottom: center.y + height / 2 + margin,
   };
 }
 

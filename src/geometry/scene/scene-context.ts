@@ -4,7 +4,7 @@ import type { LabelVisibility } from '../model/drawing';
 import type { ColorScheme } from './palette';
 import type { Rectangle } from './scene-node';
 import type { MeasureText } from './text-metrics';
-import { toScreenPoint } from './viewport';
+import { projectCoordinates } from './viewport';
 import type { Viewport } from './viewport';
 
 /** Everything besides the figures that a scene depends on. Caches are keyed by its identity. */
@@ -33,12 +33,11 @@ export function getClipRectangle({
   };
 }
 
-/** The screen position of a world point, as a `Point` so that vector arithmetic applies. */
-export function projectPoint(viewport: Viewport, point: Point): Point {
-  const { screenX, screenY } = toScreenPoint(viewport, point);
-  return { x: screenX, y: screenY };
+/** `toScreenPoint` as a `Point`, so that vector arithmetic applies. */
+export function projectPoint(viewport: Viewport, { x, y }: Point): Point {
+  return projectCoordinates(viewport, x, y);
 }
 
 export function projectRealPoint(viewport: Viewport, { x, y }: RealPoint): Point {
-  return projectPoint(viewport, { x: x.float, y: y.float });
+  return projectCoordinates(viewport, x.float, y.float);
 }

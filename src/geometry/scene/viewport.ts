@@ -30,10 +30,17 @@ export function createViewport(view: View, baseScale: number, size: Size): Viewp
   };
 }
 
-export function toScreenPoint(viewport: Viewport, { x, y }: Point): ScreenPoint {
+export function toScreenPoint(viewport: Viewport, point: Point): ScreenPoint {
+  const { x, y } = projectCoordinates(viewport, point.x, point.y);
+  return { screenX: x, screenY: y };
+}
+
+/** The screen position of the world coordinates `x` and `y`. */
+export function projectCoordinates(viewport: Viewport, x: number, y: number): Point {
+  const { center, pointsPerUnit } = viewport;
   return {
-    screenX: viewport.width / 2 + (x - viewport.center.x) * viewport.pointsPerUnit,
-    screenY: viewport.height / 2 - (y - viewport.center.y) * viewport.pointsPerUnit,
+    x: viewport.width / 2 + (x - center.x) * pointsPerUnit,
+    y: viewport.height / 2 - (y - center.y) * pointsPerUnit,
   };
 }
 

@@ -16,6 +16,8 @@ import type { Size } from '../viewport';
 export interface LabelAnchor {
   /** The point of the figure that the label describes. */
   readonly position: Point;
+  /** The arc that marks an angle. */
+  readonly arc?: ScreenArc;
   readonly candidateCount: number;
   /** A centre for a label of `size`, best first, or null when that candidate does not apply. */
   readonly getCandidate: (index: number, size: Size) => Point | null;
@@ -91,6 +93,7 @@ export function createSegmentAnchor(
 export function combineAnchors(first: LabelAnchor, second: LabelAnchor): LabelAnchor {
   return {
     position: first.position,
+    arc: first.arc,
     candidateCount: first.candidateCount + second.candidateCount,
     getCandidate: (index, size) =>
       index < first.candidateCount
@@ -106,6 +109,7 @@ export function restrictAnchor(
 ): LabelAnchor {
   return {
     position: anchor.position,
+    arc: anchor.arc,
     candidateCount: anchor.candidateCount,
     getCandidate: (index, size) => {
       const center = anchor.getCandidate(index, size);
@@ -136,6 +140,7 @@ export function createAngleAnchor(angle: ScreenAngle, isImportant: boolean): Lab
   const bisector = { x: Math.cos(radians), y: Math.sin(radians) };
   return {
     position: movePoint(vertex, bisector, arcRadius),
+    arc,
     candidateCount: ANGLE_EXTRA_DISTANCES.length,
     getCandidate: (index, size) => {
       const nearestDistance = arcRadius + ANGLE_GAP + getHalfExtent(size, bisector);

@@ -1,5 +1,6 @@
 import { getPointsBounds, mergeBounds } from '../../figures/bounds';
 import type { AngleAnnotation, Annotation, Bounds, Figure, RealPoint } from '../../figures/figure';
+import { getFigureMarks } from '../../figures/marks';
 import { toPoint } from '../../figures/real-vector';
 import {
   getDistance,
@@ -106,6 +107,15 @@ export function includeAnnotations(bounds: Bounds, annotations: readonly Annotat
     return annotation.kind === 'dimension' ? [annotation.start, annotation.end] : [];
   });
   return points.length > 0 ? mergeBounds(bounds, getPointsBounds(points.map(toPoint))) : bounds;
+}
+
+/** True for a right angle between two sides. */
+export function isMarkedRightAngle(annotation: Annotation, figure: Figure): boolean {
+  return (
+    annotation.kind === 'angle' &&
+    getFigureMarks(figure).rightAngleKeys.has(annotation.key) &&
+    !hasOwnLines(annotation, figure)
+  );
 }
 
 /** True for a side through the point where the figure's outline crosses itself. */

@@ -12,7 +12,7 @@ import { createRightAngleCommands, createTickCommands } from '../marks';
 import { createCenteredRectangle, isPointInRectangle } from '../rectangle';
 import { getClipRectangle, projectRealPoint } from '../scene-context';
 import type { LabelBox, PathCommand, PathNode, SceneNode } from '../scene-node';
-import { isCrossedSide, projectAngle } from './annotation-geometry';
+import { isCrossedSide, isMarkedRightAngle, projectAngle } from './annotation-geometry';
 import type { LabelFrame } from './label-frame';
 import { getMarkStroke } from './value-labels';
 
@@ -57,7 +57,7 @@ export function buildEqualityMarks(frame: LabelFrame): EqualityMarks {
         continue;
       const direction = normalizeVector(subtractPoints(end, start));
       tickCommands.push(...createTickCommands(middle, direction, tickCount, tickWidth));
-    } else if (annotation.kind === 'angle' && rightAngleKeys.has(key)) {
+    } else if (annotation.kind === 'angle' && isMarkedRightAngle(annotation, figure)) {
       const override = labelOverrides[key];
       if (override?.isHidden || override?.text !== undefined) continue;
       const {

@@ -7,7 +7,7 @@ import {
   createSolvedFigure,
   createTransform,
 } from '../../../../test/figure-fixtures';
-import { createTestContext, getPathNodes } from '../../../../test/scene-fixtures';
+import { createTestContext, getPathNodes, getSceneTexts } from '../../../../test/scene-fixtures';
 import type { Figure } from '../../figures/figure';
 import { DEFAULT_DISPLAY_OPTIONS } from '../../model/display-options';
 import { DEFAULT_STYLE } from '../../model/shape';
@@ -112,6 +112,14 @@ describe('marks', () => {
 
   test('an angle that only rounds to 90° has a value, not a mark', () => {
     expect(getLabels(createPolygonFigure('0,0 4,0 0.001,3')).angleA).toBe('90.0°');
+  });
+
+  test('the right central angle of an arc, which has no sides to mark, has a value', () => {
+    const scenes = buildFigureScenes(
+      [createSolvedFigure('arc', { radius: '5', angle: '90' })],
+      CONTEXT,
+    );
+    expect(scenes.flatMap(({ nodes }) => getSceneTexts(nodes)).join('')).toContain('90°');
   });
 
   test('equal sides have ticks', () => {

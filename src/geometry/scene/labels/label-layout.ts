@@ -3,7 +3,7 @@ import { addPoints, getLength, interpolatePoints } from '../../figures/vector';
 import { clipPolyline, clipSegment } from '../clipping';
 import { appendMathNodes } from '../math-nodes';
 import { PALETTES } from '../palette';
-import { createRoundedRectangleCommands } from '../path-commands';
+import { createArcCommands, createRoundedRectangleCommands } from '../path-commands';
 import {
   createCenteredRectangle,
   expandRectangle,
@@ -12,7 +12,7 @@ import {
 } from '../rectangle';
 import { getClipRectangle } from '../scene-context';
 import type { SceneContext } from '../scene-context';
-import type { Rectangle, SceneNode } from '../scene-node';
+import type { Rectangle, SceneNode, Stroke } from '../scene-node';
 import type { LabelAnchor } from './anchors';
 import type { LabelText } from './label-text';
 import { doesCrossAnyLine, doesOverlapAny } from './obstacles';
@@ -27,8 +27,8 @@ export interface LabelRequest {
   readonly fallback: 'drop' | 'coverLines' | 'show';
   /** The user's displacement from the automatic position. */
   readonly offset?: Point;
-  /** Drawn only together with the label, such as an angle's arc. */
-  readonly buildMarks?: () => readonly SceneNode[];
+  /** The stroke of the anchor's arc, which is drawn only together with the label. */
+  readonly arcStroke?: Stroke;
 }
 
 export interface PlacedLabel {
@@ -68,41 +68,48 @@ export function placeLabels(
   return placedLabels;
 }
 
+/** Takes the first free candidate, or else applies the request's fallback. */
 function placeLabel(
   request: LabelRequest,
   obstacles: Obstacles,
   occupied: readonly Rectangle[],
 ): PlacedLabel | null {
-  const center = findCenter(request, obstacles, occupied);
-  if (!center) return null;
-  const { label, offset } = request;
-  const rectangle = createCenteredRectangle(offset ? addPoints(center, offset) : center, label);
-  const coversLine =
-    doesCrossAnyLine(rectangle, obstacles.lines) || doesOverlapAny(rectangle, obstacles.strips);
-  return { request, rectangle, coversLine };
-}
-
-function findCenter(
-  { anchor, label, fallback, offset }: LabelRequest,
-  obstacles: Obstacles,
-  occupied: readonly Rectangle[],
-): Point | null {
+  const { anchor, label, fallback, offset } = request;
   let firstCenter: Point | null = null;
   let coveringCenter: Point | null = null;
   for (let index = 0; index < anchor.candidateCount; index++) {
     const center = anchor.getCandidate(index, label);
     if (!center) continue;
     firstCenter ??= center;
-    const area = expandRectangle(createCenteredRectangle(center, label), LINE_CLEARANCE);
+    const area = createCenteredRectangle(center, label, LINE_CLEARANCE);
     if (doesCrossAnyLine(area, obstacles.outline)) continue;
-    if (doesOverlapAny(expandRectangle(area, LABEL_CLEARANCE - LINE_CLEARANCE), occupied)) continue;
-    if (!doesCrossAnyLine(area, obstacles.lines) && !doesOverlapAny(area, obstacles.strips)) {
-      return center;
+    if (doesOverlapAny(createCenteredRectangle(center, label, LABEL_CLEARANCE), occupied)) continue;
+    if (!doesCoverLine(area, obstacles)) {
+      if (offset) return createPlacedLabel(request, center, obstacles);
+      return { request, rectangle: createCenteredRectangle(center, label), coversLine: false };
     }
     coveringCenter ??= center;
   }
-  if (fallback === 'show' || offset) return coveringCenter ?? firstCenter ?? anchor.position;
-  return fallback === 'coverLines' ? coveringCenter : null;
+  if (fallback === 'show' || offset) {
+    return createPlacedLabel(request, coveringCenter ?? firstCenter ?? anchor.position, obstacles);
+  }
+  return coveringCenter && fallback === 'coverLines'
+    ? createPlacedLabel(request, coveringCenter, obstacles)
+    : null;
+}
+
+function createPlacedLabel(
+  request: LabelRequest,
+  center: Point,
+  obstacles: Obstacles,
+): PlacedLabel {
+  const { label, offset } = request;
+  const rectangle = createCenteredRectangle(offset ? addPoints(center, offset) : center, label);
+  return { request, rectangle, coversLine: doesCoverLine(rectangle, obstacles) };
+}
+
+function doesCoverLine(rectangle: Rectangle, { lines, strips }: Obstacles): boolean {
+  return doesCrossAnyLine(rectangle, lines) || doesOverlapAny(rectangle, strips);
 }
 
 export function buildLabelNodes(
@@ -112,7 +119,9 @@ export function buildLabelNodes(
   const nodes: SceneNode[] = [];
   for (const placedLabel of placedLabels) {
     const { request, rectangle, coversLine } = placedLabel;
-    if (request.buildMarks) nodes.push(...request.buildMarks());
+    const { anchor, arcStroke } = request;
+    if (anchor.arc && arcStroke)
+      nodes.push({ kind: 'path', commands: createArcCommands(anchor.arc), stroke: arcStroke });
     if (request.offset && getLength(request.offset) > MIN_LEADER_OFFSET) {
       nodes.push(createLeaderNode(placedLabel, context));
     }

@@ -45,14 +45,25 @@ export function createLineObstacles(
   return obstacles;
 }
 
+// The two tests below run for every candidate position, so they inline the rectangle comparison.
+
 export function doesCrossAnyLine(rectangle: Rectangle, lines: readonly LineObstacle[]): boolean {
-  return lines.some(
-    (line) =>
-      doRectanglesIntersect(line, rectangle) &&
-      clipSegment(line.start, line.end, rectangle) !== null,
-  );
+  const { left, top, right, bottom } = rectangle;
+  for (let index = 0, line = lines[0]; line; line = lines[++index]) {
+    const isNear =
+      line.left <= right && line.right >= left && line.top <= bottom && line.bottom >= top;
+    if (isNear && clipSegment(line.start, line.end, rectangle)) return true;
+  }
+  return false;
 }
 
-export function doesOverlapAny(rectangle: Rectangle, others: readonly Rectangle[]): boolean {
-  return others.some((other) => doRectanglesIntersect(other, rectangle));
+export function doesOverlapAny(
+  { left, top, right, bottom }: Rectangle,
+  others: readonly Rectangle[],
+): boolean {
+  for (let index = 0, other = others[0]; other; other = others[++index]) {
+    if (other.left <= right && other.right >= left && other.top <= bottom && other.bottom >= top)
+      return true;
+  }
+  return false;
 }

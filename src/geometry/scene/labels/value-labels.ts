@@ -1,17 +1,16 @@
-import type { Annotation } from '../../figures/figure';
-import { getFigureMarks } from '../../figures/marks';
-import { toPoint } from '../../figures/real-vector';
-import { getDistance } from '../../figures/vector';
+import type { Annotation, RealPoint } from '../../figures/figure';
+import { memoizeByIdentity } from '../../figures/memoize';
+import type { DisplayOptions } from '../../model/display-options';
 import type { ShapeStyle } from '../../model/shape';
 import { findMeasurement } from '../../results/figure-measurements';
 import type { Measurement } from '../../results/measurement';
 import { mixColors, resolveColor } from '../colors';
 import { PALETTES } from '../palette';
 import type { ColorScheme } from '../palette';
-import type { SceneNode, Stroke } from '../scene-node';
+import type { Stroke } from '../scene-node';
+import type { MeasureText } from '../text-metrics';
 import { createAnnotationAnchor } from './annotation-anchors';
-import { hasOwnLines, isCrossedSide } from './annotation-geometry';
-import { buildAnnotationNodes } from './annotation-nodes';
+import { hasOwnLines, isCrossedSide, isMarkedRightAngle } from './annotation-geometry';
 import type { LabelFrame } from './label-frame';
 import type { LabelRequest } from './label-layout';
 import { SERIF_SCALE, createTypedContent, createValueContent, typesetLabel } from './label-text';
@@ -27,16 +26,27 @@ export interface ValueLabels {
   readonly dimensions: readonly Annotation[];
 }
 
+interface CachedValue {
+  readonly annotationSize: number;
+  readonly measureText: MeasureText;
+  readonly label: LabelText;
+}
+
 const ANGLE_SCALE = 0.86;
-/** The length, in label sizes, that a side of a many-sided polygon needs for a value and two names. */
-const MIN_SIDE_LENGTH_EM = 3.8;
+/** The length in label sizes that an angle's arms, or a side between two names, need for a value. */
+const MIN_SIDE_LENGTH_EM = 3.6;
 /** How far the colour of marks and derived angles moves towards the paper's. */
 const MUTED_RATIO = 0.3;
 
+/** Measurements keep their identity while a figure moves and while the view does. */
+const getValueCache = memoizeByIdentity<DisplayOptions, WeakMap<Measurement, CachedValue>>(
+  () => new WeakMap(),
+);
 const mutedColors = { light: new Map<string, string>(), dark: new Map<string, string>() };
 
 export function requestValueLabels(frame: LabelFrame): ValueLabels {
   const { figure, context } = frame;
+  const { labelVisibility } = context;
   const importantRequests: LabelRequest[] = [];
   const lengthRequests: LabelRequest[] = [];
   const angleRequests: LabelRequest[] = [];
@@ -45,15 +55,17 @@ export function requestValueLabels(frame: LabelFrame): ValueLabels {
   for (const annotation of figure.annotations) {
     const { key } = annotation;
     const override = figure.shape.labelOverrides[key];
-    if (override?.isHidden || labelledKeys.has(key) || !hasRoomForLabel(annotation, frame))
-      continue;
-    const measurement = findMeasurement(figure, key);
-    const isGiven = measurement?.isGiven === true && context.labelVisibility !== 'none';
+    const isGiven = labelVisibility !== 'none' && key in figure.shape.givens;
     const isImportant = isGiven || override?.text !== undefined;
-    if (!isImportant && !(annotation.isPrimary && context.labelVisibility === 'all')) continue;
+    const isShown =
+      isImportant ||
+      (labelVisibility === 'all' &&
+        annotation.isPrimary &&
+        (override !== undefined || hasRoomForLabel(annotation, frame)));
+    if (!isShown || override?.isHidden || labelledKeys.has(key)) continue;
     const label =
       override?.text === undefined
-        ? typesetValue(annotation, measurement, frame)
+        ? typesetValue(annotation, frame)
         : typesetTypedText(override.text, frame);
     if (!label) continue;
     labelledKeys.add(key);
@@ -66,49 +78,56 @@ export function requestValueLabels(frame: LabelFrame): ValueLabels {
   return { importantRequests, derivedRequests: lengthRequests.concat(angleRequests), dimensions };
 }
 
-/** Among many short sides, or where sides cross, a label would not clearly belong to one. */
+/**
+ * False where a derived value could not fit or would not clearly belong to one line, which spares
+ * measuring it: in an angle with short arms, among many short sides, or where sides cross.
+ */
 function hasRoomForLabel(annotation: Annotation, { figure, context }: LabelFrame): boolean {
-  const { givens, labelOverrides, style } = figure.shape;
-  if (annotation.key in givens || annotation.key in labelOverrides) return true;
-  if (isCrossedSide(annotation, figure)) return false;
-  if (figure.vertices.length <= MAX_SIMPLE_VERTEX_COUNT || annotation.kind === 'arc') return true;
-  const [start, end] =
-    annotation.kind === 'angle'
-      ? [annotation.vertex, annotation.from]
-      : [annotation.start, annotation.end];
-  const length = getDistance(toPoint(start), toPoint(end)) * context.viewport.pointsPerUnit;
-  return length >= MIN_SIDE_LENGTH_EM * style.annotationSize;
+  const minLength =
+    (MIN_SIDE_LENGTH_EM * figure.shape.style.annotationSize) / context.viewport.pointsPerUnit;
+  const isLong = (start: RealPoint, end: RealPoint): boolean =>
+    (end.x.float - start.x.float) ** 2 + (end.y.float - start.y.float) ** 2 >= minLength ** 2;
+  if (annotation.kind === 'angle') {
+    return isLong(annotation.vertex, annotation.from) && isLong(annotation.vertex, annotation.to);
+  }
+  if (annotation.kind !== 'side') return true;
+  const isSimple = figure.vertices.length <= MAX_SIMPLE_VERTEX_COUNT;
+  return (
+    !isCrossedSide(annotation, figure) && (isSimple || isLong(annotation.start, annotation.end))
+  );
 }
 
 /** Null for an unknown value, and for a right angle, whose mark says it all. */
-function typesetValue(
-  annotation: Annotation,
-  measurement: Measurement | null | undefined,
-  frame: LabelFrame,
-): LabelText | null {
-  const isRightAngle =
-    annotation.kind === 'angle' && getFigureMarks(frame.figure).rightAngleKeys.has(annotation.key);
-  return measurement && !isRightAngle ? typesetMeasurement(annotation, measurement, frame) : null;
+function typesetValue(annotation: Annotation, frame: LabelFrame): LabelText | null {
+  return isMarkedRightAngle(annotation, frame.figure)
+    ? null
+    : typesetMeasurement(annotation, frame);
 }
 
+/** The value of the measurement that `annotation` shows, or null when it is unknown. */
 export function typesetMeasurement(
-  annotation: Pick<Annotation, 'kind' | 'symbol'>,
-  { result, dimension }: Measurement,
+  annotation: Annotation,
   { figure, context }: LabelFrame,
 ): LabelText | null {
-  if (result.status !== 'known') return null;
+  const measurement = findMeasurement(figure, annotation.key);
+  const result = measurement?.result;
+  if (!measurement || result?.status !== 'known') return null;
   const { displayOptions, measureText } = context;
   const { annotationSize } = figure.shape.style;
-  const hasSymbol = annotation.kind === 'dimension' || annotation.kind === 'arc';
-  const content = createValueContent(
-    result.getDisplayedValue(displayOptions),
-    dimension,
-    displayOptions,
-    hasSymbol ? annotation.symbol : undefined,
-  );
-  return annotation.kind === 'angle'
-    ? typesetLabel(content, 'sans', ANGLE_SCALE * annotationSize, measureText)
-    : typesetLabel(content, 'sansMedium', annotationSize, measureText);
+  const cache = getValueCache(displayOptions);
+  const entry = cache.get(measurement);
+  if (entry?.annotationSize === annotationSize && entry.measureText === measureText)
+    return entry.label;
+  const symbol =
+    annotation.kind === 'dimension' || annotation.kind === 'arc' ? annotation.symbol : undefined;
+  const value = result.getDisplayedValue(displayOptions);
+  const content = createValueContent(value, measurement.dimension, displayOptions, symbol);
+  const label =
+    annotation.kind === 'angle'
+      ? typesetLabel(content, 'sans', ANGLE_SCALE * annotationSize, measureText)
+      : typesetLabel(content, 'sansMedium', annotationSize, measureText);
+  cache.set(measurement, { annotationSize, measureText, label });
+  return label;
 }
 
 /** Algebra such as "2x + 1" is set in the serif of variables, and other text like a value. */
@@ -131,8 +150,7 @@ function createRequest(
   const { style, labelOverrides } = frame.figure.shape;
   const { scheme } = frame.context;
   const isDerivedAngle = kind === 'angle' && !isImportant;
-  const buildArc = (): SceneNode[] =>
-    buildAnnotationNodes(annotation, frame, getMarkStroke(style, scheme));
+
   return {
     key,
     label,
@@ -142,7 +160,10 @@ function createRequest(
     anchor: createAnnotationAnchor(annotation, frame, isImportant, dimensions),
     fallback: isDerivedAngle ? 'drop' : 'coverLines',
     offset: labelOverrides[key]?.offset,
-    buildMarks: kind === 'angle' && !hasOwnLines(annotation, frame.figure) ? buildArc : undefined,
+    arcStroke:
+      kind === 'angle' && !dimensions.includes(annotation)
+        ? getMarkStroke(style, scheme)
+        : undefined,
   };
 }
 

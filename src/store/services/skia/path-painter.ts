@@ -15,14 +15,16 @@ export function createPathPainter(): PathPainter {
   strokePaint.setStyle(PaintStyle.Stroke);
   strokePaint.setStrokeCap(StrokeCap.Round);
   strokePaint.setStrokeJoin(StrokeJoin.Round);
+  const setFillColor = createColorSetter(fillPaint);
+  const setStrokeColor = createColorSetter(strokePaint);
 
   function getFillPaint(fill: Fill): SkPaint {
-    applyColor(fillPaint, fill);
+    setFillColor(fill);
     return fillPaint;
   }
 
   function getStrokePaint(stroke: Stroke): SkPaint {
-    applyColor(strokePaint, stroke);
+    setStrokeColor(stroke);
     strokePaint.setStrokeWidth(stroke.width);
     const dashEffect = stroke.dash ? Skia.PathEffect.MakeDash([...stroke.dash]) : null;
     strokePaint.setPathEffect(dashEffect);
@@ -44,9 +46,17 @@ export function createPathPainter(): PathPainter {
   return { drawPath, getFillPaint };
 }
 
-function applyColor(paint: SkPaint, { color, opacity = 1 }: Fill): void {
-  paint.setColor(Skia.Color(color));
-  paint.setAlphaf(opacity);
+/** Skips the native calls while the colour repeats, as it does from label to label. */
+function createColorSetter(paint: SkPaint): (fill: Fill) => void {
+  let currentColor = '';
+  let currentOpacity = 1;
+  return ({ color, opacity = 1 }) => {
+    if (color === currentColor && opacity === currentOpacity) return;
+    paint.setColor(Skia.Color(color));
+    paint.setAlphaf(opacity);
+    currentColor = color;
+    currentOpacity = opacity;
+  };
 }
 
 function isLineList(commands: readonly PathCommand[]): boolean {
