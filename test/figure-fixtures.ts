@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 
 import type { Figure, RealPoint } from '../src/geometry/figures/figure';
 import { parseStoredPoint } from '../src/geometry/figures/real-vector';
@@ -72,7 +72,10 @@ export function getStepTexts(figure: Figure, key: string): string[] {
 }
 
 /** Points on a small lattice, so that coincident and collinear vertices are common. */
-export function createCoordinatesArbitrary(minCount: number, maxCount: number): fc.Arbitrary<string> {
+export function createCoordinatesArbitrary(
+  minCount: number,
+  maxCount: number,
+): fc.Arbitrary<string> {
   const coordinate = fc.integer({ min: -4, max: 4 });
   return fc
     .array(fc.tuple(coordinate, coordinate), { minLength: minCount, maxLength: maxCount })

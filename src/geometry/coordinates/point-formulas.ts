@@ -2,7 +2,6 @@ import type { Vertex } from '../figures/figure';
 import { createGivenVariable, deriveVariable } from '../formulas/variable';
 import type { Variable } from '../formulas/variable';
 import { createSymbol } from '../notation/math-builders';
-import type { MathNode } from '../notation/math-node';
 
 /** A point's coordinates as formula inputs, subscripted with its name. */
 export interface PointVariables {
@@ -28,7 +27,7 @@ export function getPairInputs(first: PointVariables, second: PointVariables): Pa
 export function deriveDistance(
   first: PointVariables,
   second: PointVariables,
-  symbol: MathNode = createSymbol(first.name + second.name),
+  symbol = createSymbol(first.name + second.name),
 ): Variable {
   return deriveVariable({
     title: 'Use the distance formula',

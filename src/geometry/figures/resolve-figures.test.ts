@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 
 import {
   createPolygonFigure,
@@ -72,7 +72,9 @@ describe('world coordinates', () => {
         const { vertices, localGeometry } = resolveFigure({ ...triangle, transform });
         const [world, local] = [vertices[1], localGeometry.vertices[1]];
         expect(
-          world && local && areRealPointsEqual(toLocalPoint(transform, world.position), local.position),
+          world &&
+            local &&
+            areRealPointsEqual(toLocalPoint(transform, world.position), local.position),
         ).toBe(true);
       }),
       { seed: 1, numRuns: 40 },

@@ -42,11 +42,7 @@ const getFiguresById = memoizeByIdentity(
 );
 
 /** `shapes` supplies the parts of a region; a draft shape replaces the part with its id. */
-export function resolveFigure(
-  shape: Shape,
-  shapes: readonly Shape[] = NO_SHAPES,
-  draftShapes: readonly Shape[] = NO_SHAPES,
-): Figure {
+export function resolveFigure(shape: Shape, shapes = NO_SHAPES, draftShapes = NO_SHAPES): Figure {
   if (shape.parts.length === 0) return resolveIndependentFigure(shape);
   const { shapesById } = getShapeIndex(shapes);
   const partFigures = shape.parts.flatMap(({ shapeId }) => {

@@ -11,7 +11,7 @@ export function getEqualityClasses(values: readonly Real[]): number[] {
     if (entry !== representative && !representative?.value.equals(entry.value)) {
       representative = entry;
     }
-    classes[entry.index] = representative?.index ?? 0;
+    classes[entry.index] = representative.index;
   }
   return classes;
 }

@@ -1,5 +1,6 @@
 import { createPointVariables, deriveDistance, getPairInputs } from '../coordinates/point-formulas';
 import type { PointVariables } from '../coordinates/point-formulas';
+import { getCyclicItem } from '../figures/cyclic-list';
 import type { Vertex } from '../figures/figure';
 import { createConstant, evaluateExpression } from '../formulas/expression';
 import type { Constant, Expression } from '../formulas/expression';
@@ -45,8 +46,14 @@ export class MeasuredEdge {
 
 const edgesByStart = new WeakMap<Vertex, MeasuredEdge>();
 
+export function getMeasuredEdges(vertices: readonly Vertex[]): MeasuredEdge[] {
+  return vertices.map((vertex, index) =>
+    getMeasuredEdge(vertex, getCyclicItem(vertices, index + 1)),
+  );
+}
+
 /** Returns the same edge for the same two vertices, so a drag measures only the edges that move. */
-export function getMeasuredEdge(start: Vertex, end: Vertex): MeasuredEdge {
+function getMeasuredEdge(start: Vertex, end: Vertex): MeasuredEdge {
   let edge = edgesByStart.get(start);
   if (edge?.endVertex !== end) {
     edge = new MeasuredEdge(start, end);

@@ -1,5 +1,8 @@
 import { getPairInputs } from '../coordinates/point-formulas';
 import { Real } from '../exact/real';
+import { arctan2Degrees } from '../exact/trigonometry';
+import { getCyclicItem } from '../figures/cyclic-list';
+import { REAL_ORIGIN, getRealCrossProduct, subtractRealPoints } from '../figures/real-vector';
 import { createConstant, createSum } from '../formulas/expression';
 import { createGivenVariable, deriveVariable } from '../formulas/variable';
 import type { Variable } from '../formulas/variable';
@@ -14,6 +17,7 @@ import {
   joinNodes,
 } from '../notation/math-builders';
 import type { MathNode } from '../notation/math-node';
+import { getMeasuredEdges } from './measured-edge';
 import type { MeasuredEdge } from './measured-edge';
 
 /** The steps of a polygon with more edges show each edge's term as a number, not its derivation. */
@@ -35,16 +39,32 @@ function createGeneralTerm(first: string, second: string): MathNode {
 }
 
 export function deriveShoelaceArea(edges: readonly MeasuredEdge[]): Variable {
+  // Far from the origin, the products would swamp the digits of approximate coordinates.
+  const isTranslated = edges.some(
+    ({ startVertex: { position } }) => position.x.isApproximate || position.y.isApproximate,
+  );
   const isAbridged = edges.length > MAX_DERIVED_EDGE_COUNT;
-  const terms = edges.map((edge) => (isAbridged ? edge.shoelaceValue : edge.shoelaceTerm));
+  const terms = (isTranslated ? translateToOrigin(edges) : edges).map((edge) =>
+    isAbridged ? edge.shoelaceValue : edge.shoelaceTerm,
+  );
   return deriveVariable({
-    title: 'Use the shoelace formula',
+    title: `Use the shoelace formula${isTranslated ? ', with the first vertex as the origin' : ''}`,
     symbol: createText('Area'),
     dimension: 'area',
     formula: '|S|/2',
     inputs: { S: createSum(terms) },
     generalForm: SHOELACE_GENERAL_FORM,
   });
+}
+
+function translateToOrigin(edges: readonly MeasuredEdge[]): MeasuredEdge[] {
+  const origin = getCyclicItem(edges, 0).startVertex.position;
+  return getMeasuredEdges(
+    edges.map(({ startVertex: { name, position } }, index) => ({
+      name,
+      position: index === 0 ? REAL_ORIGIN : subtractRealPoints(position, origin),
+    })),
+  );
 }
 
 export function derivePerimeter(edges: readonly MeasuredEdge[]): Variable {
@@ -74,7 +94,7 @@ export function deriveInteriorAngle(
     formula: '(x_1 − x)(x_2 − x) + (y_1 − y)(y_2 − y)',
     inputs: { ...getPairInputs(incoming.start, outgoing.end), x: vertex.x, y: vertex.y },
   });
-  return deriveVariable({
+  const angle = deriveVariable({
     title: isReflex
       ? 'The angle is reflex, so take the angle between the edges from 360°'
       : 'Find the angle between the edges',
@@ -83,6 +103,15 @@ export function deriveInteriorAngle(
     formula: isReflex ? '360° − arccos(p/(a · b))' : 'arccos(p/(a · b))',
     inputs: { p: dotProduct, a: incoming.length, b: outgoing.length },
   });
+  if (!angle.value.isApproximate) return angle;
+  // The arccosine of an approximate value near ±1 loses half of its digits; the arctangent does not.
+  const origin = outgoing.startVertex.position;
+  const crossProduct = getRealCrossProduct(
+    subtractRealPoints(incoming.startVertex.position, origin),
+    subtractRealPoints(outgoing.endVertex.position, origin),
+  );
+  const degrees = arctan2Degrees(crossProduct.abs(), dotProduct.value);
+  return { ...angle, value: isReflex ? Real.fromInteger(360).subtract(degrees) : degrees };
 }
 
 export function deriveAngleSum(vertexCount: number): Variable {

@@ -5,7 +5,7 @@ import { getDefaultVertexName } from '../figures/vertex-names';
 import { LazyMeasurement, createUnavailableResult } from '../results/lazy-measurement';
 import type { Measurement } from '../results/measurement';
 import { getTriangleSideSymbol, measureTriangleFromSides } from '../shapes/triangle';
-import { getMeasuredEdge } from './measured-edge';
+import { getMeasuredEdges } from './measured-edge';
 import type { MeasuredEdge } from './measured-edge';
 import { deriveInteriorAngle, derivePerimeter, deriveShoelaceArea } from './polygon-formulas';
 import { analyzePolygon } from './polygon-ring';
@@ -31,19 +31,12 @@ export function getSideKey(index: number, vertexCount: number): string {
 
 export function measurePolygon(
   vertices: readonly Vertex[],
-  ring: PolygonRing = analyzePolygon(vertices.map(({ position }) => position)),
+  ring = analyzePolygon(vertices.map(({ position }) => position)),
 ): readonly Measurement[] {
-  const edges = vertices.map((vertex, index) =>
-    getMeasuredEdge(vertex, getCyclicItem(vertices, index + 1)),
-  );
-  if (edges.length === 3 && ring.kind === 'simple') {
-    const names = vertices.map(({ name }) => name);
-    const sides = names.map((_, index) => ({
-      ...getCyclicItem(edges, index + 1).length,
-      symbol: getTriangleSideSymbol(index, names),
-    }));
-    return measureTriangleFromSides(sides, names, deriveShoelaceArea(edges));
-  }
+  const edges = getMeasuredEdges(vertices);
+  const triangleMeasurements =
+    edges.length === 3 && ring.kind === 'simple' && measureTriangle(edges);
+  if (triangleMeasurements) return triangleMeasurements;
   const area = new LazyMeasurement('area', 'Area', 'area', () =>
     ring.kind === 'selfIntersecting' ? UNDEFINED_AREA : deriveShoelaceArea(edges),
   );
@@ -51,6 +44,17 @@ export function measurePolygon(
     derivePerimeter(edges),
   );
   return [area, perimeter].concat(measureSides(edges), measureAngles(edges, ring));
+}
+
+/** Null for a sliver whose approximate sides fail the triangle inequality within tolerance. */
+function measureTriangle(edges: readonly MeasuredEdge[]): readonly Measurement[] | null {
+  const names = edges.map(({ startVertex }) => startVertex.name);
+  const sides = names.map((_, index) => ({
+    ...getCyclicItem(edges, index + 1).length,
+    symbol: getTriangleSideSymbol(index, names),
+  }));
+  const measurements = measureTriangleFromSides(sides, names, deriveShoelaceArea(edges));
+  return measurements.every(({ result }) => result.status === 'known') ? measurements : null;
 }
 
 function measureSides(edges: readonly MeasuredEdge[]): LazyMeasurement[] {

@@ -44,7 +44,7 @@ export function analyzePolygon(points: readonly RealPoint[]): PolygonRing {
 /** The area-weighted centre of a simple polygon, and the mean of the vertices of any other. */
 export function getPolygonCentroid(
   points: readonly RealPoint[],
-  ring: PolygonRing = analyzePolygon(points),
+  ring = analyzePolygon(points),
 ): RealPoint {
   if (ring.kind !== 'simple' || points.length === 3) return getMeanPoint(points);
   // Triangles fan out from the first vertex, which keeps the floats accurate far from the origin.

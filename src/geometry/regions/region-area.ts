@@ -4,7 +4,7 @@ import { memoizeByIdentity } from '../figures/memoize';
 import { getRealDotProduct, subtractRealPoints } from '../figures/real-vector';
 import { deriveVariable, type Variable } from '../formulas/variable';
 import { createSymbol, createText } from '../notation/math-builders';
-import { getMeasuredEdge } from '../polygons/measured-edge';
+import { getMeasuredEdges } from '../polygons/measured-edge';
 import { deriveShoelaceArea } from '../polygons/polygon-formulas';
 import {
   deriveLength,
@@ -77,24 +77,13 @@ function splitAtChords(region: Region): Summand[] {
 
 /** The polygon that remains when each arc of `loop` is replaced by its chord, if it has an area. */
 function createPolygonSummands(loop: readonly Curve[]): Summand[] {
-  const points = translateApproximatePoints(loop.map(({ start }) => start));
+  const points = loop.map(({ start }) => start);
   const winding = points.length < 3 ? 0 : getPolygonWinding(points);
   if (winding === 0) return [];
   if (isRectangle(points))
     return [createSummand('rectangle', deriveRectangleArea(points), winding < 0)];
-  const vertices = points.map(getUnnamedVertex);
-  const area = deriveShoelaceArea(
-    vertices.map((vertex, index) => getMeasuredEdge(vertex, getCyclicItem(vertices, index + 1))),
-  );
+  const area = deriveShoelaceArea(getMeasuredEdges(points.map(getUnnamedVertex)));
   return [createSummand(points.length === 3 ? 'triangle' : 'polygon', area, winding < 0)];
-}
-
-/** Moves the first point to the origin, because products of large approximate coordinates cancel. */
-function translateApproximatePoints(points: readonly RealPoint[]): readonly RealPoint[] {
-  const isApproximate = points.some(({ x, y }) => x.isApproximate || y.isApproximate);
-  return isApproximate
-    ? points.map((point) => subtractRealPoints(point, getCyclicItem(points, 0)))
-    : points;
 }
 
 function isRectangle(points: readonly RealPoint[]): boolean {

@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 
 import {
   createCoordinatesArbitrary,
@@ -68,6 +68,24 @@ describe('polygon measurements', () => {
     ],
   ])('handles %s', (_, coordinates, expected) => {
     expect(getResultTexts(createPolygonFigure(coordinates))).toMatchObject(expected);
+  });
+
+  test('measures a small triangle with an approximate coordinate far from the origin', () => {
+    const vertices = [
+      { x: '999992', y: '999991' },
+      { x: '999989', y: 999990.1 },
+      { x: '999988', y: '999990' },
+    ];
+    expect(getResultTexts(createPolygonFigure('', { vertices })).area).toBe('≈ 3/10');
+  });
+
+  test('measures the angles of a sliver with approximate coordinates', () => {
+    const vertices = [
+      { x: 0, y: 0 },
+      { x: 2, y: 0 },
+      { x: 1, y: 0.00001 },
+    ];
+    expect(sumAngles(createPolygonFigure('', { vertices }))).toBeCloseTo(180, 9);
   });
 
   test('measures the largest polygon exactly', () => {
