@@ -12,17 +12,28 @@ export interface Failure {
   readonly mask: number;
 }
 
+/** A formula whose inputs are known, with its cost. */
+export interface Choice {
+  readonly formula: CompiledFormula;
+  readonly ancestorMask: number;
+  readonly stepCost: number;
+  readonly routeCost: number;
+}
+
 /** The mutable state of one line of derivation. */
 export interface Branch {
   readonly variables: Partial<Record<string, Variable>>;
   /** Symbol to the mask of that unknown and of all that it was derived from. */
   readonly ancestorMasks: Partial<Record<string, number>>;
-  readonly stepCosts: Partial<Record<string, number>>;
+  /** The cost of each derived unknown's own step. */
+  readonly steps: { readonly bit: number; readonly cost: number }[];
   knownMask: number;
   givenMask: number;
   /** The known angles that have no exact trigonometric values. */
   inexactAngleMask: number;
-  candidates: readonly CompiledFormula[];
+  /** The formulas that still lack an input. */
+  blockedFormulas: readonly CompiledFormula[];
+  choices: readonly Choice[];
   /**
    * A constraint that a derived value breaks. The branch goes on, because a formula may fail with a
    * reason that is closer to what was given.
@@ -34,11 +45,12 @@ export function createRootBranch(system: CompiledSystem, givens: Variables): Bra
   const branch: Branch = {
     variables: {},
     ancestorMasks: {},
-    stepCosts: {},
+    steps: [],
     knownMask: 0,
     givenMask: 0,
     inexactAngleMask: 0,
-    candidates: system.formulas,
+    blockedFormulas: system.formulas,
+    choices: [],
     violation: null,
   };
   for (const unknown of system.unknowns) {
@@ -54,7 +66,7 @@ export function copyBranch(branch: Branch): Branch {
     ...branch,
     variables: { ...branch.variables },
     ancestorMasks: { ...branch.ancestorMasks },
-    stepCosts: { ...branch.stepCosts },
+    steps: [...branch.steps],
   };
 }
 

@@ -24,6 +24,8 @@ export interface Unknown extends Intermediate {
 
 export interface CompiledFormula {
   readonly definition: Formula;
+  /** The position among the system's formulas. */
+  readonly index: number;
   readonly target: Unknown;
   /** One per solution. */
   readonly expressions: readonly Expression[];
@@ -89,8 +91,8 @@ function compileSystem(parameters: ShapeParameters, equations: EquationSystem): 
     parameters,
     equations,
     unknowns,
-    formulas: [...variantFormulas, ...parameters.formulas].map((formula) =>
-      compileFormula(formula, unknowns),
+    formulas: [...variantFormulas, ...parameters.formulas].map((formula, index) =>
+      compileFormula(formula, index, unknowns),
     ),
     constraints: parameters.constraints.map((constraint) =>
       compileConstraint(constraint, unknowns),
@@ -99,7 +101,11 @@ function compileSystem(parameters: ShapeParameters, equations: EquationSystem): 
   };
 }
 
-function compileFormula(definition: Formula, unknowns: readonly Unknown[]): CompiledFormula {
+function compileFormula(
+  definition: Formula,
+  index: number,
+  unknowns: readonly Unknown[],
+): CompiledFormula {
   const { equation, secondEquation, when } = definition;
   const equations = equation.includes('±')
     ? [equation.replace('±', '+'), equation.replace('±', '−')]
@@ -111,6 +117,7 @@ function compileFormula(definition: Formula, unknowns: readonly Unknown[]): Comp
   const required = [...findUnknowns(condition?.symbols ?? [], unknowns), ...inputs];
   return {
     definition,
+    index,
     target: findUnknown(symbol, unknowns),
     expressions,
     condition,

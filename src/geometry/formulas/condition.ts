@@ -19,14 +19,20 @@ export interface Condition {
   readonly symbols: readonly string[];
 }
 
-/** Parses two expressions joined by one of `= ≠ < ≤ > ≥`. */
+const parsedConditions = new Map<string, Condition>();
+
+/** Parses two expressions joined by one of `= ≠ < ≤ > ≥`. Equal texts give the same object. */
 export function parseCondition(text: string): Condition {
+  const parsedCondition = parsedConditions.get(text);
+  if (parsedCondition) return parsedCondition;
   const [leftText = '', relation = '', rightText = ''] = text.split(/ ([=≠<≤>≥]) /);
   const signs = SIGNS_BY_RELATION[relation];
   if (!signs) throw new Error(`The condition "${text}" has no relation`);
   const left = parseFormula(leftText);
   const right = parseFormula(rightText);
-  return { left, right, signs, symbols: listNames([left, right]) };
+  const condition = { left, right, signs, symbols: listNames([left, right]) };
+  parsedConditions.set(text, condition);
+  return condition;
 }
 
 export function isConditionMet({ left, right, signs }: Condition, inputs: Inputs): boolean {

@@ -127,28 +127,39 @@ export function bindNames(expression: Expression, inputs: Inputs): Expression {
 
 /** `inputs` supplies the values of unbound names. */
 export function evaluateExpression(expression: Expression, inputs: Inputs = {}): Real {
-  const evaluate = (operand: Expression): Real => evaluateExpression(operand, inputs);
   switch (expression.kind) {
     case 'variable':
     case 'constant':
       return expression.value;
     case 'name':
-      return evaluate(getInput(inputs, expression.name));
+      return evaluateExpression(getInput(inputs, expression.name), inputs);
     case 'pi':
       return Real.PI;
     case 'sum':
-      return Real.sum(
-        expression.terms.map((term, index) =>
-          expression.isSubtracted[index] ? evaluate(term).negate() : evaluate(term),
-        ),
-      );
+      return evaluateSum(expression, inputs);
     case 'product':
-      return expression.factors.map(evaluate).reduce((product, factor) => product.multiply(factor));
+      return evaluateProduct(expression.factors, inputs);
     case 'quotient':
-      return evaluate(expression.numerator).divide(evaluate(expression.denominator));
+      return evaluateExpression(expression.numerator, inputs).divide(
+        evaluateExpression(expression.denominator, inputs),
+      );
     case 'function':
-      return FUNCTIONS[expression.name](evaluate(expression.argument));
+      return FUNCTIONS[expression.name](evaluateExpression(expression.argument, inputs));
   }
+}
+
+function evaluateSum({ terms, isSubtracted }: Sum, inputs: Inputs): Real {
+  return terms.reduce((sum, term, index) => {
+    const value = evaluateExpression(term, inputs);
+    return isSubtracted[index] ? sum.subtract(value) : sum.add(value);
+  }, Real.ZERO);
+}
+
+function evaluateProduct(factors: readonly Expression[], inputs: Inputs): Real {
+  return factors.reduce(
+    (product, factor) => product.multiply(evaluateExpression(factor, inputs)),
+    Real.ONE,
+  );
 }
 
 function getInput(inputs: Inputs, name: string): Expression {

@@ -1,11 +1,11 @@
 import { Real } from '../exact/real';
 import type { MathNode } from '../notation/math-node';
 import { copyBranch, createRootBranch, findViolation, setVariable } from './branch';
-import type { Branch, Failure } from './branch';
+import type { Branch, Choice, Failure } from './branch';
 import type { CompiledFormula, CompiledSystem } from './compile-system';
 import type { Expression } from './expression';
 import { chooseFormula } from './route-choice';
-import type { Choice } from './route-choice';
+
 import { evaluateSource } from './variable';
 import type { FormulaSource, Variable, Variables } from './variable';
 
@@ -31,7 +31,7 @@ export function propagateGivens(problem: Problem, givens: Variables): Propagatio
 
   const pendingBranches = failure ? [] : [root];
   for (let branch = pendingBranches.pop(); branch; branch = pendingBranches.pop()) {
-    const choice = chooseFormula(system, branch);
+    const choice = chooseFormula(branch);
     if (!choice) {
       if (branch.violation) failure ??= branch.violation;
       else branches.push(branch.variables);
@@ -103,7 +103,7 @@ function addVariable(
     return failure.message === null ? (branch.violation ?? failure) : failure;
   }
   setVariable(branch, target, variable, ancestorMask);
-  branch.stepCosts[target.symbol] = stepCost;
+  branch.steps.push({ bit: target.bit, cost: stepCost });
   branch.violation ??= findViolation(system, branch, target.bit);
   return null;
 }

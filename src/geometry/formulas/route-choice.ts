@@ -1,43 +1,50 @@
 import { getAncestorMask } from './branch';
-import type { Branch } from './branch';
-import type { CompiledFormula, CompiledSystem } from './compile-system';
+import type { Branch, Choice } from './branch';
+import type { CompiledFormula } from './compile-system';
 import { isConditionMet } from './condition';
 
 /** Extra cost of a length that would lose its exact form by way of an angle such as 48.19°. */
 const INEXACT_ROUTE_COST = 2;
 
-export interface Choice {
-  readonly formula: CompiledFormula;
-  readonly ancestorMask: number;
-  readonly stepCost: number;
-  readonly routeCost: number;
+/** Returns the cheapest applicable formula. A two-valued formula applies only when no other does. */
+export function chooseFormula(branch: Branch): Choice | null {
+  updateChoices(branch);
+  while (branch.choices.length > 0) {
+    const best = branch.choices.reduce((first, second) =>
+      isPreferred(second, first) ? second : first,
+    );
+    const { condition } = best.formula;
+    if (!condition || isConditionMet(condition, branch.variables)) return best;
+    branch.choices = branch.choices.filter(({ formula }) => formula.condition !== condition);
+    branch.blockedFormulas = branch.blockedFormulas.filter(
+      (formula) => formula.condition !== condition,
+    );
+  }
+  return null;
 }
 
-/** Returns the cheapest applicable formula. A two-valued formula applies only when no other does. */
-export function chooseFormula(system: CompiledSystem, branch: Branch): Choice | null {
-  const candidates: CompiledFormula[] = [];
-  let best: Choice | null = null;
-  for (const formula of branch.candidates) {
-    if (formula.target.bit & branch.knownMask) continue;
-    if ((formula.requiredMask & ~branch.knownMask) === 0) {
-      const choice = createChoice(system, branch, formula);
-      if (!best || isPreferred(choice, best)) {
-        if (formula.condition && !isConditionMet(formula.condition, branch.variables)) continue;
-        best = choice;
-      }
-    }
-    candidates.push(formula);
-  }
-  branch.candidates = candidates;
-  return best;
+/** Drops the formulas whose target is known, and prices those whose inputs have become known. */
+function updateChoices(branch: Branch): void {
+  const { knownMask } = branch;
+  const choices = branch.choices.filter(({ formula }) => (formula.target.bit & knownMask) === 0);
+  branch.blockedFormulas = branch.blockedFormulas.filter((formula) => {
+    if (formula.target.bit & knownMask) return false;
+    const isBlocked = (formula.requiredMask & ~knownMask) !== 0;
+    if (!isBlocked) choices.push(createChoice(branch, formula));
+    return isBlocked;
+  });
+  branch.choices = choices;
 }
 
 function isPreferred(choice: Choice, other: Choice): boolean {
-  const countDifference = choice.formula.expressions.length - other.formula.expressions.length;
-  return countDifference === 0 ? choice.routeCost < other.routeCost : countDifference < 0;
+  const difference =
+    choice.formula.expressions.length - other.formula.expressions.length ||
+    choice.routeCost - other.routeCost ||
+    choice.formula.index - other.formula.index;
+  return difference < 0;
 }
 
-function createChoice(system: CompiledSystem, branch: Branch, formula: CompiledFormula): Choice {
+function createChoice(branch: Branch, formula: CompiledFormula): Choice {
   const ancestorMask = getAncestorMask(branch, formula.required);
 
   const losesExactness =
@@ -47,10 +54,8 @@ function createChoice(system: CompiledSystem, branch: Branch, formula: CompiledF
   const stepCost = (formula.definition.cost ?? 1) + (losesExactness ? INEXACT_ROUTE_COST : 0);
 
   let routeCost = stepCost;
-  if (ancestorMask & ~branch.givenMask) {
-    for (const { bit, symbol } of system.unknowns) {
-      if (bit & ancestorMask) routeCost += branch.stepCosts[symbol] ?? 0;
-    }
+  for (const { bit, cost } of branch.steps) {
+    if (bit & ancestorMask) routeCost += cost;
   }
   return { formula, ancestorMask, stepCost, routeCost };
 }

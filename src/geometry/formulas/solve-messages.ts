@@ -68,16 +68,16 @@ export function describeUnsupported(context: MessageContext): string {
   const { problem, givens } = context;
   const typicalFigure = getTypicalFigure(problem.system);
   const givenSymbols = givens.map(({ quantity }) => quantity.symbol);
-  const suggestions = problem.system.parameters.quantities.filter(({ symbol }) => {
-    if (givenSymbols.includes(symbol)) return false;
+  const names: string[] = [];
+  for (const quantity of problem.system.parameters.quantities) {
+    const { symbol } = quantity;
+    if (givenSymbols.includes(symbol) || names.length === MAX_SUGGESTION_COUNT) continue;
     const typicalGivens = Object.fromEntries(
       [...givenSymbols, symbol].map((name) => [name, typicalFigure[name]]),
     );
-    return findFigures(problem, typicalGivens).figures.length > 0;
-  });
-  const names = suggestions
-    .slice(0, MAX_SUGGESTION_COUNT)
-    .map((quantity) => getName(context, quantity));
+    if (findFigures(problem, typicalGivens).figures.length > 0)
+      names.push(getName(context, quantity));
+  }
   const addition = names.length > 0 ? joinWords(names, 'or') : 'another value';
   return `These values are enough to fix the ${problem.system.parameters.noun}, but Apothem has no formula for them. Add ${addition}.`;
 }
