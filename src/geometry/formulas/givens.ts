@@ -1,14 +1,12 @@
-import { Real } from '../exact/real';
 import { parseStoredValue } from '../input/stored-value';
-import { MAX_LENGTH } from '../model/limits';
+
 import type { StoredValue } from '../model/shape';
 import { getRange } from './compile-system';
 import type { Problem } from './propagation';
-import type { Quantity } from './shape-parameters';
+import type { Quantity, ValueRange } from './shape-parameters';
+import { SIZE_LIMITS } from './value-ranges';
 import { createGivenVariable } from './variable';
 import type { Variable, Variables } from './variable';
-
-const MAX_TYPED_LENGTH = Real.fromInteger(MAX_LENGTH);
 
 export interface Given {
   readonly quantity: Quantity;
@@ -44,11 +42,10 @@ export function indexGivens(givens: readonly Given[]): Variables {
   return variables;
 }
 
-export function isWithinLimits(given: Given): boolean {
-  const { value } = given.variable;
-  return value.isDefined() && getRange(given.quantity).contains(value) && !isTooLong(given);
-}
-
-export function isTooLong({ quantity, variable }: Given): boolean {
-  return quantity.dimension === 'length' && variable.value.compareTo(MAX_TYPED_LENGTH) > 0;
+/** Returns the limit that `given` breaks, or null. */
+export function findBrokenLimit({ quantity, variable: { value } }: Given): ValueRange | null {
+  const range = getRange(quantity);
+  if (!value.isDefined()) return range;
+  const limits = [range, ...(SIZE_LIMITS[quantity.dimension] ?? [])];
+  return limits.find((limit) => !limit.contains(value)) ?? null;
 }

@@ -3,11 +3,12 @@ import { findExample } from './assumptions';
 import type { Example } from './assumptions';
 import type { Failure } from './branch';
 import { findFigures } from './find-figures';
-import { indexGivens, isWithinLimits } from './givens';
+import { findBrokenLimit, indexGivens } from './givens';
 import type { Given } from './givens';
 import type { Problem } from './propagation';
 import { checkRedundancy } from './redundancy';
 import type { Conflict } from './redundancy';
+import type { ValueRange } from './shape-parameters';
 import type { Variable, Variables } from './variable';
 
 export type Resolution =
@@ -19,7 +20,7 @@ export type Resolution =
       readonly missingCount: number;
       readonly example: Example;
     }
-  | { readonly kind: 'outOfRange'; readonly given: Given }
+  | { readonly kind: 'outOfRange'; readonly given: Given; readonly limit: ValueRange }
   | { readonly kind: 'conflict'; readonly conflict: Conflict }
   | { readonly kind: 'impossible'; readonly failure: Failure | null }
   /** There are enough givens, but no formulas lead from them to the other quantities. */
@@ -33,8 +34,10 @@ export function solveGivens(
   givens: readonly Given[],
   assumedValues: Readonly<Record<string, StoredValue>>,
 ): Resolution {
-  const invalidGiven = givens.find((given) => !isWithinLimits(given));
-  if (invalidGiven) return { kind: 'outOfRange', given: invalidGiven };
+  for (const given of givens) {
+    const limit = findBrokenLimit(given);
+    if (limit) return { kind: 'outOfRange', given, limit };
+  }
 
   const { figures, partialBranches, failure } = findFigures(problem, indexGivens(givens));
   if (figures.length > 0 && partialBranches.length === 0) return { kind: 'solved', figures };

@@ -4,9 +4,7 @@ import { createLiteralNode } from '../format/exact-form';
 import type { DecimalSeparator } from '../model/display-options';
 import { formatMathAsText } from '../notation/plain-text';
 import { getTypicalFigure } from './assumptions';
-import { getRange } from './compile-system';
 import { findFigures, getVariable } from './find-figures';
-import { isTooLong } from './givens';
 import type { Given } from './givens';
 import type { Problem } from './propagation';
 import type { Conflict } from './redundancy';
@@ -40,13 +38,6 @@ export function describeSolved(context: MessageContext, figureCount: number): st
 export function describeUnderdetermined(missingCount: number): string {
   const noun = missingCount === 1 ? 'value' : 'values';
   return `Add ${formatCount(missingCount)} more ${noun}, or place this example`;
-}
-
-export function describeOutOfRange({ problem, vertexNames }: MessageContext, given: Given): string {
-  const label = getQuantityLabel(problem.system.parameters, given.quantity, vertexNames);
-  return isTooLong(given)
-    ? `${label} must be at most 1,000,000`
-    : getRange(given.quantity).describe(label);
 }
 
 export function describeConflict(

@@ -93,6 +93,7 @@ describe('invalid givens', () => {
     ],
     ['circle', 'radius=0', 'Radius r must be greater than 0', 'radius'],
     ['circle', 'radius=1000001', 'Radius r must be at most 1,000,000', 'radius'],
+    ['kite', 'sideA=((0.001²)²)²', 'Side a is too small to draw', 'sideA'],
     ['sector', 'radius=1 angle=360', 'Angle θ must be above 0° and below 360°', 'angle'],
     [
       'triangle',

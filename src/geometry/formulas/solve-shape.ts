@@ -9,13 +9,13 @@ import type { SolveInput } from './solve-input';
 import {
   createCaptions,
   describeConflict,
-  describeOutOfRange,
   describeSolved,
   describeUnderdetermined,
   describeUnsupported,
 } from './solve-messages';
 import type { MessageContext } from './solve-messages';
 import type { InvalidOutcome, Solution, SolveOutcome } from './solve-outcome';
+import { getQuantityLabel } from './symbols';
 import type { Variables } from './variable';
 
 /** Solves a type that has `ShapeParameters`. In a conflict, the last of `input.givens` is blamed. */
@@ -62,8 +62,9 @@ function createOutcome(context: MessageContext, resolution: Resolution): SolveOu
         assumedValues: resolution.example.assumedValues,
       };
     case 'outOfRange': {
-      const message = describeOutOfRange(context, resolution.given);
-      return { status: 'invalid', message, keys: [resolution.given.quantity.key] };
+      const { quantity } = resolution.given;
+      const label = getQuantityLabel(parameters, quantity, context.vertexNames);
+      return { status: 'invalid', message: resolution.limit.describe(label), keys: [quantity.key] };
     }
     case 'conflict': {
       const message = describeConflict(context, resolution.conflict);
