@@ -4,7 +4,6 @@ import { getRealSquaredDistance } from '../figures/real-vector';
 import { createGivenVariable, deriveVariable, type Variable } from '../formulas/variable';
 import { createSymbol } from '../notation/math-builders';
 import type { MathNode } from '../notation/math-node';
-import type { Region } from './combine-parts';
 
 /** Congruent arcs of a region's boundary that bulge the same way. */
 export interface ArcGroup {
@@ -16,12 +15,11 @@ export interface ArcGroup {
 /** Arcs whose sweeps differ by more degrees are not compared exactly. */
 const MAX_SWEEP_DIFFERENCE = 1e-6;
 
-export function groupArcs({ loops }: Region, isGroupedBySide: boolean): ArcGroup[] {
+export function groupArcs(arcs: readonly ArcEdge[], isGroupedBySide: boolean): ArcGroup[] {
   const groups: ArcGroup[] = [];
   const getSweep = (arc: ArcEdge): number =>
     isGroupedBySide ? arc.sweepDegrees.float : Math.abs(arc.sweepDegrees.float);
-  for (const arc of loops.flat()) {
-    if (arc.kind !== 'arc') continue;
+  for (const arc of arcs) {
     const squaredChord = getRealSquaredDistance(arc.start, arc.end);
     const group = groups.find(
       (other) =>

@@ -1,4 +1,4 @@
-import { Real } from '../exact/real';
+import type { Real } from '../exact/real';
 import { arctan2Degrees } from '../exact/trigonometry';
 import { getCyclicItem } from '../figures/cyclic-list';
 import { createLineEdge } from '../figures/edges';
@@ -11,15 +11,13 @@ import {
 } from '../figures/real-vector';
 import type { Fragment } from './fragments';
 import { appendToGroup, type Junction, type JunctionSet } from './junctions';
-import { getSweepSign, type Curve } from './part-outline';
+import { FULL_TURN, getSweepSign, type Curve } from './part-outline';
 
 /** A fragment of the region's boundary, with the region on its left. */
 export interface DirectedFragment extends Fragment {
   /** 1 along its source curve and −1 against it. */
   readonly direction: number;
 }
-
-const FULL_TURN = Real.fromInteger(360);
 
 /** Joins fragments into closed loops of whole sides and arcs. Returns null if one stays open. */
 export function traceLoops(

@@ -40,6 +40,8 @@ export interface PartOutline {
   readonly bounds: Bounds;
 }
 
+export const FULL_TURN = Real.fromInteger(360);
+
 /** `figure` must have no `getPartRefusal`. */
 export const getPartOutline = memoizeByIdentity(({ contours, bounds }: Figure): PartOutline => {
   const firstEdge = contours[0]?.edges[0];
@@ -85,6 +87,14 @@ export function getPolygonWinding(points: readonly RealPoint[]): number {
   return Real.sum(
     offsets.map((offset, index) => getRealCrossProduct(offset, getCyclicItem(offsets, index + 1))),
   ).getSign();
+}
+
+export function listArcs(curves: readonly Curve[]): ArcEdge[] {
+  return curves.filter(isArc);
+}
+
+export function listSides(curves: readonly Curve[]): LineEdge[] {
+  return curves.filter((curve) => curve.kind === 'line');
 }
 
 export function getSweepSign(curve: Curve): number {

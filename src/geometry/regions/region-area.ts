@@ -6,6 +6,7 @@ import { deriveVariable, type Variable } from '../formulas/variable';
 import { createSymbol, createText } from '../notation/math-builders';
 import { getMeasuredEdges } from '../polygons/measured-edge';
 import { deriveShoelaceArea } from '../polygons/polygon-formulas';
+import type { KnownResult } from '../results/measurement';
 import {
   deriveLength,
   getArcInputs,
@@ -15,7 +16,8 @@ import {
 } from './arc-variables';
 import { isRegionEmpty, type Region } from './combine-parts';
 import { isFullCircle } from './intersections';
-import { getPolygonWinding, getSweepSign, type Curve } from './part-outline';
+import { findRadialBoundary } from './radial-region';
+import { getPolygonWinding, getSweepSign, listArcs, type Curve } from './part-outline';
 import {
   createEllipseSummands,
   createSummand,
@@ -26,9 +28,12 @@ import {
 import { findAreaTerms } from './whole-parts';
 
 const AREA_SYMBOL = createText('Area');
-const ARC_PIECES = {
+const PIECES = {
+  square: { title: 'Square the side', formula: 'a²' },
+  rectangle: { title: 'Multiply the sides', formula: 'ab' },
   circle: { title: 'Use the area of a circle', formula: 'πr²' },
   semicircle: { title: 'Take half of the circle', formula: 'πr²/2' },
+  sector: { title: 'Take the angle’s share of the circle’s area', formula: 'θ/360° · πr²' },
   segment: {
     title: 'Subtract the triangle from the sector',
     formula: 'θ/360° · πr² − r² sin(θ)/2',
@@ -41,25 +46,20 @@ const getUnnamedVertex = memoizeByIdentity((position: RealPoint): Vertex => ({
   position,
 }));
 
-/** Adds and subtracts whole parts where it can, and otherwise polygons and circular segments. */
-export function deriveRegionArea(region: Region): Variable {
+/** Uses whole parts or sectors where it can, and otherwise polygons and circular segments. */
+export function deriveRegionArea(region: Region): KnownResult {
   const partSummands = findPartSummands(region.parts, findAreaTerms(region), 'area');
-  const summands = partSummands ?? splitAtChords(region);
-  return deriveTotal(
-    getTitle(region, summands, partSummands !== null),
-    AREA_SYMBOL,
-    'area',
-    summands,
-  );
+  const summands = partSummands ?? splitIntoPieces(region);
+  const isSplitAtChords = partSummands === null && summands.some(({ name }) => name === 'segment');
+  const title = isRegionEmpty(region)
+    ? 'Nothing is left of the region'
+    : getTitle(summands, isSplitAtChords);
+  return deriveTotal(title, AREA_SYMBOL, 'area', summands);
 }
 
-function getTitle(region: Region, summands: readonly Summand[], hasWholeParts: boolean): string {
-  if (isRegionEmpty(region)) return 'Nothing is left of the region';
-  const [first] = summands;
-  if (summands.length === 1 && first?.count === 1) return 'This is the whole region';
-  if (!hasWholeParts && region.loops.some((loop) => loop.some(({ kind }) => kind === 'arc'))) {
-    return 'Split the region along the chords of its arcs';
-  }
+function getTitle(summands: readonly Summand[], isSplitAtChords: boolean): string {
+  if (summands.length === 1 && summands[0]?.count === 1) return 'This is the whole region';
+  if (isSplitAtChords) return 'Split the region along the chords of its arcs';
   const subtractedCount = summands.filter(({ isSubtracted }) => isSubtracted).length;
   if (subtractedCount === 0) return 'Add the areas';
   return subtractedCount === summands.length - 1
@@ -67,10 +67,12 @@ function getTitle(region: Region, summands: readonly Summand[], hasWholeParts: b
     : 'Add and subtract the areas';
 }
 
-function splitAtChords(region: Region): Summand[] {
+function splitIntoPieces(region: Region): Summand[] {
+  const radialBoundary = findRadialBoundary(region);
+  const arcGroups = groupArcs(radialBoundary?.arcs ?? listArcs(region.loops.flat()), true);
   return [
-    ...region.loops.flatMap(createPolygonSummands),
-    ...groupArcs(region, true).map(createArcSummand),
+    ...(radialBoundary ? [] : region.loops.flatMap(createPolygonSummands)),
+    ...arcGroups.map((group) => createArcSummand(group, radialBoundary ? 'sector' : 'segment')),
     ...createEllipseSummands(region, 'area'),
   ];
 }
@@ -80,8 +82,7 @@ function createPolygonSummands(loop: readonly Curve[]): Summand[] {
   const points = loop.map(({ start }) => start);
   const winding = points.length < 3 ? 0 : getPolygonWinding(points);
   if (winding === 0) return [];
-  if (isRectangle(points))
-    return [createSummand('rectangle', deriveRectangleArea(points), winding < 0)];
+  if (isRectangle(points)) return [createRectangleSummand(points, winding < 0)];
   const area = deriveShoelaceArea(getMeasuredEdges(points.map(getUnnamedVertex)));
   return [createSummand(points.length === 3 ? 'triangle' : 'polygon', area, winding < 0)];
 }
@@ -95,7 +96,7 @@ function isRectangle(points: readonly RealPoint[]): boolean {
   );
 }
 
-function deriveRectangleArea(points: readonly RealPoint[]): Variable {
+function createRectangleSummand(points: readonly RealPoint[], isSubtracted: boolean): Summand {
   const deriveSide = (index: number, symbol: string): Variable =>
     deriveLength(
       getCyclicItem(points, index),
@@ -103,25 +104,22 @@ function deriveRectangleArea(points: readonly RealPoint[]): Variable {
       createSymbol(symbol),
       'Find a side',
     );
-  return deriveVariable({
-    title: 'Multiply the sides',
-    symbol: AREA_SYMBOL,
-    dimension: 'area',
-    formula: 'ab',
-    inputs: { a: deriveSide(0, 'a'), b: deriveSide(1, 'b') },
-  });
+  const inputs = { a: deriveSide(0, 'a'), b: deriveSide(1, 'b') };
+  const name = inputs.a.value.subtract(inputs.b.value).toNumber() === 0 ? 'square' : 'rectangle';
+  const area = deriveVariable({ ...PIECES[name], symbol: AREA_SYMBOL, dimension: 'area', inputs });
+  return createSummand(name, area, isSubtracted);
 }
 
-function getArcPieceName(arc: ArcEdge): keyof typeof ARC_PIECES {
+function getArcPieceName(arc: ArcEdge, piece: 'sector' | 'segment'): keyof typeof PIECES {
   if (isFullCircle(arc)) return 'circle';
-  return isSemicircle(arc) ? 'semicircle' : 'segment';
+  return isSemicircle(arc) ? 'semicircle' : piece;
 }
 
-/** A counterclockwise arc bulges out of the polygon, and a clockwise one cuts into it. */
-function createArcSummand({ arc, count }: ArcGroup): Summand {
-  const name = getArcPieceName(arc);
+/** A counterclockwise arc bulges out of the region, and a clockwise one cuts into it. */
+function createArcSummand({ arc, count }: ArcGroup, piece: 'sector' | 'segment'): Summand {
+  const name = getArcPieceName(arc, piece);
   const area = deriveVariable({
-    ...ARC_PIECES[name],
+    ...PIECES[name],
     symbol: AREA_SYMBOL,
     dimension: 'area',
     inputs: getArcInputs(arc),

@@ -1,10 +1,15 @@
 import type { LineEdge } from '../figures/figure';
+import { getRealDistance } from '../figures/real-vector';
 import { createSum } from '../formulas/expression';
 import { createGivenVariable, deriveVariable, type Variable } from '../formulas/variable';
 import { createSymbol } from '../notation/math-builders';
+import type { MathNode } from '../notation/math-node';
+import type { KnownResult } from '../results/measurement';
 import { deriveLength, getArcInputs, groupArcs, type ArcGroup } from './arc-variables';
 import { isRegionEmpty, type Region } from './combine-parts';
 import { isFullCircle } from './intersections';
+import { listArcs, listSides } from './part-outline';
+import { findRadialBoundary } from './radial-region';
 import {
   createEllipseSummands,
   createSummand,
@@ -19,7 +24,7 @@ const MAX_DERIVED_SIDE_COUNT = 12;
 const LENGTH_SYMBOL = createSymbol('L');
 
 /** The length of the whole boundary, that of the holes included. */
-export function deriveRegionPerimeter(region: Region): Variable {
+export function deriveRegionPerimeter(region: Region): KnownResult {
   const summands =
     findPartSummands(region.parts, findPerimeterTerms(region), 'length') ??
     listBoundaryPieces(region);
@@ -30,22 +35,32 @@ export function deriveRegionPerimeter(region: Region): Variable {
 }
 
 function listBoundaryPieces(region: Region): Summand[] {
-  const sides = region.loops.flat().filter((curve) => curve.kind === 'line');
+  const curves = region.loops.flat();
+  const radialBoundary = findRadialBoundary(region);
+  const sideLengths =
+    radialBoundary?.sideLengths.map((length, index) =>
+      createGivenVariable(createSideSymbol(index), 'length', length),
+    ) ?? deriveSideLengths(listSides(curves));
   return [
-    ...(sides.length > 0 ? [createSidesSummand(sides)] : []),
-    ...groupArcs(region, false).map(createArcSummand),
+    ...(sideLengths.length > 0 ? [createSidesSummand(sideLengths)] : []),
+    ...groupArcs(radialBoundary?.arcs ?? listArcs(curves), false).map(createArcSummand),
     ...createEllipseSummands(region, 'length'),
   ];
 }
 
-function createSidesSummand(sides: readonly LineEdge[]): Summand {
-  const lengths = sides.map(({ start, end }, index) => {
-    const symbol = createSymbol('s', String(index + 1));
-    const length = deriveLength(start, end, symbol, 'Find a slanted side');
-    return sides.length > MAX_DERIVED_SIDE_COUNT
-      ? createGivenVariable(symbol, 'length', length.value)
-      : length;
-  });
+function createSideSymbol(index: number): MathNode {
+  return createSymbol('s', String(index + 1));
+}
+
+function deriveSideLengths(sides: readonly LineEdge[]): Variable[] {
+  return sides.map(({ start, end }, index) =>
+    sides.length > MAX_DERIVED_SIDE_COUNT
+      ? createGivenVariable(createSideSymbol(index), 'length', getRealDistance(start, end))
+      : deriveLength(start, end, createSideSymbol(index), 'Find a slanted side'),
+  );
+}
+
+function createSidesSummand(lengths: readonly Variable[]): Summand {
   const [firstLength] = lengths;
   if (firstLength && lengths.length === 1) return createSummand('straight side', firstLength);
   const total = deriveVariable({

@@ -52,7 +52,30 @@ export function findPartSummands(
     const { label, result } = measurement;
     return { name: getPartName(figure), quantity: label, result, isSubtracted, count: 1 };
   });
-  return summands?.every((summand) => summand !== null) ? summands : null;
+  return summands?.every((summand) => summand !== null) ? mergeEqualSummands(summands) : null;
+}
+
+/** Four equal holes become one summand, which reads "4 · circle". */
+function mergeEqualSummands(summands: readonly Summand[]): Summand[] {
+  const merged: Summand[] = [];
+  for (const summand of summands) {
+    const index = merged.findIndex((other) => areInterchangeable(other, summand));
+    const other = merged[index];
+    if (other === undefined) merged.push(summand);
+    else merged[index] = { ...other, count: other.count + 1 };
+  }
+  return merged;
+}
+
+function areInterchangeable(a: Summand, b: Summand): boolean {
+  const { value } = a.result;
+  return (
+    a.name === b.name &&
+    a.isSubtracted === b.isSubtracted &&
+    !value.isApproximate &&
+    !b.result.value.isApproximate &&
+    value.equals(b.result.value)
+  );
 }
 
 /** A hole's area is subtracted, but its perimeter is added. */
@@ -86,7 +109,7 @@ export function deriveTotal(
   symbol: MathNode,
   dimension: RegionDimension,
   summands: readonly Summand[],
-): Variable {
+): KnownResult {
   const orderedSummands = [
     ...summands.filter(({ isSubtracted }) => !isSubtracted),
     ...summands.filter(({ isSubtracted }) => isSubtracted),
@@ -108,7 +131,12 @@ export function deriveTotal(
   const isSubtracted = orderedSummands.map((summand) => summand.isSubtracted);
   const total =
     terms.length > 1 ? createSum(terms, isSubtracted) : (firstTerm ?? createConstant(Real.ZERO));
-  return deriveVariable({ title, symbol, dimension, formula: 'S', inputs: { S: total } });
+  return {
+    ...createKnownResult(
+      deriveVariable({ title, symbol, dimension, formula: 'S', inputs: { S: total } }),
+    ),
+    isApproximation: summands.some(({ result }) => result.isApproximation),
+  };
 }
 
 /** ["circle", "square", "circle"] becomes ["circle 1", "square", "circle 2"]. */

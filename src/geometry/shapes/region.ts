@@ -1,13 +1,12 @@
 import { getCyclicItem } from '../figures/cyclic-list';
 import type { Contour, Figure, ShapeGeometry } from '../figures/figure';
-import type { Variable } from '../formulas/variable';
 import type { Shape } from '../model/shape';
 import type { Region } from '../regions/combine-parts';
 import { deriveRegionArea } from '../regions/region-area';
 import { deriveRegionPerimeter } from '../regions/region-perimeter';
 import { resolveRegion } from '../regions/region-support';
 import { LazyMeasurement, createUnavailableResult } from '../results/lazy-measurement';
-import type { UnavailableResult } from '../results/measurement';
+import type { KnownResult, UnavailableResult } from '../results/measurement';
 import type { ShapeDefinition } from './shape-definition';
 
 export const regionDefinition: ShapeDefinition = {
@@ -22,7 +21,9 @@ function buildRegionGeometry(shape: Shape, partFigures: readonly Figure[]): Shap
       operation: getCyclicItem(shape.parts, index).operation,
     })),
   );
-  const measureRegion = (derive: (region: Region) => Variable): Variable | UnavailableResult =>
+  const measureRegion = (
+    derive: (region: Region) => KnownResult,
+  ): KnownResult | UnavailableResult =>
     region.kind === 'region' ? derive(region) : createUnavailableResult(region.reason);
   const measurements = [
     new LazyMeasurement('area', 'Area', 'area', () => measureRegion(deriveRegionArea)),
