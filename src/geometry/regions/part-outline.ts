@@ -62,7 +62,18 @@ function orientLoops(contours: readonly Contour[]): BoundedCurve[][] {
       isCounterclockwise(curves) === isHole
         ? curves.map(reverseEdge).filter(isProperCurve).reverse()
         : curves;
-    return orientedCurves.map((curve) => ({ curve, bounds: getEdgeBounds(toFloatEdge(curve)) }));
+    return joinCurves(orientedCurves).map((curve) => ({
+      curve,
+      bounds: getEdgeBounds(toFloatEdge(curve)),
+    }));
+  });
+}
+
+/** Makes neighbours share one point, so that rounding cannot put a corner on two sides of a ray. */
+function joinCurves(loop: readonly Curve[]): Curve[] {
+  return loop.map((curve, index) => {
+    const end = getCyclicItem(loop, index + 1).start;
+    return curve.end === end ? curve : { ...curve, end };
   });
 }
 

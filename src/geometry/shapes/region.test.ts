@@ -310,6 +310,26 @@ test('a perimeter that includes an ellipse is marked as an approximation', () =>
   expect(getKnownResult(figure, 'perimeter').isApproximation).toBe(true);
 });
 
+test('merged vertices on another part’s side count once, though one is approximate', () => {
+  const points: Pose[] = [
+    ['0', '0.1'],
+    ['1', '-2'],
+    ['0.5', 0],
+    ['0.5', '0'],
+    ['0', '1'],
+  ];
+  const polygon = createShape({
+    id: '',
+    type: 'polygon',
+    vertices: points.map(([x, y]) => ({ x, y })),
+  });
+  const area = getArea([
+    ['add', createRectangle('3', '1', ['1', '0', '180'])],
+    ['intersect', polygon],
+  ]);
+  expect(area.toNumber()).toBeCloseTo(19 / 56, 12);
+});
+
 test('21 parts are refused', () => {
   const figure = resolveRegionFigure(Array.from({ length: 21 }, (): Part => ['add', SQUARE]));
   expect(findResult(figure, 'area')).toMatchObject({
