@@ -79,7 +79,7 @@ export interface AngleAnnotation extends AnnotationBase {
   readonly to: RealPoint;
 }
 
-export interface ArcAnnotation extends AnnotationBase {
+interface ArcAnnotation extends AnnotationBase {
   readonly kind: 'arc';
   readonly arc: ArcEdge;
 }

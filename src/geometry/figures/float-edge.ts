@@ -14,7 +14,7 @@ import {
   subtractPoints,
 } from './vector';
 
-export interface FloatLine {
+interface FloatLine {
   readonly kind: 'line';
   readonly start: Point;
   readonly end: Point;

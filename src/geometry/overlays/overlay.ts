@@ -18,7 +18,7 @@ export interface Line {
   readonly direction: Point;
 }
 
-export interface Circle {
+interface Circle {
   readonly center: Point;
   readonly radius: number;
 }

@@ -10,7 +10,7 @@ import {
 import { findSelfIntersection } from './self-intersection';
 
 /** A vertex of the outline after merged neighbours are reduced to one. */
-export interface RingVertex {
+interface RingVertex {
   /** The index in the polygon's vertex list; the first of a run of merged vertices. */
   readonly index: number;
   readonly position: RealPoint;
@@ -67,7 +67,7 @@ export function getPolygonCentroid(
   };
 }
 
-export function getMeanPoint(points: readonly RealPoint[]): RealPoint {
+function getMeanPoint(points: readonly RealPoint[]): RealPoint {
   const count = Real.fromInteger(points.length);
   return {
     x: Real.sum(points.map(({ x }) => x)).divide(count),
