@@ -1,9 +1,11 @@
 import { act } from '@testing-library/react-native';
 import { renderRouter } from 'expo-router/testing-library';
 import type { ReactElement, ReactNode } from 'react';
+import { Dimensions } from 'react-native';
 
 import { AppProvider } from '../src/components/shell/app-provider';
 import type { Drawing } from '../src/geometry/model/drawing';
+import type { Size } from '../src/geometry/scene/viewport';
 import { AUTOSAVE_DELAY_MS } from '../src/store/library/autosave';
 import type { Preferences } from '../src/store/preferences/preferences';
 import { PREFERENCES_KEY } from '../src/store/preferences/preferences-store';
@@ -15,11 +17,15 @@ import {
   TEST_DRAWING_ID,
 } from './stored-drawings';
 
+/** The presets' own window, 750 points wide, would select the tablet layout. */
+const PHONE_SIZE: Size = { width: 390, height: 844 };
+
 interface RenderOptions {
   readonly url?: string;
   readonly drawings?: readonly Drawing[];
   readonly preferences?: Partial<Preferences>;
   readonly services?: FakeServices;
+  readonly windowSize?: Size;
 }
 
 export type RenderedApp = Awaited<ReturnType<typeof renderRouter>> & {
@@ -32,7 +38,9 @@ export async function renderApp({
   drawings = [],
   preferences,
   services = new FakeServices(),
+  windowSize = PHONE_SIZE,
 }: RenderOptions = {}): Promise<RenderedApp> {
+  Dimensions.set({ window: { ...windowSize, scale: 3, fontScale: 1 } });
   storeRecords(services.storage, drawings);
   if (preferences) services.storage.items.set(PREFERENCES_KEY, JSON.stringify(preferences));
   function Wrapper({ children }: { readonly children: ReactNode }): ReactElement {

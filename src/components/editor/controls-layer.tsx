@@ -41,7 +41,7 @@ export function ControlsLayer(dockProps: PanelDockProps): ReactElement {
           <SaveErrorBanner />
           {isIdle && !isEmpty && hasRoomForHints && <GestureHint />}
         </View>
-        <View onLayout={handleVisibleAreaLayout} style={styles.fill}>
+        <View testID="visible-area" onLayout={handleVisibleAreaLayout} style={styles.fill}>
           {isIdle && isEmpty && <EmptyCanvasCard />}
           <View style={styles.noticeArea}>
             <View style={styles.messages}>

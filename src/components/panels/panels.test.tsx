@@ -1,0 +1,252 @@
+import { fireEvent, screen } from '@testing-library/react-native';
+
+import { tapCanvasAt } from '../../../test/canvas-gestures';
+import {
+  RIGHT_TRIANGLE,
+  selectShapeByTitle,
+  SMALL_CIRCLE,
+  submitPrompt,
+  submitValues,
+} from '../../../test/canvas-screen';
+import { pressControl } from '../../../test/press-control';
+import { readSavedDrawing, renderDrawing } from '../../../test/render-app';
+import { createShape, DEFAULT_STYLE } from '../../geometry/model/shape';
+import type { Shape } from '../../geometry/model/shape';
+
+type ReadSavedShapes = () => Promise<readonly Shape[]>;
+
+/** Opens the panel with the shape named `title` selected. */
+async function openPanelFor(
+  panel: string,
+  title: string,
+  shapes: readonly Shape[],
+): Promise<ReadSavedShapes> {
+  const { services } = await renderDrawing({ shapes });
+  await selectShapeByTitle(title);
+  await pressControl(panel);
+  return async () => (await readSavedDrawing(services)).shapes;
+}
+
+describe('Overlays', () => {
+  const openOverlays = (): Promise<ReadSavedShapes> =>
+    openPanelFor('Overlays', 'Right triangle', [RIGHT_TRIANGLE]);
+
+  test('offers the Shapes list when nothing is selected', async () => {
+    await renderDrawing({ shapes: [RIGHT_TRIANGLE] });
+    await pressControl('Overlays');
+    await pressControl('Choose from a list');
+    await pressControl(/^Right triangle/, 'radio');
+    expect(screen.getAllByRole('checkbox')).toHaveLength(8);
+  });
+
+  test('gives the reason for an unavailable overlay', async () => {
+    await openPanelFor('Overlays', 'Circle', [SMALL_CIRCLE]);
+    expect(screen.getByRole('checkbox', { name: 'Altitudes' })).toHaveTextContent(/Triangles only/);
+  });
+
+  test('keeps a scalene triangle’s axes of symmetry selectable, with a note', async () => {
+    await openOverlays();
+    const checkbox = screen.getByRole('checkbox', { name: 'Axes of symmetry' });
+    expect(checkbox).toBeEnabled();
+    expect(checkbox).toHaveTextContent(/This triangle has none/);
+  });
+
+  test('limits the medians to one vertex', async () => {
+    const readSavedShapes = await openOverlays();
+    await pressControl('Medians', 'checkbox');
+    await pressControl('Medians shown: All');
+    await pressControl('From B', 'radio');
+    expect(await readSavedShapes()).toMatchObject([{ overlayVertexIndexes: { medians: 1 } }]);
+  });
+
+  test('adds the circumcircle as a shape', async () => {
+    const readSavedShapes = await openOverlays();
+    await pressControl('Circumcircle', 'checkbox');
+    await pressControl('Add the circumcircle as a shape');
+    expect((await readSavedShapes())[1]?.givens).toEqual({ radius: '2.5' });
+  });
+});
+
+describe('Style', () => {
+  const openStyle = (): Promise<ReadSavedShapes> => openPanelFor('Style', 'Circle', [SMALL_CIRCLE]);
+
+  test.each([
+    ['Shape', 'strokeColor'],
+    ['Overlays', 'overlayColor'],
+    ['Labels', 'annotationColor'],
+  ])('a swatch on the %s tab sets %s', async (tab, colorKey) => {
+    const readSavedShapes = await openStyle();
+    await pressControl(tab, 'radio');
+    await pressControl('Teal', 'radio');
+    expect(await readSavedShapes()).toMatchObject([{ style: { [colorKey]: '#0F766E' } }]);
+  });
+
+  test('takes a custom colour as a hex code', async () => {
+    const readSavedShapes = await openStyle();
+    await pressControl('Custom colour', 'radio');
+    await pressControl(DEFAULT_STYLE.strokeColor);
+    await submitPrompt('Hex code', '1e90ff');
+    expect(await readSavedShapes()).toMatchObject([{ style: { strokeColor: '#1E90FF' } }]);
+  });
+
+  test('switches the fill off', async () => {
+    const readSavedShapes = await openStyle();
+    await pressControl('Fill', 'switch');
+    expect(await readSavedShapes()).toMatchObject([{ style: { fillColor: null } }]);
+  });
+
+  test('a slider drag is one undo step', async () => {
+    await openStyle();
+    const slider = screen.getByLabelText('Line weight');
+    await fireEvent(slider, 'slidingStart', 2.5);
+    for (const weight of [3, 4, 6]) await fireEvent(slider, 'valueChange', weight);
+    await fireEvent(slider, 'slidingComplete', 6);
+    expect(screen.getByText('6 pt', { includeHiddenElements: true })).toBeTruthy();
+
+    await pressControl('Undo');
+    expect(screen.getByRole('button', { name: 'Undo' })).toBeDisabled();
+  });
+
+  test('saves a slider change that a screen reader makes without sliding', async () => {
+    const readSavedShapes = await openStyle();
+    await fireEvent(screen.getByLabelText('Line weight'), 'valueChange', 3);
+    expect(await readSavedShapes()).toMatchObject([{ style: { strokeWidth: 3 } }]);
+  });
+
+  test('styles the next shape when nothing is selected', async () => {
+    const { services } = await renderDrawing();
+    await pressControl('Style');
+    await pressControl('Dashed', 'switch');
+    await pressControl('Close');
+    await pressControl('Draw');
+    await tapCanvasAt([0, 0]);
+    await pressControl('Finish point');
+    const { shapes } = await readSavedDrawing(services);
+    expect(shapes).toMatchObject([{ style: { isDashed: true } }]);
+  });
+});
+
+describe('Coordinates', () => {
+  test('measures two vertices tapped on the canvas', async () => {
+    await renderDrawing({ shapes: [RIGHT_TRIANGLE] });
+    await pressControl('Coordinates');
+    await tapCanvasAt([4, 0]);
+    await tapCanvasAt([0, 3]);
+    expect(screen.getByLabelText('Distance, 5')).toBeOnTheScreen();
+  });
+
+  test('measures two typed points on an empty canvas', async () => {
+    await renderDrawing();
+    await pressControl('Coordinates');
+    await pressControl('Type it');
+    await submitValues({ x: '1', y: '1' });
+    await pressControl('Type it');
+    await submitValues({ x: '5', y: '9' });
+    expect(screen.getByLabelText('Slope, 2')).toBeOnTheScreen();
+  });
+});
+
+describe('Draw', () => {
+  async function drawFourPoints(): Promise<void> {
+    await renderDrawing();
+    await pressControl('Draw');
+    await tapCanvasAt([0, 0]);
+    await tapCanvasAt([4, 0]);
+    await tapCanvasAt([4, 3]);
+    await tapCanvasAt([0, 3]);
+  }
+
+  test('finishes the tapped points as a shape', async () => {
+    await drawFourPoints();
+    await pressControl('Finish shape');
+    expect(screen.getByLabelText('Area, 12')).toBeOnTheScreen();
+  });
+
+  test('takes back the last point', async () => {
+    await drawFourPoints();
+    await pressControl('Undo last point');
+    await pressControl('Finish shape');
+    expect(screen.getByLabelText('Area, 6')).toBeOnTheScreen();
+  });
+
+  test('Cancel leaves the canvas empty', async () => {
+    await drawFourPoints();
+    await pressControl('Cancel');
+    expect(screen.getByText('Start with a shape')).toBeOnTheScreen();
+  });
+});
+
+describe('Combine', () => {
+  const LARGE_CIRCLE = createShape({
+    id: 'large-circle',
+    type: 'circle',
+    label: 'Plate',
+    givens: { radius: '5' },
+  });
+
+  async function combineCircles(): Promise<ReadSavedShapes> {
+    const readSavedShapes = await openPanelFor('Combine', 'Plate', [LARGE_CIRCLE, SMALL_CIRCLE]);
+    await pressControl('From a list');
+    await pressControl(/^Circle/, 'radio');
+    return readSavedShapes;
+  }
+
+  test('a square of side 8 minus its incircle reads 64 − 16π after six taps', async () => {
+    await renderDrawing();
+    for (const name of ['Add shape', 'Square', '8', 'Place', 'Combine', 'Incircle']) {
+      await pressControl(name);
+    }
+    expect(screen.getByLabelText(/^Area, .*64 minus 16 pi/)).toBeOnTheScreen();
+  });
+
+  test('subtracts a listed shape that lies inside the first', async () => {
+    await combineCircles();
+    expect(screen.getByLabelText(/^Area, .*, 24 pi/)).toBeOnTheScreen();
+  });
+
+  test('updates the area when an operation changes', async () => {
+    await combineCircles();
+    await pressControl('Intersect', 'radio');
+    expect(screen.getByLabelText('Area, 3.142, pi')).toBeOnTheScreen();
+  });
+
+  test('explains an order that leaves nothing', async () => {
+    await combineCircles();
+    await pressControl('Options for Circle');
+    await pressControl('Move up');
+    expect(screen.getByText('Nothing is left to shade')).toBeOnTheScreen();
+  });
+
+  test('centres a part on the first', async () => {
+    const readSavedShapes = await combineCircles();
+    await pressControl('Centre Circle on Plate');
+    expect((await readSavedShapes())[1]?.transform.position).toEqual({ x: '0', y: '0' });
+  });
+
+  test('removing the second part leaves the two shapes', async () => {
+    const readSavedShapes = await combineCircles();
+    await pressControl('Options for Circle');
+    await pressControl('Remove from the region');
+    expect(await readSavedShapes()).toEqual([LARGE_CIRCLE, SMALL_CIRCLE]);
+  });
+
+  test('Edit reopens a region’s parts', async () => {
+    await combineCircles();
+    await pressControl('Done');
+    await pressControl('Edit');
+    expect(screen.getByRole('radio', { name: 'Subtract' })).toBeChecked();
+  });
+
+  test('puts a semicircle on the chosen side', async () => {
+    await openPanelFor('Combine', 'Right triangle', [RIGHT_TRIANGLE]);
+    await pressControl('Semicircle');
+    await pressControl('Side AB');
+    expect(screen.getByLabelText(/^Area, .*, 6 plus 2 pi/)).toBeOnTheScreen();
+  });
+
+  test('explains that an arc cannot be a part', async () => {
+    const arc = createShape({ id: 'arc', type: 'arc', givens: { radius: '2', angle: '90' } });
+    await openPanelFor('Combine', 'Arc', [arc]);
+    expect(screen.getByText('Can’t combine this')).toBeOnTheScreen();
+  });
+});

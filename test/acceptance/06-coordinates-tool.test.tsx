@@ -1,0 +1,19 @@
+import { screen } from '@testing-library/react-native';
+
+import { RIGHT_TRIANGLE } from '../canvas-screen';
+import { pressControl } from '../press-control';
+import { renderDrawing } from '../render-app';
+
+test('(0, 0) and (0, 3) give distance 3, midpoint (0, 1.5) and an undefined slope', async () => {
+  await renderDrawing({ background: 'cartesian', shapes: [RIGHT_TRIANGLE] });
+
+  await pressControl('Coordinates');
+  await pressControl('From a list');
+  await pressControl(/^A \(0, 0\)/, 'radio');
+  await pressControl('From a list');
+  await pressControl(/^C \(0, 3\)/, 'radio');
+
+  expect(screen.getByLabelText('Distance, 3')).toBeOnTheScreen();
+  expect(screen.getByLabelText(/^Midpoint, open bracket 0, 1\.5 close bracket/)).toBeOnTheScreen();
+  expect(screen.getByLabelText('Slope, undefined slope')).toBeOnTheScreen();
+});
