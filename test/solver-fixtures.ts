@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 
 import { getQuantity } from '../src/geometry/formulas/compile-system';
 import type { Quantity, ShapeParameters } from '../src/geometry/formulas/shape-parameters';

@@ -37,7 +37,7 @@ export interface CompiledFormula {
   readonly angleMask: number;
 }
 
-export interface CompiledConstraint {
+interface CompiledConstraint {
   readonly condition: Condition;
   readonly when: Condition | null;
   readonly required: readonly Unknown[];

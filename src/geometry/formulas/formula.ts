@@ -20,7 +20,7 @@ export interface Formula extends FormulaOptions {
 }
 
 /** The cost of a formula that a teacher uses only when no usual route exists. */
-export const UNUSUAL_FORMULA_COST = 4;
+const UNUSUAL_FORMULA_COST = 4;
 
 export function defineFormula(title: string, equation: string, options?: FormulaOptions): Formula {
   return { title, equation, ...options };

@@ -8,19 +8,19 @@ export interface Solution {
   readonly measurements: readonly Measurement[];
 }
 
-export interface EmptyOutcome {
+interface EmptyOutcome {
   readonly status: 'empty';
   readonly statusText: string;
 }
 
-export interface SolvedOutcome {
+interface SolvedOutcome {
   readonly status: 'solved';
   readonly statusText: string;
   /** Non-congruent figures, indexed by `Shape.solutionIndex`. */
   readonly solutions: readonly Solution[];
 }
 
-export interface UnderdeterminedOutcome {
+interface UnderdeterminedOutcome {
   readonly status: 'underdetermined';
   readonly statusText: string;
   /** One solution, with only the values that the givens determine. */

@@ -35,7 +35,7 @@ export interface FormulaSource {
   readonly premise?: Premise;
 }
 
-export interface ResultSource {
+interface ResultSource {
   readonly kind: 'result';
   readonly title: string;
   readonly result: KnownResult;

@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 
 import { createSolvedFigure } from '../../../test/figure-fixtures';
 import { createShapeArbitrary, getKnownValues, SHAPE_KINDS } from '../../../test/solver-fixtures';
