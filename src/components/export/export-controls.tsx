@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
 import type { ExportOptions } from '../../store/export/export-options';
+import { AppText } from '../ui/app-text';
 import { ControlRow, List } from '../ui/list';
 import { SegmentedControl } from '../ui/segmented-control';
 import { Toggle } from '../ui/toggle';
@@ -45,16 +46,18 @@ export function ExportControls({
         onChange={(format) => onChange({ format })}
       />
       <List>
-        {options.format === 'png' && (
-          <ControlRow label="Scale">
+        <ControlRow label="Scale">
+          {options.format === 'png' ? (
             <SegmentedControl
               label="Scale"
               options={SCALE_OPTIONS}
               value={options.scale}
               onChange={(scale) => onChange({ scale })}
             />
-          </ControlRow>
-        )}
+          ) : (
+            <AppText color="textMuted">Sharp at any size</AppText>
+          )}
+        </ControlRow>
         <ControlRow label="Background">
           <SegmentedControl
             label="Background"

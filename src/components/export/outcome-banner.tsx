@@ -29,7 +29,7 @@ export function OutcomeBanner({
         <Banner
           tone="warning"
           icon={ImageOff}
-          message="Photo access is off. You can still share."
+          message={'Photo access is off.\nYou can still share.'}
           action={{ label: 'Settings', onPress: openSystemSettings }}
         />
       );

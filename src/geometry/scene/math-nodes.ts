@@ -1,5 +1,6 @@
 import type { Point } from '../figures/figure';
 import type { MathBox } from '../notation/math-box';
+import { roundCoordinate } from './scene-node';
 import type { SceneNode } from './scene-node';
 
 /** Appends the nodes of `box`, with the left end of its baseline at `origin`. */
@@ -10,7 +11,9 @@ export function appendMathNodes(
   color: string,
 ): void {
   for (const { text, x, y, font, fontSize } of box.runs) {
-    nodes.push({ kind: 'text', text, x: origin.x + x, y: origin.y + y, font, fontSize, color });
+    // Renderers snap a baseline to a pixel, and agree only if the SVG keeps its coordinate as it is.
+    const baseline = roundCoordinate(origin.y + y);
+    nodes.push({ kind: 'text', text, x: origin.x + x, y: baseline, font, fontSize, color });
   }
   for (const { points, width } of box.strokes) {
     nodes.push({

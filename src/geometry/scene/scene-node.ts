@@ -65,10 +65,10 @@ export interface LabelBox extends Rectangle {
 /** Returns the value of an SVG `d` attribute, rounded to 0.01 points. */
 export function formatPathData(commands: readonly PathCommand[]): string {
   return commands
-    .map(([verb, ...coordinates]) => verb + coordinates.map(formatCoordinate).join(' '))
+    .map(([verb, ...coordinates]) => verb + coordinates.map(roundCoordinate).join(' '))
     .join('');
 }
 
-export function formatCoordinate(value: number): string {
-  return String(Math.round(value * 100) / 100);
+export function roundCoordinate(value: number): number {
+  return Math.round(value * 100) / 100;
 }

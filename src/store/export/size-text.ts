@@ -19,7 +19,7 @@ export function describeExportSize(
       scale < options.scale ? `, scaled down to the ${MAX_PNG_SIDE_PIXELS} px limit` : '';
     return `${width} × ${height} px${note}`;
   }
-  if (unit === 'none') return 'Sharp at any size';
+  if (unit === 'none') return `${scene.width} × ${scene.height} px`;
   const formatLength = (points: number): string =>
     formatDecimal(Real.fromFloat(points / scene.pointsPerUnit), { precision: 1, decimalSeparator })
       .text;

@@ -1,10 +1,11 @@
 import type { Figure } from '../../figures/figure';
 import { getFigureTitle } from '../../figures/figure-title';
+import type { NumberFormat } from '../../model/display-options';
 import { layoutMathLines } from '../../notation/line-breaking';
 import type { MathBox } from '../../notation/math-box';
-import { createRow, createText } from '../../notation/math-builders';
+import { createOperator, createRow, createText } from '../../notation/math-builders';
 import type { MathNode } from '../../notation/math-node';
-import type { ResultRow } from '../../results/result-row';
+import type { ResultRow, ValueDisplay } from '../../results/result-row';
 import { getSummaryRows } from '../../results/result-rows';
 import { appendMathNodes } from '../math-nodes';
 import { PALETTES } from '../palette';
@@ -19,6 +20,7 @@ interface CaptionLine {
 }
 
 const PADDING = 16;
+const MAX_TEXT_WIDTH = 560;
 const LINE_GAP = 8;
 const COLUMN_GAP = 24;
 const VALUE_FONT_SIZE = 16;
@@ -35,13 +37,14 @@ export function appendCaption(
   if (figures.length === 0) return scene;
   const { width, height: top } = scene;
   const palette = PALETTES[context.scheme];
+  const textWidth = Math.min(MAX_TEXT_WIDTH, width - 2 * PADDING);
   const textNodes: SceneNode[] = [];
   let y = top + PADDING - LINE_GAP;
-  for (const { boxes, isMuted } of layoutLines(figures, width - 2 * PADDING, context)) {
+  for (const { boxes, isMuted } of layoutLines(figures, textWidth, context)) {
     const isNextFigure = isMuted && textNodes.length > 0;
     y += (isNextFigure ? 1.5 : 1) * LINE_GAP + Math.max(...boxes.map(({ ascent }) => ascent));
     for (const [index, box] of boxes.entries()) {
-      const x = index === 0 ? PADDING : width - PADDING - box.width;
+      const x = index === 0 ? PADDING : PADDING + textWidth - box.width;
       appendMathNodes(textNodes, box, { x, y }, isMuted ? palette.textMuted : palette.text);
     }
     y += Math.max(...boxes.map(({ descent }) => descent));
@@ -69,7 +72,11 @@ function layoutLines(
   };
   const lines = figures.slice(0, MAX_FIGURE_COUNT).flatMap((figure) => {
     const boxes = getSummaryRows(figure, displayOptions).map((row) =>
-      layoutMathLines(createRowContent(row), { fontSize: VALUE_FONT_SIZE, measureText }, maxWidth),
+      layoutMathLines(
+        createRowContent(row, displayOptions.numberFormat),
+        { fontSize: VALUE_FONT_SIZE, measureText },
+        maxWidth,
+      ),
     );
     const totalWidth = boxes.reduce((sum, box) => sum + box.width, COLUMN_GAP);
     const rows = totalWidth <= maxWidth && boxes.length === 2 ? [boxes] : boxes.map((box) => [box]);
@@ -85,17 +92,29 @@ function layoutLines(
 }
 
 /** "Area = 12√5 ≈ 26.833 cm²", followed by the row's notes, such as the value used for π. */
-function createRowContent(row: ResultRow): MathNode {
+function createRowContent(row: ResultRow, numberFormat: NumberFormat): MathNode {
   const display = row.getDisplay();
   if (display.kind === 'reason') return createWords(`${row.label}: ${display.reason}`);
-  const { chain, primary, unitText, notes } = display;
+  const { unitText, notes } = display;
   return createRow(
-    chain
-      ? createRow(createText(row.label), chain)
-      : createRow(createText(`${row.label} `), primary),
+    createText(row.label),
+    createRelationChain(display, numberFormat),
     ...(unitText === '' ? [] : [createText(` ${unitText}`)]),
     ...notes.map((note) => createRow(createText(' ('), note, createText(')'))),
   );
+}
+
+/** The value in the selected format after its true relation, and after an exact form its decimal. */
+function createRelationChain(
+  { chain, primary }: ValueDisplay,
+  numberFormat: NumberFormat,
+): MathNode {
+  if (chain?.kind !== 'row') return createRow(createText(' '), primary);
+  const roundingIndex = chain.children.findIndex(
+    (node) => node.kind === 'operator' && node.symbol === '≈',
+  );
+  if (roundingIndex < 0) return createRow(createOperator('='), primary);
+  return numberFormat === 'fraction' ? chain : createRow(...chain.children.slice(roundingIndex));
 }
 
 /** One node for each word, so that a long text can break between them. */

@@ -1,4 +1,8 @@
-import { createPolygonFigure, createSolvedFigure } from '../../../../test/figure-fixtures';
+import {
+  FRACTION_OPTIONS,
+  createPolygonFigure,
+  createSolvedFigure,
+} from '../../../../test/figure-fixtures';
 import {
   buildTestExportScene,
   getPathNodes,
@@ -58,14 +62,21 @@ describe('all shapes', () => {
 });
 
 describe('the caption', () => {
-  test('states the main results with true relations', () => {
-    const displayOptions = { ...DEFAULT_DISPLAY_OPTIONS, unit: 'cm' } as const;
+  test('states decimal results with true relations', () => {
+    const scene = buildTestExportScene({ shapes: [TRIANGLE] }, CAPTIONED);
+    expect(getCaptionText(scene)).toBe('Area≈26.833Perimeter=24');
+  });
+
+  test('states exact results with their decimals and units', () => {
+    const displayOptions = { ...FRACTION_OPTIONS, unit: 'cm' } as const;
     const scene = buildTestExportScene({ shapes: [TRIANGLE] }, CAPTIONED, { displayOptions });
     expect(getCaptionText(scene)).toBe('Area=125≈26.833 cm²Perimeter=24 cm');
   });
 
   test('draws a radical as a stroke', () => {
-    const { caption } = buildTestExportScene({ shapes: [TRIANGLE] }, CAPTIONED);
+    const { caption } = buildTestExportScene({ shapes: [TRIANGLE] }, CAPTIONED, {
+      displayOptions: FRACTION_OPTIONS,
+    });
     expect(getPathNodes(caption?.nodes ?? []).filter(({ stroke }) => stroke)).toHaveLength(1);
   });
 

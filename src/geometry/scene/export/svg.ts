@@ -1,6 +1,6 @@
 import { getUnitFactor } from '../../input/units';
 import type { Unit } from '../../model/drawing';
-import { formatCoordinate, formatPathData } from '../scene-node';
+import { formatPathData, roundCoordinate } from '../scene-node';
 import type { PathNode, SceneNode, TextNode } from '../scene-node';
 import type { FontKey, MeasureText } from '../text-metrics';
 import type { ExportScene } from './export-scene';
@@ -132,7 +132,7 @@ function serializeAttributes(attributes: Attributes): string {
   return Object.entries(attributes)
     .map(([name, value]) => {
       if (value === undefined) return '';
-      return ` ${name}="${typeof value === 'number' ? formatCoordinate(value) : escapeXml(value)}"`;
+      return ` ${name}="${typeof value === 'number' ? roundCoordinate(value) : escapeXml(value)}"`;
     })
     .join('');
 }

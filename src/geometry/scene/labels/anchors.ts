@@ -89,6 +89,15 @@ export function createSegmentAnchor(
   };
 }
 
+/** On a segment itself, which the label then interrupts. */
+export function createOnLineAnchor(start: Point, end: Point): LabelAnchor {
+  return {
+    position: interpolatePoints(start, end, 0.5),
+    candidateCount: LINE_FRACTIONS.length,
+    getCandidate: (index) => interpolatePoints(start, end, LINE_FRACTIONS[index] ?? 0.5),
+  };
+}
+
 /** The candidates of `first`, then those of `second`. */
 export function combineAnchors(first: LabelAnchor, second: LabelAnchor): LabelAnchor {
   return {

@@ -13,6 +13,7 @@ import {
   combineAnchors,
   createAngleAnchor,
   createArcAnchor,
+  createOnLineAnchor,
   createOuterAngleAnchor,
   createPointAnchor,
   createSegmentAnchor,
@@ -70,7 +71,7 @@ function createSideAnchor(annotation: LengthAnnotation, frame: LabelFrame): Labe
   );
 }
 
-/** Beside the line and away from the other dimensions, then anywhere beside it, then past its end. */
+/** Beside the line and away from the other dimensions if it can be, and on the line at worst. */
 function createDimensionAnchor(
   annotation: LengthAnnotation,
   frame: LabelFrame,
@@ -95,7 +96,13 @@ function createDimensionAnchor(
     );
   const sideAnchor = createSegmentAnchor(start, end, getUpwardNormal(direction), DIMENSION_GAP);
   const endAnchor = createPointAnchor(end, direction, getLabelGap(frame));
-  return [restrictAnchor(sideAnchor, isUnambiguous), sideAnchor, endAnchor].reduce(combineAnchors);
+  const onLineAnchor = createOnLineAnchor(start, end);
+  // On a polygon, the room past the end of a line belongs to the name of a vertex.
+  const lastResorts =
+    frame.figure.vertices.length === 0 ? [endAnchor, onLineAnchor] : [onLineAnchor];
+  return [restrictAnchor(sideAnchor, isUnambiguous), sideAnchor, ...lastResorts].reduce(
+    combineAnchors,
+  );
 }
 
 /** An angle between sides is labelled inside the figure, never beyond an opposite side. */

@@ -193,6 +193,16 @@ describe('placement', () => {
     ).toBe('4°');
   });
 
+  test('a diagonal with no room beside it does not displace a vertex name', () => {
+    const kite = createSolvedFigure('kite', { sideA: '2.8', sideB: '4.5', diagonalP: '6' });
+    const displayOptions = { ...DEFAULT_DISPLAY_OPTIONS, unit: 'cm' } as const;
+    const viewport = { ...CONTEXT.viewport, pointsPerUnit: 29 };
+    expect(getLabels(kite, { displayOptions, viewport })).toMatchObject({
+      diagonalP: 'p = 6 cm',
+      'vertex:2': 'C',
+    });
+  });
+
   test('the labels of a regular 20-gon do not collide', () => {
     expect(
       findCollisions([createSolvedFigure('regularPolygon', { sideCount: '20', side: '1.5' })]),
