@@ -1,7 +1,7 @@
 import type { Figure, RealPoint } from '../figures/figure';
 import { getFigureTitle } from '../figures/figure-title';
 import { memoizeByIdentity } from '../figures/memoize';
-import { getEnabledCenters, isTriangle } from '../overlays/figure-triangle';
+import { getEnabledCenters, getTriangleCenters, isTriangle } from '../overlays/figure-triangle';
 import { toRealPoint } from '../overlays/triangle-centers';
 import { getPolygonRing } from '../polygons/polygon-outline';
 
@@ -44,7 +44,12 @@ export const getPickablePoints = memoizeByIdentity((figure: Figure): readonly Pi
   for (const marked of getEnabledCenters(figure)) {
     if (marked.name === center?.name) continue;
     points.push(
-      createPoint(`center:${marked.name}`, marked.name, marked.label, toRealPoint(marked)),
+      createPoint(
+        `center:${marked.name}`,
+        marked.name,
+        marked.label,
+        toRealPoint(getTriangleCenters(figure)[marked.name]()),
+      ),
     );
   }
   return points;

@@ -1,15 +1,18 @@
 import type { Contour, Point } from './figure';
 import { toEllipseFrame, toFloatEdge } from './float-edge';
 import type { FloatArc, FloatEdge } from './float-edge';
+import { memoizeByIdentity } from './memoize';
 import { getDistance } from './vector';
+
+const getFloatEdges = memoizeByIdentity((contour: Contour) => contour.edges.map(toFloatEdge));
 
 /** Applies the even-odd rule to the closed contours. A point on an edge may fall on either side. */
 export function isPointInsideContours(point: Point, contours: readonly Contour[]): boolean {
   let isInside = false;
   for (const contour of contours) {
     if (!contour.isClosed) continue;
-    for (const edge of contour.edges) {
-      if (doesEdgeToggleParity(point, toFloatEdge(edge))) isInside = !isInside;
+    for (const edge of getFloatEdges(contour)) {
+      if (doesEdgeToggleParity(point, edge)) isInside = !isInside;
     }
   }
   return isInside;

@@ -1,8 +1,16 @@
 import { getEqualityClasses } from '../polygons/equality-classes';
 import { getMeasurementsByKey } from '../results/measurement-index';
-import type { AngleAnnotation, Annotation, Figure, ShapeGeometry } from './figure';
+import { getCyclicItem } from './cyclic-list';
+import type {
+  AngleAnnotation,
+  Annotation,
+  Figure,
+  LengthAnnotation,
+  ShapeGeometry,
+} from './figure';
 import { memoizeByIdentity } from './memoize';
-import { getCosineSign, getOrientation, getRealSquaredDistance } from './real-vector';
+import { getCosineSign, getOrientation, getRealSquaredDistance, toPoint } from './real-vector';
+import { getDistance } from './vector';
 
 /** Both members refer to annotations by key. */
 export interface FigureMarks {
@@ -15,6 +23,8 @@ export interface FigureMarks {
 const MAX_TICK_COUNT = 3;
 /** On a polygon with more sides, ticks are clutter. */
 const MAX_TICKED_SIDE_COUNT = 20;
+/** Far above the float error of a length between coordinates within the limits. */
+const NEAR_EQUALITY_TOLERANCE = 1e-6;
 
 const getLocalMarks = memoizeByIdentity((geometry: ShapeGeometry): FigureMarks => {
   const annotations = geometry.annotations.filter((annotation) =>
@@ -43,9 +53,23 @@ function isRightAngle({ vertex, from, to }: AngleAnnotation): boolean {
   return getCosineSign(vertex, from, to) === 0 && getOrientation(vertex, from, to) > 0;
 }
 
+/** Floats rule out most sides, so that only these need an exact comparison. */
+function findNearlyEqualSides(annotations: readonly Annotation[]): LengthAnnotation[] {
+  const sides = annotations.filter(
+    (annotation): annotation is LengthAnnotation => annotation.kind === 'side',
+  );
+  const lengths = sides.map(({ start, end }) => getDistance(toPoint(start), toPoint(end)));
+  return sides.filter((_, index) => {
+    const length = getCyclicItem(lengths, index);
+    const tolerance = NEAR_EQUALITY_TOLERANCE * (1 + length);
+    return lengths.some(
+      (other, otherIndex) => otherIndex !== index && Math.abs(other - length) <= tolerance,
+    );
+  });
+}
+
 function getTickCounts(annotations: readonly Annotation[]): Map<string, number> {
-  const sides = annotations
-    .flatMap((annotation) => (annotation.kind === 'side' ? [annotation] : []))
+  const sides = findNearlyEqualSides(annotations)
     .map(({ key, start, end }) => ({ key, squaredLength: getRealSquaredDistance(start, end) }))
     .filter(({ squaredLength }) => !squaredLength.isZero());
   const classes = getEqualityClasses(sides.map(({ squaredLength }) => squaredLength));

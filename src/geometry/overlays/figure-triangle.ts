@@ -1,11 +1,12 @@
 import { getCyclicItem } from '../figures/cyclic-list';
-import type { Figure, Vertex } from '../figures/figure';
+import type { Figure, Point, Vertex } from '../figures/figure';
 import { memoizeByIdentity } from '../figures/memoize';
+import { toPoint } from '../figures/real-vector';
 import type { OverlayKey } from '../model/shape';
 import { getCorners } from '../polygons/polygon-outline';
 import type { Corner } from '../polygons/polygon-outline';
 import { TRIANGLE_CENTERS, deriveTriangleCenters } from './triangle-centers';
-import type { CenterName, DerivedPoint } from './triangle-centers';
+import type { CenterName } from './triangle-centers';
 
 const TRIANGLE_LINE_KEYS: readonly OverlayKey[] = [
   'altitudes',
@@ -16,7 +17,7 @@ const TRIANGLE_LINE_KEYS: readonly OverlayKey[] = [
 
 const ALL_CORNER_INDEXES = [0, 1, 2];
 
-export interface EnabledCenter extends DerivedPoint {
+export interface EnabledCenter {
   readonly name: CenterName;
   readonly label: string;
   /** The first enabled overlay that defines this centre. */
@@ -31,6 +32,10 @@ export function getFigureCorners(figure: Figure): readonly Corner[] {
 /** The corners of a simple polygon as named vertices in world coordinates. */
 export const getCornerVertices = memoizeByIdentity((figure: Figure): readonly Vertex[] =>
   getFigureCorners(figure).map(({ vertexIndex }) => getCyclicItem(figure.vertices, vertexIndex)),
+);
+
+export const getCornerPoints = memoizeByIdentity((figure: Figure): readonly Point[] =>
+  getCornerVertices(figure).map(({ position }) => toPoint(position)),
 );
 
 export const getTriangleCenters = memoizeByIdentity((figure: Figure) =>
@@ -60,6 +65,6 @@ export const getEnabledCenters = memoizeByIdentity((figure: Figure): readonly En
     const overlayKey = overlayKeys.find(
       (key) => overlays.includes(key) && getOverlayCornerIndexes(figure, key).length > 1,
     );
-    return overlayKey ? [{ name, label, overlayKey, ...getTriangleCenters(figure)[name]() }] : [];
+    return overlayKey ? [{ name, label, overlayKey }] : [];
   });
 });

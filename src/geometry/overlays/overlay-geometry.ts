@@ -1,12 +1,19 @@
 import { expandBounds, getPointsBounds, mergeBounds } from '../figures/bounds';
 import { getCyclicItem } from '../figures/cyclic-list';
-import type { Bounds, Figure } from '../figures/figure';
+import type { Bounds, Figure, Point } from '../figures/figure';
 import { memoizeByIdentity } from '../figures/memoize';
-import { areRealPointsEqual, toPoint } from '../figures/real-vector';
-import { projectOntoLine } from '../figures/vector';
+import { toPoint } from '../figures/real-vector';
+import { getDistance, projectOntoLine } from '../figures/vector';
 import type { OverlayKey } from '../model/shape';
+import { getSideClasses } from '../polygons/polygon-outline';
 import { getActiveOverlayKeys } from './availability';
-import { getCornerVertices, getEnabledCenters, getOverlayCornerIndexes } from './figure-triangle';
+import { getCenterPositions } from './center-positions';
+import {
+  getCornerPoints,
+  getEnabledCenters,
+  getOverlayCornerIndexes,
+  isTriangle,
+} from './figure-triangle';
 import type { NamedCenter, OverlayGeometry, Segment } from './overlay';
 import {
   CIRCUMRADIUS_KEYS,
@@ -14,9 +21,7 @@ import {
   findCircumcircle,
   findIncircle,
 } from './polygon-circles';
-import type { RealCircle } from './polygon-circles';
 import { findSymmetry } from './symmetry';
-import { toRealPoint } from './triangle-centers';
 import {
   buildAltitudes,
   buildAngleBisectors,
@@ -24,31 +29,28 @@ import {
   buildPerpendicularBisectors,
 } from './triangle-lines';
 
-const NO_PARTS = { segments: [], extensions: [], lines: [], circles: [], rightAngles: [] };
-
 /** What the active overlays draw. The coordinate grid belongs to the paper and is left out. */
 export const getOverlayGeometry = memoizeByIdentity((figure: Figure): readonly OverlayGeometry[] =>
   getActiveOverlayKeys(figure)
     .filter((key) => key !== 'grid')
-    .map((key) => ({
-      key,
-      ...NO_PARTS,
-      ...buildOverlayParts(figure, key),
-      centers: getNamedCenters(figure, key),
-    })),
+    .map((key) => {
+      const parts = buildOverlayParts(figure, key);
+      return {
+        key,
+        segments: parts.segments ?? [],
+        extensions: parts.extensions ?? [],
+        lines: parts.lines ?? [],
+        circles: parts.circles ?? [],
+        rightAngles: parts.rightAngles ?? [],
+        centers: getNamedCenters(figure, key),
+      };
+    }),
 );
 
 /** The segment whose length is the measurement `measurementKey`, where an overlay defines one. */
 export function findOverlayHighlight(figure: Figure, measurementKey: string): Segment | null {
-  const isInradius = INRADIUS_KEYS.includes(measurementKey);
-  if (isInradius || CIRCUMRADIUS_KEYS.includes(measurementKey)) {
-    const circle = isInradius ? findIncircle(figure) : findCircumcircle(figure);
-    if (circle === null) return null;
-    const center = toPoint(circle.center);
-    const points = getCornerVertices(figure).map(({ position }) => toPoint(position));
-    const [first, second] = [getCyclicItem(points, 0), getCyclicItem(points, 1)];
-    return { start: center, end: isInradius ? projectOntoLine(center, first, second) : first };
-  }
+  if (INRADIUS_KEYS.includes(measurementKey)) return findInradius(figure);
+  if (CIRCUMRADIUS_KEYS.includes(measurementKey)) return findCircumradius(figure);
   const segments = getOverlayGeometry(figure).flatMap((overlay) => overlay.segments);
   return segments.find((segment) => segment.measurementKey === measurementKey) ?? null;
 }
@@ -77,9 +79,9 @@ function buildOverlayParts(figure: Figure, key: OverlayKey): Partial<OverlayGeom
     case 'perpBisectors':
       return buildPerpendicularBisectors(figure, cornerIndexes);
     case 'incircle':
-      return buildCircle(findIncircle(figure));
+      return buildCircle(findInradius(figure));
     case 'circumcircle':
-      return buildCircle(findCircumcircle(figure));
+      return buildCircle(findCircumradius(figure));
     case 'symmetryAxes':
       return { lines: findSymmetry(figure).axes };
     case 'grid':
@@ -87,21 +89,42 @@ function buildOverlayParts(figure: Figure, key: OverlayKey): Partial<OverlayGeom
   }
 }
 
-function buildCircle(circle: RealCircle | null): Partial<OverlayGeometry> {
-  return circle
-    ? { circles: [{ center: toPoint(circle.center), radius: circle.radius.float }] }
-    : {};
+function buildCircle(radius: Segment | null): Partial<OverlayGeometry> {
+  if (radius === null) return {};
+  return { circles: [{ center: radius.start, radius: getDistance(radius.start, radius.end) }] };
 }
 
-/** Coinciding centres are marked once, by the overlay of the first of them. */
+/** From the incentre to the first side. */
+function findInradius(figure: Figure): Segment | null {
+  const center = findCircleCenter(figure, 'I');
+  if (center === null) return null;
+  const points = getCornerPoints(figure);
+  return {
+    start: center,
+    end: projectOntoLine(center, getCyclicItem(points, 0), getCyclicItem(points, 1)),
+  };
+}
+
+/** From the circumcentre to the first corner. */
+function findCircumradius(figure: Figure): Segment | null {
+  const center = findCircleCenter(figure, 'O');
+  return center && { start: center, end: getCyclicItem(getCornerPoints(figure), 0) };
+}
+
+function findCircleCenter(figure: Figure, name: 'I' | 'O'): Point | null {
+  if (isTriangle(figure)) return getCenterPositions(figure)[name];
+  const circle = name === 'I' ? findIncircle(figure) : findCircumcircle(figure);
+  return circle && toPoint(circle.center);
+}
+
+/** Centres coincide only in an equilateral triangle, where the first one's overlay marks them all. */
 function getNamedCenters(figure: Figure, key: OverlayKey): NamedCenter[] {
   const centers = getEnabledCenters(figure);
-  return centers
-    .filter(({ overlayKey }) => overlayKey === key)
-    .flatMap((center) => {
-      const position = toRealPoint(center);
-      const group = centers.filter((other) => areRealPointsEqual(toRealPoint(other), position));
-      const name = group.map((member) => member.name).join(figure.isExample ? ', ' : ' = ');
-      return group[0] === center ? [{ name, position: toPoint(position) }] : [];
-    });
+  const center = centers.find(({ overlayKey }) => overlayKey === key);
+  if (center === undefined) return [];
+  const position = getCenterPositions(figure)[center.name];
+  const [first, second, third] = getSideClasses(figure.localGeometry);
+  if (first !== second || first !== third) return [{ name: center.name, position }];
+  const name = centers.map((member) => member.name).join(figure.isExample ? ', ' : ' = ');
+  return center === centers[0] ? [{ name, position }] : [];
 }

@@ -11,8 +11,8 @@ import {
   subtractPoints,
 } from '../figures/vector';
 import { getEqualityClasses } from '../polygons/equality-classes';
-import { getCornerDotProduct, getCorners, getSquaredSideLength } from '../polygons/polygon-outline';
-import { getCornerVertices } from './figure-triangle';
+import { getCornerDotProduct, getCorners, getSideClasses } from '../polygons/polygon-outline';
+import { getCornerPoints } from './figure-triangle';
 import type { Line } from './overlay';
 
 export interface Symmetry {
@@ -27,8 +27,10 @@ export interface Symmetry {
  */
 const findMirrorIndexes = memoizeByIdentity((geometry: ShapeGeometry): readonly number[] => {
   const corners = getCorners(geometry);
+  const sideClasses = getSideClasses(geometry);
+  // Every axis maps some side to another.
+  if (new Set(sideClasses).size === corners.length) return [];
   const angleClasses = getEqualityClasses(corners.map(getCornerDotProduct));
-  const sideClasses = getEqualityClasses(corners.map(getSquaredSideLength));
   const sequence = corners.flatMap(({ isReflex }, index) => [
     2 * getCyclicItem(angleClasses, index) + Number(isReflex),
     getCyclicItem(sideClasses, index),
@@ -43,7 +45,7 @@ const findMirrorIndexes = memoizeByIdentity((geometry: ShapeGeometry): readonly 
 
 /** The axes of a simple polygon or of a curved shape, in world coordinates. */
 export const findSymmetry = memoizeByIdentity((figure: Figure): Symmetry => {
-  const points = getCornerVertices(figure).map(({ position }) => toPoint(position));
+  const points = getCornerPoints(figure);
   if (points.length === 0) return findCurveSymmetry(figure);
   const getOutlinePoint = (outlineIndex: number): Point =>
     getMidpoint(

@@ -1,6 +1,5 @@
 import { getCyclicItem } from '../figures/cyclic-list';
 import type { Figure, Point } from '../figures/figure';
-import { toPoint } from '../figures/real-vector';
 import {
   getDistance,
   getMidpoint,
@@ -12,9 +11,9 @@ import {
 } from '../figures/vector';
 import { getDefaultVertexName } from '../figures/vertex-names';
 import { compareToRightAngle } from '../polygons/polygon-outline';
-import { getCornerVertices, getFigureCorners, getTriangleCenters } from './figure-triangle';
+import { getCenterPositions } from './center-positions';
+import { getCornerPoints, getFigureCorners } from './figure-triangle';
 import type { OverlayGeometry, OverlaySegment, RightAngleMark, Segment } from './overlay';
-import { toRealPoint } from './triangle-centers';
 
 export type CevianName = 'altitude' | 'median' | 'bisector';
 
@@ -51,10 +50,11 @@ export function buildAngleBisectors(
 }
 
 export function buildAltitudes(figure: Figure, cornerIndexes: readonly number[]): OverlayParts {
-  const corners = getFigureCorners(figure);
-  const isObtuseAt = (index: number): boolean =>
-    compareToRightAngle(getCyclicItem(corners, index)) > 0;
-  const reachesOrthocenter = cornerIndexes.length > 1 && cornerIndexes.some(isObtuseAt);
+  const obtuseIndex = getFigureCorners(figure).findIndex(
+    (corner) => compareToRightAngle(corner) > 0,
+  );
+  const isObtuseAt = (index: number): boolean => index % 3 === obtuseIndex;
+  const reachesOrthocenter = cornerIndexes.length > 1 && obtuseIndex >= 0;
   const extensions: Segment[] = [];
   const rightAngles: RightAngleMark[] = [];
   const segments = buildCevians(figure, 'altitude', cornerIndexes, (triangle, index) => {
@@ -63,8 +63,10 @@ export function buildAltitudes(figure: Figure, cornerIndexes: readonly number[])
     if (isObtuseAt(index + 1)) extensions.push({ start, end: foot });
     if (isObtuseAt(index + 2)) extensions.push({ start: end, end: foot });
     if (reachesOrthocenter) {
-      const orthocenter = toPoint(toRealPoint(getTriangleCenters(figure).H()));
-      extensions.push({ start: isObtuseAt(index) ? apex : foot, end: orthocenter });
+      extensions.push({
+        start: isObtuseAt(index) ? apex : foot,
+        end: getCenterPositions(figure).H,
+      });
     }
     rightAngles.push(createRightAngleMark(foot, triangle));
     return foot;
@@ -103,11 +105,11 @@ function buildCevians(
 }
 
 function getApexAndBase(figure: Figure, cornerIndex: number): ApexAndBase {
-  const vertices = getCornerVertices(figure);
+  const points = getCornerPoints(figure);
   return {
-    apex: toPoint(getCyclicItem(vertices, cornerIndex).position),
-    start: toPoint(getCyclicItem(vertices, cornerIndex + 1).position),
-    end: toPoint(getCyclicItem(vertices, cornerIndex + 2).position),
+    apex: getCyclicItem(points, cornerIndex),
+    start: getCyclicItem(points, cornerIndex + 1),
+    end: getCyclicItem(points, cornerIndex + 2),
   };
 }
 

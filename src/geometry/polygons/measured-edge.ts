@@ -1,7 +1,9 @@
 import { createPointVariables, deriveDistance, getPairInputs } from '../coordinates/point-formulas';
 import type { PointVariables } from '../coordinates/point-formulas';
+import type { Real } from '../exact/real';
 import { getCyclicItem } from '../figures/cyclic-list';
-import type { Vertex } from '../figures/figure';
+import type { RealPoint, Vertex } from '../figures/figure';
+import { getRealDotProduct, subtractRealPoints } from '../figures/real-vector';
 import { createConstant, evaluateExpression } from '../formulas/expression';
 import type { Constant, Expression } from '../formulas/expression';
 import { createExpression } from '../formulas/parse-formula';
@@ -11,7 +13,9 @@ import type { Variable } from '../formulas/variable';
 export class MeasuredEdge {
   private cachedStart?: PointVariables;
   private cachedEnd?: PointVariables;
-  private cachedLength?: Variable;
+  private cachedVector?: RealPoint;
+  private cachedLength?: Real;
+  private cachedLengthVariable?: Variable;
   private cachedShoelaceTerm?: Expression;
   private cachedShoelaceValue?: Constant;
 
@@ -28,8 +32,19 @@ export class MeasuredEdge {
     return (this.cachedEnd ??= createPointVariables(this.endVertex));
   }
 
-  get length(): Variable {
-    return (this.cachedLength ??= deriveDistance(this.start, this.end));
+  get vector(): RealPoint {
+    return (this.cachedVector ??= subtractRealPoints(
+      this.endVertex.position,
+      this.startVertex.position,
+    ));
+  }
+
+  get length(): Real {
+    return (this.cachedLength ??= getRealDotProduct(this.vector, this.vector).sqrt());
+  }
+
+  get lengthVariable(): Variable {
+    return (this.cachedLengthVariable ??= deriveDistance(this.start, this.end));
   }
 
   get shoelaceTerm(): Expression {

@@ -1,11 +1,10 @@
 import { getCyclicItem } from '../figures/cyclic-list';
-import type { Annotation, RealPoint, Vertex } from '../figures/figure';
+import type { Annotation, Vertex } from '../figures/figure';
 import { createSymbol } from '../notation/math-builders';
-import { annotateTriangleDimensions } from '../shapes/triangle';
 import { getAngleKey, getSideKey } from './polygon-measurements';
 import type { PolygonRing } from './polygon-ring';
 
-/** Every side, every interior angle that is defined, and a triangle's heights and radii. */
+/** Every side, and every interior angle that is defined. */
 export function annotatePolygon(vertices: readonly Vertex[], ring: PolygonRing): Annotation[] {
   const annotations = vertices.map((vertex, index): Annotation => {
     const next = getCyclicItem(vertices, index + 1);
@@ -31,13 +30,5 @@ export function annotatePolygon(vertices: readonly Vertex[], ring: PolygonRing):
       to: getCyclicItem(vertices, index - ring.winding).position,
     });
   }
-  return vertices.length === 3 ? annotations.concat(annotateDimensions(vertices)) : annotations;
-}
-
-function annotateDimensions(triangle: readonly Vertex[]): Annotation[] {
-  const getPosition = (index: number): RealPoint => getCyclicItem(triangle, index).position;
-  return annotateTriangleDimensions(
-    [getPosition(0), getPosition(1), getPosition(2)],
-    triangle.map(({ name }) => name),
-  );
+  return annotations;
 }

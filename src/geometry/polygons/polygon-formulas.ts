@@ -1,8 +1,7 @@
 import { getPairInputs } from '../coordinates/point-formulas';
 import { Real } from '../exact/real';
-import { arctan2Degrees } from '../exact/trigonometry';
 import { getCyclicItem } from '../figures/cyclic-list';
-import { REAL_ORIGIN, getRealCrossProduct, subtractRealPoints } from '../figures/real-vector';
+import { REAL_ORIGIN, subtractRealPoints } from '../figures/real-vector';
 import { createConstant, createSum } from '../formulas/expression';
 import { createGivenVariable, deriveVariable } from '../formulas/variable';
 import type { Variable } from '../formulas/variable';
@@ -69,7 +68,9 @@ function translateToOrigin(edges: readonly MeasuredEdge[]): MeasuredEdge[] {
 
 export function derivePerimeter(edges: readonly MeasuredEdge[]): Variable {
   const isAbridged = edges.length > MAX_DERIVED_EDGE_COUNT;
-  const terms = edges.map(({ length }) => (isAbridged ? createConstant(length.value) : length));
+  const terms = edges.map((edge) =>
+    isAbridged ? createConstant(edge.length) : edge.lengthVariable,
+  );
   return deriveVariable({
     title: isAbridged ? `Add the ${edges.length} sides listed in the results` : 'Add the sides',
     symbol: createSymbol('P'),
@@ -94,24 +95,15 @@ export function deriveInteriorAngle(
     formula: '(x_1 − x)(x_2 − x) + (y_1 − y)(y_2 − y)',
     inputs: { ...getPairInputs(incoming.start, outgoing.end), x: vertex.x, y: vertex.y },
   });
-  const angle = deriveVariable({
+  return deriveVariable({
     title: isReflex
       ? 'The angle is reflex, so take the angle between the edges from 360°'
       : 'Find the angle between the edges',
     symbol: createSymbol(vertex.name),
     dimension: 'angle',
     formula: isReflex ? '360° − arccos(p/(a · b))' : 'arccos(p/(a · b))',
-    inputs: { p: dotProduct, a: incoming.length, b: outgoing.length },
+    inputs: { p: dotProduct, a: incoming.lengthVariable, b: outgoing.lengthVariable },
   });
-  if (!angle.value.isApproximate) return angle;
-  // The arccosine of an approximate value near ±1 loses half of its digits; the arctangent does not.
-  const origin = outgoing.startVertex.position;
-  const crossProduct = getRealCrossProduct(
-    subtractRealPoints(incoming.startVertex.position, origin),
-    subtractRealPoints(outgoing.endVertex.position, origin),
-  );
-  const degrees = arctan2Degrees(crossProduct.abs(), dotProduct.value);
-  return { ...angle, value: isReflex ? Real.fromInteger(360).subtract(degrees) : degrees };
 }
 
 export function deriveAngleSum(vertexCount: number): Variable {

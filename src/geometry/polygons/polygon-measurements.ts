@@ -1,15 +1,21 @@
+import { Real } from '../exact/real';
+import { arctan2Degrees } from '../exact/trigonometry';
 import { getCyclicItem } from '../figures/cyclic-list';
 import type { Vertex } from '../figures/figure';
 import { createLazy, memoizeByIndex } from '../figures/memoize';
+import { getRealCrossProduct, getRealDotProduct } from '../figures/real-vector';
 import { getDefaultVertexName } from '../figures/vertex-names';
+import { createKnownResult } from '../formulas/known-result';
+import type { Variable } from '../formulas/variable';
+import { createDeferredResult } from '../results/deferred-result';
 import { LazyMeasurement, createUnavailableResult } from '../results/lazy-measurement';
-import type { Measurement } from '../results/measurement';
-import { getTriangleSideSymbol, measureTriangleFromSides } from '../shapes/triangle';
+import type { KnownResult, Measurement } from '../results/measurement';
 import { getMeasuredEdges } from './measured-edge';
 import type { MeasuredEdge } from './measured-edge';
 import { deriveInteriorAngle, derivePerimeter, deriveShoelaceArea } from './polygon-formulas';
 import { analyzePolygon } from './polygon-ring';
 import type { PolygonRing } from './polygon-ring';
+import { measureTriangle } from './triangle-measurements';
 
 export const SELF_INTERSECTION_REASON = 'not defined for self-intersecting polygon';
 
@@ -34,33 +40,27 @@ export function measurePolygon(
   ring = analyzePolygon(vertices.map(({ position }) => position)),
 ): readonly Measurement[] {
   const edges = getMeasuredEdges(vertices);
-  const triangleMeasurements =
-    edges.length === 3 && ring.kind === 'simple' && measureTriangle(edges);
-  if (triangleMeasurements) return triangleMeasurements;
   const area = new LazyMeasurement('area', 'Area', 'area', () =>
     ring.kind === 'selfIntersecting' ? UNDEFINED_AREA : deriveShoelaceArea(edges),
   );
   const perimeter = new LazyMeasurement('perimeter', 'Perimeter', 'length', () =>
-    derivePerimeter(edges),
+    deferDerivation(Real.sum(edges.map(({ length }) => length)), () => derivePerimeter(edges)),
   );
-  return [area, perimeter].concat(measureSides(edges), measureAngles(edges, ring));
+  const measurements = [area, perimeter].concat(measureSides(edges), measureAngles(edges, ring));
+  const isTriangle = edges.length === 3 && ring.kind === 'simple';
+  return isTriangle ? measureTriangle(edges, measurements) : measurements;
 }
 
-/** Null for a sliver whose approximate sides fail the triangle inequality within tolerance. */
-function measureTriangle(edges: readonly MeasuredEdge[]): readonly Measurement[] | null {
-  const names = edges.map(({ startVertex }) => startVertex.name);
-  const sides = names.map((_, index) => ({
-    ...getCyclicItem(edges, index + 1).length,
-    symbol: getTriangleSideSymbol(index, names),
-  }));
-  const measurements = measureTriangleFromSides(sides, names, deriveShoelaceArea(edges));
-  return measurements.every(({ result }) => result.status === 'known') ? measurements : null;
+function deferDerivation(value: Real, derive: () => Variable): KnownResult {
+  return createDeferredResult(value, () => createKnownResult(derive()));
 }
 
 function measureSides(edges: readonly MeasuredEdge[]): LazyMeasurement[] {
   return edges.map((edge, index) => {
     const label = `Side ${edge.startVertex.name}${edge.endVertex.name}`;
-    return new LazyMeasurement(getSideKey(index, edges.length), label, 'length', () => edge.length);
+    return new LazyMeasurement(getSideKey(index, edges.length), label, 'length', () =>
+      deferDerivation(edge.length, () => edge.lengthVariable),
+    );
   });
 }
 
@@ -71,9 +71,26 @@ function measureAngles(edges: readonly MeasuredEdge[], ring: PolygonRing): LazyM
       new LazyMeasurement(getAngleKey(index), `Angle ${edge.startVertex.name}`, 'angle', () => {
         const isReflex = getReflexFlags().get(index);
         if (isReflex === undefined) return UNDEFINED_ANGLE;
-        return deriveInteriorAngle(getCyclicItem(edges, index - 1), edge, isReflex);
+        return measureInteriorAngle(getCyclicItem(edges, index - 1), edge, isReflex);
       }),
   );
+}
+
+/** The arctangent is accurate near 0° and 180°, where the arccosine that the steps show is not. */
+function measureInteriorAngle(
+  incoming: MeasuredEdge,
+  outgoing: MeasuredEdge,
+  isReflex: boolean,
+): KnownResult {
+  const degrees = arctan2Degrees(
+    getRealCrossProduct(incoming.vector, outgoing.vector).abs(),
+    getRealDotProduct(incoming.vector, outgoing.vector).negate(),
+  );
+  const value = isReflex ? Real.fromInteger(360).subtract(degrees) : degrees;
+  return deferDerivation(value, () => ({
+    ...deriveInteriorAngle(incoming, outgoing, isReflex),
+    value,
+  }));
 }
 
 /** Vertex index to whether its angle is reflex, for the vertices that have an angle. */

@@ -8,6 +8,7 @@ import {
   getRealSquaredDistance,
   subtractRealPoints,
 } from '../figures/real-vector';
+import { getEqualityClasses } from './equality-classes';
 import { analyzePolygon } from './polygon-ring';
 import type { PolygonRing, SimpleRing } from './polygon-ring';
 
@@ -38,6 +39,11 @@ export const getCorners = memoizeByIdentity((geometry: ShapeGeometry): readonly 
   const ring = getPolygonRing(geometry);
   return ring?.kind === 'simple' ? findCorners(ring) : [];
 });
+
+/** For each corner, a number that exactly the corners with an equally long side share. */
+export const getSideClasses = memoizeByIdentity((geometry: ShapeGeometry): readonly number[] =>
+  getEqualityClasses(getCorners(geometry).map(getSquaredSideLength)),
+);
 
 export function getSideVector({ position, next }: Corner): RealPoint {
   return subtractRealPoints(next, position);

@@ -2,7 +2,7 @@ import { getPointPairRows } from '../coordinates/point-pair-rows';
 import type { Figure } from '../figures/figure';
 import type { DisplayOptions } from '../model/display-options';
 import type { Background } from '../model/drawing';
-import { getEnabledCenters } from '../overlays/figure-triangle';
+import { getEnabledCenters, getTriangleCenters } from '../overlays/figure-triangle';
 import { createCoordinatesRow, createEquationDisplay, createPointDisplay } from './composite-rows';
 import { findConicEquation } from './conic-equation';
 import { LazyMeasurement } from './lazy-measurement';
@@ -36,10 +36,11 @@ export function getCenterRows(
   const hasAxes = background === 'cartesian' || figure.shape.overlays.includes('grid');
   const hasTypedCoordinates = figure.shape.vertices.length > 0;
   if (figure.isExample || !(hasAxes || hasTypedCoordinates)) return [];
-  return getEnabledCenters(figure).map(({ name, label, x, y }) => {
+  return getEnabledCenters(figure).map(({ name, label }) => {
     const key = `center${name}`;
-    const xMeasurement = new LazyMeasurement(key, label, 'length', () => x);
-    const yMeasurement = new LazyMeasurement(key, label, 'length', () => y);
+    const getCenter = getTriangleCenters(figure)[name];
+    const xMeasurement = new LazyMeasurement(key, label, 'length', () => getCenter().x);
+    const yMeasurement = new LazyMeasurement(key, label, 'length', () => getCenter().y);
     return createCoordinatesRow(key, `${label} ${name}`, [xMeasurement, yMeasurement], options);
   });
 }

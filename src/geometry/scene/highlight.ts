@@ -1,3 +1,4 @@
+import { findAnnotations } from '../figures/annotation-lookup';
 import { findOverlayHighlight } from '../overlays/overlay-geometry';
 import { getAxisStrips } from './axes';
 import { resolveColor } from './colors';
@@ -48,7 +49,7 @@ export function buildEmphasis(frame: LabelFrame, key: string, color: string): Sc
   const clip = getClipRectangle(context);
   const glow = { color, width: strokeWidth + GLOW_WIDTH, opacity: GLOW_OPACITY };
   const stroke = { color, width: strokeWidth + 0.5 };
-  const annotations = figure.annotations.filter((annotation) => annotation.key === key);
+  const annotations = findAnnotations(figure, key);
   if (annotations.length === 0) {
     const contours = projectUnannotatedLength(frame, key);
     return [glow, stroke].flatMap((style) => buildOutlineNodes(contours, { stroke: style }, clip));
@@ -70,9 +71,9 @@ function projectUnannotatedLength({ figure, context }: LabelFrame, key: string):
 
 /** Draws again, on a patch of paper, the labels that the highlighted line runs through. */
 function raiseCrossedLabels(scene: FigureScene, frame: LabelFrame, key: string): SceneNode[] {
-  const contours = frame.figure.annotations
-    .filter((annotation) => annotation.key === key)
-    .flatMap((annotation) => projectOwnLines(annotation, frame));
+  const contours = findAnnotations(frame.figure, key).flatMap((annotation) =>
+    projectOwnLines(annotation, frame),
+  );
   const lines = createLineObstacles(contours, getClipRectangle(frame.context));
   const crossedLabels = scene.labels
     .filter(({ rectangle }) => doesCrossAnyLine(rectangle, lines))
@@ -87,8 +88,7 @@ function buildMissingLabel(
   color: string,
 ): SceneNode[] {
   const { figure, context } = frame;
-  const annotation = figure.annotations.find((candidate) => candidate.key === key);
-
+  const [annotation] = findAnnotations(figure, key);
   const isLabelled = scene.labelBoxes.some((box) => box.key === key);
   if (!annotation || isLabelled) return [];
   const label = typesetMeasurement(annotation, frame);

@@ -8,9 +8,14 @@ import {
   getStepTexts,
   transformArbitrary,
 } from '../../../test/figure-fixtures';
+import { findAnnotations } from '../figures/annotation-lookup';
+import { getCyclicItem } from '../figures/cyclic-list';
 import type { Figure } from '../figures/figure';
 import { toPoint } from '../figures/real-vector';
+import { parseStoredValue } from '../input/stored-value';
+import { DEFAULT_DISPLAY_OPTIONS } from '../model/display-options';
 import { MAX_POLYGON_VERTEX_COUNT } from '../model/limits';
+import { formatMathAsText } from '../notation/plain-text';
 
 const L_SHAPE = '0,0 4,0 4,2 2,2 2,4 0,4';
 const BOW_TIE = '0,0 2,2 2,0 0,2';
@@ -135,6 +140,23 @@ describe('polygon steps', () => {
     );
   });
 
+  test('every derivation ends in the value of its measurement', () => {
+    fc.assert(
+      fc.property(createCoordinatesArbitrary(3, 5), (coordinates) => {
+        for (const { result } of createPolygonFigure(coordinates).getMeasurements()) {
+          if (result.status !== 'known') continue;
+          const { equation } = getCyclicItem(result.getSteps(DEFAULT_DISPLAY_OPTIONS), -1);
+          const links = formatMathAsText(equation)
+            .replace(/°/g, '')
+            .split(/ [=≈] /);
+          const finalValue = parseStoredValue(getCyclicItem(links, -1));
+          expect(finalValue.toNumber()).toBeCloseTo(result.value.toNumber(), 2);
+        }
+      }),
+      { seed: 3, numRuns: 40 },
+    );
+  });
+
   test('a moved polygon quotes its new coordinates', () => {
     const figure = createPolygonFigure('1,1 5,3 0,6 -1,2', {
       transform: createTransform('10', '20'),
@@ -151,6 +173,11 @@ describe('polygon geometry', () => {
   test('the centre is the centroid of the area', () => {
     const { center } = createPolygonFigure(L_SHAPE);
     expect(center && toPoint(center)).toEqual({ x: 5 / 3, y: 5 / 3 });
+  });
+
+  test('the height of a triangle can be highlighted', () => {
+    const [height] = findAnnotations(createPolygonFigure('0,0 6,0 8,4'), 'altitudeC');
+    expect(height?.kind === 'dimension' && toPoint(height.end)).toEqual({ x: 8, y: 0 });
   });
 
   test('the self-intersection moves with the shape', () => {

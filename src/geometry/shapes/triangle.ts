@@ -1,5 +1,6 @@
 import { Real } from '../exact/real';
 import type { Annotation } from '../figures/figure';
+import { createLazy } from '../figures/memoize';
 import { REAL_ORIGIN } from '../figures/real-vector';
 import { getSystem } from '../formulas/compile-system';
 import { createMeasurements } from '../formulas/measurements';
@@ -77,6 +78,18 @@ export function measureTriangleFromSides(
   const givens = { a, b, c, Area: area };
   const [figure = givens] = propagateGivens(problem, givens).branches;
   return createMeasurements(parameters, figure, [], vertexNames);
+}
+
+const getDefaultUnsolvedMeasurements = createLazy(() =>
+  createMeasurements(parameters, {}, [], null),
+);
+
+/** The keys, labels and order of the results of `measureTriangleFromSides`, without values. */
+export function listUnsolvedTriangleMeasurements(
+  vertexNames: readonly string[],
+): readonly Measurement[] {
+  if (vertexNames.join() === 'A,B,C') return getDefaultUnsolvedMeasurements();
+  return createMeasurements(parameters, {}, [], vertexNames);
 }
 
 /** Annotates the heights and radii of a triangle with non-collinear `points` in either winding. */
