@@ -1,16 +1,17 @@
 import type { LucideIcon } from 'lucide-react-native';
 import type { ReactElement } from 'react';
-import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { ScrollView, StyleSheet, View } from 'react-native';
 
 import { useEditor } from '../canvas/editor-context';
 import { AppText } from '../ui/app-text';
 import { Icon } from '../ui/icon';
 import { SPACING } from '../ui/tokens';
 import { Touchable } from '../ui/touchable';
+import { useLayoutWidth } from '../ui/use-layout-width';
 import { FloatingCard } from './floating-card';
 
-/** Below this window width, six actions fit only without their padding. */
-const MIN_PADDED_WINDOW_WIDTH = 340;
+/** Below this width, six actions fit only with less padding. */
+const MIN_PADDED_WIDTH = 332;
 
 export interface BarAction {
   readonly label: string;
@@ -28,9 +29,10 @@ interface ActionBarProps {
 /** Floating actions. During a drag the bar is invisible but keeps its space. */
 export function ActionBar({ label, actions }: ActionBarProps): ReactElement {
   const isDragging = useEditor((state) => state.drag !== null);
-  const isNarrow = useWindowDimensions().width < MIN_PADDED_WINDOW_WIDTH;
+  const [width, handleLayout] = useLayoutWidth(MIN_PADDED_WIDTH);
+  const isNarrow = width < MIN_PADDED_WIDTH;
   return (
-    <View style={[styles.area, isDragging && styles.hidden]}>
+    <View onLayout={handleLayout} style={[styles.area, isDragging && styles.hidden]}>
       <FloatingCard role="toolbar" aria-label={label} style={styles.card}>
         <ScrollView horizontal bounces={false} contentContainerStyle={styles.content}>
           {actions.map((action) => (
@@ -57,7 +59,6 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     justifyContent: 'center',
     paddingBottom: SPACING.sm,
-    paddingHorizontal: SPACING.xs,
     pointerEvents: 'box-none',
   },
   hidden: { opacity: 0, pointerEvents: 'none' },

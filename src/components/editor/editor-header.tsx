@@ -9,6 +9,7 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { removeLastDrawPoint } from '../../store/editor/draw-actions';
 import type { HistoryEntry } from '../../store/editor/editor-state';
 import { redo, undo } from '../../store/editor/history';
 import { closePanel } from '../../store/editor/selection-actions';
@@ -29,7 +30,10 @@ export function EditorHeader(): ReactElement {
   const openSheetRoute = useOpenSheetRoute();
   const { top, left, right } = useSafeAreaInsets();
   const title = useEditor((state) => state.drawing.title);
-  const undoLabel = useEditor((state) => getLastLabel(state.undoStack));
+  const hasDrawPoints = useEditor((state) => state.drawPoints.length > 0);
+  const undoLabel = useEditor((state) =>
+    hasDrawPoints ? 'Last point' : getLastLabel(state.undoStack),
+  );
   const redoLabel = useEditor((state) => getLastLabel(state.redoStack));
   const [menuPage, setMenuPage] = useState<MenuPage | null>(null);
 
@@ -58,7 +62,7 @@ export function EditorHeader(): ReactElement {
           label="Undo"
           accessibilityHint={undoLabel}
           isDisabled={undoLabel === undefined}
-          onPress={() => undo(store)}
+          onPress={() => (hasDrawPoints ? removeLastDrawPoint(store) : undo(store))}
         />
         <IconButton
           icon={Redo2}

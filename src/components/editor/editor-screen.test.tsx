@@ -12,6 +12,7 @@ import {
 } from '../../../test/canvas-screen';
 import { pressControl } from '../../../test/press-control';
 import { advanceTime, readSavedDrawing, renderDrawing } from '../../../test/render-app';
+import type { RenderedApp } from '../../../test/render-app';
 import type { Shape } from '../../geometry/model/shape';
 import * as touchableModule from '../ui/touchable';
 
@@ -178,6 +179,31 @@ describe('action bar', () => {
     await pressControl('Insert vertex');
     const [shape] = (await readSavedDrawing(services)).shapes;
     expect(shape?.vertices[1]).toEqual({ x: '2', y: '0' });
+  });
+});
+
+describe('a tapped label', () => {
+  async function tapVertexLabel(): Promise<RenderedApp> {
+    const app = await renderDrawing({ shapes: [RIGHT_TRIANGLE] });
+    await selectShapeByTitle('Right triangle');
+    await pressControl('Parameter', 'radio');
+    await tapCanvasAt([4.5, -0.15]);
+    return app;
+  }
+
+  test('can be hidden', async () => {
+    const { services } = await tapVertexLabel();
+    await pressControl('Hide');
+    const [shape] = (await readSavedDrawing(services)).shapes;
+    expect(shape?.labelOverrides).toEqual({ 'vertex:1': { isHidden: true } });
+  });
+
+  test('renames its vertex', async () => {
+    const { services } = await tapVertexLabel();
+    await pressControl('Rename vertex');
+    await submitPrompt('Name', 'Q');
+    const [shape] = (await readSavedDrawing(services)).shapes;
+    expect(shape?.vertexNames).toEqual(['A', 'Q', 'C']);
   });
 });
 

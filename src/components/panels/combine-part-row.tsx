@@ -76,6 +76,7 @@ export function CombinePartRow(props: PartProps): ReactElement {
       {index > 0 && (
         <SegmentedControl
           label={`Operation for ${title}`}
+          isDense
           options={OPERATION_OPTIONS}
           value={part.operation}
           onChange={(operation) => setPartOperation(store, index, operation)}

@@ -116,4 +116,6 @@ export function CoordinatesPanel(): ReactElement {
   );
 }
 
-const styles = StyleSheet.create({ slots: { flexDirection: 'row', gap: SPACING.sm } });
+const styles = StyleSheet.create({
+  slots: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.sm },
+});

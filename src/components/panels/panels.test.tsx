@@ -162,9 +162,9 @@ describe('Draw', () => {
     expect(screen.getByLabelText('Area, 12')).toBeOnTheScreen();
   });
 
-  test('takes back the last point', async () => {
+  test.each(['Undo last point', 'Undo'])('%s takes back the last point', async (name) => {
     await drawFourPoints();
-    await pressControl('Undo last point');
+    await pressControl(name);
     await pressControl('Finish shape');
     expect(screen.getByLabelText('Area, 6')).toBeOnTheScreen();
   });

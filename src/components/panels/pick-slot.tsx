@@ -14,6 +14,7 @@ import { createThemedStyles } from '../ui/theme';
 import { RADII, SPACING } from '../ui/tokens';
 import { Touchable } from '../ui/touchable';
 
+const MIN_SLOT_WIDTH = 132;
 const VALUE_FONT_SIZE = 19;
 
 interface PickSlotProps {
@@ -54,7 +55,8 @@ export function PickSlot({ label, point, isActive, onPress }: PickSlotProps): Re
 
 const useStyles = createThemedStyles((colors) => ({
   slot: {
-    flex: 1,
+    flexGrow: 1,
+    flexBasis: MIN_SLOT_WIDTH,
     justifyContent: 'flex-start',
     minHeight: 58,
     paddingHorizontal: SPACING.md - 2,

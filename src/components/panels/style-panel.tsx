@@ -49,7 +49,13 @@ export function StylePanel(): ReactElement {
             This styles your next shape. Tap a shape to restyle it.
           </AppText>
         )}
-        <SegmentedControl label="Part to style" options={TABS} value={tab} onChange={setTab} />
+        <SegmentedControl
+          label="Part to style"
+          isDense
+          options={TABS}
+          value={tab}
+          onChange={setTab}
+        />
         {tab === 'shape' && <ShapeTab onOpenCustomColor={setCustomColorKey} />}
         {tab === 'overlays' && <OverlaysTab onOpenCustomColor={setCustomColorKey} />}
         {tab === 'labels' && <LabelsTab onOpenCustomColor={setCustomColorKey} />}

@@ -43,8 +43,8 @@ export function StyleSlider({ label, styleKey, range }: StyleSliderProps): React
         <AppText variant="captionMedium">{valueText} pt</AppText>
       </View>
       <Slider
-        aria-label={label}
-        aria-valuetext={`${valueText} points`}
+        accessibilityLabel={label}
+        accessibilityValue={{ text: `${valueText} points` }}
         value={value}
         minimumValue={range.min}
         maximumValue={range.max}

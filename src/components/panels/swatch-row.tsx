@@ -125,7 +125,7 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     flexWrap: 'wrap',
     justifyContent: 'space-between',
-    marginHorizontal: -SPACING.sm,
+    marginHorizontal: -SPACING.sm - 1,
     marginBottom: SPACING.sm,
   },
   button: {

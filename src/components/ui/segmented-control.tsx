@@ -18,6 +18,8 @@ interface SegmentedControlProps<T> {
   readonly options: readonly Option<T>[];
   readonly value: T;
   readonly onChange: (value: T) => void;
+  /** Less padding, for a control that its column stretches. */
+  readonly isDense?: boolean;
   readonly style?: StyleProp<ViewStyle>;
 }
 
@@ -27,6 +29,7 @@ export function SegmentedControl<T>({
   options,
   value,
   onChange,
+  isDense = false,
   style,
 }: SegmentedControlProps<T>): ReactElement {
   const styles = useStyles();
@@ -41,7 +44,7 @@ export function SegmentedControl<T>({
             label={option.label}
             aria-checked={isSelected}
             onPress={() => onChange(option.value)}
-            style={styles.segment}
+            style={[styles.segment, isDense && styles.denseSegment]}
           >
             {isSelected && <View style={styles.indicator} />}
             <AppText
@@ -61,6 +64,7 @@ export function SegmentedControl<T>({
 const useStyles = createThemedStyles((colors) => ({
   track: {
     flexDirection: 'row',
+    flexWrap: 'wrap',
     maxWidth: '100%',
     borderRadius: RADII.field,
     backgroundColor: colors.surfaceMuted,
@@ -71,6 +75,7 @@ const useStyles = createThemedStyles((colors) => ({
     paddingHorizontal: SPACING.md + 2,
     paddingVertical: SPACING.xs,
   },
+  denseSegment: { paddingHorizontal: SPACING.sm },
   indicator: {
     position: 'absolute',
     inset: SPACING.xs,
