@@ -54,6 +54,7 @@ export function KeypadSheet(props: KeypadSheetProps): ReactElement {
   const styles = useStyles();
   const store = useEditorStore();
   const { isCompact, isKeypadBeside } = useFormLayout();
+  const { bottom } = useSafeAreaInsets();
   const [isConfirmingDiscard, setIsConfirmingDiscard] = useState(false);
   const [refusalMessage, setRefusalMessage] = useState<string | null>(null);
 
@@ -96,7 +97,7 @@ export function KeypadSheet(props: KeypadSheetProps): ReactElement {
     >
       <MathFormContext value={{ focus, changeText, moveToNextField }}>
         <View style={[styles.body, isKeypadBeside && styles.columns]}>
-          <View style={[styles.body, isKeypadBeside && styles.formColumn]}>
+          <View style={[styles.body, isKeypadBeside && { flexBasis: 0, paddingBottom: bottom }]}>
             {props.children}
             {refusalMessage !== null && (
               <Banner tone="danger" message={refusalMessage} style={styles.footerItem} />
@@ -161,14 +162,13 @@ function KeypadArea({ field, nextLabel }: KeypadAreaProps): ReactElement {
 const useStyles = createThemedStyles((colors) => ({
   body: { flexGrow: 1, flexShrink: 1 },
   columns: { flexDirection: 'row' },
-  formColumn: { flexBasis: 0 },
+
   footerItem: { marginHorizontal: SPACING.screen, marginTop: SPACING.xs, marginBottom: SPACING.sm },
   keypadArea: { alignItems: 'center', backgroundColor: colors.surfaceMuted },
   keypadColumn: {
-    justifyContent: 'flex-end',
     width: '42%',
     minWidth: MIN_KEYPAD_WIDTH,
     borderTopLeftRadius: RADII.card,
   },
-  keypadContent: { width: '100%', maxWidth: MAX_CONTENT_WIDTH },
+  keypadContent: { flexGrow: 1, width: '100%', maxWidth: MAX_CONTENT_WIDTH },
 }));

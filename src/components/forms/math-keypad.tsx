@@ -127,8 +127,8 @@ function Key({ definition, onAction }: KeyProps): ReactElement {
 }
 
 const useStyles = createThemedStyles((colors) => ({
-  keypad: { gap: KEY_GAP, paddingHorizontal: SPACING.sm },
-  row: { flexDirection: 'row', gap: KEY_GAP },
+  keypad: { flexGrow: 1, gap: KEY_GAP, paddingHorizontal: SPACING.sm },
+  row: { flexDirection: 'row', flexGrow: 1, gap: KEY_GAP },
   key: {
     flex: 1,
     alignItems: 'center',

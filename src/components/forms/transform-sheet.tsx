@@ -1,6 +1,5 @@
 import { useMemo, useState } from 'react';
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
 
 import { getAnchor } from '../../geometry/editing/typed-transform';
 import type { Figure } from '../../geometry/figures/figure';
@@ -15,26 +14,17 @@ import {
 import type { TransformChoice } from '../../store/forms/transform-form';
 import { useEditorStore } from '../canvas/editor-context';
 import { AppText } from '../ui/app-text';
-import { Chip } from '../ui/chip';
 import { ControlRow } from '../ui/list';
 import { SegmentedControl } from '../ui/segmented-control';
 import type { Option } from '../ui/segmented-control';
 import { Toggle } from '../ui/toggle';
-import { SPACING } from '../ui/tokens';
 import { FieldGrid } from './field-grid';
 import { FormBody } from './form-body';
 import { KeypadSheet } from './keypad-sheet';
 import { MissingShapeSheet } from './missing-shape-sheet';
+import { TransformKindPicker } from './transform-kind-picker';
 import { TransformPreviewCard } from './transform-preview-card';
 import { useValueForm } from './use-value-form';
-
-const KIND_OPTIONS: readonly Option<TransformChoice['kind']>[] = [
-  { value: 'translate', label: 'Translate' },
-  { value: 'rotate', label: 'Rotate' },
-  { value: 'reflect', label: 'Reflect' },
-  { value: 'scale', label: 'Scale' },
-  { value: 'position', label: 'Position' },
-];
 
 const AXIS_OPTIONS: readonly Option<TransformChoice['axisKind']>[] = [
   { value: 'vertical', label: 'Vertical' },
@@ -108,16 +98,10 @@ function TransformForm({ figure, originals, onClose }: TransformFormProps): Reac
           />
         }
       >
-        <View role="radiogroup" aria-label="Transformation" style={styles.kinds}>
-          {KIND_OPTIONS.map(({ value, label }) => (
-            <Chip
-              key={value}
-              label={label}
-              isSelected={value === choice.kind}
-              onPress={() => setChoice({ ...choice, kind: value })}
-            />
-          ))}
-        </View>
+        <TransformKindPicker
+          value={choice.kind}
+          onChange={(kind) => setChoice({ ...choice, kind })}
+        />
         {choice.kind === 'reflect' && (
           <SegmentedControl
             label="Mirror line"
@@ -139,7 +123,3 @@ function TransformForm({ figure, originals, onClose }: TransformFormProps): Reac
     </KeypadSheet>
   );
 }
-
-const styles = StyleSheet.create({
-  kinds: { flexDirection: 'row', flexWrap: 'wrap', columnGap: SPACING.xs },
-});

@@ -55,6 +55,7 @@ export function VertexListDialog({
         placeholder={decimalSeparator === '.' ? '(0, 0), (4, 0), (0, 3)' : '(0; 0) (4; 0) (0; 3)'}
         errorMessage={errorMessage}
         multiline
+        autoFocus
         autoCapitalize="none"
         autoCorrect={false}
         onChangeText={changeText}

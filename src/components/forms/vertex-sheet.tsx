@@ -6,6 +6,7 @@ import { useForm, useWatch } from 'react-hook-form';
 import { StyleSheet, View } from 'react-native';
 
 import type { Figure } from '../../geometry/figures/figure';
+import { getFigureClassification } from '../../geometry/figures/figure-title';
 import { resolveFigure } from '../../geometry/figures/resolve-figures';
 import type { Shape } from '../../geometry/model/shape';
 import { getShapeDefinition } from '../../geometry/shapes/definitions';
@@ -17,7 +18,7 @@ import {
   findPastedRows,
 } from '../../store/forms/vertex-form';
 import type { VertexEvaluation } from '../../store/forms/vertex-form';
-import { createPreviewFigure, describeVertices } from '../../store/forms/vertex-preview';
+import { createPreviewFigure, getPlaceholderFigure } from '../../store/forms/vertex-preview';
 import {
   formatFieldName,
   isRowEmpty,
@@ -111,7 +112,11 @@ export function VertexSheet({ type, editedShape, onClose }: VertexSheetProps): R
 
   const preview = (
     <PreviewCard>
-      <FigurePreview figure={figure} height={previewHeight} />
+      <FigurePreview
+        figure={figure ?? getPlaceholderFigure(type)}
+        height={previewHeight}
+        isMuted={figure === null}
+      />
     </PreviewCard>
   );
   return (
@@ -169,7 +174,7 @@ function getStatus({ errors, obstacle }: VertexEvaluation, figure: Figure | null
   if (figure?.selfIntersection) {
     return { tone: 'warning', text: 'The sides cross, so it has no area. Check the order.' };
   }
-  return { tone: 'success', text: figure ? describeVertices(figure) : '' };
+  return { tone: 'success', text: figure ? getFigureClassification(figure) : '' };
 }
 
 const styles = StyleSheet.create({

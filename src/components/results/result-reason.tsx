@@ -20,7 +20,9 @@ export function ResultReason({ display }: { readonly display: ReasonDisplay }): 
   }
   return (
     <View style={styles.warning}>
-      <Icon icon={TriangleAlert} color="warning" size={16} />
+      <View>
+        <Icon icon={TriangleAlert} color="warning" size={16} />
+      </View>
       <AppText variant="captionMedium" color="warning" style={styles.text}>
         {display.reason}
       </AppText>
@@ -33,8 +35,8 @@ const useStyles = createThemedStyles((colors) => ({
     flexDirection: 'row',
     alignItems: 'center',
     flexShrink: 1,
-    gap: SPACING.sm,
-    paddingHorizontal: SPACING.sm + 2,
+    gap: SPACING.xs + 2,
+    paddingHorizontal: SPACING.sm,
     paddingVertical: SPACING.xs + 2,
     borderRadius: RADII.field,
     backgroundColor: colors.warningMuted,

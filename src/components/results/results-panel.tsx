@@ -112,7 +112,7 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     flexGrow: 1,
     flexShrink: 1,
-    flexBasis: 112,
+    flexBasis: 92,
     alignItems: 'center',
     justifyContent: 'flex-start',
     gap: SPACING.sm,

@@ -35,7 +35,12 @@ export function TextField({
         placeholderTextColor={colors.textMuted}
         onFocus={() => setIsFocused(true)}
         onBlur={() => setIsFocused(false)}
-        style={[styles.input, isFocused && styles.focused, Boolean(errorMessage) && styles.invalid]}
+        style={[
+          styles.input,
+          inputProps.multiline && styles.multiline,
+          isFocused && styles.focused,
+          Boolean(errorMessage) && styles.invalid,
+        ]}
         {...inputProps}
       />
       {errorMessage ? <FieldError message={errorMessage} /> : null}
@@ -57,6 +62,7 @@ const useStyles = createThemedStyles((colors) => ({
     fontFamily: FONT_FAMILIES.sans,
     fontSize: 17,
   },
+  multiline: { height: 104, paddingVertical: SPACING.sm, textAlignVertical: 'top' },
   focused: { borderColor: colors.accent },
   invalid: { borderColor: colors.danger },
 }));

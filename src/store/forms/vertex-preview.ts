@@ -1,9 +1,16 @@
 import type { Figure } from '../../geometry/figures/figure';
-import { getFigureClassification } from '../../geometry/figures/figure-title';
 import { resolveFigure } from '../../geometry/figures/resolve-figures';
 import { createShape } from '../../geometry/model/shape';
 import type { Shape, ShapeType } from '../../geometry/model/shape';
 import { VERTEX_COUNT_RANGES } from './vertex-rows';
+import type { VertexShapeType } from './vertex-rows';
+
+const PLACEHOLDER_VERTICES = [
+  { x: '0', y: '0' },
+  { x: '6', y: '1' },
+  { x: '5', y: '4' },
+  { x: '1', y: '3.5' },
+];
 
 /** The figure of the vertices typed so far: a point, then a line segment, then a polygon. */
 export function createPreviewFigure(
@@ -16,8 +23,8 @@ export function createPreviewFigure(
   return resolveFigure(createShape({ id: 'preview', type, ...geometry }));
 }
 
-export function describeVertices(figure: Figure): string {
-  const classification = getFigureClassification(figure);
-  if (figure.shape.type !== 'polygon') return classification;
-  return `${classification} · ${figure.shape.vertices.length} corners`;
+/** The figure that an empty form shows in grey. */
+export function getPlaceholderFigure(type: VertexShapeType): Figure | null {
+  const vertices = PLACEHOLDER_VERTICES.slice(0, VERTEX_COUNT_RANGES[type].max);
+  return createPreviewFigure({ vertices, vertexNames: null });
 }
