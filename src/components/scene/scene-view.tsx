@@ -44,7 +44,13 @@ function renderPath({ commands, fill, stroke }: PathNode, index: number): ReactE
 
 function renderText({ text, x, y, font, fontSize, color }: TextNode, index: number): ReactElement {
   return (
-    <Text key={index} x={x} y={y} fontFamily={FONT_FAMILIES[font]} fontSize={fontSize} fill={color}>
+    <Text
+      key={index}
+      transform={`translate(${x} ${y})`}
+      fontFamily={FONT_FAMILIES[font]}
+      fontSize={fontSize}
+      fill={color}
+    >
       {text}
     </Text>
   );

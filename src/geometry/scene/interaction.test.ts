@@ -68,6 +68,14 @@ test('a handle out of view is not drawn', () => {
   ).toEqual([]);
 });
 
+test('handles that would overlap on a polygon of 1,000 vertices are thinned out', () => {
+  const handles = Array.from(
+    { length: 1000 },
+    (_, index) => ({ kind: 'vertex', position: { x: index / 100 - 5, y: 0 } }) as const,
+  );
+  expect(buildInteractionScene({ handles }, CONTEXT)).toHaveLength(18);
+});
+
 describe.each<[string, Point]>([
   ['the centre', { x: 0, y: 0 }],
   ['the left edge', { x: -6, y: 0 }],

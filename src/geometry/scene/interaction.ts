@@ -1,4 +1,5 @@
 import type { Figure, Point, RealPoint } from '../figures/figure';
+import { getDistance } from '../figures/vector';
 import type { RegionOperation } from '../model/shape';
 import type { MathNode } from '../notation/math-node';
 import type { Segment } from '../overlays/overlay';
@@ -53,6 +54,8 @@ interface PickedPart {
 
 /** Keeps the handles and badges whose centres are just out of view. */
 const MARKER_MARGIN = 24;
+const MAX_UNTHINNED_MARKER_COUNT = 64;
+const MIN_MARKER_SPACING = 18;
 
 /** The layer above the figures. Exports and thumbnails never contain it. */
 export function buildInteractionScene(
@@ -75,11 +78,11 @@ export function buildInteractionScene(
     buildSelection(interaction, context),
     buildDrawPreview(drawPoints, context),
     buildMarker(snapPoint, (center) => buildSnapIndicator(center, context)),
-    (interaction.pickablePoints ?? []).flatMap((point) =>
+    thinOut(interaction.pickablePoints ?? [], (point) => point, context).flatMap((point) =>
       buildMarker(point, (center) => buildPickablePoint(center, context)),
     ),
-    handles.flatMap((handle) =>
-      buildMarker(handle.position, (center) => buildHandle(handle, center, context)),
+    thinOut(handles, ({ position, isActive }) => (isActive ? null : position), context).flatMap(
+      (handle) => buildMarker(handle.position, (center) => buildHandle(handle, center, context)),
     ),
     buildPointPair(pickedPoints, interaction.labelBoxes ?? [], context),
     (interaction.warningPoints ?? []).flatMap((point) =>
@@ -89,6 +92,24 @@ export function buildInteractionScene(
       ? buildMarker(readout.position, (center) => buildReadout(readout.content, center, context))
       : [],
   ].flat();
+}
+
+/** Of very many markers, those that do not overlap the one before. One without a position stays. */
+function thinOut<Marker>(
+  markers: readonly Marker[],
+  getPosition: (marker: Marker) => Point | null,
+  { viewport }: SceneContext,
+): readonly Marker[] {
+  if (markers.length <= MAX_UNTHINNED_MARKER_COUNT) return markers;
+  let previousPosition: Point | null = null;
+  return markers.filter((marker) => {
+    const position = getPosition(marker);
+    if (!position) return true;
+    const distance = previousPosition ? getDistance(position, previousPosition) : Infinity;
+    if (distance * viewport.pointsPerUnit < MIN_MARKER_SPACING) return false;
+    previousPosition = position;
+    return true;
+  });
 }
 
 function buildSelection(interaction: Interaction, context: SceneContext): SceneNode[] {

@@ -1,8 +1,9 @@
 import { isPointInsideContours } from '../../figures/containment';
-import type { Figure, Point } from '../../figures/figure';
+import type { Figure, Point, RealPoint } from '../../figures/figure';
 import { movePoint } from '../../figures/vector';
 import type { SceneContext } from '../scene-context';
 import { toWorldPoint } from '../viewport';
+import { LABEL_REACH } from './label-layout';
 
 /** A figure and the context in which it is labelled. */
 export interface LabelFrame {
@@ -17,6 +18,16 @@ const PROBE_DISTANCE = 0.01;
 
 export function getLabelGap({ figure }: LabelFrame): number {
   return LINE_GAP + figure.shape.style.strokeWidth / 2;
+}
+
+/** True when a label at `point` could reach into the clip rectangle. */
+export function isInLabelReach({ context }: LabelFrame, { x, y }: RealPoint): boolean {
+  const { center, width, height, pointsPerUnit } = context.viewport;
+  const margin = context.overscan + LABEL_REACH;
+  return (
+    Math.abs(x.float - center.x) * pointsPerUnit <= width / 2 + margin &&
+    Math.abs(y.float - center.y) * pointsPerUnit <= height / 2 + margin
+  );
 }
 
 export function isInsideFigure({ figure, context }: LabelFrame, { x, y }: Point): boolean {

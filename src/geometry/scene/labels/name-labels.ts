@@ -1,4 +1,5 @@
 import { getBoundsCenter } from '../../figures/bounds';
+import { getCyclicItem } from '../../figures/cyclic-list';
 import type { Point } from '../../figures/figure';
 import {
   addPoints,
@@ -17,7 +18,7 @@ import { PALETTES } from '../palette';
 import { projectPoint, projectRealPoint } from '../scene-context';
 import { createPointAnchor } from './anchors';
 import type { LabelAnchor } from './anchors';
-import { getLabelGap, isInward } from './label-frame';
+import { getLabelGap, isInLabelReach, isInward } from './label-frame';
 import type { LabelFrame } from './label-frame';
 import type { LabelRequest } from './label-layout';
 import { SERIF_SCALE, createNameContent, createTypedContent, typesetLabel } from './label-text';
@@ -36,24 +37,26 @@ const EXAMPLE_NOTE_GAP = 34;
 
 export function requestVertexNames(frame: LabelFrame): LabelRequest[] {
   const { figure, context } = frame;
-  const { annotationColor, annotationSize } = figure.shape.style;
+  const { vertices, shape } = figure;
+  const { annotationColor, annotationSize } = shape.style;
   const color = resolveColor(annotationColor, context.scheme);
-  const positions = figure.vertices.map(({ position }) =>
-    projectRealPoint(context.viewport, position),
-  );
-  const minSideLength =
-    positions.length > MAX_SIMPLE_VERTEX_COUNT ? MIN_SIDE_LENGTH_EM * annotationSize : 0;
+  const isSimple = vertices.length <= MAX_SIMPLE_VERTEX_COUNT;
+  const minSideLength = isSimple ? 0 : MIN_SIDE_LENGTH_EM * annotationSize;
   const gap = getLabelGap(frame) + HANDLE_CLEARANCE;
+  const projectVertex = (index: number): Point =>
+    projectRealPoint(context.viewport, getCyclicItem(vertices, index).position);
   const requests: LabelRequest[] = [];
-  positions.forEach((position, index) => {
-    const previous = positions[(index + positions.length - 1) % positions.length] ?? position;
-    const next = positions[(index + 1) % positions.length] ?? position;
+  vertices.forEach((vertex, index) => {
+    if (!isSimple && !isInLabelReach(frame, vertex.position)) return;
+    const previous = projectVertex(index - 1);
+    const position = projectVertex(index);
+    const next = projectVertex(index + 1);
     if (Math.min(getDistance(position, previous), getDistance(position, next)) < minSideLength)
       return;
     const direction = getOutwardDirection(frame, previous, position, next);
     const request = requestName(frame, {
       key: `vertex:${index}`,
-      content: createNameContent(figure.vertices[index]?.name ?? ''),
+      content: createNameContent(vertex.name),
       anchor: createPointAnchor(
         position,
         direction,

@@ -1,5 +1,7 @@
 import type { Annotation, RealPoint } from '../../figures/figure';
 import { memoizeByIdentity } from '../../figures/memoize';
+import { toPoint } from '../../figures/real-vector';
+import { getDistance } from '../../figures/vector';
 import type { DisplayOptions } from '../../model/display-options';
 import type { ShapeStyle } from '../../model/shape';
 import { findMeasurement } from '../../results/figure-measurements';
@@ -11,6 +13,7 @@ import type { Stroke } from '../scene-node';
 import type { MeasureText } from '../text-metrics';
 import { createAnnotationAnchor } from './annotation-anchors';
 import { hasOwnLines, isCrossedSide, isMarkedRightAngle } from './annotation-geometry';
+import { isInLabelReach } from './label-frame';
 import type { LabelFrame } from './label-frame';
 import type { LabelRequest } from './label-layout';
 import { SERIF_SCALE, createTypedContent, createValueContent, typesetLabel } from './label-text';
@@ -82,19 +85,30 @@ export function requestValueLabels(frame: LabelFrame): ValueLabels {
  * False where a derived value could not fit or would not clearly belong to one line, which spares
  * measuring it: in an angle with short arms, among many short sides, or where sides cross.
  */
-function hasRoomForLabel(annotation: Annotation, { figure, context }: LabelFrame): boolean {
-  const minLength =
-    (MIN_SIDE_LENGTH_EM * figure.shape.style.annotationSize) / context.viewport.pointsPerUnit;
-  const isLong = (start: RealPoint, end: RealPoint): boolean =>
-    (end.x.float - start.x.float) ** 2 + (end.y.float - start.y.float) ** 2 >= minLength ** 2;
+function hasRoomForLabel(annotation: Annotation, frame: LabelFrame): boolean {
+  const { figure } = frame;
+  const isSimple = figure.vertices.length <= MAX_SIMPLE_VERTEX_COUNT;
   if (annotation.kind === 'angle') {
-    return isLong(annotation.vertex, annotation.from) && isLong(annotation.vertex, annotation.to);
+    const { vertex, from, to } = annotation;
+    return (
+      (isSimple || isInLabelReach(frame, vertex)) &&
+      isLongEnough(vertex, from, frame) &&
+      isLongEnough(vertex, to, frame)
+    );
   }
   if (annotation.kind !== 'side') return true;
-  const isSimple = figure.vertices.length <= MAX_SIMPLE_VERTEX_COUNT;
+  const { start, end } = annotation;
+  if (isSimple) return !isCrossedSide(annotation, figure);
   return (
-    !isCrossedSide(annotation, figure) && (isSimple || isLong(annotation.start, annotation.end))
+    (isInLabelReach(frame, start) || isInLabelReach(frame, end)) &&
+    isLongEnough(start, end, frame) &&
+    !isCrossedSide(annotation, figure)
   );
+}
+
+function isLongEnough(start: RealPoint, end: RealPoint, { figure, context }: LabelFrame): boolean {
+  const length = getDistance(toPoint(start), toPoint(end)) * context.viewport.pointsPerUnit;
+  return length >= MIN_SIDE_LENGTH_EM * figure.shape.style.annotationSize;
 }
 
 /** Null for an unknown value, and for a right angle, whose mark says it all. */

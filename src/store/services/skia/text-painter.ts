@@ -52,9 +52,11 @@ export function createTextPainter(fontFiles: FontFiles): TextPainter {
   function computeMetrics(text: string, fontKey: FontKey): TextMetrics {
     const font = fonts[fontKey];
     const fontSize = MEASUREMENT_FONT_SIZE;
-    if (!font.getGlyphIDs(text).includes(MISSING_GLYPH_ID)) {
+    const glyphIds = font.getGlyphIDs(text);
+    if (!glyphIds.includes(MISSING_GLYPH_ID)) {
       font.setSize(fontSize);
-      return { widthEm: font.getTextWidth(text) / fontSize, needsFallback: false };
+      const width = font.getGlyphWidths(glyphIds).reduce((sum, advance) => sum + advance, 0);
+      return { widthEm: width / fontSize, needsFallback: false };
     }
     const paragraph = createParagraph({ text, font: fontKey, fontSize, color: '#000000' });
     const widthEm = paragraph.getMaxIntrinsicWidth() / fontSize;
