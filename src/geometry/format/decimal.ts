@@ -5,8 +5,6 @@ import { getAbsoluteInteger, getPowerOfTen } from '../exact/integer';
 import type { Rational } from '../exact/rational';
 import { getRoundingError, type Real } from '../exact/real';
 import type { DecimalSeparator, DisplayOptions } from '../model/display-options';
-import { createNumber } from '../notation/math-builders';
-import type { MathNode } from '../notation/math-node';
 
 export type DecimalOptions = Pick<DisplayOptions, 'precision' | 'decimalSeparator'>;
 
@@ -46,10 +44,6 @@ export function formatDecimal(value: Real, options: DecimalOptions): FormattedDe
   for (; !isRounded && decimalCount > 0 && digits % 10 === 0; decimalCount--) digits /= 10;
   const text = insertSeparator(String(digits), decimalCount, options.decimalSeparator);
   return { text: number < 0 ? `−${text}` : text, isRounded };
-}
-
-export function createDecimalNode(value: Real, options: DecimalOptions): MathNode {
-  return createNumber(formatDecimal(value, options).text);
 }
 
 /** All digits of a rational whose decimal expansion ends, or null when it repeats. */

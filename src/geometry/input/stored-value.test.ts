@@ -27,6 +27,7 @@ test.each([
   [100, 2, '100'],
   [-0.001, 2, '0'],
   [-0.2, 0, '0'],
+  [0.5, 101, '0.5'],
   [1549, -2, '1500'],
 ])('%d rounded to %d places is stored as %s', (value, decimalCount, expected) => {
   expect(roundToStoredValue(value, decimalCount)).toBe(expected);

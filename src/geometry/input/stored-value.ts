@@ -17,6 +17,8 @@ const MAX_STORED_LENGTH = 10 * MAX_EXPRESSION_LENGTH;
 /** Holds both coordinates of every vertex in the largest drawing. */
 const MAX_CACHE_SIZE = 30_000;
 const APPROXIMATE_FIELD_PRECISION = 10;
+/** The limit of `toFixed`. */
+const MAX_FIXED_DECIMAL_COUNT = 100;
 const PLAIN_DECIMAL_PATTERN = /^-?\d{1,20}(?:\.\d{1,20})?$/;
 
 const valueCache = new Map<string, Real>();
@@ -61,7 +63,7 @@ export function roundToStoredValue(value: number, decimalCount: number): string 
     const step = Math.pow(10, -decimalCount);
     return (Math.round(value / step) * step + 0).toFixed(0);
   }
-  const text = value.toFixed(decimalCount).replace(/\.?0+$/, '');
+  const text = value.toFixed(Math.min(decimalCount, MAX_FIXED_DECIMAL_COUNT)).replace(/\.?0+$/, '');
   return text === '-0' ? '0' : text;
 }
 

@@ -5,7 +5,7 @@ import type { LengthUnit } from './units';
 
 /** A prime is feet or arcminutes, and a double prime inches or arcseconds, by the field. */
 export type UnitName = LengthUnit | 'degree' | 'radian' | 'prime' | 'doublePrime';
-export type SymbolName = '+' | '−' | '×' | '/' | '(' | ')' | '√' | 'π' | '²';
+type SymbolName = '+' | '−' | '×' | '/' | '(' | ')' | '√' | 'π' | '²';
 
 interface TokenBase {
   /** The typed text with its leading spaces. A number has a decimal point and no grouping. */

@@ -1,4 +1,5 @@
 import type { DecimalSeparator } from '../model/display-options';
+import { MAX_EXPRESSION_LENGTH } from '../model/limits';
 import { InputError } from './input-error';
 
 /** The text of one vertex's two coordinates. */
@@ -13,6 +14,7 @@ interface BracketGroup {
 }
 
 const MAX_WRAPPER_DEPTH = 3;
+const MAX_ENTRY_LENGTH = 3 * MAX_EXPRESSION_LENGTH;
 const MAX_PREFIX_LENGTH = 200;
 const NAME_SOURCE = `[A-Z][\\d₀-₉]{0,3}['′’]{0,2}`;
 const TRAILING_NAME_PATTERN = new RegExp(`(?:^|[^A-Za-z])(${NAME_SOURCE})\\s?[=:]?\\s?$`);
@@ -35,7 +37,7 @@ function splitList(text: string, separator: DecimalSeparator, depth: number): Ve
   }
   return groups.map(({ prefix, content }) => ({
     name: TRAILING_NAME_PATTERN.exec(prefix)?.[1] ?? null,
-    text: content.trim(),
+    text: checkEntryLength(content.trim()),
   }));
 }
 
@@ -106,8 +108,13 @@ function splitAndTrim(text: string, separator: RegExp): string[] {
     .filter((part) => part !== '');
 }
 
+function checkEntryLength(text: string): string {
+  if (text.length <= MAX_ENTRY_LENGTH) return text;
+  throw new InputError(`A coordinate can have at most ${MAX_EXPRESSION_LENGTH} characters`);
+}
+
 function createRowEntry(row: string): VertexEntry {
-  const nameMatch = LEADING_NAME_PATTERN.exec(row);
+  const nameMatch = LEADING_NAME_PATTERN.exec(checkEntryLength(row));
   const text = row.slice(nameMatch?.[0].length ?? 0).replace(/([,;|\s].+)[,;]$/, '$1');
   return { name: nameMatch?.[1] ?? null, text };
 }

@@ -66,6 +66,12 @@ test.each([
   expect(parseList(text)).toMatchObject({ message: expect.stringContaining(message) as string });
 });
 
+test('refuses a long text that is not a list', () => {
+  expect(parseList('1 word '.repeat(30_000))).toMatchObject({
+    message: 'A coordinate can have at most 100 characters',
+  });
+});
+
 test('refuses 1,001 vertices', () => {
   const text = Array.from({ length: 1001 }, (_, index) => `(${index}, 1)`).join(', ');
   expect(parseList(text)).toMatchObject({ message: 'A polygon can have at most 1,000 vertices' });

@@ -19,7 +19,7 @@ export interface Sides {
   readonly rightMask: number;
 }
 
-export interface ClassifiedFragment extends Fragment, Sides {}
+interface ClassifiedFragment extends Fragment, Sides {}
 
 export interface ClassifiedEllipse extends Sides {
   readonly ellipse: EllipseEdge;

@@ -8,7 +8,7 @@ import {
 import { traceLoops, type DirectedFragment } from './boundary-loops';
 import { getPartOutline, type Curve, type ResolvedPart } from './part-outline';
 
-export interface BoundaryEllipse extends ClassifiedEllipse {
+interface BoundaryEllipse extends ClassifiedEllipse {
   readonly isHole: boolean;
 }
 

@@ -24,7 +24,7 @@ import type { Junction, JunctionSet } from './junctions';
 import { getSweepSign, type BoundedCurve, type Curve, type PartOutline } from './part-outline';
 
 /** One curve of a part's outline. */
-export interface SourceCurve {
+interface SourceCurve {
   readonly curve: Curve;
   readonly partIndex: number;
   readonly start: Junction;

@@ -1,0 +1,53 @@
+import type { Real } from '../src/geometry/exact/real';
+import type { Figure } from '../src/geometry/figures/figure';
+import { resolveFigure } from '../src/geometry/figures/resolve-figures';
+import { createShape } from '../src/geometry/model/shape';
+import type { RegionOperation, Shape, ShapeType, StoredValue } from '../src/geometry/model/shape';
+import type { KnownResult, Measurement } from '../src/geometry/results/measurement';
+
+export type Part = readonly [RegionOperation, Shape];
+export type Pose = readonly [
+  x: StoredValue,
+  y: StoredValue,
+  rotation?: StoredValue,
+  isReflected?: boolean,
+];
+
+export function createPosedShape(
+  type: ShapeType,
+  givens: Shape['givens'],
+  pose: Pose = ['0', '0'],
+): Shape {
+  const [x, y, rotation = '0', isReflected = false] = pose;
+  return createShape({
+    id: '',
+    type,
+    givens,
+    transform: { position: { x, y }, rotation, isReflected },
+  });
+}
+
+export function createPolygon(points: readonly (readonly [number, number])[]): Shape {
+  const vertices = points.map(([x, y]) => ({ x: String(x), y: String(y) }));
+  return createShape({ id: '', type: 'polygon', vertices });
+}
+
+export function resolveRegionFigure(parts: readonly Part[]): Figure {
+  const shapes = parts.map(([, shape], index) => ({ ...shape, id: String(index) }));
+  const regionParts = parts.map(([operation], index) => ({ shapeId: String(index), operation }));
+  return resolveFigure(createShape({ id: 'region', type: 'region', parts: regionParts }), shapes);
+}
+
+export function findResult(figure: Figure, key: string): Measurement['result'] | undefined {
+  return figure.getMeasurements().find((measurement) => measurement.key === key)?.result;
+}
+
+export function getKnownResult(figure: Figure, key: string): KnownResult {
+  const result = findResult(figure, key);
+  if (result?.status !== 'known') throw new Error(`${key} is unavailable: ${result?.reason ?? ''}`);
+  return result;
+}
+
+export function getArea(parts: readonly Part[]): Real {
+  return getKnownResult(resolveRegionFigure(parts), 'area').value;
+}
