@@ -64,8 +64,7 @@ function createProductNode(factors: readonly MathNode[]): MathNode {
   return createRow(
     ...operands.flatMap((operand, index) => {
       const previous = operands[index - 1];
-      const isInnerNumber =
-        index > 1 && previous?.kind === 'number' && !isLetter(getBase(operand));
+      const isInnerNumber = index > 1 && previous?.kind === 'number' && !isLetter(getBase(operand));
       return !previous || (!isInnerNumber && canJuxtapose(previous, operand))
         ? [operand]
         : [createOperator('·'), operand];

@@ -123,11 +123,12 @@ describe.each(SHAPE_KINDS)('a random $name', (kind) => {
   test('is called underdetermined only when another figure has the same givens', () => {
     const failures = trials.filter(({ outcome, shape, original }) => {
       if (outcome.status !== 'underdetermined') return false;
-      const example = solveShape({
-        ...shape,
-        givens: { ...shape.givens, ...outcome.assumedValues },
-      });
-      return listSolutions(example).every((solution) =>
+      // An assumed value can be the original's by chance, so it is changed slightly.
+      const changedEntries = Object.entries(outcome.assumedValues).map(
+        ([key, value]) => [key, Number(value) * 1.001] as const,
+      );
+      const givens = { ...shape.givens, ...Object.fromEntries(changedEntries) };
+      return listSolutions(solveShape({ ...shape, givens })).every((solution) =>
         Object.entries(getKnownValues(solution)).every(([key, value]) =>
           isClose(value, original[key]),
         ),

@@ -41,7 +41,7 @@ function multiplyCoefficients(expression: Expression, isPrintable: IsPrintable):
   if (expression.kind !== 'product') return null;
   const numbers = expression.factors.filter(isNumber);
   const hasPi = numbers.some((number) => number.kind === 'constant' && number.value.hasPi);
- if (numbers.length < 2 || hasPi) return null;
+  if (numbers.length < 2 || hasPi) return null;
   const coefficient = evaluateIfPrintable({ kind: 'product', factors: numbers }, isPrintable);
   const otherFactors = expression.factors.filter((factor) => !isNumber(factor));
   return coefficient && { kind: 'product', factors: [coefficient, ...otherFactors] };

@@ -3,6 +3,7 @@ import { createCircleContour } from '../figures/edges';
 import { getRealPolarPoint, REAL_ORIGIN } from '../figures/real-vector';
 import { defineFormula, defineUnusualFormula } from '../formulas/formula';
 import type { GetValue, ShapeParameters } from '../formulas/shape-parameters';
+import { SHORT_PERIMETER } from './failure-messages';
 import { getDraggedRadius } from './handle-values';
 import { placeDimension } from './outline';
 import type { Outline } from './outline';
@@ -38,9 +39,7 @@ const parameters: ShapeParameters = {
     defineFormula('Subtract the width from the outer radius', 'r = R − w', NO_HOLE),
     defineFormula(FROM_AREA, 'R = √(Area/π + r²)'),
     defineFormula(FROM_AREA, 'r = √(R² − Area/π)', NO_HOLE),
-    defineFormula(FROM_PERIMETER, 'R = P/2π − r', {
-      failureMessage: 'The perimeter is too short for this inner radius',
-    }),
+    defineFormula(FROM_PERIMETER, 'R = P/2π − r', SHORT_PERIMETER),
     defineFormula(FROM_PERIMETER, 'r = P/2π − R', NO_HOLE),
     defineUnusualFormula(FROM_PERIMETER, 'R = P/4π + w/2'),
     defineUnusualFormula(UNROLLED_RING, 'P = 2Area/w'),

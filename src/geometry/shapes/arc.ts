@@ -90,7 +90,8 @@ export function buildArcOutline(
   const { start, end, radius, sweepDegrees } = arc;
   return {
     contours: [createContour(arc)],
-    vertexPositions: [start, end],
+    // An arc or a segment is first posed with its end on the left, where A belongs.
+    vertexPositions: sideKey === 'radius' ? [start, end] : [end, start],
     getCenter: () => REAL_ORIGIN,
     getPlacements: () => [
       (sideKey === 'radius' ? placeSide : placeDimension)('radius', REAL_ORIGIN, start),

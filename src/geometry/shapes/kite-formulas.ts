@@ -5,14 +5,17 @@ import {
   defineUnusualFormula,
 } from '../formulas/formula';
 import type { Formula } from '../formulas/formula';
+import { AREA_TOO_LARGE, SHORT_PERIMETER } from './failure-messages';
 import {
   ADD_SIDES,
+  AREA_AND_COSINES,
   FROM_AREA,
   FROM_PERIMETER,
   LAW_OF_COSINES,
   LAW_OF_SINES,
   PYTHAGORAS,
   QUADRATIC,
+  SIDE_FROM_COSINES,
 } from './step-titles';
 
 /** Turns the kite end for end. */
@@ -21,8 +24,6 @@ const SWAP_ENDS = { a: 'b', b: 'a', A: 'C', C: 'A', x: 'y', y: 'x' };
 const HALF_ANGLE = 'The axis halves the angle and the other diagonal';
 const ANGLE_SUM = 'The angles of a quadrilateral add up to 360°';
 const PART_OF_AXIS = 'Find the part of the axis up to the crossing';
-const AREA_AND_COSINES = 'Combine the area formula with the law of cosines';
-const AREA_TOO_LARGE = { failureMessage: 'The area is too large for the other values' };
 
 /**
  * Sides a meet at A and sides b at C. The axis p = AC crosses q = BD at the signed distances x from
@@ -41,9 +42,7 @@ export const KITE_FORMULAS: readonly Formula[] = [
   defineAngleFromSine(FROM_AREA, 'B', 'Area/ab', AREA_TOO_LARGE),
   ...addRenamedCopies(
     [
-      defineFormula(FROM_PERIMETER, 'b = P/2 − a', {
-        failureMessage: 'The perimeter must be more than twice any side',
-      }),
+      defineFormula(FROM_PERIMETER, 'b = P/2 − a', SHORT_PERIMETER),
       defineFormula(ANGLE_SUM, 'C = 360° − A − 2B'),
       defineFormula(PART_OF_AXIS, 'x = (a² − b² + p²)/2p'),
       defineFormula(PART_OF_AXIS, 'x = a cos(A/2)'),
@@ -61,14 +60,8 @@ export const KITE_FORMULAS: readonly Formula[] = [
         'x = √(a² − (q/2)²)',
         { cost: 3 },
       ),
-      defineUnusualFormula(
-        'Solve the law of cosines for a side',
-        'b = a cos(B) ± √(p² − (a sin(B))²)',
-      ),
-      defineUnusualFormula(
-        'Solve the law of cosines for a side',
-        'b = p cos(C/2) ± √(a² − (p sin(C/2))²)',
-      ),
+      defineUnusualFormula(SIDE_FROM_COSINES, 'b = a cos(B) ± √(p² − (a sin(B))²)'),
+      defineUnusualFormula(SIDE_FROM_COSINES, 'b = p cos(C/2) ± √(a² − (p sin(C/2))²)'),
       defineUnusualFormula(
         'Put the perimeter into the law of cosines',
         'a = ((P/2)² − p²)/(P − 2p cos(A/2))',

@@ -129,7 +129,7 @@ describe('the pose', () => {
 
   test('of a new segment has a horizontal chord', () => {
     const { shape } = createSolvedFigure('segment', { radius: '2', angle: '60' });
-    expect(formatVertices(resolveFigure(applyInitialPose(shape)))).toBe('1,√3 -1,√3');
+    expect(formatVertices(resolveFigure(applyInitialPose(shape)))).toBe('-1,√3 1,√3');
   });
 });
 

@@ -5,13 +5,17 @@ import {
   defineUnusualFormula,
 } from '../formulas/formula';
 import type { Formula } from '../formulas/formula';
+import { AREA_TOO_LARGE, SHORT_PERIMETER } from './failure-messages';
 import {
   ADD_SIDES,
+  AREA_AND_COSINES,
+  AREA_FROM_ANGLE,
   FROM_AREA,
   FROM_PERIMETER,
   LAW_OF_COSINES,
   PYTHAGORAS,
   QUADRATIC,
+  SIDE_FROM_COSINES,
   SINE_RATIO,
   SUPPLEMENTARY,
 } from './step-titles';
@@ -21,9 +25,7 @@ const SWAP_SIDES = { a: 'b', b: 'a' };
 const MIRROR = { A: 'B', B: 'A', p: 'q', q: 'p' };
 
 const PARALLELOGRAM_LAW = 'Use the parallelogram law';
-const AREA_AND_COSINES = 'Combine the area formula with the law of cosines';
 const HEIGHT_AND_DIAGONAL = 'Use Pythagoras’ theorem with the height and a diagonal';
-const AREA_TOO_LARGE = { failureMessage: 'The area is too large for the other values' };
 
 /** Side a = AD, base b = AB, diagonals p = AC and q = BD. */
 export const PARALLELOGRAM_FORMULAS: readonly Formula[] = [
@@ -34,9 +36,7 @@ export const PARALLELOGRAM_FORMULAS: readonly Formula[] = [
   defineAngleFromSine(SINE_RATIO, 'A', 'h/a'),
   ...addRenamedCopies(
     [
-      defineFormula(FROM_PERIMETER, 'a = P/2 − b', {
-        failureMessage: 'The perimeter must be more than twice any side',
-      }),
+      defineFormula(FROM_PERIMETER, 'a = P/2 − b', SHORT_PERIMETER),
       defineFormula(PARALLELOGRAM_LAW, 'a = √((p² + q²)/2 − b²)'),
     ],
     [SWAP_SIDES],
@@ -46,7 +46,7 @@ export const PARALLELOGRAM_FORMULAS: readonly Formula[] = [
       defineFormula(SUPPLEMENTARY, 'B = 180° − A'),
       defineFormula(SINE_RATIO, 'h = a sin(A)'),
       defineFormula(SINE_RATIO, 'a = h/sin(A)'),
-      defineFormula('Use two sides and the angle between them', 'Area = ab sin(A)'),
+      defineFormula(AREA_FROM_ANGLE, 'Area = ab sin(A)'),
       defineFormula(FROM_AREA, 'b = Area/(a sin(A))'),
       defineFormula(LAW_OF_COSINES, 'q = √(a² + b² − 2ab cos(A))'),
       defineFormula(LAW_OF_COSINES, 'A = arccos((a² + b² − q²)/2ab)', {
@@ -55,14 +55,8 @@ export const PARALLELOGRAM_FORMULAS: readonly Formula[] = [
       defineFormula(PARALLELOGRAM_LAW, 'p = √(2a² + 2b² − q²)'),
       defineFormula(PYTHAGORAS, 'q = √((b − √(a² − h²))² + h²)', { when: 'A < 90°', cost: 2 }),
       defineFormula(PYTHAGORAS, 'p = √((b + √(a² − h²))² + h²)', { when: 'A < 90°', cost: 2 }),
-      defineUnusualFormula(
-        'Solve the law of cosines for a side',
-        'a = b cos(A) ± √(q² − (b sin(A))²)',
-      ),
-      defineUnusualFormula(
-        'Solve the law of cosines for a side',
-        'b = a cos(A) ± √(q² − (a sin(A))²)',
-      ),
+      defineUnusualFormula(SIDE_FROM_COSINES, 'a = b cos(A) ± √(q² − (b sin(A))²)'),
+      defineUnusualFormula(SIDE_FROM_COSINES, 'b = a cos(A) ± √(q² − (a sin(A))²)'),
       defineUnusualFormula(AREA_AND_COSINES, 'Area = (p² − q²) tan(A)/4', { when: 'A ≠ 90°' }),
       defineUnusualFormula('The diagonals of a rectangle are equal', 'p = q', { when: 'A = 90°' }),
       defineUnusualFormula(AREA_AND_COSINES, 'Area = ((P/2)² − q²) tan(A/2)/2'),

@@ -2,6 +2,7 @@ import { Real } from '../exact/real';
 import { REAL_ORIGIN } from '../figures/real-vector';
 import { addRenamedCopies, defineFormula, defineUnusualFormula } from '../formulas/formula';
 import type { ShapeParameters } from '../formulas/shape-parameters';
+import { AREA_TOO_LARGE, SHORT_PERIMETER } from './failure-messages';
 import { createPolygonOutline, placeDimension } from './outline';
 import type { Outline } from './outline';
 import { AREA, defineLength, markPrimary, PERIMETER } from './quantities';
@@ -30,9 +31,7 @@ const parameters: ShapeParameters = {
     ...addRenamedCopies(
       [
         defineFormula(FROM_AREA, 'h = Area/w'),
-        defineFormula(FROM_PERIMETER, 'h = P/2 − w', {
-          failureMessage: 'The perimeter must be more than twice any side',
-        }),
+        defineFormula(FROM_PERIMETER, 'h = P/2 − w', SHORT_PERIMETER),
         defineFormula(PYTHAGORAS, 'h = √(d² − w²)', {
           failureMessage: 'The diagonal must be longer than the sides',
         }),
@@ -42,9 +41,7 @@ const parameters: ShapeParameters = {
     defineFormula(
       'The sides are the solutions of x² − (P/2)x + Area = 0',
       'w = (P ± √(P² − 16Area))/4',
-      {
-        failureMessage: 'The area is too large for the other values',
-      },
+      AREA_TOO_LARGE,
     ),
     defineUnusualFormula(SQUARED_SUM, 'P = 2√(d² + 2Area)'),
     defineUnusualFormula(SQUARED_SUM, 'Area = ((P/2)² − d²)/2', {

@@ -8,7 +8,14 @@ import type { ShapeParameters } from '../formulas/shape-parameters';
 import { buildParallelogramOutline } from './parallelogram';
 import { AREA, defineAngle, defineLength, markPrimary, PERIMETER } from './quantities';
 import { defineSolvedShape } from './solved-shape';
-import { ADD_SIDES, FROM_AREA, FROM_PERIMETER, SINE_RATIO, SUPPLEMENTARY } from './step-titles';
+import {
+  ADD_SIDES,
+  AREA_FROM_ANGLE,
+  FROM_AREA,
+  FROM_PERIMETER,
+  SINE_RATIO,
+  SUPPLEMENTARY,
+} from './step-titles';
 
 /** A mirror image swaps the two angles and the two diagonals. */
 const MIRROR = { A: 'B', B: 'A', p: 'q', q: 'p' };
@@ -52,7 +59,7 @@ const parameters: ShapeParameters = {
         defineFormula(SUPPLEMENTARY, 'B = 180° − A'),
         defineFormula(HALF_DIAGONALS, 'q = 2√(a² − (p/2)²)', LONG_DIAGONAL),
         defineFormula(FROM_AREA, 'q = 2Area/p'),
-        defineFormula('Use two sides and the angle between them', 'Area = a² sin(A)'),
+        defineFormula(AREA_FROM_ANGLE, 'Area = a² sin(A)'),
         defineFormula(FROM_AREA, 'a = √(Area/sin(A))'),
         defineFormula(SINE_RATIO, 'h = a sin(A)'),
         defineFormula(SINE_RATIO, 'a = h/sin(A)'),

@@ -3,11 +3,10 @@ import type { ArcEdge, Contour } from '../figures/figure';
 import { defineFormula, defineUnusualFormula } from '../formulas/formula';
 import type { ShapeParameters } from '../formulas/shape-parameters';
 import { ARC_PARAMETERS, buildArcOutline, getDraggedArcValue } from './arc';
+import { AREA_TOO_LARGE, SHORT_PERIMETER } from './failure-messages';
 import { AREA, PERIMETER } from './quantities';
 import { defineSolvedShape } from './solved-shape';
 import { FROM_AREA, FROM_PERIMETER, QUADRATIC } from './step-titles';
-
-const SHORT_PERIMETER = { failureMessage: 'The perimeter is too short for the other values' };
 
 const parameters: ShapeParameters = {
   ...ARC_PARAMETERS,
@@ -29,9 +28,7 @@ const parameters: ShapeParameters = {
     defineFormula(FROM_PERIMETER, 'L = P − 2r', SHORT_PERIMETER),
     defineFormula(FROM_PERIMETER, 'r = (P − L)/2', SHORT_PERIMETER),
     defineUnusualFormula(FROM_PERIMETER, 'r = P/(θ/360° · 2π + 2)'),
-    defineUnusualFormula(QUADRATIC, 'r = (P ± √(P² − 16Area))/4', {
-      failureMessage: 'The area is too large for this perimeter',
-    }),
+    defineUnusualFormula(QUADRATIC, 'r = (P ± √(P² − 16Area))/4', AREA_TOO_LARGE),
   ],
   leadingResultKeys: ['area', 'arcLength', 'perimeter'],
   getInitialRotation: undefined,

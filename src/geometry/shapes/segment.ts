@@ -3,11 +3,10 @@ import type { ArcEdge, Contour } from '../figures/figure';
 import { defineFormula, defineUnusualFormula } from '../formulas/formula';
 import type { ShapeParameters } from '../formulas/shape-parameters';
 import { ARC_PARAMETERS, buildArcOutline, getDraggedArcValue } from './arc';
+import { SHORT_PERIMETER } from './failure-messages';
 import { AREA, PERIMETER } from './quantities';
 import { defineSolvedShape } from './solved-shape';
 import { FROM_AREA, FROM_PERIMETER } from './step-titles';
-
-const SHORT_PERIMETER = { failureMessage: 'The perimeter is too short for the other values' };
 
 const parameters: ShapeParameters = {
   ...ARC_PARAMETERS,

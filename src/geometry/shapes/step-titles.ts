@@ -12,3 +12,6 @@ export const TANGENT_RATIO = 'Use tangent = opposite / adjacent';
 export const SUPPLEMENTARY = 'Angles between parallel sides add up to 180°';
 export const QUADRATIC = 'Solve the quadratic equation from the perimeter and the area';
 export const FROM_INRADIUS = 'Use the right triangle at the incentre';
+export const AREA_AND_COSINES = 'Combine the area formula with the law of cosines';
+export const AREA_FROM_ANGLE = 'Use two sides and the angle between them';
+export const SIDE_FROM_COSINES = 'Solve the law of cosines for a side';

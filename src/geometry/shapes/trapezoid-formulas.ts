@@ -1,5 +1,6 @@
 import { addRenamedCopies, defineFormula, defineUnusualFormula } from '../formulas/formula';
 import type { Formula } from '../formulas/formula';
+import { SHORT_PERIMETER } from './failure-messages';
 import {
   ADD_SIDES,
   AREA_FORMULA,
@@ -24,7 +25,6 @@ const BASE_SUM = 'Write the sum of the bases from the area and from the perimete
 const HALF_ANGLES = 'Write the perimeter with the height and the base angles';
 const RIGHT_ANGLE = { when: 'A = 90°' };
 const UNEQUAL_BASES = { when: 'a ≠ b' };
-const SHORT_PERIMETER = { failureMessage: 'The perimeter is too short for the other values' };
 
 /**
  * Base a = AB lies below base b = DC. Leg c = AD runs x along AB and leg d = BC runs y, so that

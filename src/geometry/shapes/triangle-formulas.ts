@@ -1,8 +1,11 @@
 import { defineAngleFromSine, defineFormula, defineUnusualFormula } from '../formulas/formula';
 import type { Formula } from '../formulas/formula';
 import type { Constraint } from '../formulas/shape-parameters';
+import { AREA_TOO_LARGE } from './failure-messages';
 import {
   ADD_SIDES,
+  AREA_AND_COSINES,
+  AREA_FROM_ANGLE,
   COSINE_RATIO,
   FROM_AREA,
   FROM_INRADIUS,
@@ -25,7 +28,6 @@ const LONGEST_SIDE = 'The side opposite a right or obtuse angle must be the long
 const SIDE_TOO_SHORT = {
   failureMessage: 'The side opposite the given angle is too short to reach the third side',
 };
-const AREA_TOO_LARGE = { failureMessage: 'The area is too large for the other values' };
 
 const RIGHT_TRIANGLE_FORMULAS = [
   ...repeatFromC(
@@ -97,7 +99,7 @@ const AREA_AND_HEIGHT_FORMULAS = [
     defineFormula(FROM_AREA, 'a = 2Area/h_a'),
   ),
   ...repeatFromC(
-    defineFormula('Use two sides and the angle between them', 'Area = 1/2 · ab sin(C)'),
+    defineFormula(AREA_FROM_ANGLE, 'Area = 1/2 · ab sin(C)'),
     defineAngleFromSine(FROM_AREA, 'C', '2Area/ab', AREA_TOO_LARGE),
   ),
   defineFormula('Use Heron’s formula', 'Area = √(s(s − a)(s − b)(s − c))'),
@@ -133,10 +135,7 @@ const UNUSUAL_FORMULAS = [
       'a = √(2Area sin(A)/(sin(B) sin(C)))',
     ),
     defineUnusualFormula('Add the tangents to the incircle', 'a = r/tan(B/2) + r/tan(C/2)'),
-    defineUnusualFormula(
-      'Combine the area formula with the law of cosines',
-      'P = a + √(a² + 4Area/tan(A/2))',
-    ),
+    defineUnusualFormula(AREA_AND_COSINES, 'P = a + √(a² + 4Area/tan(A/2))'),
     defineUnusualFormula(FROM_INRADIUS, 'r = (s − a) tan(A/2)'),
     defineUnusualFormula(FROM_INRADIUS, 'P = 2(a + r/tan(A/2))'),
     defineUnusualFormula(FROM_INRADIUS, 'a = s − r/tan(A/2)'),
