@@ -4,9 +4,9 @@ import { saveExportToPhotos, shareExport } from '../../store/export/export-actio
 import type { ExportJob, ExportOutcome } from '../../store/export/export-actions';
 import { useServices } from '../shell/app-context';
 
-export type ExportDestination = 'share' | 'photos';
+type ExportDestination = 'share' | 'photos';
 
-interface ExportControls {
+interface ExportState {
   /** The export in progress, if any. */
   readonly destination: ExportDestination | null;
   readonly outcome: ExportOutcome | null;
@@ -18,7 +18,7 @@ interface ExportControls {
 export const PROGRESS_DELAY_MS = 50;
 
 /** Runs one export at a time. Closing the sheet cancels one that has not begun encoding. */
-export function useExport(): ExportControls {
+export function useExport(): ExportState {
   const { sharing, photos } = useServices();
   const [destination, setDestination] = useState<ExportDestination | null>(null);
   const [outcome, setOutcome] = useState<ExportOutcome | null>(null);
