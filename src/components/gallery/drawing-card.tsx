@@ -27,7 +27,7 @@ export const DrawingCard = memo(function DrawingCard({
 }: DrawingCardProps): ReactElement {
   const openMenu = (): void => onOpenMenu(entry);
   return (
-    <View style={{ width }}>
+    <View style={[styles.card, { width }]}>
       <Touchable
         label={`${entry.title}, ${timeText}`}
         accessibilityActions={ACCESSIBILITY_ACTIONS}
@@ -37,7 +37,7 @@ export const DrawingCard = memo(function DrawingCard({
       >
         <DrawingThumbnail entry={entry} />
         <View style={styles.caption}>
-          <AppText variant="bodyStrong" numberOfLines={1}>
+          <AppText variant="bodyStrong" numberOfLines={2}>
             {entry.title}
           </AppText>
           <AppText variant="caption" color="textMuted" numberOfLines={1}>
@@ -58,6 +58,7 @@ export const DrawingCard = memo(function DrawingCard({
 });
 
 const styles = StyleSheet.create({
+  card: { alignSelf: 'flex-start' },
   caption: { paddingTop: SPACING.sm, paddingLeft: 2, paddingRight: MIN_TOUCH_SIZE - SPACING.lg },
   menuButton: { position: 'absolute', right: -SPACING.sm, bottom: -2 },
 });

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { useEffect, useRef, type ReactElement } from 'react';
 import { FlatList, StyleSheet, useWindowDimensions } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -28,8 +28,18 @@ export function DrawingGrid({ entries, onOpenMenu }: DrawingGridProps): ReactEle
   const gridWidth = width - insets.left - insets.right - 2 * SPACING.lg;
   const columnCount = getColumnCount(gridWidth, fontScale);
   const cardWidth = (gridWidth - (columnCount - 1) * COLUMN_GAP) / columnCount;
+
+  // A new drawing or a duplicate is listed first, which can be far off screen.
+  const listRef = useRef<FlatList<IndexEntry>>(null);
+  const previousCountRef = useRef(entries.length);
+  useEffect(() => {
+    if (entries.length > previousCountRef.current) listRef.current?.scrollToOffset({ offset: 0 });
+    previousCountRef.current = entries.length;
+  }, [entries.length]);
+
   return (
     <FlatList
+      ref={listRef}
       // A FlatList cannot change its number of columns.
       key={columnCount}
       numColumns={columnCount}

@@ -3,10 +3,10 @@ import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import Plus from 'lucide-react-native/icons/plus';
 import SearchX from 'lucide-react-native/icons/search-x';
 import type { ReactElement } from 'react';
-import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import { StyleSheet } from 'react-native';
+import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 
-import { addExampleDrawing } from '../../store/library/example-drawing';
+import { addExampleDrawing, EXAMPLE_SHAPE_ID } from '../../store/library/example-drawing';
 import { loadLibrary } from '../../store/library/library';
 import { useLibrary } from '../shell/app-context';
 import { StatusMessage } from '../shell/status-message';
@@ -27,7 +27,9 @@ export function EmptyGallery(): ReactElement {
         label="Open a worked example"
         variant="plain"
         isCompact
-        onPress={() => router.navigate(`/drawing/${addExampleDrawing(library)}`)}
+        onPress={() =>
+          router.navigate(`/drawing/${addExampleDrawing(library)}?select=${EXAMPLE_SHAPE_ID}`)
+        }
       />
     </StatusMessage>
   );
@@ -52,7 +54,7 @@ export function NoSearchMatches({ query }: { readonly query: string }): ReactEle
       <StatusMessage
         illustration={<Icon icon={SearchX} color="textMuted" size={48} />}
         title="No matches"
-        message={`No title contains “${query.trim()}”. Try fewer or shorter words.`}
+        message={`No title contains “${query.trim()}”.\nTry fewer or shorter words.`}
       />
     </KeyboardAvoidingView>
   );

@@ -52,5 +52,5 @@ export function StartingShapePicker({ value, onChange }: StartingShapePickerProp
 const styles = StyleSheet.create({
   scroll: { marginHorizontal: -SPACING.screen },
   row: { gap: SPACING.sm, paddingHorizontal: SPACING.screen },
-  tile: { minWidth: 80, paddingHorizontal: SPACING.sm },
+  tile: { minWidth: 72, paddingHorizontal: SPACING.xs },
 });

@@ -18,8 +18,14 @@ const FAILURE_MESSAGES: Readonly<Record<Exclude<ReadResult['status'], 'valid'>, 
   unknownVersion: 'It was made by a newer version of Apothem. Update the app to open it.',
 };
 
+interface DrawingLoaderProps {
+  readonly id: string;
+  /** The shape to select on opening. */
+  readonly initialShapeId?: string;
+}
+
 /** Reads the drawing `id` once and opens it, or says why it cannot be opened. */
-export function DrawingLoader({ id }: { readonly id: string }): ReactElement {
+export function DrawingLoader({ id, initialShapeId }: DrawingLoaderProps): ReactElement {
   const library = useLibrary();
   const [result, setResult] = useState<ReadResult | null>(null);
   useEffect(() => {
@@ -31,7 +37,13 @@ export function DrawingLoader({ id }: { readonly id: string }): ReactElement {
     <Button label="Back to drawings" variant="secondary" onPress={() => router.dismissTo('/')} />
   );
   if (result.status === 'valid') {
-    return <DrawingStack initialDrawing={result.drawing} exitButton={exitButton} />;
+    return (
+      <DrawingStack
+        initialDrawing={result.drawing}
+        initialShapeId={initialShapeId}
+        exitButton={exitButton}
+      />
+    );
   }
   return (
     <StatusMessage

@@ -3,6 +3,7 @@ import { useEffect, useRef, useState, type ReactElement, type RefObject } from '
 
 import type { Drawing } from '../../geometry/model/drawing';
 import { createEditorStore } from '../../store/editor/editor-store';
+import { selectShape } from '../../store/editor/selection-actions';
 import { attachAutosave } from '../../store/library/autosave';
 import { EditorContext, useEditor } from '../canvas/editor-context';
 import { renderScreenLayout } from '../ui/portal';
@@ -13,22 +14,29 @@ import { RecoveryBoundary } from './recovery-boundary';
 
 interface DrawingStackProps {
   readonly initialDrawing: Drawing;
+  readonly initialShapeId?: string;
   readonly exitButton: ReactElement;
 }
 
 /** The Canvas and its sheets, with one autosaved editor store. */
-export function DrawingStack({ initialDrawing, exitButton }: DrawingStackProps): ReactElement {
+export function DrawingStack({
+  initialDrawing,
+  initialShapeId,
+  exitButton,
+}: DrawingStackProps): ReactElement {
   const { createId, triggerHaptic } = useServices();
   const library = useLibrary();
   const preferencesStore = usePreferencesStore();
   const contentStyle = { backgroundColor: useColors().paper };
-  const [editorStore] = useState(() =>
-    createEditorStore(initialDrawing, {
+  const [editorStore] = useState(() => {
+    const store = createEditorStore(initialDrawing, {
       createId,
       triggerHaptic,
       isSnapEnabled: () => preferencesStore.getState().snap,
-    }),
-  );
+    });
+    selectShape(store, initialDrawing.shapes.find(({ id }) => id === initialShapeId)?.id ?? null);
+    return store;
+  });
   useEffect(() => attachAutosave(library, editorStore), [library, editorStore]);
 
   // Saving an edit that cannot be rendered would make the drawing fail each time it is opened.

@@ -1,10 +1,9 @@
 import { z } from 'zod';
 
 import { SCHEMA_VERSION, type Drawing } from '../../geometry/model/drawing';
-import { hasUnknownVersion, parseDrawing } from './drawing-schema';
+import { hasUnknownVersion, parseDrawing, titleSchema } from './drawing-schema';
 import { isDrawingTooLarge } from './drawing-size';
 import { parseJson } from './json';
-import { getTitleError } from './title';
 
 export const MAX_FILE_BYTE_COUNT = 50_000_000;
 
@@ -17,9 +16,7 @@ const fileSchema = z.object({
   schemaVersion: z.literal(SCHEMA_VERSION),
   drawings: z.array(z.unknown()),
 });
-const titledSchema = z.object({
-  title: z.string().refine((title) => getTitleError(title) === null),
-});
+const titledSchema = z.object({ title: titleSchema });
 
 export type ParsedFile =
   | { readonly status: 'valid'; readonly drawings: readonly Drawing[] }

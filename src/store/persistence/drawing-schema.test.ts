@@ -48,6 +48,7 @@ test.each([
   ['an unknown shape type', [{ ...CIRCLE, type: 'star' }], 'shapes.0.type'],
   ['a negative radius', [{ ...CIRCLE, givens: { radius: '-2' } }], 'shapes.0.givens'],
   ['a radius of 1e300', [{ ...CIRCLE, givens: { radius: 1e300 } }], 'shapes.0.givens.radius'],
+  ['a radius of 1e-300', [{ ...CIRCLE, givens: { radius: 1e-300 } }], 'shapes.0.givens.radius'],
   ['a radius that is a word', [{ ...CIRCLE, givens: { radius: 'two' } }], 'shapes.0.givens.radius'],
   [
     'a regular polygon of a million sides',
@@ -70,6 +71,22 @@ test.each([
 
 test('an id that is no valid file name is corrupt', () => {
   expect(parseFields({ id: '../other' })).toEqual({ status: 'corrupt', path: 'id' });
+});
+
+test('a timestamp with an offset is converted to UTC', () => {
+  expect(parseFields({ updatedAt: '2026-03-01T05:30:00+05:30' })).toMatchObject({
+    drawing: { updatedAt: '2026-03-01T00:00:00.000Z' },
+  });
+});
+
+test('a timestamp that is no date is corrupt', () => {
+  expect(parseFields({ updatedAt: 'yesterday' })).toEqual({ status: 'corrupt', path: 'updatedAt' });
+});
+
+test('a title is read as one line', () => {
+  expect(parseFields({ title: ' Page 12\r\n(a)' })).toMatchObject({
+    drawing: { title: 'Page 12 (a)' },
+  });
 });
 
 test('an invalid view is reset, and the drawing kept', () => {

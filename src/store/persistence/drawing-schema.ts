@@ -21,18 +21,26 @@ import type { Shape } from '../../geometry/model/shape';
 import { getShapeParameters } from '../../geometry/shapes/definitions';
 import { idSchema, shapeSchema } from './shape-schema';
 import { withThumbnailFileName } from './thumbnail-files';
-import { getTitleError } from './title';
+import { getTitleError, normalizeTitle } from './title';
 
 const MAX_PAN = 1e9;
 
+export const titleSchema = z
+  .string()
+  .overwrite(normalizeTitle)
+  .refine((title) => getTitleError(title) === null);
 const panSchema = z.number().min(-MAX_PAN).max(MAX_PAN);
+/** One spelling per instant, so that timestamps sort as text. */
+const timestampSchema = z.iso
+  .datetime({ offset: true })
+  .overwrite((text) => new Date(text).toJSON());
 
 export const drawingFieldsSchema = z.object({
   schemaVersion: z.literal(SCHEMA_VERSION),
   id: idSchema,
-  title: z.string().refine((title) => getTitleError(title) === null),
-  createdAt: z.iso.datetime(),
-  updatedAt: z.iso.datetime(),
+  title: titleSchema,
+  createdAt: timestampSchema,
+  updatedAt: timestampSchema,
   background: z.enum(BACKGROUNDS),
   unit: z.enum(UNITS),
   piValue: z.enum(PI_VALUES),

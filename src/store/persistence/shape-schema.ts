@@ -24,6 +24,8 @@ const MAX_TEXT_LENGTH = 1000;
 const MAX_LABEL_OFFSET = 1e6;
 /** Above the largest area, and small enough that no formula overflows. */
 const MAX_MAGNITUDE = 1e15;
+/** A smaller quantity underflows when it is cubed, and has too many digits for `toFixed`. */
+const MIN_QUANTITY = 1e-90;
 
 /** The types that are defined by vertices. Every other type has none. */
 const VERTEX_COUNT_RANGES: Readonly<Partial<Record<ShapeType, readonly [number, number]>>> = {
@@ -35,6 +37,11 @@ const VERTEX_COUNT_RANGES: Readonly<Partial<Record<ShapeType, readonly [number, 
 function isStoredValue(value: unknown): boolean {
   if (typeof value !== 'string' && typeof value !== 'number') return false;
   return isStoredValueValid(value) && Math.abs(parseStoredValue(value).float) <= MAX_MAGNITUDE;
+}
+
+function isNotUnderflowing(value: StoredValue): boolean {
+  const magnitude = Math.abs(parseStoredValue(value).float);
+  return magnitude === 0 || magnitude >= MIN_QUANTITY;
 }
 
 function hasValidVertexCount({ type, vertices }: Shape): boolean {
@@ -50,6 +57,7 @@ const colorSchema = z.string().regex(/^#[0-9a-f]{6}$/i);
 const lineWidthSchema = z.number().min(MIN_LINE_WIDTH).max(MAX_LINE_WIDTH);
 const labelOffsetSchema = z.number().min(-MAX_LABEL_OFFSET).max(MAX_LABEL_OFFSET);
 const storedValueSchema = z.custom<StoredValue>(isStoredValue);
+const quantitiesSchema = z.record(z.string(), storedValueSchema.refine(isNotUnderflowing));
 const pointSchema = z.object({ x: storedValueSchema, y: storedValueSchema });
 
 const styleSchema = z.object({
@@ -75,11 +83,11 @@ const shapeFieldsSchema = z.object({
   type: z.enum(SHAPE_TYPES),
   mode: z.enum(SHAPE_MODES),
   label: textSchema.nullable(),
-  givens: z.record(z.string(), storedValueSchema),
+  givens: quantitiesSchema,
   convertedInputs: z.record(z.string(), textSchema),
   variant: textSchema.nullable(),
   solutionIndex: z.int().min(0),
-  assumedValues: z.record(z.string(), storedValueSchema),
+  assumedValues: quantitiesSchema,
   vertices: z.array(pointSchema),
   vertexNames: z.array(textSchema).max(MAX_POLYGON_VERTEX_COUNT).nullable(),
   parts: z

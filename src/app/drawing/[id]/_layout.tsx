@@ -6,6 +6,6 @@ import { DrawingLoader } from '../../../components/shell/drawing-loader';
 export const unstable_settings = { anchor: 'index' };
 
 export default function DrawingLayout(): ReactElement {
-  const { id } = useLocalSearchParams<{ id: string }>();
-  return <DrawingLoader key={id} id={id} />;
+  const { id, select } = useLocalSearchParams<{ id: string; select?: string }>();
+  return <DrawingLoader key={id} id={id} initialShapeId={select} />;
 }
