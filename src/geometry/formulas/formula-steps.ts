@@ -3,6 +3,7 @@ import type { DisplayOptions } from '../model/display-options';
 import { createNumber, createRoot, joinNodes } from '../notation/math-builders';
 import type { MathNode } from '../notation/math-node';
 import type { Step } from '../results/measurement';
+import { formatPi } from '../results/value-format';
 import { createChain } from './equation-chain';
 import type { ChainLink } from './equation-chain';
 import { bindNames, evaluateExpression, listNodes } from './expression';
@@ -93,10 +94,6 @@ function createTitle(source: FormulaSource, options: DisplayOptions): string {
     options.piValue !== 'pi' &&
     listNodes(getBoundExpression(source)).some(({ kind }) => kind === 'pi');
   return isPiReplaced ? `${source.title}, with π ≈ ${formatPi(options)}` : source.title;
-}
-
-export function formatPi({ piValue, decimalSeparator }: DisplayOptions): string {
-  return piValue.replace('.', decimalSeparator);
 }
 
 function getGeneralForm(source: FormulaSource, style: NumberStyle): MathNode | null {

@@ -11,7 +11,13 @@ import { formatMathAsText } from '../notation/plain-text';
 import { SELF_INTERSECTION_REASON } from '../polygons/polygon-measurements';
 import type { Dimension, KnownResult, Measurement } from './measurement';
 import type { ReasonDisplay, ResultRow, ValueDisplay } from './result-row';
-import { appendDegreeSign, createRelation, formatAsDecimal, markRounding } from './value-format';
+import {
+  appendDegreeSign,
+  createRelation,
+  formatAsDecimal,
+  formatPi,
+  markRounding,
+} from './value-format';
 
 interface Forms {
   readonly primary: FormattedValue;
@@ -114,7 +120,6 @@ function getConversionNotes(
     : [];
 }
 
-function createPiNote({ piValue, decimalSeparator }: DisplayOptions): MathNode {
-  const text = piValue.replace('.', decimalSeparator);
-  return createRow(createText('with '), PI_NODE, createText(` as ${text}`));
+function createPiNote(options: DisplayOptions): MathNode {
+  return createRow(createText('with '), PI_NODE, createText(` as ${formatPi(options)}`));
 }

@@ -71,3 +71,8 @@ export function markRounding({ node, isRounded }: FormattedValue): MathNode {
 export function createRelation(left: MathNode, { node, isRounded }: FormattedValue): MathNode {
   return createRow(left, createOperator(isRounded ? '≈' : '='), node);
 }
+
+/** The approximation of π in use, such as 3.14. */
+export function formatPi({ piValue, decimalSeparator }: DisplayOptions): string {
+  return piValue.replace('.', decimalSeparator);
+}
