@@ -14,7 +14,7 @@ export interface LaunchedLibrary {
 
 export async function launchLibrary(
   drawings: readonly Drawing[] = [],
-  storage: FakeStorage = new FakeStorage(),
+  storage = new FakeStorage(),
 ): Promise<LaunchedLibrary> {
   storeRecords(storage, drawings);
   const thumbnails = new FakeThumbnails();

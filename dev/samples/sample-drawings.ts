@@ -163,7 +163,7 @@ const SAMPLES: readonly Sample[] = [
 ];
 
 /** Repeats the samples, numbered and older each time, until there are `count` drawings. */
-export function createSampleDrawings(count: number = SAMPLES.length): Drawing[] {
+export function createSampleDrawings(count = SAMPLES.length): Drawing[] {
   const roundCount = Math.ceil(count / SAMPLES.length);
   return Array.from({ length: roundCount }, (_, round) =>
     SAMPLES.map((sample) => createSampleDrawing(sample, round)),

@@ -22,7 +22,7 @@ export class FakeServices implements Services {
   readonly loadPainter = jest.fn((): Promise<ScenePainter> => Promise.resolve(createTestPainter()));
   private readonly appStateListeners = new Set<(isActive: boolean) => void>();
 
-  constructor(storage: FakeStorage = new FakeStorage()) {
+  constructor(storage = new FakeStorage()) {
     this.storage = storage;
   }
 

@@ -33,7 +33,12 @@ export function HexagonFigure(): ReactElement {
       <Path d={`M0 0V${APOTHEM}`} stroke={overlay} strokeWidth={2} />
       <Path d={`M0 ${APOTHEM - 12}h12v12`} fill="none" stroke={overlay} strokeWidth={1.25} />
       <Circle r={4} fill={overlay} />
-      <Text x={-19} y={48} fill={overlay} fontFamily={FONT_FAMILIES.serifItalic} fontSize={21}>
+      <Text
+        transform="translate(-19 48)"
+        fill={overlay}
+        fontFamily={FONT_FAMILIES.serifItalic}
+        fontSize={21}
+      >
         a
       </Text>
       {VERTICES.map(({ x, y }, index) => (
