@@ -1,6 +1,6 @@
 import type { LucideIcon } from 'lucide-react-native';
 import type { ReactElement } from 'react';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { useEditor } from '../canvas/editor-context';
 import { AppText } from '../ui/app-text';
@@ -34,21 +34,19 @@ export function ActionBar({ label, actions }: ActionBarProps): ReactElement {
   return (
     <View onLayout={handleLayout} style={[styles.area, isDragging && styles.hidden]}>
       <FloatingCard role="toolbar" aria-label={label} style={styles.card}>
-        <ScrollView horizontal bounces={false} contentContainerStyle={styles.content}>
-          {actions.map((action) => (
-            <Touchable
-              key={action.label}
-              label={action.label}
-              onPress={action.onPress}
-              style={[styles.action, isNarrow && styles.narrowAction]}
-            >
-              <Icon icon={action.icon} size={20} color={action.isDestructive ? 'danger' : 'text'} />
-              <AppText variant="small" color={action.isDestructive ? 'danger' : 'textMuted'}>
-                {action.label}
-              </AppText>
-            </Touchable>
-          ))}
-        </ScrollView>
+        {actions.map((action) => (
+          <Touchable
+            key={action.label}
+            label={action.label}
+            onPress={action.onPress}
+            style={[styles.action, isNarrow && styles.narrowAction]}
+          >
+            <Icon icon={action.icon} size={20} color={action.isDestructive ? 'danger' : 'text'} />
+            <AppText variant="small" color={action.isDestructive ? 'danger' : 'textMuted'}>
+              {action.label}
+            </AppText>
+          </Touchable>
+        ))}
       </FloatingCard>
     </View>
   );
@@ -62,8 +60,7 @@ const styles = StyleSheet.create({
     pointerEvents: 'box-none',
   },
   hidden: { opacity: 0, pointerEvents: 'none' },
-  card: { flexShrink: 1 },
-  content: { paddingHorizontal: 2 },
+  card: { flexShrink: 1, flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'center' },
   action: { alignItems: 'center', gap: 2, paddingHorizontal: 6, paddingVertical: 6 },
   narrowAction: { paddingHorizontal: 3 },
 });

@@ -11,7 +11,7 @@ export interface GestureHintDefinition {
 }
 
 /** In order of priority. */
-export const GESTURE_HINTS: readonly GestureHintDefinition[] = [
+const GESTURE_HINTS: readonly GestureHintDefinition[] = [
   {
     key: 'dragHandle',
     message: 'Drag a handle to reshape',

@@ -5,7 +5,7 @@ import PenTool from 'lucide-react-native/icons/pen-tool';
 import Plus from 'lucide-react-native/icons/plus';
 import Ruler from 'lucide-react-native/icons/ruler';
 import type { ReactElement } from 'react';
-import { ScrollView, View } from 'react-native';
+import { ScrollView, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { closePanel, openPanel } from '../../store/editor/selection-actions';
@@ -25,11 +25,15 @@ const TOOLS = [
   { panel: 'coordinates', label: 'Coordinates', icon: Ruler },
 ] as const;
 
+/** Above this font scale the labels fill their buttons and need a gap. */
+const MAX_FITTING_FONT_SCALE = 1.3;
+
 /** A bar below the canvas, or a rail beside it in a wide layout. It scrolls at large text sizes. */
 export function Toolbar(): ReactElement {
   const styles = useStyles();
   const store = useEditorStore();
   const isWide = useIsWideLayout();
+  const hasLargeText = useWindowDimensions().fontScale > MAX_FITTING_FONT_SCALE;
   const safeArea = useSafeAreaInsets();
   const openSheetRoute = useOpenSheetRoute();
   const activePanel = useEditor((state) => state.panel);
@@ -49,7 +53,10 @@ export function Toolbar(): ReactElement {
         horizontal={!isWide}
         bounces={false}
         showsVerticalScrollIndicator={false}
-        contentContainerStyle={isWide ? styles.railContent : styles.barContent}
+        contentContainerStyle={[
+          isWide ? styles.railContent : styles.barContent,
+          hasLargeText && styles.spacedContent,
+        ]}
       >
         <ToolButton label="Add shape" icon={Plus} isPrimary onPress={openAddShape} />
         {TOOLS.map(({ panel, label, icon }) => (
@@ -94,6 +101,7 @@ const useStyles = createThemedStyles((colors) => ({
   bar: { borderTopWidth: 1, borderColor: colors.border },
   rail: { flex: 1, borderRightWidth: 1, borderColor: colors.border },
   barContent: { flexGrow: 1, paddingTop: SPACING.xs, paddingHorizontal: SPACING.xs },
+  spacedContent: { columnGap: SPACING.md },
   railContent: { gap: 2, padding: SPACING.xs },
   button: {
     flexGrow: 1,

@@ -8,7 +8,7 @@ import { getActiveStyle } from '../../store/editor/selectors';
 import { previewStyle, setStyle } from '../../store/editor/style-actions';
 import { useEditor, useEditorStore } from '../canvas/editor-context';
 import { useCommittedFigure } from '../editor/use-committed-figure';
-import { Chip } from '../ui/chip';
+import { ActionRow } from '../ui/list';
 import { PromptDialog } from '../ui/prompt-dialog';
 import { MIN_TOUCH_SIZE, RADII, SPACING } from '../ui/tokens';
 import { useBackAction } from '../ui/use-back-action';
@@ -40,12 +40,7 @@ export function ColorPage({ colorKey, onClose }: ColorPageProps): ReactElement {
   }
 
   return (
-    <ToolPanel
-      title={COLOR_LABELS[colorKey]}
-      headerControls={<Chip label={displayedColor} onPress={() => setIsTyping(true)} />}
-      hasDoneButton
-      onClose={onClose}
-    >
+    <ToolPanel title={COLOR_LABELS[colorKey]} hasDoneButton onClose={onClose}>
       <PanelBody>
         <SwatchRow colorKey={colorKey} />
         <ColorPicker
@@ -60,6 +55,7 @@ export function ColorPage({ colorKey, onClose }: ColorPageProps): ReactElement {
           <Panel1 accessibilityLabel="Saturation and brightness" style={styles.shadePanel} />
           <HueSlider accessibilityLabel="Hue" style={styles.hueSlider} />
         </ColorPicker>
+        <ActionRow label="Hex code" valueText={displayedColor} onPress={() => setIsTyping(true)} />
       </PanelBody>
       {isTyping && (
         <PromptDialog
@@ -79,6 +75,6 @@ export function ColorPage({ colorKey, onClose }: ColorPageProps): ReactElement {
 
 const styles = StyleSheet.create({
   picker: { gap: SPACING.md },
-  shadePanel: { height: 136, borderRadius: RADII.field },
+  shadePanel: { height: 112, borderRadius: RADII.field },
   hueSlider: { borderRadius: RADII.field },
 });

@@ -26,8 +26,8 @@ import { AppText } from '../ui/app-text';
 import { IconButton } from '../ui/icon-button';
 import type { ActionRowProps } from '../ui/list';
 import { SegmentedControl } from '../ui/segmented-control';
+import { TextButton } from '../ui/text-button';
 import { SPACING } from '../ui/tokens';
-import { RowOption } from './row-option';
 import type { PartFigure } from './use-part-figures';
 
 const OPERATION_OPTIONS = [
@@ -58,7 +58,8 @@ export function CombinePartRow(props: PartProps): ReactElement {
           {title}
         </AppText>
         {!isCentered && (
-          <RowOption
+          <TextButton
+            style={styles.option}
             label={`Centre ${title} on ${getFigureTitle(firstFigure)}`}
             text="Centre"
             icon={LocateFixed}
@@ -131,6 +132,7 @@ function PartMenu({
 
 const styles = StyleSheet.create({
   part: { paddingVertical: 2 },
+  option: { justifyContent: 'flex-end', maxWidth: '45%' },
   row: { flexDirection: 'row', alignItems: 'center', gap: SPACING.md },
   title: { flex: 1 },
   menuButton: { marginRight: -SPACING.md },

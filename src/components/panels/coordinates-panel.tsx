@@ -1,10 +1,12 @@
 import Crosshair from 'lucide-react-native/icons/crosshair';
+import Eraser from 'lucide-react-native/icons/eraser';
 import { useMemo, useState } from 'react';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { getPointPairRows } from '../../geometry/coordinates/point-pair-rows';
 import {
+  clearCoordinatePicks,
   resolveCoordinatePick,
   setActivePickIndex,
   setCoordinatePick,
@@ -16,6 +18,7 @@ import { NumberFormatControl } from '../results/number-format-control';
 import { ResultRowList } from '../results/result-row-list';
 import { Button } from '../ui/button';
 import { ButtonRow } from '../ui/button-row';
+import { IconButton } from '../ui/icon-button';
 import { SPACING } from '../ui/tokens';
 import { PanelMessage } from './panel-message';
 import { PickSlot } from './pick-slot';
@@ -57,10 +60,19 @@ export function CoordinatesPanel(): ReactElement {
       ))}
     </View>
   );
+  const clearButton = (
+    <IconButton
+      icon={Eraser}
+      iconSize={20}
+      color="textMuted"
+      label="Clear the points"
+      onPress={() => clearCoordinatePicks(store)}
+    />
+  );
   const sheetTitle = `${SLOT_LABELS[activeIndex]} point`;
 
   return (
-    <ToolPanel title="Coordinates">
+    <ToolPanel title="Coordinates" headerControls={(from ?? to) && clearButton}>
       <PanelBody>
         {slots}
         {rows ? (

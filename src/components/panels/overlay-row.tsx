@@ -19,10 +19,10 @@ import { useEditorStore } from '../canvas/editor-context';
 import { AppText } from '../ui/app-text';
 import { Chip } from '../ui/chip';
 import { Icon } from '../ui/icon';
+import { TextButton } from '../ui/text-button';
 import { createThemedStyles } from '../ui/theme';
 import { SPACING } from '../ui/tokens';
 import { Touchable } from '../ui/touchable';
-import { RowOption } from './row-option';
 
 interface OverlayRowProps {
   readonly figure: Figure;
@@ -65,18 +65,19 @@ export function OverlayRow({ figure, overlayKey }: OverlayRowProps): ReactElemen
             {isChecked && <Icon icon={Check} color="onAccent" size={18} />}
           </View>
           <View style={styles.text}>
-            <AppText variant="bodyMedium" color={isAvailable ? 'text' : 'axis'}>
+            <AppText variant="bodyMedium" color={isAvailable ? 'text' : 'axis'} style={styles.line}>
               {label}
             </AppText>
             {note !== null && (
-              <AppText variant="caption" color="textMuted">
+              <AppText variant="caption" color="textMuted" style={styles.line}>
                 {note}
               </AppText>
             )}
           </View>
         </Touchable>
         {targets.length > 0 && (
-          <RowOption
+          <TextButton
+            style={styles.option}
             label={`${label} shown: ${targetLabel}`}
             text={targetLabel}
             icon={isTargetListOpen ? ChevronUp : ChevronDown}
@@ -85,7 +86,8 @@ export function OverlayRow({ figure, overlayKey }: OverlayRowProps): ReactElemen
           />
         )}
         {isChecked && isCircle && getAvailableSetups(figure)[overlayKey] && (
-          <RowOption
+          <TextButton
+            style={styles.option}
             label={`Add the ${overlayKey} as a shape`}
             text="Add as shape"
             icon={Plus}
@@ -110,6 +112,7 @@ export function OverlayRow({ figure, overlayKey }: OverlayRowProps): ReactElemen
 }
 
 const useStyles = createThemedStyles((colors) => ({
+  option: { justifyContent: 'flex-end', maxWidth: '45%' },
   row: { flexDirection: 'row', alignItems: 'center', gap: SPACING.md },
   checkbox: { flex: 1, paddingVertical: SPACING.xs },
   box: {
@@ -131,6 +134,7 @@ const useStyles = createThemedStyles((colors) => ({
     justifyContent: 'space-between',
     columnGap: SPACING.md,
   },
+  line: { flexShrink: 1 },
   targets: {
     flexDirection: 'row',
     flexWrap: 'wrap',

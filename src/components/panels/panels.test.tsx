@@ -10,7 +10,7 @@ import {
 } from '../../../test/canvas-screen';
 import { pressControl } from '../../../test/press-control';
 import { readSavedDrawing, renderDrawing } from '../../../test/render-app';
-import { createShape, DEFAULT_STYLE } from '../../geometry/model/shape';
+import { createShape } from '../../geometry/model/shape';
 import type { Shape } from '../../geometry/model/shape';
 
 type ReadSavedShapes = () => Promise<readonly Shape[]>;
@@ -84,7 +84,7 @@ describe('Style', () => {
   test('takes a custom colour as a hex code', async () => {
     const readSavedShapes = await openStyle();
     await pressControl('Custom colour', 'radio');
-    await pressControl(DEFAULT_STYLE.strokeColor);
+    await pressControl(/^Hex code/);
     await submitPrompt('Hex code', '1e90ff');
     expect(await readSavedShapes()).toMatchObject([{ style: { strokeColor: '#1E90FF' } }]);
   });
@@ -133,6 +133,14 @@ describe('Coordinates', () => {
     await tapCanvasAt([4, 0]);
     await tapCanvasAt([0, 3]);
     expect(screen.getByLabelText('Distance, 5')).toBeOnTheScreen();
+  });
+
+  test('starts again after the points are cleared', async () => {
+    await renderDrawing({ shapes: [RIGHT_TRIANGLE] });
+    await pressControl('Coordinates');
+    await tapCanvasAt([4, 0]);
+    await pressControl('Clear the points');
+    expect(screen.getByText('Tap the first point')).toBeOnTheScreen();
   });
 
   test('measures two typed points on an empty canvas', async () => {

@@ -10,14 +10,21 @@ import type { TouchableProps } from './touchable';
 
 interface TextButtonProps extends Omit<TouchableProps, 'children'> {
   readonly icon: LucideIcon;
+  /** A shorter visible text, when `label` also says what the button applies to. */
+  readonly text?: string;
 }
 
 /** A small accent-coloured label followed by an icon, for a disclosure or a minor action. */
-export function TextButton({ icon, style, ...touchableProps }: TextButtonProps): ReactElement {
+export function TextButton({
+  icon,
+  text,
+  style,
+  ...touchableProps
+}: TextButtonProps): ReactElement {
   return (
     <Touchable style={[styles.button, style]} {...touchableProps}>
       <AppText variant="captionMedium" color="accent" style={styles.label}>
-        {touchableProps.label}
+        {text ?? touchableProps.label}
       </AppText>
       <Icon icon={icon} color="accent" size={16} />
     </Touchable>
