@@ -1,4 +1,4 @@
-import { memo, useRef } from 'react';
+import { memo, useRef, useState } from 'react';
 import type { ReactElement, RefObject } from 'react';
 import { View } from 'react-native';
 import type { LayoutChangeEvent } from 'react-native';
@@ -20,13 +20,16 @@ export const DrawingCanvas = memo(function DrawingCanvas(): ReactElement {
   const styles = useStyles();
   const store = useEditorStore();
   const shapeCount = useEditor((state) => state.drawing.shapes.length);
+  const [hasSize, setHasSize] = useState(false);
   const labelBoxesRef = useRef<readonly LabelBox[]>([]);
   const cameraControl = useCamera();
   const gesture = useCanvasGesture(cameraControl, labelBoxesRef);
 
   const reportSize = ({ nativeEvent }: LayoutChangeEvent): void => {
     const { width, height } = nativeEvent.layout;
-    if (width > 0 && height > 0) setCanvasSize(store, { width, height });
+    if (width === 0 || height === 0) return;
+    setCanvasSize(store, { width, height });
+    setHasSize(true);
   };
 
   return (
@@ -41,7 +44,7 @@ export const DrawingCanvas = memo(function DrawingCanvas(): ReactElement {
         style={styles.canvas}
         onLayout={reportSize}
       >
-        <CanvasLayers camera={cameraControl.camera} labelBoxesRef={labelBoxesRef} />
+        {hasSize && <CanvasLayers camera={cameraControl.camera} labelBoxesRef={labelBoxesRef} />}
       </View>
     </GestureDetector>
   );

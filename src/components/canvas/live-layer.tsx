@@ -24,7 +24,7 @@ export function LiveLayer({ camera, context, labelBoxesRef }: LiveLayerProps): R
   }, [labelBoxesRef, scenes]);
   return (
     <SceneSurface camera={camera} viewport={context.viewport}>
-      <ScenePicture nodes={nodes} context={context} painter={painter} />
+      {nodes.length > 0 && <ScenePicture nodes={nodes} context={context} painter={painter} />}
     </SceneSurface>
   );
 }

@@ -20,6 +20,7 @@ interface SceneSurfaceProps {
   readonly camera: SharedValue<Camera>;
   /** The viewport that the pictures in `children` were recorded for. */
   readonly viewport: Viewport;
+  /** Without any, the surface does not follow the camera, and so is not repainted by a pan. */
   readonly children: ReactNode;
 }
 
@@ -30,9 +31,11 @@ export function SceneSurface({ camera, viewport, children }: SceneSurfaceProps):
   const key = JSON.stringify([viewport, resumeCount]);
   return (
     <Canvas style={styles.surface}>
-      <CameraGroup key={key} camera={camera} viewport={viewport}>
-        {children}
-      </CameraGroup>
+      {children && (
+        <CameraGroup key={key} camera={camera} viewport={viewport}>
+          {children}
+        </CameraGroup>
+      )}
     </Canvas>
   );
 }

@@ -136,7 +136,7 @@ export function useCanvasGesture(
     },
     onDeactivate: (event) => {
       'worklet';
-      if (event.canceled || isMultiTouch.get()) scheduleOnRN(abortDrag);
+      if (event.canceled || isMultiTouch.get() || isPanning.get()) scheduleOnRN(abortDrag);
       else scheduleOnRN(finishDrag, latestPoint.get());
       releaseCamera();
     },

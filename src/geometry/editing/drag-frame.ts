@@ -25,7 +25,7 @@ export interface DragFrame {
   /** Empty when the drag is back where it started. */
   readonly shapes: readonly Shape[];
   readonly feedback: DragFeedback;
-  /** True when the frame arrived at a snap position. */
+  /** True when arriving at this frame deserves a haptic. */
   readonly isSnapped: boolean;
 }
 

@@ -5,7 +5,7 @@ import { createDragFunction } from './drag-frame';
 import type { DragFunction } from './drag-frame';
 import { convertToFreeShape } from './free-vertices';
 import { getPosition, translateShape } from './shape-transforms';
-import { snapPoint, snapToPaper } from './snapping';
+import { isSnapNoticeable, snapPoint, snapToPaper } from './snapping';
 import type { Snap, SnapContext } from './snapping';
 import { moveVertex } from './vertex-editing';
 
@@ -38,7 +38,7 @@ export function createVertexDrag(
         ? []
         : [moveVertex(freeShape, index, position)],
       feedback: { kind: 'point', position, snapKind: kind, handleKey: handle.key },
-      isSnapped: kind !== 'none',
+      isSnapped: isSnapNoticeable(kind, context),
     }),
   );
 }
@@ -70,7 +70,7 @@ export function createShapeDrag(
       return {
         shapes: isAtStart ? [] : figures.map(({ shape }) => translateShape(shape, offset)),
         feedback: { kind: 'point', position, snapKind: kind },
-        isSnapped: kind !== 'none',
+        isSnapped: isSnapNoticeable(kind, context),
       };
     },
   );
@@ -84,7 +84,7 @@ export function createDrawPointDrag(context: SnapContext): DragFunction {
     ({ position, kind }) => ({
       shapes: [],
       feedback: { kind: 'point', position, snapKind: kind },
-      isSnapped: kind !== 'none',
+      isSnapped: isSnapNoticeable(kind, context),
     }),
   );
 }

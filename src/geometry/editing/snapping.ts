@@ -19,6 +19,7 @@ export interface SnapContext {
   readonly index: SnapIndex | null;
 }
 
+const MIN_HAPTIC_CELL_SIZE = 16;
 const HALF_ROOT_THREE = Real.fromInteger(3).sqrt().divide(Real.TWO);
 
 /** The exact point that stands for the world `point` under the finger. */
@@ -29,8 +30,8 @@ export function snapPoint(point: Point, context: SnapContext): Snap {
 
 /** Like `snapPoint`, but ignores other shapes. */
 export function snapToPaper(point: Point, context: SnapContext): Snap {
-  const { background, baseScale, pointsPerUnit, index } = context;
-  if (index !== null && background !== 'plain') {
+  const { background, baseScale, pointsPerUnit } = context;
+  if (hasPaperSnap(context)) {
     return { position: getPaperPoint(point, background, baseScale), kind: 'paper' };
   }
   const step = getDecimalStep(pointsPerUnit);
@@ -49,12 +50,22 @@ export function getPaperPoint(point: Point, background: Background, baseScale: n
 }
 
 /** The step to which a dragged length is rounded: half a cell with a grid, else a decimal step. */
-export function getLengthStep({ background, baseScale, pointsPerUnit, index }: SnapContext): Real {
-  if (index === null || background === 'plain') return getDecimalStep(pointsPerUnit);
-  return toExactStep(baseScale).divide(Real.TWO);
+export function getLengthStep(context: SnapContext): Real {
+  if (!hasPaperSnap(context)) return getDecimalStep(context.pointsPerUnit);
+  return toExactStep(context.baseScale).divide(Real.TWO);
 }
 
-export function roundToStep(value: number, step: Real): Real {
+export function hasPaperSnap({ index, background }: SnapContext): boolean {
+  return index !== null && background !== 'plain';
+}
+
+/** Whether a snap deserves a haptic. On a finer grid, the haptics would merge into a buzz. */
+export function isSnapNoticeable(kind: Snap['kind'], context: SnapContext): boolean {
+  const cellSize = context.baseScale * context.pointsPerUnit;
+  return kind === 'shape' || (kind === 'paper' && cellSize >= MIN_HAPTIC_CELL_SIZE);
+}
+
+function roundToStep(value: number, step: Real): Real {
   return Real.fromInteger(Math.round(value / step.float)).multiply(step);
 }
 

@@ -12,6 +12,7 @@ import { buildInteractionScene } from '../../geometry/scene/interaction';
 import type { Interaction } from '../../geometry/scene/interaction';
 import type { SceneContext } from '../../geometry/scene/scene-context';
 import type { SceneNode } from '../../geometry/scene/scene-node';
+import { getStaticScenes } from './canvas-scenes';
 import { getCombineParts } from './combine-actions';
 import { resolveCoordinatePick } from './coordinate-actions';
 import type { EditorState } from './editor-state';
@@ -31,6 +32,12 @@ export function buildLiveNodes(
     ...getSelectionInteraction(state, liveScenes),
     ...getDragInteraction(state.dragFeedback, context.displayOptions),
     ...getPanelInteraction(state),
+    labelBoxes:
+      state.panel === 'coordinates'
+        ? getStaticScenes(state, context)
+            .concat(liveScenes)
+            .flatMap((scene) => scene.labelBoxes)
+        : undefined,
   };
   return liveScenes
     .flatMap(({ nodes }) => nodes)

@@ -1,5 +1,6 @@
 import { createSolvedFigure } from '../../../test/figure-fixtures';
 import { TestEditor, createFreePolygon, createGivenShape } from '../../../test/test-editor';
+import { DEFAULT_VIEW } from '../../geometry/model/drawing';
 import type { Shape } from '../../geometry/model/shape';
 import { moveRegionPart, setPartOperation, toggleRegionPart } from './combine-actions';
 import { undo } from './history';
@@ -7,6 +8,7 @@ import { closePanel, openPanel } from './selection-actions';
 import { addCircleOf, addSemicircle, centerShapeOn } from './setup-actions';
 import { addShape, deleteShape, duplicateShape } from './shape-actions';
 import { transformShape } from './transform-actions';
+import { setCoveredInsets } from './view-actions';
 
 const SQUARE = createGivenShape('square', { side: '8' }, '-4', '-4');
 const CIRCLE = createGivenShape('circle', { radius: '1' });
@@ -133,6 +135,13 @@ describe('set-ups', () => {
     addCircleOf(editor.store, 'square', 'incircle');
     expect(editor.results.area).toBe('64 − 16π');
     expect(editor.state.undoStack).toHaveLength(1);
+  });
+
+  test('a part that only the panel hides leaves the stored view alone', () => {
+    const editor = openCombine(SQUARE);
+    setCoveredInsets(editor.store, { top: 60, right: 0, bottom: 350, left: 0 });
+    addSemicircle(editor.store, 'square', 0, 'outside');
+    expect(editor.state.drawing.view).toBe(DEFAULT_VIEW);
   });
 
   test('a circumcircle minus its square is exact', () => {

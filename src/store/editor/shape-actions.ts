@@ -28,7 +28,7 @@ import {
   getSelectedFigure,
   getVisibleArea,
 } from './selectors';
-import { getRevealingView, revealFigures, revealShape } from './view-actions';
+import { getRevealingView, revealSelection, revealShape } from './view-actions';
 
 /** A duplicate appears this many points right of and below its original. */
 const DUPLICATE_OFFSET = 32;
@@ -51,7 +51,7 @@ export function addShape(store: EditorStore, fields: ShapeFields): EditOutcome {
     ? addRegionPart(store, resolveFigure(placedShape), [placedShape])
     : appendShapes(store, 'Add shape', [placedShape]);
   if (outcome.status === 'refused') return outcome;
-  if (isPart) revealFigures(store, [resolveFigure(placedShape)]);
+  if (isPart) revealSelection(store);
   else if (state.panel === 'combine') store.setState({ panel: 'results' });
   store.dependencies.triggerHaptic();
   return outcome;
@@ -95,7 +95,7 @@ function appendShapes(store: EditorStore, label: string, newShapes: readonly Sha
   const shapes = [...store.getState().drawing.shapes, ...newShapes];
   const shapeId = newShapes[newShapes.length - 1]?.id ?? null;
   const outcome = commitEdit(store, label, { shapes }, createSelection(shapeId));
-  if (outcome.status === 'applied' && shapeId !== null) revealShape(store, shapeId);
+  if (outcome.status === 'applied') revealSelection(store);
   return outcome;
 }
 

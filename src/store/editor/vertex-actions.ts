@@ -16,7 +16,7 @@ import type { EditorStore } from './editor-store';
 import { APPLIED, commitShapes, refuseEdit } from './history';
 import type { EditOutcome } from './history';
 import { getSelectedFigure } from './selectors';
-import { revealFigures } from './view-actions';
+import { revealSelection } from './view-actions';
 
 export type ElementAction =
   | 'setVertexPosition'
@@ -117,7 +117,6 @@ function findEditableFigure(
 
 function commitAndReveal(store: EditorStore, label: string, shape: Shape): EditOutcome {
   const outcome = commitShapes(store, label, [shape]);
-  const figure = getSelectedFigure(store.getState());
-  if (outcome.status === 'applied' && figure) revealFigures(store, [figure]);
+  if (outcome.status === 'applied') revealSelection(store);
   return outcome;
 }

@@ -1,4 +1,5 @@
 import { shallow } from 'zustand/vanilla/shallow';
+import { NO_INSETS, getVisibleRectangle } from '../../geometry/editing/insets';
 import type { Insets } from '../../geometry/editing/insets';
 import { fitBounds, revealBounds } from '../../geometry/editing/view-fitting';
 import type { ScaledView } from '../../geometry/editing/view-fitting';
@@ -9,14 +10,14 @@ import { DEFAULT_VIEW } from '../../geometry/model/drawing';
 import type { View } from '../../geometry/model/drawing';
 import { getOverlayBounds } from '../../geometry/overlays/overlay-geometry';
 import { createViewport } from '../../geometry/scene/viewport';
-import type { Size } from '../../geometry/scene/viewport';
+import type { Size, Viewport } from '../../geometry/scene/viewport';
 import { NO_DRAFT, createSelection } from './editor-state';
 import type { EditorState } from './editor-state';
 import type { EditorStore } from './editor-store';
 import {
   getDisplayedViewport,
-  getFigureById,
   getFigures,
+  getMovableFigures,
   getSelectedFigure,
   getVisibleArea,
 } from './selectors';
@@ -50,26 +51,36 @@ export function fitView(store: EditorStore): void {
 
 /** Selects the shape and brings it on screen. */
 export function revealShape(store: EditorStore, shapeId: string): void {
-  const figure = getFigureById(store.getState(), shapeId);
-  if (figure === null) return;
   store.setState({ ...NO_DRAFT, ...createSelection(shapeId) });
-  revealFigures(store, [figure]);
+  revealSelection(store);
+}
+
+export function revealSelection(store: EditorStore): void {
+  revealFigures(store, getSelectionFigures(store.getState()));
 }
 
 export function revealAllShapes(store: EditorStore): void {
   revealFigures(store, getFigures(store.getState()));
 }
 
-/** Moves the view only if `figures` are off screen or under one cell. */
+/**
+ * Moves the stored view only if `figures` are off the canvas or under one cell. Figures that are
+ * only hidden by a panel get the unstored shift.
+ */
 export function revealFigures(store: EditorStore, figures: readonly Figure[]): void {
   const bounds = mergeAllBounds(figures.filter(hasExtent).map((figure) => figure.bounds));
   const scaledView = bounds && getRevealingView(store.getState(), bounds);
   if (scaledView) setScaledView(store, scaledView);
+  updateViewShift(store);
 }
 
 export function getRevealingView(state: EditorState, bounds: Bounds): ScaledView | null {
-  const { baseScale } = state.drawing;
-  return revealBounds(bounds, getDisplayedViewport(state), getVisibleArea(state), baseScale);
+  const canvas = getVisibleRectangle(state.canvasSize, NO_INSETS);
+  return revealBounds(bounds, getStoredViewport(state), canvas, state.drawing.baseScale);
+}
+
+function getStoredViewport({ drawing, canvasSize }: EditorState): Viewport {
+  return createViewport(drawing.view, drawing.baseScale, canvasSize);
 }
 
 export function setCanvasSize(store: EditorStore, canvasSize: Size): void {
@@ -88,9 +99,9 @@ export function setCoveredInsets(store: EditorStore, coveredInsets: Insets): voi
 export function updateViewShift(store: EditorStore): void {
   const state = store.getState();
   if (state.drag !== null) return;
-  const { view, baseScale } = state.drawing;
+  const { baseScale } = state.drawing;
   const bounds = getFiguresBounds(getPanelFigures(state));
-  const viewport = createViewport(view, baseScale, state.canvasSize);
+  const viewport = getStoredViewport(state);
   const shiftedView = bounds && getShiftedView(bounds, viewport, getVisibleArea(state), baseScale);
   if (!shallow(shiftedView, state.shiftedView)) store.setState({ shiftedView });
 }
@@ -98,8 +109,13 @@ export function updateViewShift(store: EditorStore): void {
 function getPanelFigures(state: EditorState): readonly Figure[] {
   if (state.panel === 'draw') return [];
   if (state.panel === 'coordinates' || state.panel === 'combine') return getFigures(state);
+  return getSelectionFigures(state);
+}
+
+/** The selected figure, or the parts of a selected region. */
+function getSelectionFigures(state: EditorState): readonly Figure[] {
   const figure = getSelectedFigure(state);
-  return figure ? [figure] : [];
+  return figure ? getMovableFigures(state, figure) : [];
 }
 
 function getFiguresBounds(figures: readonly Figure[]): Bounds | null {
