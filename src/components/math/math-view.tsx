@@ -20,7 +20,7 @@ const PADDING = 2;
 const NO_BREAK_SPACE = '\u00A0';
 
 /** Notation shrinks by up to this factor before a root or fraction is written on one line. */
-const MIN_SCALE = 0.7;
+const MIN_SCALE = 0.8;
 
 export interface MathViewProps {
   readonly node: MathNode;

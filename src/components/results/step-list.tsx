@@ -91,6 +91,6 @@ const useStyles = createThemedStyles((colors) => ({
     borderRadius: BADGE_SIZE / 2,
     backgroundColor: colors.accentMuted,
   },
-  content: { flexShrink: 1, alignItems: 'flex-start', gap: 2, paddingTop: 2 },
+  content: { flexShrink: 1, alignItems: 'flex-start', gap: SPACING.xs, paddingTop: 2 },
   substeps: { paddingLeft: SUBSTEP_INDENT - 2, borderLeftWidth: 2, borderColor: colors.track },
 }));

@@ -26,6 +26,8 @@ function simplifyOnce(expression: Expression, isPrintable: IsPrintable): Express
   if (operands.length === 0 || isUnitFraction(expression)) return null;
   if (operands.every(isNumber)) return evaluateIfPrintable(expression, isPrintable);
 
+  if (isInverseOfRatio(expression) && !evaluateIfPrintable(expression, isPrintable)) return null;
+
   const simplifiedOperands = operands.map((operand) => simplifyOnce(operand, isPrintable));
   if (simplifiedOperands.every((operand) => operand === null)) {
     return multiplyCoefficients(expression, isPrintable);
@@ -70,6 +72,13 @@ function tidyExpression(expression: Expression): Expression {
   }
   const isGroup = expression.kind === 'function' && expression.name === 'group';
   return isGroup && expression.argument.kind === 'constant' ? expression.argument : expression;
+}
+
+/** Such as arcsin(4/5). Unless the angle is exact, it goes into a calculator as it stands. */
+function isInverseOfRatio(expression: Expression): boolean {
+  if (expression.kind !== 'function' || !expression.name.startsWith('arc')) return false;
+  const { argument } = expression;
+  return argument.kind === 'quotient' && getOperands(argument).every(isNumber);
 }
 
 function isNumber(expression: Expression): boolean {

@@ -18,6 +18,7 @@ const AXIS_HEIGHT = 0.26;
 const RULE_WIDTH = 0.055;
 const OPERATOR_SPACE = 0.24;
 const THIN_SPACE = 0.12;
+const NESTED_BAR_OVERHANG = 0.8;
 const FRACTION_GAP = 0.14;
 const RADICAL_WIDTH = 0.58;
 const RADICAL_GAP = 0.12;
@@ -126,7 +127,10 @@ function layoutFraction(
   const partStyle = scaleStyle(style, FRACTION_SCALE);
   const numerator = layoutMath(numeratorNode, partStyle);
   const denominator = layoutMath(denominatorNode, partStyle);
-  const width = Math.max(numerator.width, denominator.width) + THIN_SPACE * fontSize;
+  // Only a longer main bar tells (7/4)/2 from 7/(4/2).
+  const isNested = numeratorNode.kind === 'fraction' || denominatorNode.kind === 'fraction';
+  const overhang = (isNested ? NESTED_BAR_OVERHANG : THIN_SPACE) * fontSize;
+  const width = Math.max(numerator.width, denominator.width) + overhang;
   const barY = -AXIS_HEIGHT * fontSize;
   const gap = FRACTION_GAP * fontSize;
   const bar = createStrokeBox(

@@ -22,11 +22,14 @@ import type { MeasuredEdge } from './measured-edge';
 /** The steps of a polygon with more edges show each edge's term as a number, not its derivation. */
 const MAX_DERIVED_EDGE_COUNT = 12;
 
-const SHOELACE_GENERAL_FORM = createFraction(
-  createAbsolute(
-    joinNodes([createGeneralTerm('1', '2'), createText('…'), createGeneralTerm('n', '1')], '+'),
-  ),
-  createNumber('2'),
+const SHOELACE_GENERAL_FORM = joinNodes(
+  [
+    createFraction(createNumber('1'), createNumber('2')),
+    createAbsolute(
+      joinNodes([createGeneralTerm('1', '2'), createText('…'), createGeneralTerm('n', '1')], '+'),
+    ),
+  ],
+  '·',
 );
 
 function createGeneralTerm(first: string, second: string): MathNode {
@@ -50,7 +53,7 @@ export function deriveShoelaceArea(edges: readonly MeasuredEdge[]): Variable {
     title: `Use the shoelace formula${isTranslated ? ', with the first vertex as the origin' : ''}`,
     symbol: createText('Area'),
     dimension: 'area',
-    formula: '|S|/2',
+    formula: '1/2 · |S|',
     inputs: { S: createSum(terms) },
     generalForm: SHOELACE_GENERAL_FORM,
   });

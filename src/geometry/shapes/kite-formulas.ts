@@ -23,7 +23,7 @@ const SWAP_ENDS = { a: 'b', b: 'a', A: 'C', C: 'A', x: 'y', y: 'x' };
 
 const HALF_ANGLE = 'The axis halves the angle and the other diagonal';
 const ANGLE_SUM = 'The angles of a quadrilateral add up to 360°';
-const PART_OF_AXIS = 'Find the part of the axis up to the crossing';
+const PART_OF_AXIS = 'Find the axis from one end to where the diagonals cross';
 
 /**
  * Sides a meet at A and sides b at C. The axis p = AC crosses q = BD at the signed distances x from
@@ -56,7 +56,7 @@ export const KITE_FORMULAS: readonly Formula[] = [
       defineFormula(LAW_OF_SINES, 'a = p sin(C/2)/sin(B)'),
       defineFormula(FROM_AREA, 'a = Area/(b sin(B))'),
       defineFormula(
-        `${PYTHAGORAS} for the part of the axis up to the crossing`,
+        `${PYTHAGORAS} for the axis from one end to where the diagonals cross`,
         'x = √(a² − (q/2)²)',
         { cost: 3 },
       ),

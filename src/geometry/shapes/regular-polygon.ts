@@ -14,6 +14,7 @@ const MIN_SIDE_COUNT = 3;
 const MAX_SIDE_COUNT = 20;
 
 const CENTRAL_TRIANGLE = 'Use the right triangle of apothem, half side and circumradius';
+const APOTHEM_AREA = 'Take half of apothem times perimeter';
 const EXTERIOR_ANGLES = 'The exterior angles add up to 360°';
 const STRAIGHT_ANGLE = 'An interior and an exterior angle add up to 180°';
 const FRACTIONAL_COUNT = {
@@ -67,7 +68,8 @@ const parameters: ShapeParameters = {
     defineFormula(ADD_SIDES, 'P = ns'),
     defineFormula(FROM_PERIMETER, 's = P/n'),
     defineFormula(FROM_PERIMETER, 'n = P/s', FRACTIONAL_COUNT),
-    defineFormula('Take half of apothem times perimeter', 'Area = 1/2 · aP'),
+    defineFormula(APOTHEM_AREA, 'Area = 1/2 · aP'),
+    defineFormula(APOTHEM_AREA, 'Area = 1/2 · a · ns'),
     defineFormula(AREA_FORMULA, 'Area = ns²/(4 tan(180°/n))'),
     defineFormula('Add the triangles around the centre', 'Area = n · 1/2 · R² sin(360°/n)'),
     defineFormula(FROM_AREA, 's = √(4Area tan(180°/n)/n)'),

@@ -71,7 +71,7 @@ const SIDE_AND_ANGLE_FORMULAS = [
   ...repeatForAllOrders(
     defineAngleFromSine(LAW_OF_SINES, 'B', 'b sin(A)/a', SIDE_TOO_SHORT),
     defineFormula(
-      'Add the two parts into which the height splits the side',
+      'That angle is acute, so the height splits the side: add the two parts',
       'c = b cos(A) + √(a² − (b sin(A))²)',
       {
         when: 'B < 90°',
@@ -79,7 +79,7 @@ const SIDE_AND_ANGLE_FORMULAS = [
       },
     ),
     defineFormula(
-      'The height falls outside, so subtract the overhang',
+      'That angle is obtuse, so the height falls outside: subtract the overhang',
       'c = b cos(A) − √(a² − (b sin(A))²)',
       {
         when: 'B > 90°',
