@@ -19,7 +19,7 @@ import type { SceneContext } from './scene-context';
 import type { PathCommand, SceneNode } from './scene-node';
 
 export interface InteractionHandle {
-  readonly kind: 'vertex' | 'radius' | 'angle' | 'insert' | 'rotation';
+  readonly kind: 'vertex' | 'radius' | 'angle' | 'rotation';
   readonly position: Point;
   /** True while the handle is dragged or selected. */
   readonly isActive?: boolean;
@@ -48,7 +48,6 @@ export function buildHandle(
   const nodes: SceneNode[] = handle.isActive
     ? [{ kind: 'path', commands: halo, fill: { color: accent, opacity: 0.16 } }]
     : [];
-  if (handle.kind === 'insert') return nodes.concat(buildInsertHandle(center, context));
   if (handle.kind === 'rotation') return nodes.concat(buildRotationHandle(handle, center, context));
   return nodes.concat({
     kind: 'path',
@@ -66,15 +65,6 @@ export function buildHandle(
     fill: { color: handle.isActive ? accent : paper },
     stroke: { color: accent, width: HANDLE_LINE_WIDTH },
   });
-}
-
-function buildInsertHandle(center: Point, { scheme }: SceneContext): SceneNode[] {
-  const { accent, paper } = PALETTES[scheme];
-  const stroke = { color: accent, width: 1.25 };
-  return [
-    { kind: 'path', commands: createCircleCommands(center, 5.5), fill: { color: paper }, stroke },
-    { kind: 'path', commands: createCrossCommands(center, 0, 2.5), stroke },
-  ];
 }
 
 function buildRotationHandle(
