@@ -12,5 +12,5 @@ export function addExampleDrawing(library: Library): string {
     givens: { sideCount: '6', side: '4' },
     overlays: ['circumcircle'],
   });
-  return addDrawing(library, { title: 'Example: regular hexagon', unit: 'cm', shapes: [hexagon] });
+  return addDrawing(library, { title: 'Worked example', unit: 'cm', shapes: [hexagon] });
 }
