@@ -1,4 +1,4 @@
-import { useEffect, useEffectEvent, useState } from 'react';
+import { memo, useCallback, useEffect, useLayoutEffect, useMemo, useRef, useState } from 'react';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
@@ -44,9 +44,13 @@ export function MathKeypad({
   const [symbolPageFieldName, setSymbolPageFieldName] = useState<string | null>(null);
   const isSymbolPage = symbolPageFieldName === fieldName;
   if (!isSymbolPage && symbolPageFieldName !== null) setSymbolPageFieldName(null);
-  const page = isSymbolPage
-    ? createSymbolPage(dimension, nextLabel)
-    : createNumberPage(decimalSeparator, nextLabel);
+  const page = useMemo(
+    () =>
+      isSymbolPage
+        ? createSymbolPage(dimension, nextLabel)
+        : createNumberPage(decimalSeparator, nextLabel),
+    [isSymbolPage, dimension, decimalSeparator, nextLabel],
+  );
 
   function runAction(action: KeyAction): void {
     switch (action.kind) {
@@ -68,12 +72,19 @@ export function MathKeypad({
     setSymbolPageFieldName(null);
   }
 
+  // The keys get a stable handler, so that a keystroke does not render all twenty again.
+  const runActionRef = useRef(runAction);
+  useLayoutEffect(() => {
+    runActionRef.current = runAction;
+  });
+  const handleAction = useCallback((action: KeyAction) => runActionRef.current(action), []);
+
   return (
     <View role="group" aria-label="Keypad" style={styles.keypad}>
       {page.map((keys, rowIndex) => (
         <View key={rowIndex} style={styles.row}>
           {keys.map((definition, columnIndex) => (
-            <Key key={columnIndex} definition={definition} onAction={runAction} />
+            <Key key={columnIndex} definition={definition} onAction={handleAction} />
           ))}
         </View>
       ))}
@@ -86,23 +97,24 @@ interface KeyProps {
   readonly onAction: (action: KeyAction) => void;
 }
 
-function Key({ definition, onAction }: KeyProps): ReactElement {
+const Key = memo(function Key({ definition, onAction }: KeyProps): ReactElement {
   const styles = useStyles();
   const { label, face, appearance, action, isDisabled = false } = definition;
   const [isHeld, setIsHeld] = useState(false);
-  const repeatAction = useEffectEvent(() => onAction(action));
+
   useEffect(() => {
     if (!isHeld) return undefined;
-    repeatAction();
-    const intervalId = setInterval(() => repeatAction(), REPEAT_INTERVAL_MS);
+    onAction(action);
+    const intervalId = setInterval(() => onAction(action), REPEAT_INTERVAL_MS);
     return () => clearInterval(intervalId);
-  }, [isHeld]);
+  }, [isHeld, action, onAction]);
   const isRepeatable = action.kind === 'deleteBackward' || action.kind === 'moveCaret';
 
   return (
     <Touchable
       label={label}
       disabled={isDisabled}
+      cancelable={false}
       delayLongPress={REPEAT_DELAY_MS}
       onPress={() => onAction(action)}
       onLongPress={isRepeatable ? () => setIsHeld(true) : undefined}
@@ -124,7 +136,7 @@ function Key({ definition, onAction }: KeyProps): ReactElement {
       )}
     </Touchable>
   );
-}
+});
 
 const useStyles = createThemedStyles((colors) => ({
   keypad: { flexGrow: 1, gap: KEY_GAP, paddingHorizontal: SPACING.sm },

@@ -22,6 +22,7 @@ interface VertexRowListProps {
   /** Scrolls with the rows. `headerHeight` is its height. */
   readonly header: ReactElement | undefined;
   readonly headerHeight: number;
+  readonly footer: ReactElement | undefined;
   /** Null while no row can be removed. */
   readonly onRemove: ((index: number) => void) | null;
 }
@@ -45,6 +46,7 @@ export function VertexRowList({
   errors,
   header,
   headerHeight,
+  footer,
   onRemove,
 }: VertexRowListProps): ReactElement {
   const listRef = useRef<FlatList<VertexRow>>(null);
@@ -97,6 +99,7 @@ export function VertexRowList({
         </View>
       )}
       ListHeaderComponent={header}
+      ListFooterComponent={footer}
       initialNumToRender={6}
       windowSize={3}
       removeClippedSubviews={false}

@@ -1,6 +1,6 @@
 import ClipboardList from 'lucide-react-native/icons/clipboard-list';
 import Plus from 'lucide-react-native/icons/plus';
-import { useDeferredValue, useMemo, useState } from 'react';
+import { memo, useDeferredValue, useMemo, useState } from 'react';
 import type { ReactElement } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
 import { StyleSheet, View } from 'react-native';
@@ -31,6 +31,7 @@ import {
 import type { VertexRow, VertexShapeType } from '../../store/forms/vertex-rows';
 import { useDisplayOptions, useEditorStore } from '../canvas/editor-context';
 import { FigurePreview } from '../scene/figure-preview';
+import { AppText } from '../ui/app-text';
 import { Portal } from '../ui/portal';
 import { TextButton } from '../ui/text-button';
 import { SPACING } from '../ui/tokens';
@@ -110,15 +111,14 @@ export function VertexSheet({ type, editedShape, onClose }: VertexSheetProps): R
     return isDirty ? editShape(store, editedShape.id, evaluation.geometry) : undefined;
   }
 
-  const preview = (
-    <PreviewCard>
-      <FigurePreview
-        figure={figure ?? getPlaceholderFigure(type)}
-        height={previewHeight}
-        isMuted={figure === null}
+  const preview = <VertexPreview type={type} figure={figure} />;
+  const actions =
+    type === 'polygon' ? (
+      <RowActions
+        onAdd={rows.length < range.max ? addRow : null}
+        onPasteList={() => setIsListDialogOpen(true)}
       />
-    </PreviewCard>
-  );
+    ) : undefined;
   return (
     <KeypadSheet
       title={getShapeDefinition(type).title}
@@ -142,20 +142,10 @@ export function VertexSheet({ type, editedShape, onClose }: VertexSheetProps): R
         errors={evaluation.errors}
         header={isCompact ? <View style={styles.scrollingPreview}>{preview}</View> : undefined}
         headerHeight={isCompact ? previewHeight + SPACING.sm : 0}
+        footer={isCompact ? actions : undefined}
         onRemove={rows.length > range.min ? removeRow : null}
       />
-      {type === 'polygon' && (
-        <View style={styles.actions}>
-          {rows.length < range.max && (
-            <TextButton label="Add corner" icon={Plus} onPress={addRow} />
-          )}
-          <TextButton
-            label="Paste a list"
-            icon={ClipboardList}
-            onPress={() => setIsListDialogOpen(true)}
-          />
-        </View>
-      )}
+      {!isCompact && <View style={styles.pinnedActions}>{actions}</View>}
       {isListDialogOpen && (
         <Portal>
           <VertexListDialog
@@ -169,6 +159,47 @@ export function VertexSheet({ type, editedShape, onClose }: VertexSheetProps): R
   );
 }
 
+interface VertexPreviewProps {
+  readonly type: VertexShapeType;
+  readonly figure: Figure | null;
+}
+
+const VertexPreview = memo(function VertexPreview({
+  type,
+  figure,
+}: VertexPreviewProps): ReactElement {
+  return (
+    <PreviewCard>
+      <FigurePreview
+        figure={figure ?? getPlaceholderFigure(type)}
+        height={useFormLayout().previewHeight}
+        isMuted={figure === null}
+      />
+    </PreviewCard>
+  );
+});
+
+interface RowActionsProps {
+  /** Null at the vertex limit. */
+  readonly onAdd: (() => void) | null;
+  readonly onPasteList: () => void;
+}
+
+function RowActions({ onAdd, onPasteList }: RowActionsProps): ReactElement {
+  return (
+    <View style={styles.actions}>
+      {onAdd ? (
+        <TextButton label="Add corner" icon={Plus} onPress={onAdd} />
+      ) : (
+        <AppText variant="caption" color="textMuted">
+          At most 1,000 corners
+        </AppText>
+      )}
+      <TextButton label="Paste a list" icon={ClipboardList} onPress={onPasteList} />
+    </View>
+  );
+}
+
 function getStatus({ errors, obstacle }: VertexEvaluation, figure: Figure | null): FormStatusProps {
   if (obstacle !== null) return { tone: errors.length > 0 ? 'error' : 'prompt', text: obstacle };
   if (figure?.selfIntersection) {
@@ -179,10 +210,12 @@ function getStatus({ errors, obstacle }: VertexEvaluation, figure: Figure | null
 
 const styles = StyleSheet.create({
   scrollingPreview: { marginBottom: SPACING.sm },
+  pinnedActions: { paddingHorizontal: SPACING.screen },
   actions: {
     flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
     justifyContent: 'space-between',
     columnGap: SPACING.md,
-    paddingHorizontal: SPACING.screen,
   },
 });

@@ -1,7 +1,7 @@
 import Pencil from 'lucide-react-native/icons/pencil';
 import { useCallback, useEffect } from 'react';
 import type { ReactElement } from 'react';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { getFigureTitle } from '../../geometry/figures/figure-title';
 import type { EditorState } from '../../store/editor/editor-state';
@@ -21,6 +21,9 @@ import { ResultsToolbar } from './results-toolbar';
 
 /** A longer title uses a smaller font, so that its lines fit beside the format control. */
 const MAX_LARGE_TITLE_LENGTH = 14;
+
+/** Above this scale the title has a row of its own, and more lines would crowd out the results. */
+const MAX_WRAPPING_FONT_SCALE = 1.3;
 
 interface ResultsPanelProps {
   /** Ignored in the wide layout, where the panel is always expanded. */
@@ -74,12 +77,17 @@ export function ResultsPanel({
 
 function ResultsHeader({ onRename }: Pick<ResultsPanelProps, 'onRename'>): ReactElement {
   const title = useEditor(getSelectionTitle);
+  const { fontScale } = useWindowDimensions();
   return (
     <View style={styles.header}>
-      <Touchable label={`Rename ${title}`} onPress={onRename} style={styles.titleButton}>
+      <Touchable
+        label={`Rename ${title}`}
+        onPress={onRename}
+        style={[styles.titleButton, fontScale > MAX_WRAPPING_FONT_SCALE && styles.ownRow]}
+      >
         <AppText
           variant={title.length > MAX_LARGE_TITLE_LENGTH ? 'bodyStrong' : 'heading'}
-          numberOfLines={3}
+          numberOfLines={fontScale > MAX_WRAPPING_FONT_SCALE ? 1 : 3}
           style={styles.title}
         >
           {title}
@@ -117,6 +125,7 @@ const styles = StyleSheet.create({
     justifyContent: 'flex-start',
     gap: SPACING.sm,
   },
+  ownRow: { flexBasis: '100%' },
   title: { flexShrink: 1 },
   summary: { flexGrow: 0, flexShrink: 1 },
 });

@@ -52,3 +52,14 @@ test('leaves a single oversized token whole', () => {
   const digits = '1'.repeat(40);
   expect(getLines(layoutMathLines(createNumber(digits), style, 50))).toEqual([digits]);
 });
+
+test('starts a new line after a clause that takes several', () => {
+  const chain = joinNodes([createSymbol('P'), createSum(5), createNumber('1')], '=');
+  expect(getLines(layoutMathLines(chain, style, 120))).toEqual(['P=123+123+123+123', '+123', '=1']);
+});
+
+test('keeps a root whole when it fits at minScale', () => {
+  const root = createRoot(createSum(4));
+  const { width } = layoutMathLines(root, style, Infinity);
+  expect(layoutMathLines(root, style, 0.95 * width, 0.8).width).toBe(width);
+});

@@ -16,7 +16,7 @@ type FitTest = (nodes: NodeList, isShrunk?: boolean) => boolean;
 /**
  * Typesets `node` in lines of at most `maxWidth`. A line breaks before a relation where it can,
  * then before another operator. A single token that is wider than `maxWidth` overflows, and so does
- * a root or fraction that stays whole when the caller shrinks the box by at most `minScale`.
+ * a product, root or fraction that stays whole when the caller shrinks the box by at most `minScale`.
  */
 export function layoutMathLines(
   node: MathNode,
@@ -34,14 +34,24 @@ export function layoutMathLines(
   const indent = subjectWidth <= MAX_INDENT_RATIO * maxWidth ? subjectWidth : style.fontSize;
   const fits: FitTest = (children, isShrunk) =>
     measureWidth(children) <= maxWidth / (isShrunk ? minScale : 1) - indent;
-  const chunks = clauses.flatMap((clause) => splitToFit(clause, fits));
 
   const lines: MathNode[][] = [];
-  for (const chunk of chunks) {
-    const line = lines[lines.length - 1];
-    const lineWidth = lines.length === 1 ? maxWidth : maxWidth - indent;
-    if (line && measureWidth([...line, ...chunk]) <= lineWidth) line.push(...chunk);
-    else lines.push([...chunk]);
+  let isPreviousClauseSplit = false;
+  for (const [clauseIndex, clause] of clauses.entries()) {
+    const chunks = splitToFit(clause, fits);
+    // A clause that takes several lines shares them with nothing but the subject.
+    const startsLine = isPreviousClauseSplit || (chunks.length > 1 && clauseIndex > 1);
+    for (const [chunkIndex, chunk] of chunks.entries()) {
+      const line = startsLine && chunkIndex === 0 ? undefined : lines[lines.length - 1];
+      const lineWidth = lines.length === 1 ? maxWidth : maxWidth - indent;
+      const isBesideSubject = clauseIndex === 1 && chunkIndex === 0 && indent === subjectWidth;
+      if (line && (isBesideSubject || measureWidth([...line, ...chunk]) <= lineWidth)) {
+        line.push(...chunk);
+      } else {
+        lines.push([...chunk]);
+      }
+    }
+    isPreviousClauseSplit = chunks.length > 1;
   }
   const boxes = lines.map((children) => layoutMath({ kind: 'row', children }, style));
   return stackLines(boxes, indent, LINE_GAP_EM * style.fontSize);
@@ -71,11 +81,11 @@ function stackLines(boxes: readonly MathBox[], indent: number, gap: number): Mat
 /** Splits `nodes` into chunks that fit, at the loosest operators first. */
 function splitToFit(nodes: NodeList, fits: FitTest): NodeList[] {
   if (fits(nodes)) return [nodes];
-  for (const isBreak of [isAdditive, isOperator]) {
-    const parts = splitBefore(nodes, isBreak);
-    if (parts.length > 1) return parts.flatMap((part) => splitToFit(part, fits));
-  }
+  const terms = splitBefore(nodes, isAdditive);
+  if (terms.length > 1) return terms.flatMap((term) => splitToFit(term, fits));
   if (fits(nodes, true)) return [nodes];
+  const factors = splitBefore(nodes, isOperator);
+  if (factors.length > 1) return factors.flatMap((factor) => splitToFit(factor, fits));
   const overflowIndex = findOverflowIndex(nodes, fits);
   const overflowNode = nodes[overflowIndex];
   const inlineNodes = overflowNode && toInlineNodes(overflowNode);

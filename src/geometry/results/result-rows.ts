@@ -1,4 +1,5 @@
 import type { Figure } from '../figures/figure';
+import { memoizeByIdentity } from '../figures/memoize';
 import type { DisplayOptions } from '../model/display-options';
 import type { Background } from '../model/drawing';
 import type { MathNode } from '../notation/math-node';
@@ -10,6 +11,11 @@ import type { ResultRow } from './result-row';
 import { getTrigonometryNotes } from './trigonometry-notes';
 
 const SUMMARY_ROW_COUNT = 2;
+
+/** A measurement keeps its row while its shape moves, so the summary is not typeset again. */
+const getSummaryRowFactory = memoizeByIdentity((options: DisplayOptions) =>
+  memoizeByIdentity((measurement: Measurement) => createMeasurementRow(measurement, options)),
+);
 
 /** Every row of the Results panel. A row computes nothing until it is displayed. */
 export function getResultRows(
@@ -39,7 +45,7 @@ export function getSummaryRows(figure: Figure, options: DisplayOptions): readonl
     }
   }
   return (summary.length > 0 ? summary : measurements)
-    .map((measurement) => createMeasurementRow(measurement, options))
+    .map(getSummaryRowFactory(options))
     .concat(getVertexRows(figure, options))
     .slice(0, SUMMARY_ROW_COUNT);
 }
