@@ -1,3 +1,4 @@
+import type { Real } from '../exact/real';
 import type { Point, RealPoint } from '../figures/figure';
 import type { Shape } from '../model/shape';
 import type { Snap } from './snapping';
@@ -17,7 +18,7 @@ export type DragFeedback =
       readonly kind: 'rotation';
       readonly position: Point;
       readonly anchor: Point;
-      readonly degrees: number;
+      readonly degrees: Real;
     }
   | { readonly kind: 'label'; readonly key: string };
 

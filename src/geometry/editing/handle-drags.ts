@@ -76,10 +76,11 @@ export function createRotationDrag(
   return createDragFunction(getSteppedRotation, Object.is, (rotation) => {
     const turn = Real.fromInteger(rotation).subtract(startRotation);
     const arm = rotateVector(subtractPoints(handlePosition, anchor), turn.float);
-    const degrees = 180 - normalizeDegrees(180 - turn.float);
+    const degrees = turn.subtract(Real.fromInteger(360 * Math.round(turn.float / 360)));
     return {
-      shapes:
-        degrees === 0 ? [] : movedFigures.map(({ shape }) => rotateShape(shape, turn, center)),
+      shapes: degrees.isZero()
+        ? []
+        : movedFigures.map(({ shape }) => rotateShape(shape, turn, center)),
       feedback: { kind: 'rotation', position: addPoints(anchor, arm), anchor, degrees },
       isSnapped: isSnapEnabled,
     };

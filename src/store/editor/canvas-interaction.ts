@@ -2,12 +2,13 @@ import { getPickablePoints } from '../../geometry/coordinates/pickable-points';
 import type { DragFeedback } from '../../geometry/editing/drag-frame';
 import { getDraggableHandles } from '../../geometry/editing/handles';
 import { getSides } from '../../geometry/editing/setups';
-import { Real } from '../../geometry/exact/real';
 import type { Figure, RealPoint } from '../../geometry/figures/figure';
 import { parseStoredPoint, toPoint } from '../../geometry/figures/real-vector';
+import { getDistance } from '../../geometry/figures/vector';
 import type { DisplayOptions } from '../../geometry/model/display-options';
 import { formatLabelValue, formatPoint } from '../../geometry/results/value-format';
 import type { FigureScene } from '../../geometry/scene/figure-scenes';
+import type { InteractionHandle } from '../../geometry/scene/handle-nodes';
 import { buildInteractionScene } from '../../geometry/scene/interaction';
 import type { Interaction } from '../../geometry/scene/interaction';
 import type { SceneContext } from '../../geometry/scene/scene-context';
@@ -17,9 +18,10 @@ import { getCombineParts } from './combine-actions';
 import { resolveCoordinatePick } from './coordinate-actions';
 import type { EditorState } from './editor-state';
 import { getSelectionRotationHandle } from './pointer-targets';
-import { getFigureById, getSelectedFigure } from './selectors';
+import { getDisplayedViewport, getFigureById, getSelectedFigure } from './selectors';
 
-type HandleMarks = NonNullable<Interaction['handles']>;
+/** The width of a handle, in points. */
+const MIN_HANDLE_SPACING = 13;
 
 /** Everything that the live layer draws: `liveScenes`, and over them the handles and tools. */
 export function buildLiveNodes(
@@ -71,21 +73,25 @@ function getSelectionInteraction(
   };
 }
 
-function getShapeHandles(
-  { dragFeedback, selectedElement }: EditorState,
-  figure: Figure,
-): HandleMarks {
+/** A handle that would cover the previous one is not drawn, though it can still be grabbed. */
+function getShapeHandles(state: EditorState, figure: Figure): InteractionHandle[] {
+  const { dragFeedback, selectedElement } = state;
   const selectedKey = selectedElement?.kind === 'vertex' ? `vertex:${selectedElement.index}` : null;
   const activeKey =
     dragFeedback && 'handleKey' in dragFeedback ? dragFeedback.handleKey : selectedKey;
-  return getDraggableHandles(figure).map(({ key, kind, position }) => ({
-    kind,
-    position: toPoint(position),
-    isActive: key === activeKey,
-  }));
+  const minDistance = MIN_HANDLE_SPACING / getDisplayedViewport(state).pointsPerUnit;
+  const marks: InteractionHandle[] = [];
+  for (const handle of getDraggableHandles(figure)) {
+    const position = toPoint(handle.position);
+    const isActive = handle.key === activeKey;
+    const previous = marks[marks.length - 1];
+    const isCrowded = previous && getDistance(previous.position, position) < minDistance;
+    if (isActive || !isCrowded) marks.push({ kind: handle.kind, position, isActive });
+  }
+  return marks;
 }
 
-function getRotationHandles(state: EditorState): HandleMarks {
+function getRotationHandles(state: EditorState): InteractionHandle[] {
   const feedback = state.dragFeedback;
   if (feedback?.kind === 'rotation') {
     const { position, anchor } = feedback;
@@ -97,7 +103,7 @@ function getRotationHandles(state: EditorState): HandleMarks {
 
 function getDragInteraction(feedback: DragFeedback | null, options: DisplayOptions): Interaction {
   if (feedback?.kind === 'rotation') {
-    const content = formatLabelValue(Real.fromFloat(feedback.degrees), 'angle', options).node;
+    const content = formatLabelValue(feedback.degrees, 'angle', options).node;
     return { readout: { position: feedback.position, content } };
   }
   if (feedback?.kind !== 'point') return {};

@@ -58,8 +58,10 @@ export interface EditorState {
   readonly canvasSize: Size;
   /** The margins of the canvas that panels and floating controls hide. */
   readonly coveredInsets: Insets;
-  /** Replaces `drawing.view` while a panel would hide the figure or a pan is under way. Not stored. */
+  /** Replaces `drawing.view` while a panel would hide the figure. Never stored. */
   readonly shiftedView: View | null;
+  /** The view of a pan or pinch in progress. It replaces both of the other views. */
+  readonly previewedView: View | null;
   /** The vertices tapped so far with the Draw tool. */
   readonly drawPoints: readonly StoredPoint[];
   readonly coordinatePicks: readonly [CoordinatePick | null, CoordinatePick | null];

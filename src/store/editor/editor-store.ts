@@ -36,6 +36,7 @@ export function createEditorStore(drawing: Drawing, dependencies: EditorDependen
     canvasSize: INITIAL_CANVAS_SIZE,
     coveredInsets: NO_INSETS,
     shiftedView: null,
+    previewedView: null,
     drawPoints: [],
     coordinatePicks: [null, null],
     activePickIndex: 0,

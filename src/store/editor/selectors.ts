@@ -56,7 +56,7 @@ export function getActiveStyle(state: EditorState): ShapeStyle {
 }
 
 export function getDisplayedView(state: EditorState): View {
-  return state.shiftedView ?? state.drawing.view;
+  return state.previewedView ?? state.shiftedView ?? state.drawing.view;
 }
 
 /** Returns a new object on each call, so it is no selector for `useEditor`. */

@@ -95,6 +95,14 @@ describe('the view shift', () => {
     expect(editor.state.shiftedView).toBeNull();
   });
 
+  test('does not interrupt a pan', () => {
+    const editor = new TestEditor([CIRCLE]);
+    const view = { zoom: 1, panX: 2, panY: 0 };
+    previewView(editor.store, view);
+    coverBottom(editor, 340);
+    expect(getDisplayedView(editor.state)).toBe(view);
+  });
+
   test('never moves the view under a dragging finger', () => {
     const editor = new TestEditor([CIRCLE]);
     editor.hold([0, 0], [0, -1]);

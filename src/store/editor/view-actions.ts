@@ -29,7 +29,7 @@ export function setView(store: EditorStore, view: View): void {
 
 /** Displays the view of a pan or pinch in progress without storing it. */
 export function previewView(store: EditorStore, view: View): void {
-  store.setState({ shiftedView: view });
+  store.setState({ previewedView: view });
 }
 
 export function resetView(store: EditorStore): void {
@@ -133,6 +133,7 @@ function setScaledView(store: EditorStore, { view, baseScale }: ScaledView): voi
   store.setState({
     ...NO_DRAFT,
     shiftedView: null,
+    previewedView: null,
     drawing: isUnchanged ? drawing : { ...drawing, view, baseScale },
   });
 }
