@@ -9,12 +9,11 @@ import type { ReactElement } from 'react';
 
 import { renameDrawing } from '../../store/editor/drawing-actions';
 import { clearShapes } from '../../store/editor/shape-actions';
-import { getTitleError } from '../../store/persistence/title';
 import { useEditor, useEditorStore } from '../canvas/editor-context';
 import { BACKGROUND_LABELS, UNIT_LABELS } from '../settings/option-labels';
 import { ActionMenu } from '../ui/action-menu';
 import { ConfirmDialog } from '../ui/confirm-dialog';
-import { PromptDialog } from '../ui/prompt-dialog';
+import { RenameDrawingDialog } from '../gallery/rename-drawing-dialog';
 import {
   LABEL_VISIBILITY_CHOICES,
   LabelVisibilitySheet,
@@ -44,11 +43,8 @@ export function DrawingMenu({ page, onPageChange }: DrawingMenuProps): ReactElem
       return <MenuActions onPageChange={onPageChange} />;
     case 'rename':
       return (
-        <PromptDialog
-          title="Rename drawing"
-          fieldLabel="Title"
-          initialText={title}
-          validateText={getTitleError}
+        <RenameDrawingDialog
+          title={title}
           onSubmit={(text) => renameDrawing(store, text)}
           onClose={closeMenu}
         />

@@ -11,11 +11,10 @@ import {
   renameDrawing,
 } from '../../store/library/library-actions';
 import type { IndexEntry } from '../../store/persistence/drawing-index';
-import { getTitleError } from '../../store/persistence/title';
 import { useLibrary, useServices } from '../shell/app-context';
 import { ActionMenu } from '../ui/action-menu';
 import { ConfirmDialog } from '../ui/confirm-dialog';
-import { PromptDialog } from '../ui/prompt-dialog';
+import { RenameDrawingDialog } from './rename-drawing-dialog';
 
 export interface DrawingMenuState {
   readonly entry: IndexEntry;
@@ -47,11 +46,8 @@ export function DrawingMenu({ state, onChange, onError }: DrawingMenuProps): Rea
 
   if (step === 'rename') {
     return (
-      <PromptDialog
-        title="Rename drawing"
-        fieldLabel="Title"
-        initialText={title}
-        validateText={getTitleError}
+      <RenameDrawingDialog
+        title={title}
         onSubmit={(text) => reportFailure('rename', renameDrawing(library, id, text))}
         onClose={closeMenu}
       />
