@@ -141,6 +141,16 @@ describe('parameter sheet', () => {
     expect(await readSavedShapes(services)).toMatchObject([{ givens: { radius: '3' } }]);
   });
 
+  test('drops the assumed values when an edit completes an example', async () => {
+    const services = await renderForm('Rectangle');
+    await pressKeys('3');
+    await pressControl('Place');
+    await pressControl('Edit');
+    await fillField('Height h', '7');
+    await pressControl('Save');
+    expect((await readSavedShapes(services))[0]?.assumedValues).toEqual({});
+  });
+
   test('keeps typed values when closing is cancelled', async () => {
     await renderForm('Circle');
     await pressKeys('2');

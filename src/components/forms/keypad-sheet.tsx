@@ -56,12 +56,12 @@ export function KeypadSheet(props: KeypadSheetProps): ReactElement {
   const { isCompact, isKeypadBeside } = useFormLayout();
   const { bottom } = useSafeAreaInsets();
   const [isConfirmingDiscard, setIsConfirmingDiscard] = useState(false);
-  const [refusalMessage, setRefusalMessage] = useState<string | null>(null);
+  const [failureMessage, setFailureMessage] = useState<string | null>(null);
 
   const isSubmitted = useRef(false);
 
   function changeText(name: string, text: string, selection: TextSelection | null): void {
-    setRefusalMessage(null);
+    setFailureMessage(null);
     focus.recordEdit(name, selection);
     props.onChangeText(name, text);
   }
@@ -71,9 +71,10 @@ export function KeypadSheet(props: KeypadSheetProps): ReactElement {
     const outcome = onSubmit?.();
     if (outcome?.status !== 'refused') {
       isSubmitted.current = true;
-      return onClose();
+      onClose();
+      return;
     }
-    setRefusalMessage(outcome.message);
+    setFailureMessage(outcome.message);
     dismissNotice(store);
   }
   const isDone = props.isLastField === true && onSubmit !== null;
@@ -99,12 +100,16 @@ export function KeypadSheet(props: KeypadSheetProps): ReactElement {
         <View style={[styles.body, isKeypadBeside && styles.columns]}>
           <View style={[styles.body, isKeypadBeside && { flexBasis: 0, paddingBottom: bottom }]}>
             {props.children}
-            {refusalMessage !== null && (
-              <Banner tone="danger" message={refusalMessage} style={styles.footerItem} />
+            {failureMessage !== null && (
+              <Banner tone="danger" message={failureMessage} style={styles.footerItem} />
             )}
             {!isCompact && submitButton}
           </View>
-          <KeypadArea field={focusedField} nextLabel={isDone ? 'Done' : 'Next'} />
+          <KeypadArea
+            field={focusedField}
+            nextLabel={isDone ? 'Done' : 'Next'}
+            onPasteError={() => setFailureMessage('Couldn’t read the clipboard')}
+          />
         </View>
       </MathFormContext>
       {isConfirmingDiscard && (
@@ -124,9 +129,10 @@ export function KeypadSheet(props: KeypadSheetProps): ReactElement {
 interface KeypadAreaProps {
   readonly field: MathFieldState;
   readonly nextLabel: string;
+  readonly onPasteError: () => void;
 }
 
-function KeypadArea({ field, nextLabel }: KeypadAreaProps): ReactElement {
+function KeypadArea({ field, nextLabel, onPasteError }: KeypadAreaProps): ReactElement {
   const { focus, changeText, moveToNextField } = useMathForm();
   const styles = useStyles();
   const { clipboard } = useServices();
@@ -140,7 +146,7 @@ function KeypadArea({ field, nextLabel }: KeypadAreaProps): ReactElement {
     else changeText(field.name, result.text, result.selection);
   }
   function pasteText(): void {
-    void clipboard.readText().then((text) => runCommand({ kind: 'insert', text }));
+    clipboard.readText().then((text) => runCommand({ kind: 'insert', text }), onPasteError);
   }
   return (
     <View style={[styles.keypadArea, isKeypadBeside && styles.keypadColumn, { paddingBottom }]}>

@@ -55,10 +55,12 @@ export function MathKeypad({
   function runAction(action: KeyAction): void {
     switch (action.kind) {
       case 'switchPage':
-        return setSymbolPageFieldName(isSymbolPage ? null : fieldName);
+        setSymbolPageFieldName(isSymbolPage ? null : fieldName);
+        return;
       case 'moveCaret':
       case 'deleteBackward':
-        return onCommand(action);
+        onCommand(action);
+        return;
       // Digits usually follow the remaining keys, so they return to the number page.
       case 'next':
         onNext();

@@ -39,7 +39,10 @@ export function VertexListDialog({
   }
   function submitList(): void {
     const list = readVertexList(text, context);
-    if (list.status === 'invalid') return setErrorMessage(list.message);
+    if (list.status === 'invalid') {
+      setErrorMessage(list.message);
+      return;
+    }
     onClose();
     onSubmit(list.rows);
   }
