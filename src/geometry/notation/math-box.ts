@@ -1,7 +1,7 @@
 import type { FontKey } from '../scene/text-metrics';
 
 /** Text whose baseline starts at (`x`, `y`). */
-export interface MathRun {
+interface MathRun {
   readonly text: string;
   readonly x: number;
   readonly y: number;

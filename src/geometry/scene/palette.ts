@@ -43,5 +43,3 @@ export const PALETTES = {
     warningMuted: '#382D12',
   },
 } as const satisfies Record<ColorScheme, Record<string, string>>;
-
-export type Palette = Readonly<Record<keyof typeof PALETTES.light, string>>;
