@@ -1,6 +1,8 @@
 import type { Figure } from '../figures/figure';
-import { toStoredPoint } from '../figures/real-vector';
-import type { Shape } from '../model/shape';
+import { isExactPoint, parseStoredPoint, toStoredPoint } from '../figures/real-vector';
+import { toWorldPoint } from '../figures/transform';
+import { IDENTITY_TRANSFORM } from '../model/shape';
+import type { Shape, StoredPoint } from '../model/shape';
 import { remapLabelOverrides } from './label-remapping';
 
 /** True for a polygon of any kind, a line segment or a point. A region's corners are derived. */
@@ -29,4 +31,16 @@ export function convertToFreeShape(figure: Figure): Shape {
     assumedValues: {},
     vertices: figure.localGeometry.vertices.map(({ position }) => toStoredPoint(position)),
   });
+}
+
+/**
+ * Like `convertToFreeShape`, for a vertex that is about to get world coordinates. They would turn
+ * approximate in the frame of a shape that is rotated by 37°, so such a transform is applied first.
+ */
+export function prepareVertexMove(figure: Figure): Shape {
+  const shape = convertToFreeShape(figure);
+  const toWorldVertex = (vertex: StoredPoint): StoredPoint =>
+    toStoredPoint(toWorldPoint(shape.transform, parseStoredPoint(vertex)));
+  if (isExactPoint(toWorldVertex({ x: '1', y: '0' }))) return shape;
+  return { ...shape, vertices: shape.vertices.map(toWorldVertex), transform: IDENTITY_TRANSFORM };
 }

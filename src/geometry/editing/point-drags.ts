@@ -3,7 +3,7 @@ import { areRealPointsEqual, subtractRealPoints, toPoint } from '../figures/real
 import { addPoints, getDistance, subtractPoints } from '../figures/vector';
 import { createDragFunction } from './drag-frame';
 import type { DragFunction } from './drag-frame';
-import { convertToFreeShape } from './free-vertices';
+import { prepareVertexMove } from './free-vertices';
 import { getPosition, translateShape } from './shape-transforms';
 import { isSnapNoticeable, snapPoint, snapToPaper } from './snapping';
 import type { Snap, SnapContext } from './snapping';
@@ -25,7 +25,7 @@ export function createVertexDrag(
   context: SnapContext,
 ): DragFunction {
   const index = Number(handle.key.slice('vertex:'.length));
-  const freeShape = convertToFreeShape(figure);
+  const freeShape = prepareVertexMove(figure);
   const grabOffset = subtractPoints(toPoint(handle.position), start);
   return createDragFunction(
     (pointer) => {

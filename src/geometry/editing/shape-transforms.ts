@@ -4,6 +4,7 @@ import type { RealPoint } from '../figures/figure';
 import {
   addRealPoints,
   areRealPointsEqual,
+  isExactPoint,
   parseStoredPoint,
   projectOntoRealLine,
   scaleRealPoint,
@@ -13,7 +14,7 @@ import {
 import { toWorldPoint } from '../figures/transform';
 import { parseStoredValue, toStoredValue } from '../input/stored-value';
 import { IDENTITY_TRANSFORM } from '../model/shape';
-import type { Shape, ShapeTransform, StoredPoint, StoredValue } from '../model/shape';
+import type { Shape, ShapeTransform, StoredValue } from '../model/shape';
 import { scaleGivens } from '../shapes/scale-givens';
 
 const HALF_TURN = Real.fromInteger(180);
@@ -83,10 +84,6 @@ export function getPosition(shape: Shape): RealPoint {
 
 export function getRotation(shape: Shape): Real {
   return parseStoredValue(shape.transform.rotation);
-}
-
-function isExactPoint({ x, y }: StoredPoint): boolean {
-  return typeof x === 'string' && typeof y === 'string';
 }
 
 function updateTransform(shape: Shape, changes: Partial<ShapeTransform>): Shape {

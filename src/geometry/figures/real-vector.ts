@@ -103,3 +103,7 @@ export function projectOntoRealLine(point: RealPoint, start: RealPoint, end: Rea
 export function areRealPointsEqual(a: RealPoint, b: RealPoint): boolean {
   return a === b || (a.x.equals(b.x) && a.y.equals(b.y));
 }
+
+export function isExactPoint({ x, y }: StoredPoint): boolean {
+  return typeof x === 'string' && typeof y === 'string';
+}

@@ -108,15 +108,19 @@ function prependInteger(integer: bigint, factors: readonly MathNode[]): MathNode
   return createRow(createNumber(integer.toString()), ...factors);
 }
 
-/** Writes the root with integer coefficients, 12√(5 − 2√5), unless that form is longer. */
+/**
+ * Writes the root with integer coefficients, 12√(5 − 2√5), unless that form is longer. The root of
+ * one term, √(50/π), is rewritten only to shorten it.
+ */
 function createRootSummand(root: NestedRoot): Summand {
   const radicand = squareNestedRoot(root);
   const isNegative = getSumSign(root.factor) < 0;
   const plainNode = createScaledRoot(radicand, RATIONAL_ONE);
-  const factoredNode =
-    radicand.length > 1 &&
-    attemptExactForm(() => createScaledRoot(radicand, getSquareFactorRoot(radicand)));
-  const isFactored = factoredNode && countSymbols(factoredNode) <= countSymbols(plainNode) + 1;
+  const factoredNode = attemptExactForm(() =>
+    createScaledRoot(radicand, getSquareFactorRoot(radicand)),
+  );
+  const maxSymbolCount = countSymbols(plainNode) + (radicand.length > 1 ? 1 : -1);
+  const isFactored = factoredNode && countSymbols(factoredNode) <= maxSymbolCount;
   return { isNegative, magnitude: isFactored ? factoredNode : plainNode };
 }
 

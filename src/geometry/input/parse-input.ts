@@ -1,3 +1,4 @@
+import { getExactAsRational } from '../exact/exact';
 import { Real } from '../exact/real';
 import { createLiteralNode, formatExactAsText } from '../format/exact-form';
 import type { DecimalSeparator } from '../model/display-options';
@@ -62,8 +63,16 @@ export function parseInput(text: string, context: InputContext): ParsedInput {
     if (tokens.length === 0) return { status: 'empty' };
     const input = parseTokens(tokens, context);
     if (!input.value.isDefined()) throw new InputError('This number is too large');
-    return input;
+    return context.dimension === 'angle' && isRadianMeasure(tokens, input.value)
+      ? parseTokens([...tokens, ...splitIntoTokens(' rad', context.decimalSeparator)], context)
+      : input;
   });
+}
+
+/** A multiple of π without a unit, such as π/3, is in radians. 360/π is in degrees. */
+function isRadianMeasure(tokens: readonly Token[], value: Real): boolean {
+  if (!value.hasPi || value.isZero() || tokens.some(({ kind }) => kind === 'unit')) return false;
+  return getExactAsRational(value.divide(Real.PI).getExact()) !== null;
 }
 
 function parseTokens(tokens: readonly Token[], context: InputContext): ValidInput {

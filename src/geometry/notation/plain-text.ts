@@ -1,4 +1,4 @@
-import { isAtom } from './math-builders';
+import { DEGREE_SIGN_NODE, isAtom } from './math-builders';
 import type { MathNode } from './math-node';
 
 /** Prints `node` on one line, adding the parentheses that stacked notation leaves implicit. */
@@ -36,8 +36,12 @@ export function formatMathAsText(node: MathNode): string {
 
 function formatRow(children: readonly MathNode[]): string {
   const texts = children.map((child, index) => {
+    const next = children[index + 1];
     const isAmbiguous =
-      child.kind === 'fraction' && (isFactor(children[index - 1]) || isFactor(children[index + 1]));
+      child.kind === 'fraction' &&
+      (isFactor(children[index - 1]) ||
+        isFactor(next) ||
+        (next === DEGREE_SIGN_NODE && child.denominator.kind !== 'number'));
     return formatOperand(child, !isAmbiguous);
   });
   return texts.join('').trimStart();

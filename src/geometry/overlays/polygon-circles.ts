@@ -12,6 +12,8 @@ import {
   toPoint,
 } from '../figures/real-vector';
 import { getDistance, projectOntoLine } from '../figures/vector';
+import { WorldFigure } from '../figures/world-figure';
+import { IDENTITY_TRANSFORM } from '../model/shape';
 import { getMeasurementsByKey } from '../results/measurement-index';
 import { getCornerVertices, getFigureCorners, getTriangleCenters } from './figure-triangle';
 import { deriveTriangleCenters, toRealPoint } from './triangle-centers';
@@ -68,12 +70,12 @@ export const findIncircle = memoizeByIdentity((figure: Figure): RealCircle | nul
 
 /** The incircle in its simplest exact form; null when there is none or it rests on assumptions. */
 export function getIncircle(figure: Figure): RealCircle | null {
-  return simplifyCircle(figure, findIncircle(figure), INRADIUS_KEYS);
+  return simplifyCircle(figure, findIncircle, INRADIUS_KEYS);
 }
 
 /** Like `getIncircle`, for the circumcircle. */
 export function getCircumcircle(figure: Figure): RealCircle | null {
-  return simplifyCircle(figure, findCircumcircle(figure), CIRCUMRADIUS_KEYS);
+  return simplifyCircle(figure, findCircumcircle, CIRCUMRADIUS_KEYS);
 }
 
 /** Three vertices that are far apart, and so determine a circle accurately. */
@@ -83,19 +85,22 @@ export function selectSpreadVertices(vertices: readonly Vertex[]): Vertex[] {
   );
 }
 
-/** The figure's own centre and radius can be exact where its vertices are not, as in a heptagon. */
+/** The centre and radius can be exact where the vertices are not: in a heptagon, or once rotated. */
 function simplifyCircle(
   figure: Figure,
-  circle: RealCircle | null,
+  findCircle: (figure: Figure) => RealCircle | null,
   radiusKeys: readonly string[],
 ): RealCircle | null {
+  const circle = findCircle(figure);
   if (circle === null || figure.isExample) return null;
   const measurements = getMeasurementsByKey(figure.localGeometry);
   const result = radiusKeys.map((key) => measurements.get(key)).find(Boolean)?.result;
-  const { center } = figure;
+  const { center, shape, localGeometry } = figure;
+  const findLocalRadius = (): Real | undefined =>
+    findCircle(new WorldFigure(shape, localGeometry, IDENTITY_TRANSFORM))?.radius;
   return {
     center: center && areRealPointsEqual(center, circle.center) ? center : circle.center,
-    radius: result?.status === 'known' ? result.value : circle.radius,
+    radius: result?.status === 'known' ? result.value : (findLocalRadius() ?? circle.radius),
   };
 }
 

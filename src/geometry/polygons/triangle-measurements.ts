@@ -28,7 +28,7 @@ export function measureTriangle(
       const result = polygonMeasurements.find(({ key }) => key === unsolved.key)?.result;
       if (result?.status !== 'known') return getSolvedResult();
       return createDeferredResult(result.value, () => {
-        // A sliver's approximate sides can fail the triangle inequality within tolerance.
+        // The angles of a sliver with approximate sides follow only from its coordinates.
         const solvedResult = getSolvedResult();
         return solvedResult.status === 'known' ? solvedResult : result;
       });

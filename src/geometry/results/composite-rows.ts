@@ -3,6 +3,7 @@ import type { FormattedValue } from '../format/fraction';
 import type { DisplayOptions, NumberFormat } from '../model/display-options';
 import { createCoordinates, createEmphasis } from '../notation/math-builders';
 import type { MathNode } from '../notation/math-node';
+import { formatMathAsText } from '../notation/plain-text';
 import type { KnownResult, Measurement, Step } from './measurement';
 import { createReasonDisplay } from './measurement-row';
 import type { ResultRow, ValueDisplay } from './result-row';
@@ -30,12 +31,18 @@ export function createCoordinatesRow(
     const [xResult, yResult] = [x.result, y.result];
     if (xResult.status !== 'known') return createReasonDisplay(xResult.reason);
     if (yResult.status !== 'known') return createReasonDisplay(yResult.reason);
-    return createPointDisplay({ x: xResult.value, y: yResult.value }, options, () => [
-      ...getCoordinateSteps(xResult, options),
-      ...getCoordinateSteps(yResult, options),
-    ]);
+    return createPointDisplay({ x: xResult.value, y: yResult.value }, options, () =>
+      omitRepeatedSteps(
+        [xResult, yResult].flatMap((result) => getCoordinateSteps(result, options)),
+      ),
+    );
   };
   return { key, label, isGiven: false, getDisplay };
+}
+
+function omitRepeatedSteps(steps: readonly Step[]): Step[] {
+  const texts = steps.map(({ equation }) => formatMathAsText(equation));
+  return steps.filter(({ equation }, index) => texts.indexOf(formatMathAsText(equation)) === index);
 }
 
 export function createPointDisplay(

@@ -15,3 +15,5 @@ export const FROM_INRADIUS = 'Use the right triangle at the incentre';
 export const AREA_AND_COSINES = 'Combine the area formula with the law of cosines';
 export const AREA_FROM_ANGLE = 'Use two sides and the angle between them';
 export const SIDE_FROM_COSINES = 'Solve the law of cosines for a side';
+export const EQUAL_BASE_ANGLES = 'The equal base angles share what the apex leaves';
+export const HALVED_BASE = 'The height halves the base, so use Pythagoras’ theorem';

@@ -97,6 +97,7 @@ export const TRAPEZOID_FORMULAS: readonly Formula[] = [
   }),
   defineFormula(`${LEG_TRIANGLE}, and use the law of sines`, 'c = (a − b) sin(B)/sin(A + B)', {
     when: 'A + B ≠ 180°',
+    cost: 2.5,
     failureMessage: 'The angles at the longer base must add up to less than 180°',
   }),
   defineUnusualFormula('With parallel legs the bases are equal', 'b = a', { when: 'A + B = 180°' }),

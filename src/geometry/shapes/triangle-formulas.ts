@@ -7,8 +7,10 @@ import {
   AREA_AND_COSINES,
   AREA_FROM_ANGLE,
   COSINE_RATIO,
+  EQUAL_BASE_ANGLES,
   FROM_AREA,
   FROM_INRADIUS,
+  HALVED_BASE,
   LAW_OF_COSINES,
   LAW_OF_SINES,
   PYTHAGORAS,
@@ -24,6 +26,7 @@ import {
 
 const EXTENDED_LAW_OF_SINES = 'Use the extended law of sines';
 const RIGHT_ANGLE = { when: 'C = 90°' };
+const EQUAL_SIDES = { when: 'a = b' };
 const LONGEST_SIDE = 'The side opposite a right or obtuse angle must be the longest';
 const SIDE_TOO_SHORT = {
   failureMessage: 'The side opposite the given angle is too short to reach the third side',
@@ -37,7 +40,20 @@ const RIGHT_TRIANGLE_FORMULAS = [
       cost: 0,
     }),
     defineFormula(PYTHAGORAS, 'c = √(a² + b²)', RIGHT_ANGLE),
-    defineFormula('The legs are the base and the height', 'Area = 1/2 · ab', RIGHT_ANGLE),
+    defineFormula('The legs are the base and the height', 'Area = 1/2 · ab', {
+      ...RIGHT_ANGLE,
+      cost: 0,
+    }),
+    defineFormula('Expand (a + b)² and use Pythagoras’ theorem', 'c = P/2 − 2Area/P', {
+      ...RIGHT_ANGLE,
+      ...AREA_TOO_LARGE,
+      cost: 2,
+    }),
+    defineFormula(
+      'Expand (a + b)² and (a − b)², and use Pythagoras’ theorem',
+      'a = (√(c² + 4Area) ± √(c² − 4Area))/2',
+      { ...RIGHT_ANGLE, ...AREA_TOO_LARGE, cost: 0.5 },
+    ),
     defineFormula('The hypotenuse is a diameter of the circumcircle', 'R = c/2', RIGHT_ANGLE),
     defineFormula('The hypotenuse is a diameter of the circumcircle', 'c = 2R', RIGHT_ANGLE),
     defineFormula('Use the inradius of a right triangle', 'r = (a + b − c)/2', RIGHT_ANGLE),
@@ -109,6 +125,19 @@ const AREA_AND_HEIGHT_FORMULAS = [
     defineFormula(SINE_RATIO, 'b = h_a/sin(C)'),
     defineAngleFromSine(SINE_RATIO, 'C', 'h_a/b'),
   ),
+];
+
+/** These keep an isosceles triangle's values exact where its angles have no exact sine. */
+const EQUAL_SIDE_FORMULAS = [
+  ...repeatForAllOrders(
+    defineFormula('The angles opposite equal sides are equal', 'A = B', {
+      ...EQUAL_SIDES,
+      cost: 0,
+    }),
+    defineFormula('The sides opposite equal angles are equal', 'a = b', { when: 'A = B', cost: 0 }),
+    defineFormula(EQUAL_BASE_ANGLES, 'A = (180° − C)/2', EQUAL_SIDES),
+  ),
+  ...repeatFromC(defineFormula(HALVED_BASE, 'h_c = √(a² − (c/2)²)', EQUAL_SIDES)),
 ];
 
 const CIRCLE_FORMULAS = [
@@ -187,6 +216,7 @@ export const TRIANGLE_FORMULAS: readonly Formula[] = [
   ...RIGHT_TRIANGLE_FORMULAS,
   ...SIDE_AND_ANGLE_FORMULAS,
   ...AREA_AND_HEIGHT_FORMULAS,
+  ...EQUAL_SIDE_FORMULAS,
   ...CIRCLE_FORMULAS,
   ...UNUSUAL_FORMULAS,
 ];

@@ -1,12 +1,19 @@
 import { addRenamedCopies, defineFormula, defineUnusualFormula } from '../formulas/formula';
 import type { Formula } from '../formulas/formula';
 import type { Variant } from '../formulas/shape-parameters';
-import { ADD_SIDES, AREA_FORMULA, FROM_AREA, FROM_INRADIUS, FROM_PERIMETER } from './step-titles';
+import {
+  ADD_SIDES,
+  AREA_FORMULA,
+  EQUAL_BASE_ANGLES,
+  FROM_AREA,
+  FROM_INRADIUS,
+  FROM_PERIMETER,
+  HALVED_BASE,
+} from './step-titles';
 import { repeatForAllOrders, repeatFromA, SWAP_A_B } from './triangle-symmetry';
 
 const EQUAL_LEGS = 'The legs of an isosceles triangle are equal';
 const HALF_TRIANGLE = 'The height splits it into two right triangles';
-const HALVED_BASE = 'The height halves the base, so use Pythagoras’ theorem';
 
 /** For a = b. */
 const ISOSCELES_FORMULAS: readonly Formula[] = [
@@ -15,7 +22,7 @@ const ISOSCELES_FORMULAS: readonly Formula[] = [
       defineFormula(EQUAL_LEGS, 'a = b', { cost: 0 }),
       defineFormula('The base angles of an isosceles triangle are equal', 'A = B', { cost: 0 }),
       defineFormula('The heights to the equal legs are equal', 'h_a = h_b', { cost: 0 }),
-      defineFormula('The equal base angles share what the apex leaves', 'A = (180° − C)/2'),
+      defineFormula(EQUAL_BASE_ANGLES, 'A = (180° − C)/2'),
       defineFormula(HALVED_BASE, 'h_c = √(a² − (c/2)²)'),
       defineFormula(HALVED_BASE, 'a = √(h_c² + (c/2)²)'),
       defineFormula(HALVED_BASE, 'c = 2√(a² − h_c²)'),
@@ -42,6 +49,9 @@ const EQUILATERAL_FORMULAS: readonly Formula[] = [
     defineFormula(AREA_FORMULA, 'Area = √3/4 · a²'),
     defineFormula(FROM_AREA, 'a = √(4Area/√3)'),
     defineFormula('The height splits it into two 30°–60°–90° triangles', 'h_a = a√3/2'),
+    defineFormula('The height splits it into two 30°–60°–90° triangles', 'a = 2h_a/√3'),
+    defineFormula('Use the 30°–60°–90° triangle at the centre', 'R = a/√3'),
+    defineFormula('Use the 30°–60°–90° triangle at the centre', 'a = R√3'),
     defineFormula('Use the 30°–60°–90° triangle at the centre', 'r = a√3/6'),
     defineFormula('Use the 30°–60°–90° triangle at the centre', 'a = 2r√3'),
   ),

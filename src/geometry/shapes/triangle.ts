@@ -3,11 +3,12 @@ import type { Annotation } from '../figures/figure';
 import { createLazy } from '../figures/memoize';
 import { REAL_ORIGIN } from '../figures/real-vector';
 import { getSystem } from '../formulas/compile-system';
+import type { CompiledSystem } from '../formulas/compile-system';
 import { createMeasurements } from '../formulas/measurements';
 import { propagateGivens } from '../formulas/propagation';
 import type { GetValue, ShapeParameters } from '../formulas/shape-parameters';
 import { createSymbolFormatter } from '../formulas/symbols';
-import type { Variable } from '../formulas/variable';
+import type { Variable, Variables } from '../formulas/variable';
 import type { MathNode } from '../notation/math-node';
 import type { Measurement } from '../results/measurement';
 import { createPolygonOutline } from './outline';
@@ -71,14 +72,22 @@ export function measureTriangleFromSides(
   vertexNames: readonly string[] | null,
   area?: Variable,
 ): readonly Measurement[] {
-  const problem = {
-    system: getSystem(parameters, null),
-    getSymbolNode: createSymbolFormatter(parameters, vertexNames),
-  };
+  const getSymbolNode = createSymbolFormatter(parameters, vertexNames);
   const givens = { a, b, c, Area: area };
-  const [figure = givens] = propagateGivens(problem, givens).branches;
+  const solveWith = (system: CompiledSystem): Variables | undefined =>
+    propagateGivens({ system, getSymbolNode }, givens).branches[0];
+  const figure = solveWith(getSystem(parameters, null)) ?? solveWith(getSliverSystem()) ?? givens;
   return createMeasurements(parameters, figure, [], vertexNames);
 }
+
+/**
+ * Within tolerance, the approximate sides of a sliver break the triangle inequality and give an
+ * angle of 180°. Its heights and radii still follow from its area.
+ */
+const getSliverSystem = createLazy((): CompiledSystem => {
+  const formulas = TRIANGLE_FORMULAS.filter(({ equation }) => !/^[ABC] /.test(equation));
+  return getSystem({ ...parameters, formulas, constraints: [] }, null);
+});
 
 const getDefaultUnsolvedMeasurements = createLazy(() =>
   createMeasurements(parameters, {}, [], null),

@@ -38,6 +38,7 @@ export function centerShapeOn(
   const figure = getFigureById(state, shapeId);
   const target = getFigureById(state, targetShapeId);
   if (figure === null || target === null) return refuseMissingShape(store);
+  if (target.isExample) return refuseEdit(store, 'The centre of an example figure isn’t known');
   const offset = subtractRealPoints(getAnchor(target), getAnchor(figure));
   const movedShapes = getMovableFigures(state, figure).map(({ shape }) =>
     translateShape(shape, offset),

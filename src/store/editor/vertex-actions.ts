@@ -1,4 +1,4 @@
-import { convertToFreeShape, hasOwnVertices } from '../../geometry/editing/free-vertices';
+import { prepareVertexMove, hasOwnVertices } from '../../geometry/editing/free-vertices';
 import { getSides } from '../../geometry/editing/setups';
 import {
   insertMidpointVertex,
@@ -68,7 +68,7 @@ export function setVertexPosition(
   return commitAndReveal(
     store,
     'Move vertex',
-    moveVertex(convertToFreeShape(figure), index, position),
+    moveVertex(prepareVertexMove(figure), index, position),
   );
 }
 
