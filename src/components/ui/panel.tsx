@@ -21,29 +21,24 @@ interface PanelProps {
  * A non-modal panel. On a phone it fits its content and shrinks to its parent's `maxHeight`; in a
  * wide layout it fills its parent. `children` do their own scrolling and padding.
  */
-export function Panel(props: PanelProps): ReactElement {
+export function Panel({ header, onDragDown, onDragUp, children }: PanelProps): ReactElement {
   const styles = useStyles();
-  if (!useIsWideLayout()) return <BottomPanel {...props} />;
-  return (
-    <View style={styles.sidePanel}>
-      {props.header}
-      {props.children}
-    </View>
-  );
-}
-
-function BottomPanel({ header, onDragDown, onDragUp, children }: PanelProps): ReactElement {
-  const styles = useStyles();
+  const isWideLayout = useIsWideLayout();
   const { gesture, translationStyle } = useVerticalDrag(onDragDown, onDragUp);
+  // `children` have the same position in both layouts, so they keep their state on rotation.
   return (
-    <Animated.View style={[styles.bottomPanel, translationStyle]}>
-      <View style={styles.overdragFill} />
-      <GestureDetector gesture={gesture}>
-        <View collapsable={false}>
-          <Grabber />
-          {header}
-        </View>
-      </GestureDetector>
+    <Animated.View style={[isWideLayout ? styles.sidePanel : styles.bottomPanel, translationStyle]}>
+      {!isWideLayout && <View style={styles.overdragFill} />}
+      {isWideLayout ? (
+        header
+      ) : (
+        <GestureDetector gesture={gesture}>
+          <View collapsable={false}>
+            <Grabber />
+            {header}
+          </View>
+        </GestureDetector>
+      )}
       {children}
     </Animated.View>
   );

@@ -19,7 +19,7 @@ export interface FieldValue {
   readonly storedValue: StoredValue | null;
 }
 
-export interface ValidReading {
+interface ValidReading {
   readonly status: 'valid';
   readonly value: Real;
   readonly storedValue: StoredValue;

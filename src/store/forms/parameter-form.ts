@@ -30,7 +30,7 @@ export interface ParameterContext {
   readonly options: DisplayOptions;
 }
 
-export interface Candidate {
+interface Candidate {
   readonly caption: string;
   readonly figure: Figure;
 }

@@ -19,7 +19,7 @@ export const VERTEX_COUNT_RANGES = {
 export type VertexShapeType = keyof typeof VERTEX_COUNT_RANGES;
 
 export const AXES = ['x', 'y'] as const;
-export type Axis = (typeof AXES)[number];
+type Axis = (typeof AXES)[number];
 
 export interface VertexRow {
   readonly x: FieldValue;
