@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 
 import type { TypedTransform } from '../src/geometry/editing/typed-transform';
 import { getBoundsCenter } from '../src/geometry/figures/bounds';

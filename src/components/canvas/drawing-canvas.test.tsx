@@ -1,5 +1,5 @@
 import type { SkPicture } from '@shopify/react-native-skia';
-import { screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 import { createGestureController } from 'react-native-gesture-handler/jest-utils';
 
 import { emitGesture, pressCanvasAt, tapCanvasAt } from '../../../test/canvas-gestures';
@@ -44,7 +44,11 @@ test('a drag that the system cancels changes nothing', async () => {
   expect((await readSavedDrawing(services)).shapes).toEqual([RIGHT_TRIANGLE]);
 });
 
-test('disposes of the picture of every finished drag frame', async () => {
+/** Opens the drawing with its shape selected, and tracks the recorded pictures until disposal. */
+async function renderTrackedDrawing(): Promise<{
+  services: FakeServices;
+  livePictures: Set<SkPicture>;
+}> {
   const services = new FakeServices();
   const painter = createTestPainter();
   const livePictures = new Set<SkPicture>();
@@ -58,6 +62,18 @@ test('disposes of the picture of every finished drag frame', async () => {
   await renderDrawing(DRAWING, { services });
   await tapCanvasAt([1, 1]);
   await advanceTime(2000);
+  return { services, livePictures };
+}
+
+test('records the selection again when the app resumes', async () => {
+  const { services, livePictures } = await renderTrackedDrawing();
+  const restingCount = livePictures.size;
+  await act(() => services.setAppState(true));
+  expect(livePictures.size).toBe(restingCount + 1);
+});
+
+test('disposes of the picture of every finished drag frame', async () => {
+  const { livePictures } = await renderTrackedDrawing();
   const restingCount = livePictures.size;
 
   const finger = await pressCanvasAt([4, 0]);

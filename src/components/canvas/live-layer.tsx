@@ -1,11 +1,12 @@
-import { useEffect, useMemo } from 'react';
+import { useCallback, useEffect, useMemo } from 'react';
 import type { ReactElement, RefObject } from 'react';
+import { getClipRectangle } from '../../geometry/scene/scene-context';
 import type { LabelBox } from '../../geometry/scene/scene-node';
 import { buildLiveNodes } from '../../store/editor/canvas-interaction';
 import { buildLiveScenes } from '../../store/editor/canvas-scenes';
 import { usePainter } from '../shell/app-context';
 import { useEditor } from './editor-context';
-import { ScenePicture, SceneSurface } from './scene-surface';
+import { SceneSurface } from './scene-surface';
 import type { LayerProps } from './static-layer';
 
 interface LiveLayerProps extends LayerProps {
@@ -18,13 +19,12 @@ export function LiveLayer({ camera, context, labelBoxesRef }: LiveLayerProps): R
   const painter = usePainter();
   const state = useEditor((editorState) => editorState);
   const scenes = useMemo(() => buildLiveScenes(state, context), [state, context]);
-  const nodes = useMemo(() => buildLiveNodes(state, context, scenes), [state, context, scenes]);
+  const recordPicture = useCallback(() => {
+    const nodes = buildLiveNodes(state, context, scenes);
+    return nodes.length > 0 ? painter.recordPicture(nodes, getClipRectangle(context)) : null;
+  }, [painter, state, context, scenes]);
   useEffect(() => {
     labelBoxesRef.current = scenes.flatMap((scene) => scene.labelBoxes);
   }, [labelBoxesRef, scenes]);
-  return (
-    <SceneSurface camera={camera} viewport={context.viewport}>
-      {nodes.length > 0 && <ScenePicture nodes={nodes} context={context} painter={painter} />}
-    </SceneSurface>
-  );
+  return <SceneSurface camera={camera} viewport={context.viewport} recordPicture={recordPicture} />;
 }

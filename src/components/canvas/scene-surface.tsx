@@ -1,47 +1,72 @@
 import { Canvas, Group, Picture } from '@shopify/react-native-skia';
-import { useEffect, useMemo, useState } from 'react';
-import type { ReactElement, ReactNode } from 'react';
+import type { SkPicture, Transforms3d } from '@shopify/react-native-skia';
+import { memo, useEffect, useLayoutEffect, useState } from 'react';
+import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
-import { useDerivedValue } from 'react-native-reanimated';
+import { useDerivedValue, useSharedValue } from 'react-native-reanimated';
 import type { SharedValue } from 'react-native-reanimated';
 import { getCameraTransform, toCamera } from '../../geometry/editing/camera';
 import type { Camera } from '../../geometry/editing/camera';
-import { getClipRectangle } from '../../geometry/scene/scene-context';
-import type { SceneContext } from '../../geometry/scene/scene-context';
-import type { SceneNode } from '../../geometry/scene/scene-node';
+import { memoizeByIdentity } from '../../geometry/figures/memoize';
 import type { Viewport } from '../../geometry/scene/viewport';
 import type { ScenePainter } from '../../store/services/skia/scene-painter';
-import { useServices } from '../shell/app-context';
+import { usePainter, useServices } from '../shell/app-context';
 
-/** A draw that was queued before a picture left the tree may still read it, within this many ms. */
+/** The UI thread may still draw a replaced picture within this many milliseconds. */
 const PICTURE_DISPOSAL_DELAY = 1000;
+const NO_TRANSFORM: Transforms3d = [];
+
+/** A picture travels with its viewport, so that it never shows under another picture's transform. */
+interface Recording {
+  readonly picture: SkPicture;
+  /** Null for the empty recording, which need not follow the camera. */
+  readonly viewport: Viewport | null;
+}
+
+const getEmptyRecording = memoizeByIdentity((painter: ScenePainter): Recording => ({
+  picture: painter.recordPicture([], { left: 0, top: 0, right: 1, bottom: 1 }),
+  viewport: null,
+}));
 
 interface SceneSurfaceProps {
   readonly camera: SharedValue<Camera>;
-  /** The viewport that the pictures in `children` were recorded for. */
   readonly viewport: Viewport;
-  /** Without any, the surface does not follow the camera, and so is not repainted by a pan. */
-  readonly children: ReactNode;
+  /**
+   * Records the content for `viewport`, or returns null when there is none. It is called again when
+   * its identity changes, and the surface disposes of what it returns.
+   */
+  readonly recordPicture: () => SkPicture | null;
 }
 
-/** A Skia surface that shows recorded pictures through the camera. No React context reaches them. */
-export function SceneSurface({ camera, viewport, children }: SceneSurfaceProps): ReactElement {
+/** A Skia surface that shows a recorded picture through the camera. */
+export function SceneSurface({ camera, viewport, recordPicture }: SceneSurfaceProps): ReactElement {
+  const emptyRecording = getEmptyRecording(usePainter());
+  const recording = useSharedValue(emptyRecording);
   const resumeCount = useResumeCount();
-  // A new key gives new pictures their own transform, so that both change in the same frame.
-  const key = JSON.stringify([viewport, resumeCount]);
-  return (
-    <Canvas style={styles.surface}>
-      {children && (
-        <CameraGroup key={key} camera={camera} viewport={viewport}>
-          {children}
-        </CameraGroup>
-      )}
-    </Canvas>
-  );
+  useLayoutEffect(() => {
+    const picture = recordPicture();
+    recording.set(picture ? { picture, viewport } : emptyRecording);
+    return () => {
+      setTimeout(() => picture?.dispose(), PICTURE_DISPOSAL_DELAY);
+    };
+  }, [recording, emptyRecording, recordPicture, viewport, resumeCount]);
+  return <RecordingCanvas camera={camera} recording={recording} />;
 }
 
-function CameraGroup({ camera, viewport, children }: SceneSurfaceProps): ReactElement {
+interface RecordingCanvasProps {
+  readonly camera: SharedValue<Camera>;
+  readonly recording: SharedValue<Recording>;
+}
+
+/** Renders once: rendering a Skia canvas again would rebuild its tree and paint it several times. */
+const RecordingCanvas = memo(function RecordingCanvas({
+  camera,
+  recording,
+}: RecordingCanvasProps): ReactElement {
+  const picture = useDerivedValue(() => recording.get().picture);
   const transform = useDerivedValue(() => {
+    const { viewport } = recording.get();
+    if (viewport === null) return NO_TRANSFORM;
     const { translateX, translateY, scale } = getCameraTransform(
       toCamera(viewport),
       camera.get(),
@@ -49,42 +74,27 @@ function CameraGroup({ camera, viewport, children }: SceneSurfaceProps): ReactEl
     );
     return [{ translateX }, { translateY }, { scale }];
   });
-  return <Group transform={transform}>{children}</Group>;
-}
+  return (
+    <Canvas style={styles.surface}>
+      <Group transform={transform}>
+        <Picture picture={picture} />
+      </Group>
+    </Canvas>
+  );
+});
 
 /** iOS discards GPU drawing in the background, so the surface is drawn again on each resume. */
 function useResumeCount(): number {
-  const { subscribeToAppState } = useServices();
+  const services = useServices();
   const [resumeCount, setResumeCount] = useState(0);
   useEffect(
     () =>
-      subscribeToAppState((isActive) => {
+      services.subscribeToAppState((isActive) => {
         if (isActive) setResumeCount((count) => count + 1);
       }),
-    [subscribeToAppState],
+    [services],
   );
   return resumeCount;
-}
-
-interface ScenePictureProps {
-  readonly nodes: readonly SceneNode[];
-  readonly context: SceneContext;
-  readonly painter: ScenePainter;
-}
-
-/** Records `nodes` once for each identity of the array, and owns the picture. */
-export function ScenePicture({ nodes, context, painter }: ScenePictureProps): ReactElement {
-  const picture = useMemo(
-    () => painter.recordPicture(nodes, getClipRectangle(context)),
-    [nodes, context, painter],
-  );
-  useEffect(
-    () => () => {
-      setTimeout(() => picture.dispose(), PICTURE_DISPOSAL_DELAY);
-    },
-    [picture],
-  );
-  return <Picture picture={picture} />;
 }
 
 const styles = StyleSheet.create({
