@@ -20,7 +20,7 @@ export function moveVertex(shape: Shape, index: number, position: RealPoint): Sh
   return replaceVertex(shape, index, toStoredPoint(toLocalPoint(shape.transform, position)));
 }
 
-export function replaceVertex(shape: Shape, index: number, vertex: StoredPoint): Shape {
+function replaceVertex(shape: Shape, index: number, vertex: StoredPoint): Shape {
   const vertices = shape.vertices.slice();
   vertices[index] = vertex;
   return { ...shape, vertices };

@@ -31,8 +31,21 @@ export function getShiftedView(
   if (right < 0 || left > viewport.width || bottom < 0 || top > viewport.height) return null;
   const figureX = { start: Math.max(0, left), end: Math.min(viewport.width, right) };
   const figureY = { start: Math.max(0, top), end: Math.min(viewport.height, bottom) };
-  const targetX = getTargetInterval(visible.left, visible.right, viewport.width);
-  const targetY = getTargetInterval(visible.top, visible.bottom, viewport.height);
+  const targetX = getTargetInterval(visible.left, visible.right);
+  const targetY = getTargetInterval(visible.top, visible.bottom);
+  const isClearX = isClearOfPanels(
+    figureX,
+    visible.left > 0,
+    visible.right < viewport.width,
+    targetX,
+  );
+  const isClearY = isClearOfPanels(
+    figureY,
+    visible.top > 0,
+    visible.bottom < viewport.height,
+    targetY,
+  );
+  if (isClearX && isClearY) return null;
   const requiredRatio = Math.min(
     1,
     getExtent(targetX) / getExtent(figureX),
@@ -42,18 +55,25 @@ export function getShiftedView(
   const ratio = requiredRatio < 1 ? clampZoom(zoom * requiredRatio) / zoom : 1;
   const screenX = getSourceCenter(figureX, targetX, ratio, viewport.width);
   const screenY = getSourceCenter(figureY, targetY, ratio, viewport.height);
-  if (ratio === 1 && screenX === viewport.width / 2 && screenY === viewport.height / 2) return null;
   const center = toWorldPoint(viewport, { screenX, screenY });
   return toView({ ...viewport, center, pointsPerUnit: viewport.pointsPerUnit * ratio }, baseScale);
 }
 
-/** Only a covered side has a margin, so a figure at an uncovered edge of the canvas stays there. */
-function getTargetInterval(start: number, end: number, canvasExtent: number): Interval {
+function getTargetInterval(start: number, end: number): Interval {
   const margin = Math.min(LABEL_MARGIN, (end - start) / 8);
-  return {
-    start: start > 0 ? start + margin : start,
-    end: end < canvasExtent ? end - margin : end,
-  };
+  return { start: start + margin, end: end - margin };
+}
+
+/** A figure at an uncovered edge of the canvas is where the user put it, and causes no shift. */
+function isClearOfPanels(
+  figure: Interval,
+  isStartCovered: boolean,
+  isEndCovered: boolean,
+  target: Interval,
+): boolean {
+  return (
+    (!isStartCovered || figure.start >= target.start) && (!isEndCovered || figure.end <= target.end)
+  );
 }
 
 function getExtent({ start, end }: Interval): number {
@@ -73,6 +93,5 @@ function getSourceCenter(
     target.start + halfExtent,
     Math.min(target.end - halfExtent, middle),
   );
-  if (ratio === 1 && shiftedMiddle === middle) return canvasExtent / 2;
   return middle + (canvasExtent / 2 - shiftedMiddle) / ratio;
 }

@@ -27,7 +27,7 @@ export type PickIndex = 0 | 1;
 export type DragKind = 'drawPoint' | 'shape' | 'handle' | 'rotation' | 'label';
 
 /** A drag in progress. Every frame is computed from what the drag started with. */
-export interface Drag {
+interface Drag {
   readonly kind: DragKind;
   /** The selection that cancelling the drag restores. */
   readonly previousShapeId: string | null;

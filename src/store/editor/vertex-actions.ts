@@ -11,7 +11,7 @@ import { areRealPointsEqual, parseStoredPoint } from '../../geometry/figures/rea
 import { parseStoredValue } from '../../geometry/input/stored-value';
 import { MAX_LENGTH } from '../../geometry/model/limits';
 import type { Shape, StoredPoint, StoredValue } from '../../geometry/model/shape';
-import type { EditorState, ShapeElement } from './editor-state';
+import type { ShapeElement } from './editor-state';
 import type { EditorStore } from './editor-store';
 import { APPLIED, commitShapes, refuseEdit } from './history';
 import type { EditOutcome } from './history';
@@ -29,12 +29,7 @@ export type ElementAction =
 const MIN_POLYGON_VERTEX_COUNT = 3;
 const UNAVAILABLE_MESSAGE = 'This needs a straight-sided shape in Free mode';
 
-/** What can be done with the selected element. Returns a new array on each call. */
-export function getElementActions(state: EditorState): ElementAction[] {
-  const figure = getSelectedFigure(state);
-  return figure && state.selectedElement ? listElementActions(figure, state.selectedElement) : [];
-}
-
+/** What can be done with `element` of `figure`. */
 export function listElementActions(figure: Figure, element: ShapeElement): ElementAction[] {
   if (element.kind === 'label') return ['editLabel'];
   if (figure.isExample || !hasOwnVertices(figure)) return [];

@@ -64,7 +64,7 @@ describe('the view shift', () => {
   test('shrinks a figure that does not fit above the panel', () => {
     const editor = new TestEditor([CIRCLE]);
     coverBottom(editor, 480);
-    expect(getScreenBounds(editor).top).toBeCloseTo(0);
+    expect(getScreenBounds(editor).top).toBeCloseTo(20);
     expect(getScreenBounds(editor).bottom).toBeCloseTo(140);
   });
 
@@ -72,6 +72,12 @@ describe('the view shift', () => {
     const editor = new TestEditor([CIRCLE]);
     setCoveredInsets(editor.store, { ...NO_INSETS, right: 150 });
     expect(getScreenBounds(editor).right).toBeCloseTo(212);
+  });
+
+  test('leaves room for labels at the uncovered edge', () => {
+    const editor = new TestEditor([CIRCLE]);
+    setCoveredInsets(editor.store, { ...NO_INSETS, right: 160 });
+    expect(getScreenBounds(editor).left).toBeCloseTo(28);
   });
 
   test('is not stored', () => {
