@@ -77,8 +77,7 @@ export function MathView({
           {box.runs.map((run, index) => (
             <Text
               key={index}
-              x={run.x}
-              y={run.y}
+              transform={`translate(${run.x} ${run.y})`}
               fontFamily={FONT_FAMILIES[run.font]}
               fontSize={run.fontSize}
               fill={run.isMuted ? colors.textMuted : getColor(run.isEmphasized)}
