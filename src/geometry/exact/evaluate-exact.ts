@@ -9,7 +9,7 @@ import {
   subtractExact,
   type Exact,
 } from './exact';
-import { evaluateDirection, evaluateSine, type ExactEvaluator } from './exact-trigonometry';
+import { evaluateAngleSum, evaluateDirection, evaluateSine, type ExactEvaluator } from './exact-trigonometry';
 import { evaluateBottomUp, type Expression } from './expression';
 import { RATIONAL_ONE, convertFloatToRational } from './rational';
 import { createSum } from './term-sum';
@@ -65,6 +65,9 @@ function evaluateNode(node: Expression): Exact | null {
       return evaluateSine(left, EVALUATOR);
     case 'direction':
       return evaluateDirection(node, EVALUATOR);
+    case 'add':
+    case 'subtract':
+      return a && b ? BINARY_FUNCTIONS[operation](a, b) : evaluateAngleSum(node, EVALUATOR);
     default:
       return a && b && BINARY_FUNCTIONS[operation](a, b);
   }

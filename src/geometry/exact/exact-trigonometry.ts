@@ -62,6 +62,21 @@ export function evaluateDirection(node: Expression, evaluator: ExactEvaluator): 
   return isExactZero(difference) ? createRationalExact(degrees) : null;
 }
 
+/** A sum or difference of angles that have no exact forms, such as arcsin(3/5) + arcsin(4/5) = 90. */
+export function evaluateAngleSum(node: Expression, evaluator: ExactEvaluator): Exact | null {
+  const candidate = findNearbySpecialAngle(node.float, node.error);
+  if (candidate === null || node.error >= 1) return null;
+  const degrees = convertFloatToRational(candidate);
+  const actual = findSumVector(node, RATIONAL_ONE, evaluator, 0);
+  const expected = actual && findSpecialUnitVector(degrees);
+  const isEqual =
+    actual &&
+    expected &&
+    isExactZero(subtractExact(actual.cosine, expected.cosine)) &&
+    isExactZero(subtractExact(actual.sine, expected.sine));
+  return isEqual ? createRationalExact(degrees) : null;
+}
+
 function findSpecialUnitVector(degrees: Rational): UnitVector | null {
   const sine = findSpecialSine(degrees);
   const cosine = findSpecialSine(addRationals(degrees, createRational(90n)));
@@ -88,11 +103,8 @@ function findUnitVector(
   if (right === null) return null;
   switch (operation) {
     case 'add':
-    case 'subtract': {
-      const first = findScaled(left, RATIONAL_ONE);
-      const second = first && findScaled(right, createRational(operation === 'add' ? 1n : -1n));
-      return first && second && addAngles(first, second);
-    }
+    case 'subtract':
+      return findSumVector(angle, scale, evaluator, depth);
     case 'multiply':
       return findScaled(left, findRational(right)) ?? findScaled(right, findRational(left));
     case 'divide': {
@@ -106,6 +118,19 @@ function findUnitVector(
     default:
       return null;
   }
+}
+
+/** Like `findUnitVector`, from the operands of a sum or difference. */
+function findSumVector(
+  { operation, left, right }: Expression,
+  scale: Rational,
+  evaluator: ExactEvaluator,
+  depth: number,
+): UnitVector | null {
+  const rightScale = operation === 'add' ? scale : negateRational(scale);
+  const first = left && findUnitVector(left, scale, evaluator, depth + 1);
+  const second = first && right && findUnitVector(right, rightScale, evaluator, depth + 1);
+  return first && second && addAngles(first, second);
 }
 
 function normalizeVector(x: Exact | null, y: Exact | null): UnitVector | null {

@@ -79,7 +79,7 @@ function canJuxtapose(left: MathNode, right: MathNode): boolean {
   if (rightBase.kind === 'parentheses') {
     return leftBase.kind === 'number' || leftBase.kind === 'parentheses' || isLetter(leftBase);
   }
-  const isLeftSimple = left.kind === 'number' || isLetter(leftBase);
+  const isLeftSimple = (left.kind === 'number' && left.text !== '1') || isLetter(leftBase);
   return isLeftSimple && (isLetter(rightBase) || right.kind === 'root');
 }
 

@@ -27,7 +27,7 @@ export interface Constant {
   readonly kind: 'constant';
   readonly value: Real;
   readonly isAngle: boolean;
-  /** The value is known as a fraction, like sin(30°), and is never written as a decimal. */
+  /** The value is known as a fraction, like sin(30°) or 90°/360°, and is never written as a decimal. */
   readonly isFraction?: boolean;
 }
 

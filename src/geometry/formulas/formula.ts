@@ -8,6 +8,8 @@ interface FormulaOptions {
   readonly secondTitle?: string;
   /** The reason that no figure exists when the formula has no value within the range. */
   readonly failureMessage?: string;
+  /** The quantity that `failureMessage` blames. The message is used only when that one is given. */
+  readonly blamedSymbol?: string;
   /** The cost of this step when routes are compared. The default is 1. */
   readonly cost?: number;
 }

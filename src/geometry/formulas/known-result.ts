@@ -3,6 +3,7 @@ import { formatStoredValue } from '../input/stored-value';
 import { getUnitText } from '../input/units';
 import type { DisplayOptions } from '../model/display-options';
 import { createRow, createText } from '../notation/math-builders';
+import { formatMathAsSpeech } from '../notation/speech';
 import type { KnownResult, Step } from '../results/measurement';
 import { formatPi, parenthesizeSum } from '../results/value-format';
 import { createChain } from './equation-chain';
@@ -124,7 +125,7 @@ function createConversionStep(
     ? [{ relation: '=', node: markAngle(parenthesizeSum(input.conversion), dimension === 'angle') }]
     : [];
   return {
-    title: `Convert to ${dimension === 'angle' ? 'degrees' : unitText}`,
+    title: `Convert to ${dimension === 'angle' ? 'degrees' : formatMathAsSpeech(createText(unitText))}`,
     equation: createChain(variable.symbol, [
       { relation: '=', node: input.notation },
       ...[...conversionLinks, ...createOwnValueLinks(variable, context)].map(appendUnit),

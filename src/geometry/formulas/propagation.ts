@@ -99,7 +99,9 @@ function addVariable(
 ): Failure | null {
   const { target, definition } = formula;
   if (!variable.value.isDefined() || target.range?.contains(variable.value) === false) {
-    const failure = { message: definition.failureMessage ?? null, mask: ancestorMask };
+    const { failureMessage = null, blamedSymbol } = definition;
+    const isBlamedGiven = !blamedSymbol || branch.variables[blamedSymbol]?.source.kind === 'given';
+    const failure = { message: isBlamedGiven ? failureMessage : null, mask: ancestorMask };
     return failure.message === null ? (branch.violation ?? failure) : failure;
   }
   setVariable(branch, target, variable, ancestorMask);

@@ -51,7 +51,8 @@ function multiplyCoefficients(expression: Expression, isPrintable: IsPrintable):
 
 function evaluateIfPrintable(expression: Expression, isPrintable: IsPrintable): Expression | null {
   const isFraction =
-    expression.kind === 'function' && ['sin', 'cos', 'tan'].includes(expression.name);
+    (expression.kind === 'function' && ['sin', 'cos', 'tan'].includes(expression.name)) ||
+    (expression.kind === 'quotient' && isAngle(expression.denominator));
   const constant = {
     ...createConstant(evaluateExpression(expression), isAngle(expression)),
     isFraction,

@@ -146,7 +146,7 @@ export class ExpressionParser {
     this.index++;
     const whole = this.createLiteral(token.digits);
     const fraction =
-      isInteger(token) && (this.acceptFractionCharacter() ?? this.acceptIntegerRatio());
+      isInteger(token) && (this.acceptFractionCharacter() ?? this.acceptIntegerRatio(token));
     if (!fraction) return whole;
     return {
       value: whole.value.add(fraction.value),
@@ -162,11 +162,12 @@ export class ExpressionParser {
     return divideOperands(this.createLiteral(numerator), this.createLiteral(denominator));
   }
 
-  private acceptIntegerRatio(): Operand | null {
+  private acceptIntegerRatio(whole: NumberToken): Operand | null {
     const numerator = this.peekToken();
     const denominator = this.peekToken(2);
     if (!isInteger(numerator) || this.peekToken(1)?.kind !== '/' || !isInteger(denominator))
       return null;
+    rejectGroupedNumerator(whole.digits, numerator.digits, denominator.digits);
     this.index += 3;
     return divideOperands(
       this.createLiteral(numerator.digits),
@@ -185,6 +186,16 @@ export class ExpressionParser {
 
 export function isInteger(token: Token | undefined): token is NumberToken {
   return token?.kind === 'number' && !token.digits.includes('.');
+}
+
+/** In 1 000/3 and 12 500/3, the space is more likely to group digits than to start a fraction. */
+function rejectGroupedNumerator(whole: string, numerator: string, denominator: string): void {
+  if (numerator.length !== 3) return;
+  if (!numerator.startsWith('0') && Number(numerator) < Number(denominator)) return;
+  const fraction = `${numerator}/${denominator}`;
+  throw new InputError(
+    `Type ${whole}${fraction} without the space, or ${whole} + ${fraction} to add`,
+  );
 }
 
 function isNumeric(token: Token | undefined): boolean {

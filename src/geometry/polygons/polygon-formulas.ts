@@ -109,10 +109,10 @@ export function deriveInteriorAngle(
   });
 }
 
-export function deriveAngleSum(vertexCount: number): Variable {
+export function deriveAngleSum(vertexCount: number, symbol = createText('Sum')): Variable {
   return deriveVariable({
     title: 'Use the angle sum of a polygon with n sides',
-    symbol: createText('Sum'),
+    symbol,
     dimension: 'angle',
     formula: '(n − 2) · 180°',
     inputs: { n: createGivenVariable(createSymbol('n'), 'count', Real.fromInteger(vertexCount)) },

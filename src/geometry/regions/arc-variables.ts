@@ -12,6 +12,9 @@ export interface ArcGroup {
   count: number;
 }
 
+/** The inputs of a formula for an arc. */
+export type ArcInputs = Readonly<Record<'r' | 'θ', Variable>>;
+
 /** Arcs whose sweeps differ by more degrees are not compared exactly. */
 const MAX_SWEEP_DIFFERENCE = 1e-6;
 
@@ -40,9 +43,12 @@ export function isSemicircle({ sweepDegrees }: ArcEdge): boolean {
   );
 }
 
-/** The inputs r and θ of a formula for `arc`. */
-export function getArcInputs(arc: ArcEdge): { readonly r: Variable; readonly θ: Variable } {
-  const r = createGivenVariable(createSymbol('r'), 'length', arc.radius);
+export function createRadiusVariable({ radius }: ArcEdge): Variable {
+  return createGivenVariable(createSymbol('r'), 'length', radius);
+}
+
+export function getArcInputs(arc: ArcEdge): ArcInputs {
+  const r = createRadiusVariable(arc);
   const value = arc.sweepDegrees.abs();
   // A constant sweep is a part's own angle, or a multiple of 45° that the figure shows.
   if (value.operation === 'constant')

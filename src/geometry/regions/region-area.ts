@@ -2,6 +2,7 @@ import { getCyclicItem } from '../figures/cyclic-list';
 import type { ArcEdge, RealPoint, Vertex } from '../figures/figure';
 import { memoizeByIdentity } from '../figures/memoize';
 import { getRealDotProduct, subtractRealPoints } from '../figures/real-vector';
+import type { Inputs } from '../formulas/expression';
 import { deriveVariable, type Variable } from '../formulas/variable';
 import { createSymbol, createText } from '../notation/math-builders';
 import { getMeasuredEdges } from '../polygons/measured-edge';
@@ -15,6 +16,7 @@ import {
   type ArcGroup,
 } from './arc-variables';
 import { isRegionEmpty, type Region } from './combine-parts';
+import { findCornerSectors } from './corner-sectors';
 import { isFullCircle } from './intersections';
 import { findRadialBoundary } from './radial-region';
 import { getPolygonWinding, getSweepSign, listArcs, type Curve } from './part-outline';
@@ -49,7 +51,7 @@ const getUnnamedVertex = memoizeByIdentity((position: RealPoint): Vertex => ({
 /** Uses whole parts or sectors where it can, and otherwise polygons and circular segments. */
 export function deriveRegionArea(region: Region): KnownResult {
   const partSummands = findPartSummands(region.parts, findAreaTerms(region), 'area');
-  const summands = partSummands ?? splitIntoPieces(region);
+  const summands = partSummands ?? subtractCornerSectors(region) ?? splitIntoPieces(region);
   const isSplitAtChords = partSummands === null && summands.some(({ name }) => name === 'segment');
   const title = isRegionEmpty(region)
     ? 'Nothing is left of the region'
@@ -65,6 +67,19 @@ function getTitle(summands: readonly Summand[], isSplitAtChords: boolean): strin
   return subtractedCount === summands.length - 1
     ? 'Subtract the areas'
     : 'Add and subtract the areas';
+}
+
+/** "triangle − sectors", where only the corners of the first part are cut off. */
+function subtractCornerSectors(region: Region): Summand[] | null {
+  const sectors = findCornerSectors(region);
+  const polygon =
+    sectors && findPartSummands(region.parts, [{ partIndex: 0, isSubtracted: false }], 'area');
+  if (!sectors || !polygon) return null;
+  if (sectors.joinedInputs) {
+    return [...polygon, createSummand('sectors', derivePiece('sector', sectors.joinedInputs), true)];
+  }
+  const groups = groupArcs(sectors.arcs, true);
+  return [...polygon, ...groups.map((group) => createArcSummand(group, 'sector'))];
 }
 
 function splitIntoPieces(region: Region): Summand[] {
@@ -106,8 +121,11 @@ function createRectangleSummand(points: readonly RealPoint[], isSubtracted: bool
     );
   const inputs = { a: deriveSide(0, 'a'), b: deriveSide(1, 'b') };
   const name = inputs.a.value.subtract(inputs.b.value).toNumber() === 0 ? 'square' : 'rectangle';
-  const area = deriveVariable({ ...PIECES[name], symbol: AREA_SYMBOL, dimension: 'area', inputs });
-  return createSummand(name, area, isSubtracted);
+  return createSummand(name, derivePiece(name, inputs), isSubtracted);
+}
+
+function derivePiece(name: keyof typeof PIECES, inputs: Inputs): Variable {
+  return deriveVariable({ ...PIECES[name], symbol: AREA_SYMBOL, dimension: 'area', inputs });
 }
 
 function getArcPieceName(arc: ArcEdge, piece: 'sector' | 'segment'): keyof typeof PIECES {
@@ -118,11 +136,5 @@ function getArcPieceName(arc: ArcEdge, piece: 'sector' | 'segment'): keyof typeo
 /** A counterclockwise arc bulges out of the region, and a clockwise one cuts into it. */
 function createArcSummand({ arc, count }: ArcGroup, piece: 'sector' | 'segment'): Summand {
   const name = getArcPieceName(arc, piece);
-  const area = deriveVariable({
-    ...PIECES[name],
-    symbol: AREA_SYMBOL,
-    dimension: 'area',
-    inputs: getArcInputs(arc),
-  });
-  return createSummand(name, area, getSweepSign(arc) < 0, count);
+  return createSummand(name, derivePiece(name, getArcInputs(arc)), getSweepSign(arc) < 0, count);
 }

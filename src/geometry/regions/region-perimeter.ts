@@ -5,8 +5,9 @@ import { createGivenVariable, deriveVariable, type Variable } from '../formulas/
 import { createSymbol } from '../notation/math-builders';
 import type { MathNode } from '../notation/math-node';
 import type { KnownResult } from '../results/measurement';
-import { deriveLength, getArcInputs, groupArcs, type ArcGroup } from './arc-variables';
+import { deriveLength, getArcInputs, groupArcs, type ArcGroup, type ArcInputs } from './arc-variables';
 import { isRegionEmpty, type Region } from './combine-parts';
+import { findCornerSectors } from './corner-sectors';
 import { isFullCircle } from './intersections';
 import { listArcs, listSides } from './part-outline';
 import { findRadialBoundary } from './radial-region';
@@ -41,9 +42,13 @@ function listBoundaryPieces(region: Region): Summand[] {
     radialBoundary?.sideLengths.map((length, index) =>
       createGivenVariable(createSideSymbol(index), 'length', length),
     ) ?? deriveSideLengths(listSides(curves));
+  const joinedInputs = findCornerSectors(region)?.joinedInputs;
+  const arcSummands = joinedInputs
+    ? [createSummand('arcs', deriveArcLength(joinedInputs, false))]
+    : groupArcs(radialBoundary?.arcs ?? listArcs(curves), false).map(createArcSummand);
   return [
     ...(sideLengths.length > 0 ? [createSidesSummand(sideLengths)] : []),
-    ...groupArcs(radialBoundary?.arcs ?? listArcs(curves), false).map(createArcSummand),
+    ...arcSummands,
     ...createEllipseSummands(region, 'length'),
   ];
 }
@@ -76,14 +81,18 @@ function createSidesSummand(lengths: readonly Variable[]): Summand {
 
 function createArcSummand({ arc, count }: ArcGroup): Summand {
   const isCircle = isFullCircle(arc);
-  const length = deriveVariable({
+  const length = deriveArcLength(getArcInputs(arc), isCircle);
+  return createSummand(isCircle ? 'circle' : 'arc', length, false, count);
+}
+
+function deriveArcLength(inputs: ArcInputs, isCircle: boolean): Variable {
+  return deriveVariable({
     title: isCircle
       ? 'Use the circumference of a circle'
       : 'Take the arc’s share of the circumference',
     symbol: LENGTH_SYMBOL,
     dimension: 'length',
     formula: isCircle ? '2πr' : 'θ/360° · 2πr',
-    inputs: getArcInputs(arc),
+    inputs,
   });
-  return createSummand(isCircle ? 'circle' : 'arc', length, false, count);
 }

@@ -44,6 +44,9 @@ export const KITE_FORMULAS: readonly Formula[] = [
     [
       defineFormula(FROM_PERIMETER, 'b = P/2 − a', SHORT_PERIMETER),
       defineFormula(ANGLE_SUM, 'C = 360° − A − 2B'),
+      defineFormula('With equal sides the kite is a rhombus', 'A = 180° − B', { when: 'a = b' }),
+      defineFormula('With equal sides the kite is a rhombus', 'C = A', { when: 'a = b' }),
+      defineFormula('With equal angles the kite is a rhombus', 'b = a', { when: 'A = C' }),
       defineFormula(PART_OF_AXIS, 'x = (a² − b² + p²)/2p'),
       defineFormula(PART_OF_AXIS, 'x = a cos(A/2)'),
       defineFormula(PART_OF_AXIS, 'x = q cos(A/2)/(2 sin(A/2))', { cost: 2 }),

@@ -70,6 +70,11 @@ export const TRAPEZOID_FORMULAS: readonly Formula[] = [
       defineFormula(PYTHAGORAS, 'c = √(x² + h²)'),
       defineFormula(TANGENT_RATIO, 'h = x tan(A)', { when: 'A ≠ 90°' }),
       defineFormula(COSINE_RATIO, 'A = arccos(x/c)'),
+      defineFormula('Equal legs make equal base angles', 'B = A', {
+        when: 'c = d',
+        secondTitle: 'Equal legs can also be parallel',
+        secondEquation: 'B = 180° − A',
+      }),
       defineFormula(`${RUN}, by Pythagoras’ theorem`, 'x = √(c² − h²)', {
         secondTitle: `${RUN}, leaning outwards`,
         secondEquation: 'x = −√(c² − h²)',
