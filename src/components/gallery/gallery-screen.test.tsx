@@ -181,7 +181,8 @@ describe('New drawing', () => {
   });
 
   test('refuses a title of 61 characters', async () => {
-    await renderApp({ url: '/new-drawing' });
+    await renderApp();
+    await pressControl('New drawing');
 
     await fireEvent.changeText(screen.getByLabelText('Title'), 'a'.repeat(61));
 
@@ -190,7 +191,8 @@ describe('New drawing', () => {
   });
 
   test('opens the form of the starting shape over the Canvas', async () => {
-    const app = await renderApp({ url: '/new-drawing' });
+    const app = await renderApp();
+    await pressControl('New drawing');
     await pressControl('Circle', 'radio');
     await pressControl('Create');
     expect(app.getPathnameWithParams()).toMatch(/^\/drawing\/[\w-]+\/parameters\?type=circle$/);

@@ -1,4 +1,3 @@
-import { router } from 'expo-router';
 import Plus from 'lucide-react-native/icons/plus';
 import { useCallback, useMemo, useState, type ReactElement } from 'react';
 import { View } from 'react-native';
@@ -17,6 +16,7 @@ import { DrawingGrid } from './drawing-grid';
 import { DrawingMenu, type DrawingMenuState } from './drawing-menu';
 import { GalleryHeader, SearchHeader } from './gallery-header';
 import { EmptyGallery, GalleryLoadFailure, NoSearchMatches } from './gallery-states';
+import { NewDrawingSheet } from './new-drawing-sheet';
 import { SkippedRecordsNotice } from './skipped-records-notice';
 import { useFileImport, type Notice } from './use-file-import';
 
@@ -30,6 +30,8 @@ export function GalleryScreen(): ReactElement {
   const [query, setQuery] = useState<string | null>(null);
   const [notice, setNotice] = useState<Notice | null>(null);
   const [menuState, setMenuState] = useState<DrawingMenuState | null>(null);
+  const [isCreating, setIsCreating] = useState(false);
+  const openNewDrawingSheet = (): void => setIsCreating(true);
   const { isImporting, openFile } = useFileImport(setNotice);
   const openMenu = useCallback((entry: IndexEntry) => setMenuState({ entry, step: 'actions' }), []);
   if (query !== null && !hasDrawings) setQuery(null);
@@ -56,8 +58,13 @@ export function GalleryScreen(): ReactElement {
         {/* Its gap separates the last notice from the content. */}
         <View />
       </View>
-      <GalleryContent query={query ?? ''} onOpenMenu={openMenu} />
-      {hasDrawings && query === null && <NewDrawingButton />}
+      <GalleryContent
+        query={query ?? ''}
+        onOpenMenu={openMenu}
+        onNewDrawing={openNewDrawingSheet}
+      />
+      {hasDrawings && query === null && <NewDrawingButton onPress={openNewDrawingSheet} />}
+      {isCreating && <NewDrawingSheet onClose={() => setIsCreating(false)} />}
       {menuState && (
         <DrawingMenu
           state={menuState}
@@ -72,20 +79,21 @@ export function GalleryScreen(): ReactElement {
 interface GalleryContentProps {
   readonly query: string;
   readonly onOpenMenu: (entry: IndexEntry) => void;
+  readonly onNewDrawing: () => void;
 }
 
-function GalleryContent({ query, onOpenMenu }: GalleryContentProps): ReactElement {
+function GalleryContent({ query, onOpenMenu, onNewDrawing }: GalleryContentProps): ReactElement {
   const status = useLibraryState((state) => state.status);
   const entries = useLibraryState((state) => state.entries);
   const matches = useMemo(() => searchEntries(entries, query), [entries, query]);
   if (status === 'loading') return <LoadingView label="Loading your drawings" />;
   if (status === 'failed') return <GalleryLoadFailure />;
-  if (entries.length === 0) return <EmptyGallery />;
+  if (entries.length === 0) return <EmptyGallery onNewDrawing={onNewDrawing} />;
   if (matches.length === 0) return <NoSearchMatches query={query} />;
   return <DrawingGrid entries={matches} onOpenMenu={onOpenMenu} />;
 }
 
-function NewDrawingButton(): ReactElement {
+function NewDrawingButton({ onPress }: { readonly onPress: () => void }): ReactElement {
   const styles = useStyles();
   const { bottom, right } = useSafeAreaInsets();
   return (
@@ -94,7 +102,7 @@ function NewDrawingButton(): ReactElement {
       iconSize={26}
       color="onAccent"
       label="New drawing"
-      onPress={() => router.navigate('/new-drawing')}
+      onPress={onPress}
       style={[styles.addButton, { bottom: bottom + SPACING.lg, right: right + SPACING.screen }]}
     />
   );

@@ -14,7 +14,11 @@ import { Button } from '../ui/button';
 import { Icon } from '../ui/icon';
 import { HexagonFigure } from './hexagon-figure';
 
-export function EmptyGallery(): ReactElement {
+export function EmptyGallery({
+  onNewDrawing,
+}: {
+  readonly onNewDrawing: () => void;
+}): ReactElement {
   const library = useLibrary();
   return (
     <StatusMessage
@@ -22,7 +26,7 @@ export function EmptyGallery(): ReactElement {
       title="No drawings yet"
       message={'Type what you know about a shape.\nSee it to scale, with the steps.'}
     >
-      <Button label="New drawing" icon={Plus} onPress={() => router.navigate('/new-drawing')} />
+      <Button label="New drawing" icon={Plus} onPress={onNewDrawing} />
       <Button
         label="Open a worked example"
         variant="plain"

@@ -9,40 +9,51 @@ import { PaperPicker } from '../settings/paper-picker';
 import { useLibrary, usePreferences } from '../shell/app-context';
 import { Button } from '../ui/button';
 import { SectionTitle } from '../ui/list';
+import { Portal } from '../ui/portal';
 import { Sheet } from '../ui/sheet';
 import { TextField } from '../ui/text-field';
 import { StartingShapePicker } from './starting-shape-picker';
 
-export function NewDrawingSheet(): ReactElement {
+interface NewDrawingSheetProps {
+  readonly onClose: () => void;
+}
+
+/**
+ * Open while it is mounted. It is not a modal route, because iOS drops the Parameter sheet, and
+ * every later one, when it is presented while another stack's modal is being dismissed.
+ */
+export function NewDrawingSheet({ onClose }: NewDrawingSheetProps): ReactElement {
+  return (
+    <Portal>
+      <NewDrawingForm onClose={onClose} />
+    </Portal>
+  );
+}
+
+function NewDrawingForm({ onClose }: NewDrawingSheetProps): ReactElement {
   const library = useLibrary();
   const { defaultBackground, defaultUnit } = usePreferences((preferences) => preferences);
   const [defaultTitle] = useState(() => createDefaultTitle(getTitles(library)));
   const [titleText, setTitleText] = useState(defaultTitle);
   const [background, setBackground] = useState(defaultBackground);
   const [shapeType, setShapeType] = useState<FormShapeType | null>(null);
-  const [isCreated, setIsCreated] = useState(false);
   const title = normalizeTitle(titleText) || defaultTitle;
   const titleError = getTitleError(title);
 
   function createAndOpenDrawing(): void {
-    setIsCreated(true);
+    onClose();
     const id = addDrawing(library, { title, background, unit: defaultUnit });
     const sheetPath = shapeType === null ? '' : `/parameters?type=${shapeType}`;
     // The anchor puts the Canvas beneath the Parameter sheet.
-    router.replace(`/drawing/${id}${sheetPath}`, { withAnchor: true });
+    router.navigate(`/drawing/${id}${sheetPath}`, { withAnchor: true });
   }
 
   return (
     <Sheet
       title="New drawing"
-      onClose={() => router.dismissTo('/')}
+      onClose={onClose}
       footer={
-        <Button
-          label="Create"
-          isDisabled={titleError !== null}
-          isBusy={isCreated}
-          onPress={createAndOpenDrawing}
-        />
+        <Button label="Create" isDisabled={titleError !== null} onPress={createAndOpenDrawing} />
       }
     >
       <TextField

@@ -2,7 +2,6 @@ import { Stack } from 'expo-router';
 import type { ReactElement } from 'react';
 
 import { renderScreenLayout } from '../ui/portal';
-import { SHEET_SCREEN_OPTIONS } from '../ui/sheet';
 import { useColors } from '../ui/theme';
 
 /** The iOS back swipe would take over drags on the canvas. */
@@ -13,7 +12,6 @@ export function RootStack(): ReactElement {
   return (
     <Stack screenLayout={renderScreenLayout} screenOptions={{ headerShown: false, contentStyle }}>
       <Stack.Screen name="index" />
-      <Stack.Screen name="new-drawing" options={SHEET_SCREEN_OPTIONS} />
       <Stack.Screen name="drawing/[id]" options={DRAWING_SCREEN_OPTIONS} />
     </Stack>
   );

@@ -1,1 +1,0 @@
-export { NewDrawingSheet as default } from '../components/gallery/new-drawing-sheet';
