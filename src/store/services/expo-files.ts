@@ -47,7 +47,7 @@ export const expoThumbnails: ThumbnailFiles = {
 
 /** Offers every file type, because messaging apps often drop a file's MIME type. */
 export async function pickExpoFile(): Promise<PickedFile | null> {
-  const selection = await File.pickFileAsync({ mimeTypes: '*/*' });
+  const selection = await File.pickFileAsync({ mimeTypes: ['*/*'] });
   if (selection.canceled) return null;
   const file = selection.result;
   return { byteCount: file.size, readText: () => file.text() };
