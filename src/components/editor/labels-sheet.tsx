@@ -61,6 +61,7 @@ export function LabelsSheet({ figure, onClose }: LabelsSheetProps): ReactElement
         <SectionTitle>Values on the figure, for every shape</SectionTitle>
         <SegmentedControl
           label="Values on the figure"
+          isStretched
           options={VISIBILITY_OPTIONS}
           value={visibility}
           onChange={(value) => setLabelVisibility(store, value)}

@@ -41,6 +41,7 @@ export function ExportControls({
     <View>
       <SegmentedControl
         label="Format"
+        isStretched
         options={FORMAT_OPTIONS}
         value={options.format}
         onChange={(format) => onChange({ format })}

@@ -144,6 +144,7 @@ export function ParameterSheet({
         {parameters.variants.length > 0 && (
           <SegmentedControl
             label="Kind"
+            isStretched
             options={[
               { value: null, label: 'Any' },
               ...parameters.variants.map(({ key, label }) => ({ value: key, label })),

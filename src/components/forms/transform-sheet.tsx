@@ -105,6 +105,7 @@ function TransformForm({ figure, originals, onClose }: TransformFormProps): Reac
         {choice.kind === 'reflect' && (
           <SegmentedControl
             label="Mirror line"
+            isStretched
             options={AXIS_OPTIONS}
             value={choice.axisKind}
             onChange={(axisKind) => setChoice({ ...choice, axisKind })}

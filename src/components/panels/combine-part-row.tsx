@@ -77,6 +77,7 @@ export function CombinePartRow(props: PartProps): ReactElement {
       {index > 0 && (
         <SegmentedControl
           label={`Operation for ${title}`}
+          isStretched
           isDense
           options={OPERATION_OPTIONS}
           value={part.operation}

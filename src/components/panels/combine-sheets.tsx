@@ -70,6 +70,7 @@ export function SemicircleSheet({ figure, onClose }: SemicircleSheetProps): Reac
       header={
         <SegmentedControl
           label="Direction"
+          isStretched
           options={SIDE_OPTIONS}
           value={side}
           onChange={setSide}

@@ -78,7 +78,7 @@ export function CoordinatesPanel(): ReactElement {
         {rows ? (
           <>
             <ResultRowList rows={rows} />
-            <NumberFormatControl />
+            <NumberFormatControl isStretched />
           </>
         ) : (
           <PanelMessage

@@ -51,6 +51,7 @@ export function StylePanel(): ReactElement {
         )}
         <SegmentedControl
           label="Part to style"
+          isStretched
           isDense
           options={TABS}
           value={tab}

@@ -10,11 +10,16 @@ const OPTIONS: readonly Option<NumberFormat>[] = [
   { value: 'fraction', label: 'Fraction' },
 ];
 
-export function NumberFormatControl(): ReactElement {
+export function NumberFormatControl({
+  isStretched,
+}: {
+  readonly isStretched?: boolean;
+}): ReactElement {
   const updatePreferences = useUpdatePreferences();
   return (
     <SegmentedControl
       label="Show results as"
+      isStretched={isStretched}
       options={OPTIONS}
       value={usePreferences((preferences) => preferences.numberFormat)}
       onChange={(numberFormat) => updatePreferences({ numberFormat })}

@@ -18,17 +18,20 @@ interface SegmentedControlProps<T> {
   readonly options: readonly Option<T>[];
   readonly value: T;
   readonly onChange: (value: T) => void;
-  /** Less padding, for a control that its column stretches. */
+  /** For a control in a column. In a row, Yoga would widen it to the whole row. */
+  readonly isStretched?: boolean;
+  /** Less padding, for a stretched control with long labels. */
   readonly isDense?: boolean;
   readonly style?: StyleProp<ViewStyle>;
 }
 
-/** As wide as its labels in a row, and as wide as its parent in a column. */
+/** As wide as its labels, or as its parent when `isStretched` is true. */
 export function SegmentedControl<T>({
   label,
   options,
   value,
   onChange,
+  isStretched = false,
   isDense = false,
   style,
 }: SegmentedControlProps<T>): ReactElement {
@@ -44,7 +47,11 @@ export function SegmentedControl<T>({
             label={option.label}
             aria-checked={isSelected}
             onPress={() => onChange(option.value)}
-            style={[styles.segment, isDense && styles.denseSegment]}
+            style={[
+              styles.segment,
+              isStretched && styles.stretchedSegment,
+              isDense && styles.denseSegment,
+            ]}
           >
             {isSelected && <View style={styles.indicator} />}
             <AppText
@@ -70,11 +77,11 @@ const useStyles = createThemedStyles((colors) => ({
     backgroundColor: colors.surfaceMuted,
   },
   segment: {
-    flexGrow: 1,
     flexShrink: 1,
     paddingHorizontal: SPACING.md + 2,
     paddingVertical: SPACING.xs,
   },
+  stretchedSegment: { flexGrow: 1 },
   denseSegment: { paddingHorizontal: SPACING.sm },
   indicator: {
     position: 'absolute',
