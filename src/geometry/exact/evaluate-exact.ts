@@ -9,7 +9,12 @@ import {
   subtractExact,
   type Exact,
 } from './exact';
-import { evaluateAngleSum, evaluateDirection, evaluateSine, type ExactEvaluator } from './exact-trigonometry';
+import {
+  evaluateAngleSum,
+  evaluateDirection,
+  evaluateSine,
+  type ExactEvaluator,
+} from './exact-trigonometry';
 import { evaluateBottomUp, type Expression } from './expression';
 import { RATIONAL_ONE, convertFloatToRational } from './rational';
 import { createSum } from './term-sum';

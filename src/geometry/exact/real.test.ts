@@ -196,3 +196,7 @@ describe('properties', () => {
     );
   });
 });
+
+test('the rounding errors of stored approximate values read 0', () => {
+  expect(Real.fromFloat(1.00000000000003).subtract(Real.ONE).divide(Real.TWO).toNumber()).toBe(0);
+});

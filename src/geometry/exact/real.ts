@@ -12,6 +12,11 @@ import { getSumSign } from './term-sum';
 const APPROXIMATE_TOLERANCE = 1e-9;
 /** The relative error assumed for an approximate input. */
 const INPUT_ERROR = 16 * Number.EPSILON;
+/**
+ * An approximate value up to this many times its error bound reads 0. The bound is too low after
+ * several transforms, because a stored value does not record the error that it came with.
+ */
+const NOISE_FACTOR = 256;
 /** The relative error above which `toNumber` evaluates the expression again with more digits. */
 const MAX_RESULT_ERROR = 1e-13;
 /** The same threshold for a divisor or radicand, whose error the result would amplify. */
@@ -186,7 +191,8 @@ export class Real implements Expression {
   /** The value to the last bit or two of a float. It is slower than `toNumber`. */
   toNearestNumber(): number {
     if (this.operation === 'constant' || !this.isDefined()) return this.float;
-    if (this.isApproximate ? Math.abs(this.float) <= this.error : this.isZero()) return 0;
+    if (this.isApproximate ? Math.abs(this.float) <= NOISE_FACTOR * this.error : this.isZero())
+      return 0;
     const rational = getExactAsRational(this.exactCache ?? null);
     if (rational !== null) return convertRationalToFloat(rational);
     const precise = evaluatePrecise(this);

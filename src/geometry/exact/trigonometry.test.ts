@@ -79,3 +79,15 @@ test.each([
 ])('%s is undefined', (_name, apply, argument) => {
   expect(apply(parseStoredValue(argument)).isDefined()).toBe(false);
 });
+
+test('two angles without exact forms can have an exact sum', () => {
+  const angles = ['3/5', '4/5'].map((sine) => arcsinDegrees(parseStoredValue(sine)));
+  expect(toStoredValue(Real.sum(angles))).toBe('90');
+});
+
+test('a sum of angles that only nears a special angle is not exact', () => {
+  const angles = ['3/5', '0.80000000000000001'].map((sine) =>
+    arcsinDegrees(parseStoredValue(sine)),
+  );
+  expect(Real.sum(angles).getExact()).toBeNull();
+});

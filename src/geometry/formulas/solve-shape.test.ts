@@ -20,6 +20,12 @@ test.each<[ShapeType, string, string, string]>([
   ['triangle', 'angleA=30 sideA=5 sideB=8', 'sideC', '3 + 4√3'],
   ['triangle', 'angleA=45 angleB=60 sideC=10', 'sideA', '10√3 - 10'],
   ['triangle', 'altitudeA=4 altitudeB=3 altitudeC=2.4', 'area', '6'],
+  ['triangle', 'sideA=5 sideB=5 angleC=40', 'angleA', '70'],
+  ['triangle', 'sideA=5 angleA=40 angleB=40', 'sideB', '5'],
+  ['triangle', 'angleC=90 sideC=13 area=30', 'perimeter', '30'],
+  ['kite', 'sideA=5 sideB=5 angleB=50', 'angleA', '130'],
+  ['trapezoid', 'baseA=10 legC=4 legD=4 angleA=50', 'angleB', '50'],
+  ['circle', 'area=30000π²/16129', 'radius', '100√(3π)/127'],
   ['rectangle', 'area=24 perimeter=20', 'diagonal', '2√13'],
   ['square', 'diagonal=10', 'side', '5√2'],
   ['parallelogram', 'base=18 side=20 height=16', 'diagonalQ', '2√73'],
@@ -198,5 +204,12 @@ describe('the perimeter of an ellipse', () => {
 
   test('has no note where the two agree', () => {
     expect(formatNotes('semiAxisA=5 semiAxisB=3')).toEqual([]);
+  });
+});
+
+test('a message blames the area only when the area is given', () => {
+  const givens = parseGivens('sideA=9 angleA=120 altitudeA=3');
+  expect(solveShape({ type: 'triangle', givens })).toMatchObject({
+    message: 'No triangle has all of these values',
   });
 });

@@ -43,6 +43,8 @@ test.each<[string, Partial<InputContext>, string]>([
   ['1,000', { decimalSeparator: ',' }, '1'],
   ['2.5', { decimalSeparator: ',' }, '2.5'],
   ['15 mm', { unit: 'cm' }, '1.5'],
+  ['π/3', { dimension: 'angle' }, '60'],
+  ['360/π', { dimension: 'angle' }, '360/π'],
   ['15MM / 2', { unit: 'cm' }, '0.75'],
   ['2 ft 3 in', { unit: 'in' }, '27'],
   ['-2 ft 3 in', { unit: 'in' }, '-27'],
@@ -146,4 +148,11 @@ test('whatever is accepted is stored as the same value', () => {
     ),
     { seed: 11, numRuns: 5000 },
   );
+});
+
+test('a numerator that may be a group of digits gets a message with both readings', () => {
+  expect(parseInput('12 500/3', DEFAULT_CONTEXT)).toEqual({
+    status: 'invalid',
+    message: 'Type 12500/3 without the space, or 12 + 500/3 to add',
+  });
 });

@@ -164,3 +164,20 @@ describe('axes of symmetry', () => {
     expect(findSymmetry(figure).axes[0]?.direction.y).toBeCloseTo(1, 12);
   });
 });
+
+test('a regular polygon with three sides has the medians of a triangle', () => {
+  const givens = { sideCount: '3', side: '2' };
+  const figure = createSolvedFigure('regularPolygon', givens, { overlays: ['medians'] });
+  expect(getMeasuredValue(figure, 'medianA')).toBeCloseTo(Math.sqrt(3), 12);
+});
+
+test('the assumed sides of an example kite with a straight angle give no median', () => {
+  const figure = createSolvedFigure('kite', { angleA: '180' }, { overlays: ['medians'] });
+  expect(getMeasuredValue(figure, 'medianA')).toBeNaN();
+});
+
+test('the inradius of a square stays exact when it is rotated by 37°', () => {
+  const transform = createTransform('0', '0', '37');
+  const circle = getIncircle(createSolvedFigure('square', { side: '8' }, { transform }));
+  expect(formatCircle(circle)).toMatchObject({ radius: '4' });
+});

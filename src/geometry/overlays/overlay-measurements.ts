@@ -56,9 +56,11 @@ export function measureOverlays(
   figure: Figure,
   measurements: readonly Measurement[],
 ): Measurement[] {
-  // A triangle with a straight or merged vertex is listed as a polygon, without triangle results.
+  // A regular 3-gon, or a triangle with a straight or merged vertex, has no triangle results.
   const getOutlineMeasurements = createLazy(() =>
-    isTriangle(figure) && figure.vertices.length > 3 ? measureCornerTriangle(figure) : measurements,
+    isTriangle(figure) && !figure.isExample && !findByKeys(measurements, ['altitudeA'])
+      ? measureCornerTriangle(figure)
+      : measurements,
   );
   return getActiveOverlayKeys(figure)
     .flatMap((key) => measureOverlay(figure, key, getOutlineMeasurements()))

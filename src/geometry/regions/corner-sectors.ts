@@ -34,7 +34,8 @@ function restoreCorners(loop: readonly Curve[]): RealPoint[] {
   );
   return points.filter(
     (point, index) =>
-      getOrientation(getCyclicItem(points, index - 1), point, getCyclicItem(points, index + 1)) !== 0,
+      getOrientation(getCyclicItem(points, index - 1), point, getCyclicItem(points, index + 1)) !==
+      0,
   );
 }
 
@@ -55,7 +56,8 @@ function joinSectors(arcs: readonly ArcEdge[], corners: readonly RealPoint[]): A
     arcs.length === corners.length &&
     corners.every((corner) =>
       arcs.some(
-        ({ center, radius }) => areRealPointsEqual(center, corner) && radius.equals(firstArc.radius),
+        ({ center, radius }) =>
+          areRealPointsEqual(center, corner) && radius.equals(firstArc.radius),
       ),
     );
   if (!isAtEveryCorner) return null;

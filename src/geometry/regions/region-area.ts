@@ -76,7 +76,10 @@ function subtractCornerSectors(region: Region): Summand[] | null {
     sectors && findPartSummands(region.parts, [{ partIndex: 0, isSubtracted: false }], 'area');
   if (!sectors || !polygon) return null;
   if (sectors.joinedInputs) {
-    return [...polygon, createSummand('sectors', derivePiece('sector', sectors.joinedInputs), true)];
+    return [
+      ...polygon,
+      createSummand('sectors', derivePiece('sector', sectors.joinedInputs), true),
+    ];
   }
   const groups = groupArcs(sectors.arcs, true);
   return [...polygon, ...groups.map((group) => createArcSummand(group, 'sector'))];

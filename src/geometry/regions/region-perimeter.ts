@@ -5,7 +5,13 @@ import { createGivenVariable, deriveVariable, type Variable } from '../formulas/
 import { createSymbol } from '../notation/math-builders';
 import type { MathNode } from '../notation/math-node';
 import type { KnownResult } from '../results/measurement';
-import { deriveLength, getArcInputs, groupArcs, type ArcGroup, type ArcInputs } from './arc-variables';
+import {
+  deriveLength,
+  getArcInputs,
+  groupArcs,
+  type ArcGroup,
+  type ArcInputs,
+} from './arc-variables';
 import { isRegionEmpty, type Region } from './combine-parts';
 import { findCornerSectors } from './corner-sectors';
 import { isFullCircle } from './intersections';

@@ -185,3 +185,13 @@ describe('polygon geometry', () => {
     expect(figure.selfIntersection).toEqual({ x: 11, y: 21 });
   });
 });
+
+test('a sliver with approximate coordinates has heights', () => {
+  const vertices = [
+    { x: 0, y: 0 },
+    { x: 10.1, y: 0 },
+    { x: 5, y: 0.0001 },
+  ];
+  const figure = createPolygonFigure('', { vertices });
+  expect(getResultTexts(figure, DEFAULT_DISPLAY_OPTIONS).altitudeC).toBe('0.0001');
+});

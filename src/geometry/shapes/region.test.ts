@@ -325,3 +325,27 @@ describe('steps', () => {
     expect(equations[2]).toMatch(/64 − 50.24 = 13.76$/);
   });
 });
+
+describe('a triangle without equal sectors at its corners', () => {
+  const parts: Part[] = [
+    [
+      'add',
+      createPolygon([
+        [0, 0],
+        [4, 0],
+        [0, 3],
+      ]),
+    ],
+    ['subtract', createCircle('1')],
+    ['subtract', createCircle('1', ['4', '0'])],
+    ['subtract', createCircle('1', ['0', '3'])],
+  ];
+
+  test('subtracts the sectors as one', () => {
+    expect(getAreaEquations(parts)).toContain('Area = right triangle − sectors = 6 − π/2 ≈ 4.429');
+  });
+
+  test('has an exact perimeter', () => {
+    expect(formatExact(resolveRegionFigure(parts), 'perimeter')).toBe('6 + π');
+  });
+});

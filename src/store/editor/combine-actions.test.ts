@@ -188,3 +188,9 @@ describe('set-ups', () => {
     expect(editor.figure.shape.transform.position).toEqual({ x: '4/3', y: '1' });
   });
 });
+
+test('a shape cannot take the assumed centre of an example figure', () => {
+  const example = createSolvedFigure('rectangle', { width: '4' }).shape;
+  const editor = new TestEditor([example, createGivenShape('circle', { radius: '1' })]);
+  expect(centerShapeOn(editor.store, 'circle', example.id).status).toBe('refused');
+});

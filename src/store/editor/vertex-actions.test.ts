@@ -72,3 +72,10 @@ test('a shape in Parameter mode has no editable vertices', () => {
   const editor = new TestEditor([createGivenShape('square', { side: '2' })]);
   expect(setVertexPosition(editor.store, 0, { x: '1', y: '1' }).status).toBe('refused');
 });
+
+test('typed coordinates are exact on a polygon rotated by 37°', () => {
+  const editor = new TestEditor([{ ...TRIANGLE, transform: createTransform('0', '0', '37') }]);
+  setVertexPosition(editor.store, 1, { x: '5', y: '0' });
+  setVertexPosition(editor.store, 2, { x: '0', y: '12' });
+  expect(editor.results.sideA).toBe('13');
+});
