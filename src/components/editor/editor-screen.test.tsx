@@ -257,8 +257,8 @@ describe('Labels sheet', () => {
 describe('hints', () => {
   test('a dismissed hint is not followed at once by the next', async () => {
     await renderDrawing({ shapes: [RIGHT_TRIANGLE] });
-    await pressControl('Dismiss hint');
-    expect(screen.queryByRole('button', { name: 'Dismiss hint' })).toBeNull();
+    await pressControl('Dismiss tip');
+    expect(screen.queryByRole('button', { name: 'Dismiss tip' })).toBeNull();
   });
 
   test('a hint that was dismissed earlier gives way to the next', async () => {

@@ -55,13 +55,7 @@ function HintPill({ hint, onDismiss }: HintPillProps): ReactElement {
           {hint.message}
         </AppText>
       </View>
-      <IconButton
-        icon={X}
-        iconSize={16}
-        color="accent"
-        label="Dismiss hint"
-        onPress={dismissHint}
-      />
+      <IconButton icon={X} iconSize={16} color="accent" label="Dismiss tip" onPress={dismissHint} />
     </View>
   );
 }

@@ -26,7 +26,7 @@ const GESTURE_HINTS: readonly GestureHintDefinition[] = [
   },
   {
     key: 'tapEdge',
-    message: 'Tap a side or corner to edit it',
+    message: 'Tap a side or vertex to edit it',
     isRelevant: (figure) => figure?.shape.mode === 'free' && figure.shape.type === 'polygon',
     isPerformed: ({ selectedElement }) => selectedElement !== null && 'index' in selectedElement,
   },

@@ -189,7 +189,7 @@ describe('polygon form', () => {
   test('removes a row', async () => {
     const services = await renderForm('Polygon');
     await fillField('x of A', '(0,0), (4,0), (4,3), (0,3)');
-    await pressControl('Remove corner B');
+    await pressControl('Remove vertex B');
     await pressControl('Place');
     expect(await readSavedShapes(services)).toMatchObject([
       { vertices: [{ x: '0' }, { x: '4', y: '3' }, { x: '0' }] },

@@ -47,9 +47,9 @@ export function VertexListDialog({
     onSubmit(list.rows);
   }
   return (
-    <Dialog title="List of corners" onClose={onClose}>
+    <Dialog title="List of vertices" onClose={onClose}>
       <AppText variant="caption" color="textMuted">
-        In brackets, or one point a line as in a spreadsheet. It replaces the corners in the form.
+        In brackets, or one point a line as in a spreadsheet. It replaces the vertices in the form.
       </AppText>
       <TextField
         label="Points"

@@ -91,7 +91,7 @@ export function VertexRowList({
               icon={CircleMinus}
               iconSize={20}
               color="textMuted"
-              label={`Remove corner ${getRowName(row, index)}`}
+              label={`Remove vertex ${getRowName(row, index)}`}
               onPress={() => onRemove(index)}
               style={styles.removeButton}
             />

@@ -189,10 +189,10 @@ function RowActions({ onAdd, onPasteList }: RowActionsProps): ReactElement {
   return (
     <View style={styles.actions}>
       {onAdd ? (
-        <TextButton label="Add corner" icon={Plus} onPress={onAdd} />
+        <TextButton label="Add vertex" icon={Plus} onPress={onAdd} />
       ) : (
         <AppText variant="caption" color="textMuted">
-          At most 1,000 corners
+          At most 1,000 vertices
         </AppText>
       )}
       <TextButton label="Paste a list" icon={ClipboardList} onPress={onPasteList} />

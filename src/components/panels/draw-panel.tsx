@@ -26,12 +26,12 @@ import { PanelBody, ToolPanel } from './tool-panel';
 
 /** The texts after zero, one and two points. */
 const FIRST_STAGES = [
-  { instruction: 'Tap where the first corner goes.', finishLabel: 'Finish' },
-  { instruction: 'Tap the next corner, or finish here.', finishLabel: 'Finish point' },
-  { instruction: 'Tap the next corner, or finish here.', finishLabel: 'Finish line' },
+  { instruction: 'Tap where the first vertex goes.', finishLabel: 'Finish' },
+  { instruction: 'Tap the next vertex, or finish here.', finishLabel: 'Finish point' },
+  { instruction: 'Tap the next vertex, or finish here.', finishLabel: 'Finish line' },
 ];
 const POLYGON_STAGE = {
-  instruction: 'Tap the first corner to close the shape.',
+  instruction: 'Tap the first vertex to close the shape.',
   finishLabel: 'Finish shape',
 };
 

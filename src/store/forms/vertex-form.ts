@@ -34,7 +34,7 @@ export interface VertexEvaluation {
 const PROMPTS: Readonly<Record<VertexShapeType, string>> = {
   point: 'Enter x and y',
   lineSegment: 'Enter both ends',
-  polygon: 'Enter three or more corners, in order',
+  polygon: 'Enter three or more vertices, in order',
 };
 
 /** Each distinct field content is parsed once, so a keystroke does not parse the whole list. */
