@@ -1,0 +1,52 @@
+import type { Page } from '@playwright/test';
+
+/** One action of a user, addressed by role and accessible name. */
+export type Step = (page: Page) => Promise<void>;
+
+type Name = string | RegExp;
+type Role = Parameters<Page['getByRole']>[0];
+
+/** Taps the last match, which is the one in the topmost sheet. */
+export function tapControl(name: Name, role: Role = 'button'): Step {
+  return (page) => page.getByRole(role, { name, exact: true }).last().tap();
+}
+
+export function chooseOption(name: Name): Step {
+  return tapControl(name, 'radio');
+}
+
+/** `values` maps the names of fields to their text. */
+export function fillFields(values: Readonly<Record<string, string>>): Step {
+  return async (page) => {
+    for (const [name, text] of Object.entries(values)) {
+      await page.getByRole('textbox', { name, exact: true }).fill(text);
+    }
+  };
+}
+
+export function waitForText(text: Name): Step {
+  return (page) => page.getByText(text).last().waitFor();
+}
+
+/** Taps the canvas `x` points right of and `y` points below its centre. */
+export function tapCanvas(x: number, y: number): Step {
+  return async (page) => {
+    await waitUntilSettled(page);
+    const box = await page.getByTestId('drawing-canvas').boundingBox();
+    if (box === null) throw new Error('The canvas has no bounding box.');
+    await page.touchscreen.tap(box.x + box.width / 2 + x, box.y + box.height / 2 + y);
+  };
+}
+
+const SETTLING_TIME_MS = 450;
+
+/** Waits out transitions. The canvas animates in WebGL, where no DOM state marks the end. */
+export function waitUntilSettled(page: Page): Promise<void> {
+  return page.waitForTimeout(SETTLING_TIME_MS);
+}
+
+/** A string is the name of a button to tap. */
+export async function runSteps(page: Page, steps: readonly (Step | string)[]): Promise<void> {
+  for (const step of steps) await (typeof step === 'string' ? tapControl(step) : step)(page);
+  await waitUntilSettled(page);
+}
