@@ -17,6 +17,7 @@ import { MAX_SHAPE_COUNT } from '../../geometry/model/limits';
 import type { Drawing } from '../../geometry/model/drawing';
 import { createShape } from '../../geometry/model/shape';
 import type { Shape } from '../../geometry/model/shape';
+import { SELECTION_ECHO_DURATION_MS } from './use-field-focus';
 
 async function renderForm(tileName: string, fields: Partial<Drawing> = {}): Promise<FakeServices> {
   const { services } = await renderDrawing(fields);
@@ -32,6 +33,11 @@ function getPlaceButton(): ReturnType<typeof screen.getByRole> {
   return screen.getByRole('button', { name: 'Place' });
 }
 
+async function reportCaret(label: string, index: number): Promise<void> {
+  const selection = { start: index, end: index };
+  await fireEvent(getField(label), 'selectionChange', { nativeEvent: { selection } });
+}
+
 describe('keypad', () => {
   test('keeps the system keyboard closed', async () => {
     await renderForm('Circle');
@@ -41,10 +47,17 @@ describe('keypad', () => {
   test('inserts at the caret', async () => {
     await renderForm('Circle');
     await pressKeys('13');
-    await fireEvent(getField('Radius r'), 'selectionChange', {
-      nativeEvent: { selection: { start: 1, end: 1 } },
-    });
+    await advanceTime(SELECTION_ECHO_DURATION_MS);
+    await reportCaret('Radius r', 1);
     await pressKeys('2');
+    expect(getField('Radius r')).toHaveDisplayValue('123');
+  });
+
+  test('keeps the order of digits when the caret of an earlier key is reported late', async () => {
+    await renderForm('Circle');
+    await pressKeys('12');
+    await reportCaret('Radius r', 1);
+    await pressKeys('3');
     expect(getField('Radius r')).toHaveDisplayValue('123');
   });
 

@@ -98,6 +98,8 @@ export function MathField({ field, isInvalid, shortLabel }: MathFieldProps): Rea
           accessibilityHint={impliedText && `Works out as ${impliedText}`}
           value={isFocused ? text : widenMixedNumberSpaces(text)}
           selection={requestedSelection ? clampSelection(text, requestedSelection) : undefined}
+          // iOS ignores focus() until the sheet is presented.
+          autoFocus={isFocused}
           inputMode="none"
           autoCapitalize="none"
           autoComplete="off"

@@ -3,6 +3,11 @@ import { useState } from 'react';
 import type { TextSelection } from '../../store/forms/text-editing';
 
 const WHOLE_TEXT: TextSelection = { start: 0, end: Infinity };
+/**
+ * A native input reports selections that the user did not make: Android echoes each request, even
+ * after later key presses, and iOS moves the caret on focus. They arrive within this time.
+ */
+export const SELECTION_ECHO_DURATION_MS = 500;
 
 interface FocusState {
   /** The field that the keypad types into. */
@@ -16,6 +21,8 @@ interface FocusState {
    * because a controlled selection races with the events of a hardware keyboard.
    */
   readonly requestedSelection: TextSelection | null;
+  /** When `requestedSelection` was set, in milliseconds since the epoch. */
+  readonly requestTime: number;
 }
 
 export interface FieldFocus extends FocusState {
@@ -29,21 +36,24 @@ export interface FieldFocus extends FocusState {
 
 /** Tracks the focused field of a form and the caret of each field. */
 export function useFieldFocus(initialName: string): FieldFocus {
-  const [state, setState] = useState<FocusState>({
+  const [state, setState] = useState<FocusState>(() => ({
     name: initialName,
     typingName: null,
     selections: { [initialName]: WHOLE_TEXT },
     requestedSelection: WHOLE_TEXT,
-  });
+    requestTime: Date.now(),
+  }));
   function updateFocus(
     name: string,
     typingName: string | null,
     requestedSelection: TextSelection | null,
   ): void {
+    const requestTime = Date.now();
     setState(({ selections }) => ({
       name,
       typingName,
       requestedSelection,
+      requestTime,
       selections: requestedSelection ? { ...selections, [name]: requestedSelection } : selections,
     }));
   }
@@ -57,13 +67,23 @@ export function useFieldFocus(initialName: string): FieldFocus {
           ? current
           : { ...current, name, typingName: null, requestedSelection: null },
       ),
-    recordSelection: (name, selection) =>
-      setState((current) => ({
-        ...current,
-        selections: { ...current.selections, [name]: selection },
-        requestedSelection: current.name === name ? null : current.requestedSelection,
-      })),
+    recordSelection: (name, selection) => {
+      const eventTime = Date.now();
+      setState((current) => applySelectionEvent(current, name, selection, eventTime));
+    },
   };
+}
+
+function applySelectionEvent(
+  state: FocusState,
+  name: string,
+  selection: TextSelection,
+  eventTime: number,
+): FocusState {
+  const selections = { ...state.selections, [name]: selection };
+  if (name !== state.name || state.requestedSelection === null) return { ...state, selections };
+  const isEcho = eventTime - state.requestTime < SELECTION_ECHO_DURATION_MS;
+  return isEcho ? state : { ...state, selections, requestedSelection: null };
 }
 
 /** Focuses the entry of `names` after the focused one, wrapping at the end. */
