@@ -11,7 +11,7 @@ import { AppText } from '../ui/app-text';
 import { Icon } from '../ui/icon';
 import { IconButton } from '../ui/icon-button';
 import { useColors } from '../ui/theme';
-import { SPACING } from '../ui/tokens';
+import { MIN_TOUCH_SIZE, SPACING } from '../ui/tokens';
 import { findGestureHint } from './gesture-hints';
 import type { GestureHintDefinition } from './gesture-hints';
 import { useCommittedFigure } from './use-committed-figure';
@@ -55,7 +55,14 @@ function HintPill({ hint, onDismiss }: HintPillProps): ReactElement {
           {hint.message}
         </AppText>
       </View>
-      <IconButton icon={X} iconSize={16} color="accent" label="Dismiss tip" onPress={dismissHint} />
+      <IconButton
+        icon={X}
+        iconSize={16}
+        color="accent"
+        label="Dismiss tip"
+        onPress={dismissHint}
+        style={styles.dismissButton}
+      />
     </View>
   );
 }
@@ -88,4 +95,6 @@ const styles = StyleSheet.create({
     pointerEvents: 'none',
   },
   text: { flexShrink: 1 },
+  // On Android, a view without a background or a radius passes its taps on to the canvas gestures.
+  dismissButton: { borderRadius: MIN_TOUCH_SIZE / 2 },
 });

@@ -43,7 +43,11 @@ export function ToolPanel({
 /** A panel's padded content. It scrolls when the panel reaches its height limit. */
 export function PanelBody({ children }: { readonly children: ReactNode }): ReactElement {
   return (
-    <ScrollView style={styles.scroll} contentContainerStyle={styles.content}>
+    <ScrollView
+      alwaysBounceVertical={false}
+      style={styles.scroll}
+      contentContainerStyle={styles.content}
+    >
       {children}
     </ScrollView>
   );

@@ -20,7 +20,11 @@ export function Dialog({ title, onClose, children }: DialogProps): ReactElement 
   return (
     <Backdrop alignment="center" onClose={onClose}>
       <View role="dialog" aria-label={title} style={styles.card}>
-        <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
+        <ScrollView
+          alwaysBounceVertical={false}
+          keyboardShouldPersistTaps="handled"
+          contentContainerStyle={styles.content}
+        >
           <AppText role="heading" variant="title">
             {title}
           </AppText>

@@ -33,7 +33,12 @@ function PortalHost({ children }: { readonly children: ReactNode }): ReactElemen
         {children}
       </View>
       {entries.map(({ id, content }, index) => (
-        <View key={id} aria-hidden={index < entries.length - 1} style={StyleSheet.absoluteFill}>
+        <View
+          key={id}
+          aria-hidden={index < entries.length - 1}
+          collapsable={false}
+          style={StyleSheet.absoluteFill}
+        >
           {content}
         </View>
       ))}

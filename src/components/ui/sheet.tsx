@@ -72,6 +72,7 @@ export function Sheet({
   return (
     <SheetFrame title={title} onClose={onClose}>
       <ScrollView
+        alwaysBounceVertical={false}
         keyboardShouldPersistTaps="handled"
         style={styles.scroll}
         contentContainerStyle={styles.content}

@@ -26,13 +26,7 @@ export function TitleBar({ title, onClose, hasDoneButton, children }: TitleBarPr
   const styles = useStyles();
   return (
     <View style={styles.bar}>
-      <AppText
-        role="heading"
-        variant="title"
-        numberOfLines={children ? 1 : 2}
-        adjustsFontSizeToFit
-        style={styles.title}
-      >
+      <AppText role="heading" variant="title" numberOfLines={children ? 1 : 2} style={styles.title}>
         {title}
       </AppText>
       {children}
