@@ -1,4 +1,3 @@
-import { useRouter } from 'expo-router';
 import Share from 'lucide-react-native/icons/share';
 import { useMemo, useState } from 'react';
 import type { ReactElement } from 'react';
@@ -10,6 +9,7 @@ import { DEFAULT_EXPORT_OPTIONS } from '../../store/export/export-options';
 import type { ExportOptions } from '../../store/export/export-options';
 import { describeExportSize } from '../../store/export/size-text';
 import { useDisplayOptions, useEditor } from '../canvas/editor-context';
+import { useCloseSheetRoute } from '../editor/use-close-sheet-route';
 import { usePainter } from '../shell/app-context';
 import { AppText } from '../ui/app-text';
 import { Button } from '../ui/button';
@@ -22,7 +22,7 @@ import { OutcomeBanner } from './outcome-banner';
 import { useExport } from './use-export';
 
 export function ExportSheet(): ReactElement {
-  const router = useRouter();
+  const closeSheet = useCloseSheetRoute();
   const painter = usePainter();
   const drawing = useEditor((state) => state.drawing);
   const displayOptions = useDisplayOptions();
@@ -58,7 +58,7 @@ export function ExportSheet(): ReactElement {
     </View>
   );
   return (
-    <Sheet title="Export" onClose={() => router.back()} footer={footer}>
+    <Sheet title="Export" onClose={closeSheet} footer={footer}>
       <View style={styles.group}>
         <ExportPreview scene={scene} isTransparent={options.background === 'transparent'} />
         <AppText variant="caption" color="textMuted" aria-live="polite" style={styles.size}>

@@ -1,7 +1,7 @@
 import { router } from 'expo-router';
 import Ellipsis from 'lucide-react-native/icons/ellipsis';
 import { memo, type ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { Keyboard, StyleSheet, View } from 'react-native';
 
 import type { IndexEntry } from '../../store/persistence/drawing-index';
 import { AppText } from '../ui/app-text';
@@ -26,6 +26,11 @@ export const DrawingCard = memo(function DrawingCard({
   onOpenMenu,
 }: DrawingCardProps): ReactElement {
   const openMenu = (): void => onOpenMenu(entry);
+  function openDrawing(): void {
+    // The search field stays mounted beneath the Canvas, and would keep the keyboard open.
+    Keyboard.dismiss();
+    router.navigate(`/drawing/${entry.id}`);
+  }
   return (
     <View style={[styles.card, { width }]}>
       <Touchable
@@ -33,7 +38,7 @@ export const DrawingCard = memo(function DrawingCard({
         accessibilityActions={ACCESSIBILITY_ACTIONS}
         onAccessibilityAction={openMenu}
         onLongPress={openMenu}
-        onPress={() => router.navigate(`/drawing/${entry.id}`)}
+        onPress={openDrawing}
       >
         <DrawingThumbnail entry={entry} />
         <View style={styles.caption}>

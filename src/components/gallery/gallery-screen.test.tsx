@@ -2,7 +2,7 @@ import { fireEvent, screen } from '@testing-library/react-native';
 
 import { createPickedFile } from '../../../test/fakes/fake-files';
 import { FakeServices } from '../../../test/fakes/fake-services';
-import { pressControl } from '../../../test/press-control';
+import { doublePressControl, pressControl } from '../../../test/press-control';
 import { advanceTime, renderApp, type RenderedApp } from '../../../test/render-app';
 import { createTestDrawing, getStoredDrawing } from '../../../test/stored-drawings';
 import { serializeDrawingFile } from '../../store/persistence/drawing-file';
@@ -66,6 +66,13 @@ describe('the list', () => {
     await renderApp();
     await pressControl('Open a worked example');
     expect(screen.getByRole('button', { name: /^Perimeter, 24/ })).toBeOnTheScreen();
+  });
+
+  test('adds one worked example on a double tap', async () => {
+    await renderApp();
+    await doublePressControl('Open a worked example');
+    await pressControl('Back');
+    expect(getCardTitles()).toEqual(['Worked example']);
   });
 });
 

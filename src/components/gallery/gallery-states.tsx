@@ -2,7 +2,7 @@ import { router } from 'expo-router';
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import Plus from 'lucide-react-native/icons/plus';
 import SearchX from 'lucide-react-native/icons/search-x';
-import type { ReactElement } from 'react';
+import { useRef, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 
@@ -20,6 +20,12 @@ export function EmptyGallery({
   readonly onNewDrawing: () => void;
 }): ReactElement {
   const library = useLibrary();
+  const exampleId = useRef<string>(null);
+  function openExample(): void {
+    // The button stays until the drawing is saved, so a double tap reaches it twice.
+    exampleId.current ??= addExampleDrawing(library);
+    router.navigate(`/drawing/${exampleId.current}?select=${EXAMPLE_SHAPE_ID}`);
+  }
   return (
     <StatusMessage
       illustration={<HexagonFigure />}
@@ -27,14 +33,7 @@ export function EmptyGallery({
       message={'Type what you know about a shape.\nSee it to scale, with the steps.'}
     >
       <Button label="New drawing" icon={Plus} onPress={onNewDrawing} />
-      <Button
-        label="Open a worked example"
-        variant="plain"
-        isCompact
-        onPress={() =>
-          router.navigate(`/drawing/${addExampleDrawing(library)}?select=${EXAMPLE_SHAPE_ID}`)
-        }
-      />
+      <Button label="Open a worked example" variant="plain" isCompact onPress={openExample} />
     </StatusMessage>
   );
 }

@@ -2,7 +2,7 @@ import { screen } from '@testing-library/react-native';
 
 import { tapCanvasAt } from '../../../test/canvas-gestures';
 import { FakeServices } from '../../../test/fakes/fake-services';
-import { pressControl } from '../../../test/press-control';
+import { doublePressControl, pressControl } from '../../../test/press-control';
 import {
   advanceTime,
   readSavedDrawing,
@@ -10,7 +10,11 @@ import {
   renderDrawing,
   type RenderedApp,
 } from '../../../test/render-app';
-import { createTestDrawing, getStoredDrawing } from '../../../test/stored-drawings';
+import {
+  createTestDrawing,
+  getStoredDrawing,
+  TEST_DRAWING_ID,
+} from '../../../test/stored-drawings';
 import { createTestPainter } from '../../../test/test-painter';
 import { createShape } from '../../geometry/model/shape';
 import { AUTOSAVE_DELAY_MS } from '../../store/library/autosave';
@@ -151,4 +155,11 @@ describe('a render error', () => {
 
     expect(screen.getByText('No drawings yet')).toBeOnTheScreen();
   });
+});
+
+test('a double tap on a sheet’s Close button stays on the Canvas', async () => {
+  const app = await renderDrawing();
+  await pressControl('Add shape');
+  await doublePressControl('Close');
+  expect(app.getPathname()).toBe(`/drawing/${TEST_DRAWING_ID}`);
 });

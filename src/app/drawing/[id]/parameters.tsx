@@ -1,9 +1,11 @@
-import { router, useLocalSearchParams } from 'expo-router';
+import { useLocalSearchParams } from 'expo-router';
 import type { ReactElement } from 'react';
 
+import { useCloseSheetRoute } from '../../../components/editor/use-close-sheet-route';
 import { ShapeFormSheet } from '../../../components/forms/shape-form-sheet';
 
 export default function ParametersRoute(): ReactElement {
   const { type, shapeId } = useLocalSearchParams<{ type?: string; shapeId?: string }>();
-  return <ShapeFormSheet type={type} shapeId={shapeId} onClose={() => router.back()} />;
+  const closeSheet = useCloseSheetRoute();
+  return <ShapeFormSheet type={type} shapeId={shapeId} onClose={closeSheet} />;
 }

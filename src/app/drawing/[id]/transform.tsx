@@ -1,8 +1,9 @@
-import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 
+import { useCloseSheetRoute } from '../../../components/editor/use-close-sheet-route';
 import { TransformSheet } from '../../../components/forms/transform-sheet';
 
 export default function TransformRoute(): ReactElement {
-  return <TransformSheet onClose={() => router.back()} />;
+  const closeSheet = useCloseSheetRoute();
+  return <TransformSheet onClose={closeSheet} />;
 }
