@@ -61,7 +61,7 @@ export function DrawingStack({
   );
 }
 
-/** Its effect runs only when every component inside the same boundary has rendered the drawing. */
+/** Stores the drawing once every component inside the same boundary has rendered and painted it. */
 function RenderedDrawingRecorder({
   drawingRef,
 }: {
@@ -69,7 +69,11 @@ function RenderedDrawingRecorder({
 }): null {
   const drawing = useEditor((state) => state.drawing);
   useEffect(() => {
-    drawingRef.current = drawing;
+    // An error in another effect of this commit unmounts the recorder before the timer fires.
+    const timer = setTimeout(() => {
+      drawingRef.current = drawing;
+    });
+    return () => clearTimeout(timer);
   }, [drawingRef, drawing]);
   return null;
 }
