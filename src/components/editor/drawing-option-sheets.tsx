@@ -17,8 +17,9 @@ export const PI_CHOICES: Readonly<Record<PiValue, Choice>> = {
 };
 
 export const LABEL_VISIBILITY_CHOICES: Readonly<Record<LabelVisibility, Choice>> = {
-  all: { label: 'All', description: 'Every side and angle, for an answer key' },
+  all: { label: 'All', description: 'Every side and angle that fits' },
   givens: { label: 'Givens only', description: 'Only the values you typed, for a question' },
+  answers: { label: 'Answers', description: 'Every value, and what x is, for an answer key' },
   none: { label: 'None', description: 'The bare figure' },
 };
 

@@ -11,7 +11,8 @@ export type Unit = (typeof UNITS)[number];
 export const PI_VALUES = ['pi', '3.14', '22/7'] as const;
 export type PiValue = (typeof PI_VALUES)[number];
 
-export const LABEL_VISIBILITIES = ['all', 'givens', 'none'] as const;
+/** `answers` is `all`, with the value after each text that replaces one: "x = 10 cm". */
+export const LABEL_VISIBILITIES = ['all', 'givens', 'answers', 'none'] as const;
 export type LabelVisibility = (typeof LABEL_VISIBILITIES)[number];
 
 export interface View {

@@ -40,6 +40,8 @@ const REGION_FILL_OPACITY = 0.3;
 const OUTLINE_DASH_PATTERN = [2.4, 2.8];
 /** Below this size in points, a figure has no room for marks and labels. */
 const MIN_DETAILED_SIZE = 40;
+/** A small circle in a region is a hole, whose given size is labelled beside it. */
+const MIN_LABELLED_HOLE_SIZE = 6;
 /** With more of its edges in view, a polygon is too crowded to label. */
 const MAX_LABELLED_EDGE_COUNT = 64;
 
@@ -67,6 +69,7 @@ export function buildFigureBody(
   const fillNodes: SceneNode[] = fill ? buildOutlineNodes(closedContours, { fill }, clip) : [];
   const getOutlineObstacles = createLazy(() => createLineObstacles(contours, labelArea));
   const isPoint = contours.length === 0 && figure.vertices.length === 1;
+  const isHole = isRegionPart && figure.shape.type === 'circle';
   return {
     figure,
     rectangle,
@@ -74,7 +77,7 @@ export function buildFigureBody(
     overlayMarkNodes: overlays.markNodes,
     outlineNodes: buildStrokeNodes(figure, contours, outlineRectangle, context),
     hasRoomForLabels: () =>
-      (isPoint || size >= MIN_DETAILED_SIZE) &&
+      (isPoint || size >= (isHole ? MIN_LABELLED_HOLE_SIZE : MIN_DETAILED_SIZE)) &&
       (figure.vertices.length <= MAX_LABELLED_EDGE_COUNT ||
         getOutlineObstacles().length <= MAX_LABELLED_EDGE_COUNT),
     getOutlineObstacles,

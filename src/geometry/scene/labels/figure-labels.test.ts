@@ -160,6 +160,18 @@ describe('visibility', () => {
     expect(getLabels(figure, { labelVisibility: 'givens' }).angleA).toBe('x');
   });
 
+  test('an answer key shows the value of "x"', () => {
+    const figure = createSolvedFigure('triangle', SIDES, {
+      labelOverrides: { sideC: { text: 'x' } },
+    });
+    expect(getLabels(figure, { labelVisibility: 'answers' }).sideC).toBe(`x = ${SIDES.sideC}`);
+  });
+
+  test('an answer key keeps the angles that overlays cross', () => {
+    const figure = createSolvedFigure('triangle', SIDES, { overlays: ['angleBisectors'] });
+    expect(getLabels(figure, { labelVisibility: 'answers' })).toHaveProperty('angleA');
+  });
+
   test('a hidden label is left out', () => {
     const figure = createSolvedFigure('triangle', SIDES, {
       labelOverrides: { sideA: { isHidden: true } },

@@ -56,7 +56,7 @@ function layoutLabel(content: MathNode, style: MathStyle): MathBox {
   const symbolStyle = { ...style, fontSize: INLINE_SYMBOL_SCALE * style.fontSize };
   return concatenateBoxes(
     content.children.map((child) =>
-      layoutMath(child, child.kind === 'symbol' ? symbolStyle : style),
+      layoutLabel(child, child.kind === 'symbol' ? symbolStyle : style),
     ),
   );
 }

@@ -21,7 +21,7 @@ import type { LabelText } from './label-text';
 import { MAX_SIMPLE_VERTEX_COUNT } from './name-labels';
 
 export interface ValueLabels {
-  /** Givens and labels that the user wrote. */
+  /** Givens, labels that the user wrote, and the values of an answer key. */
   readonly importantRequests: readonly LabelRequest[];
   /** Derived lengths, then derived angles. */
   readonly derivedRequests: readonly LabelRequest[];
@@ -38,6 +38,7 @@ interface CachedValue {
 const ANGLE_SCALE = 0.86;
 /** The length in label sizes that an angle's arms, or a side between two names, need for a value. */
 const MIN_SIDE_LENGTH_EM = 3.6;
+const MIN_DIMENSION_LENGTH_EM = 1;
 /** How far the colour of marks and derived angles moves towards the paper's. */
 const MUTED_RATIO = 0.3;
 
@@ -59,17 +60,20 @@ export function requestValueLabels(frame: LabelFrame): ValueLabels {
     const { key } = annotation;
     const override = figure.shape.labelOverrides[key];
     const isGiven = labelVisibility !== 'none' && key in figure.shape.givens;
-    const isImportant = isGiven || override?.text !== undefined;
+    const isAnswer =
+      labelVisibility === 'answers' && annotation.isPrimary && hasRoomForLabel(annotation, frame);
+    const isImportant = isGiven || isAnswer || override?.text !== undefined;
     const isShown =
       isImportant ||
-      (labelVisibility === 'all' &&
+      ((labelVisibility === 'all' || labelVisibility === 'answers') &&
         annotation.isPrimary &&
         (override !== undefined || hasRoomForLabel(annotation, frame)));
     if (!isShown || override?.isHidden || labelledKeys.has(key)) continue;
     const label =
       override?.text === undefined
         ? typesetValue(annotation, frame)
-        : typesetTypedText(override.text, frame);
+        : (typesetAnswer(override.text, annotation, frame) ??
+          typesetTypedText(override.text, frame));
     if (!label) continue;
     labelledKeys.add(key);
     if (hasOwnLines(annotation, figure)) dimensions.push(annotation);
@@ -96,8 +100,10 @@ function hasRoomForLabel(annotation: Annotation, frame: LabelFrame): boolean {
       isLongEnough(vertex, to, frame)
     );
   }
-  if (annotation.kind !== 'side') return true;
+  if (annotation.kind === 'arc') return true;
   const { start, end } = annotation;
+  if (annotation.kind === 'dimension')
+    return isLongEnough(start, end, frame, MIN_DIMENSION_LENGTH_EM);
   if (isSimple) return !isCrossedSide(annotation, figure);
   return (
     (isInLabelReach(frame, start) || isInLabelReach(frame, end)) &&
@@ -106,9 +112,14 @@ function hasRoomForLabel(annotation: Annotation, frame: LabelFrame): boolean {
   );
 }
 
-function isLongEnough(start: RealPoint, end: RealPoint, { figure, context }: LabelFrame): boolean {
+function isLongEnough(
+  start: RealPoint,
+  end: RealPoint,
+  { figure, context }: LabelFrame,
+  minLengthEm = MIN_SIDE_LENGTH_EM,
+): boolean {
   const length = getDistance(toPoint(start), toPoint(end)) * context.viewport.pointsPerUnit;
-  return length >= MIN_SIDE_LENGTH_EM * figure.shape.style.annotationSize;
+  return length >= minLengthEm * figure.shape.style.annotationSize;
 }
 
 /** Null for an unknown value, and for a right angle, whose mark says it all. */
@@ -142,6 +153,22 @@ export function typesetMeasurement(
       : typesetLabel(content, 'sansMedium', annotationSize, measureText);
   cache.set(measurement, { annotationSize, measureText, label });
   return label;
+}
+
+/** "`text` = value". Null outside an answer key, and for an unknown value. */
+function typesetAnswer(
+  text: string,
+  { key }: Annotation,
+  { figure, context }: LabelFrame,
+): LabelText | null {
+  if (context.labelVisibility !== 'answers') return null;
+  const measurement = findMeasurement(figure, key);
+  if (measurement?.result.status !== 'known') return null;
+  const { displayOptions, measureText } = context;
+  const value = measurement.result.getDisplayedValue(displayOptions);
+  const symbol = createTypedContent(text);
+  const content = createValueContent(value, measurement.dimension, displayOptions, symbol);
+  return typesetLabel(content, 'sansMedium', figure.shape.style.annotationSize, measureText);
 }
 
 /** Algebra such as "2x + 1" is set in the serif of variables, and other text like a value. */
