@@ -2,6 +2,8 @@ import type { Real } from '../exact/real';
 import type { Figure, RealPoint } from '../figures/figure';
 import {
   addRealPoints,
+  getCosineSign,
+  getOrientation,
   getRealDistance,
   getRealMidpoint,
   parseStoredPoint,
@@ -49,16 +51,47 @@ export function removeVertex(figure: Figure, index: number): Shape {
   });
 }
 
-/** Moves the end of the edge along it. Null for an edge of length 0, which has no direction. */
+/**
+ * Moves the end of the edge along it. At a right angle the following vertices move too, so that the
+ * polygon keeps its angles. Null for an edge of length 0, which has no direction.
+ */
 export function resizeEdge(figure: Figure, edgeIndex: number, length: Real): Shape | null {
   const shape = convertToFreeShape(figure);
   const { start, end } = getLocalEdge(shape, edgeIndex);
   const currentLength = getRealDistance(start, end);
   if (currentLength.isZero()) return null;
   if (currentLength.equals(length) && !currentLength.isApproximate) return figure.shape;
-  const offset = scaleRealPoint(subtractRealPoints(end, start), length.divide(currentLength));
-  const endIndex = (edgeIndex + 1) % shape.vertices.length;
-  return replaceVertex(shape, endIndex, toStoredPoint(addRealPoints(start, offset)));
+  const direction = subtractRealPoints(end, start);
+  const offset = subtractRealPoints(
+    scaleRealPoint(direction, length.divide(currentLength)),
+    direction,
+  );
+  const vertexCount = shape.vertices.length;
+  const movedCount = getMovedVertexCount(shape, edgeIndex, offset);
+  const vertices = shape.vertices.map((vertex, index) =>
+    (index - edgeIndex - 1 + vertexCount) % vertexCount < movedCount
+      ? toStoredPoint(addRealPoints(parseStoredPoint(vertex), offset))
+      : vertex,
+  );
+  return { ...shape, vertices };
+}
+
+/**
+ * How many vertices, from the end of the edge on, move by `offset`: those up to the first parallel
+ * edge that keeps its direction. It is 1 without such an edge, or without a right angle at the end.
+ */
+function getMovedVertexCount(shape: Shape, edgeIndex: number, offset: RealPoint): number {
+  const vertexCount = shape.vertices.length;
+  const { start, end } = getLocalEdge(shape, edgeIndex);
+  const nextEdge = getLocalEdge(shape, (edgeIndex + 1) % vertexCount);
+  if (getCosineSign(end, start, nextEdge.end) !== 0) return 1;
+  for (let count = 2; count < vertexCount; count++) {
+    const edge = getLocalEdge(shape, (edgeIndex + count) % vertexCount);
+    const movedStart = addRealPoints(edge.start, offset);
+    const isParallel = getOrientation(edge.start, edge.end, movedStart) === 0;
+    if (isParallel && getCosineSign(edge.end, edge.start, movedStart) > 0) return count;
+  }
+  return 1;
 }
 
 function getLocalEdge({ vertices }: Shape, edgeIndex: number): Record<'start' | 'end', RealPoint> {

@@ -51,6 +51,18 @@ test('a typed length moves the end of the edge along it', () => {
   expect(editor.vertexText).toBe('0,0 4,0 -4,6');
 });
 
+test('a typed length keeps the right angles of a square', () => {
+  const editor = new TestEditor([SQUARE]);
+  setEdgeLength(editor.store, 3, '5');
+  expect(editor.vertexText).toBe('0,-3 2,-3 2,2 0,2');
+});
+
+test('lengths typed in order turn a sketched L into the dimensioned L', () => {
+  const editor = new TestEditor([createFreePolygon('sketch', '0,0 6,0 6,2 3,2 3,5 0,5')]);
+  ['60', '24', '36', '24'].forEach((length, index) => setEdgeLength(editor.store, index, length));
+  expect(editor.vertexText).toBe('0,0 60,0 60,24 24,24 24,48 0,48');
+});
+
 test('a typed length is exact on an edge of irrational length', () => {
   const editor = new TestEditor([createFreePolygon('triangle', '0,0 2,3 -2,3')]);
   setEdgeLength(editor.store, 0, '5');
