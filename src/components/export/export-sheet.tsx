@@ -1,14 +1,13 @@
 import Share from 'lucide-react-native/icons/share';
-import { useMemo, useState } from 'react';
+import { useMemo } from 'react';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { buildExportScene } from '../../geometry/scene/export/export-scene';
 import type { ExportLayout, ExportScene } from '../../geometry/scene/export/export-scene';
-import { DEFAULT_EXPORT_OPTIONS } from '../../store/export/export-options';
 import type { ExportOptions } from '../../store/export/export-options';
 import { describeExportSize } from '../../store/export/size-text';
-import { useDisplayOptions, useEditor } from '../canvas/editor-context';
+import { useDisplayOptions, useEditor, useEditorStore } from '../canvas/editor-context';
 import { useCloseSheetRoute } from '../editor/use-close-sheet-route';
 import { usePainter } from '../shell/app-context';
 import { AppText } from '../ui/app-text';
@@ -26,13 +25,14 @@ export function ExportSheet(): ReactElement {
   const painter = usePainter();
   const drawing = useEditor((state) => state.drawing);
   const displayOptions = useDisplayOptions();
-  const [options, setOptions] = useState(DEFAULT_EXPORT_OPTIONS);
+  const store = useEditorStore();
+  const options = useEditor((state) => state.exportOptions);
   const scene = useExportScene(options);
   const { destination, outcome, startExport, clearOutcome } = useExport();
   const job = { drawing, scene, options, painter };
 
   function changeOptions(changes: Partial<ExportOptions>): void {
-    setOptions({ ...options, ...changes });
+    store.setState({ exportOptions: { ...options, ...changes } });
     clearOutcome();
   }
 

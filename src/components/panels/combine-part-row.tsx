@@ -1,5 +1,6 @@
 import ArrowDown from 'lucide-react-native/icons/arrow-down';
 import ArrowUp from 'lucide-react-native/icons/arrow-up';
+import Crosshair from 'lucide-react-native/icons/crosshair';
 import Ellipsis from 'lucide-react-native/icons/ellipsis';
 import LocateFixed from 'lucide-react-native/icons/locate-fixed';
 import Pointer from 'lucide-react-native/icons/pointer';
@@ -10,17 +11,22 @@ import { StyleSheet, View } from 'react-native';
 
 import { getAnchor } from '../../geometry/editing/typed-transform';
 import { getFigureTitle } from '../../geometry/figures/figure-title';
-import { areRealPointsEqual } from '../../geometry/figures/real-vector';
+import {
+  areRealPointsEqual,
+  parseStoredPoint,
+  toStoredPoint,
+} from '../../geometry/figures/real-vector';
 import {
   moveRegionPart,
   setPartOperation,
   toggleRegionPart,
 } from '../../store/editor/combine-actions';
 import { closePanel } from '../../store/editor/selection-actions';
-import { centerShapeOn } from '../../store/editor/setup-actions';
+import { centerShapeOn, moveShapeAnchor } from '../../store/editor/setup-actions';
 import { revealShape } from '../../store/editor/view-actions';
 import { useEditorStore } from '../canvas/editor-context';
 import { FigureIcon } from '../editor/shape-row';
+import { PointSheet } from '../forms/value-sheet';
 import { ActionMenu } from '../ui/action-menu';
 import { AppText } from '../ui/app-text';
 import { IconButton } from '../ui/icon-button';
@@ -45,7 +51,8 @@ interface PartProps {
 export function CombinePartRow(props: PartProps): ReactElement {
   const { part, index, parts } = props;
   const store = useEditorStore();
-  const [isMenuOpen, setIsMenuOpen] = useState(false);
+  const [openSheet, setOpenSheet] = useState<'menu' | 'position' | null>(null);
+  const closeSheet = (): void => setOpenSheet(null);
   const title = getFigureTitle(part.figure);
   const firstFigure = (parts[0] ?? part).figure;
   const isCentered = areRealPointsEqual(getAnchor(part.figure), getAnchor(firstFigure));
@@ -70,7 +77,7 @@ export function CombinePartRow(props: PartProps): ReactElement {
           icon={Ellipsis}
           color="textMuted"
           label={`Options for ${title}`}
-          onPress={() => setIsMenuOpen(true)}
+          onPress={() => setOpenSheet('menu')}
           style={styles.menuButton}
         />
       </View>
@@ -85,28 +92,46 @@ export function CombinePartRow(props: PartProps): ReactElement {
           style={styles.operation}
         />
       )}
-      {isMenuOpen && <PartMenu {...props} onClose={() => setIsMenuOpen(false)} />}
+      {openSheet === 'menu' && (
+        <PartMenu {...props} onTypePosition={() => setOpenSheet('position')} onClose={closeSheet} />
+      )}
+      {openSheet === 'position' && (
+        <PointSheet
+          title={`Centre of ${title}`}
+          initialPoint={toStoredPoint(getAnchor(part.figure))}
+          onSubmit={(point) =>
+            moveShapeAnchor(store, part.figure.shape.id, parseStoredPoint(point))
+          }
+          onClose={closeSheet}
+        />
+      )}
     </View>
   );
 }
 
-function PartMenu({
-  part,
-  index,
-  parts,
-  onClose,
-}: PartProps & { readonly onClose: () => void }): ReactElement {
+interface PartMenuProps extends PartProps {
+  readonly onTypePosition: () => void;
+  readonly onClose: () => void;
+}
+
+function PartMenu({ part, index, parts, onTypePosition, onClose }: PartMenuProps): ReactElement {
   const store = useEditorStore();
   const shapeId = part.figure.shape.id;
   const actions: ActionRowProps[] = [
     {
-      label: 'Move up',
+      label: 'Type its position',
+      description: 'The coordinates of its centre',
+      icon: Crosshair,
+      onPress: onTypePosition,
+    },
+    {
+      label: 'Move up the list',
       icon: ArrowUp,
       isDisabled: index === 0,
       onPress: () => moveRegionPart(store, index, index - 1),
     },
     {
-      label: 'Move down',
+      label: 'Move down the list',
       icon: ArrowDown,
       isDisabled: index === parts.length - 1,
       onPress: () => moveRegionPart(store, index, index + 1),

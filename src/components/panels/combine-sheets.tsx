@@ -3,12 +3,16 @@ import type { ReactElement } from 'react';
 
 import { getSides } from '../../geometry/editing/setups';
 import type { EdgeSide } from '../../geometry/editing/setups';
-import type { Figure } from '../../geometry/figures/figure';
+import type { Figure, LineEdge } from '../../geometry/figures/figure';
+import { getRealDistance } from '../../geometry/figures/real-vector';
+import type { DisplayOptions } from '../../geometry/model/display-options';
+import { formatMathAsText } from '../../geometry/notation/plain-text';
 import { getPartRefusal } from '../../geometry/regions/region-support';
+import { createValueContent } from '../../geometry/scene/labels/label-text';
 import { toggleRegionPart } from '../../store/editor/combine-actions';
 import { getFigures } from '../../store/editor/selectors';
 import { addSemicircle } from '../../store/editor/setup-actions';
-import { useEditor, useEditorStore } from '../canvas/editor-context';
+import { useDisplayOptions, useEditor, useEditorStore } from '../canvas/editor-context';
 import { getSideTitle } from '../editor/figure-labels';
 import { ShapeRow } from '../editor/shape-row';
 import { ActionRow } from '../ui/list';
@@ -61,12 +65,13 @@ interface SemicircleSheetProps {
 
 export function SemicircleSheet({ figure, onClose }: SemicircleSheetProps): ReactElement {
   const store = useEditorStore();
+  const options = useDisplayOptions();
   const [side, setSide] = useState<EdgeSide>('outside');
   return (
     <ListSheet
       title="Semicircle on a side"
-      items={getSides(figure).map((_, index) => index)}
-      getKey={String}
+      items={getSides(figure).map((edge, index) => ({ edge, index }))}
+      getKey={({ index }) => String(index)}
       header={
         <SegmentedControl
           label="Direction"
@@ -76,13 +81,14 @@ export function SemicircleSheet({ figure, onClose }: SemicircleSheetProps): Reac
           onChange={setSide}
         />
       }
-      renderRow={(edgeIndex) => (
+      renderRow={({ edge, index }) => (
         <ActionRow
-          label={getSideTitle(figure, edgeIndex)}
+          label={getSideTitle(figure, index)}
+          description={formatEdgeLength(edge, options)}
           valueText=""
           onPress={() => {
             onClose();
-            addSemicircle(store, figure.shape.id, edgeIndex, side);
+            addSemicircle(store, figure.shape.id, index, side);
           }}
         />
       )}
@@ -90,4 +96,9 @@ export function SemicircleSheet({ figure, onClose }: SemicircleSheetProps): Reac
       onClose={onClose}
     />
   );
+}
+
+function formatEdgeLength({ start, end }: LineEdge, options: DisplayOptions): string {
+  const content = createValueContent(getRealDistance(start, end), 'length', options);
+  return `Length ${formatMathAsText(content)}`;
 }

@@ -221,7 +221,7 @@ describe('Combine', () => {
   test('explains an order that leaves nothing', async () => {
     await combineCircles();
     await pressControl('Options for Circle');
-    await pressControl('Move up');
+    await pressControl('Move up the list');
     expect(screen.getByText('Nothing is left to shade')).toBeOnTheScreen();
   });
 

@@ -19,6 +19,13 @@ export type CircleKind = 'incircle' | 'circumcircle';
 export type EdgeSide = 'outside' | 'inside';
 export type ShapeFields = Pick<Shape, 'type'> & Partial<Shape>;
 
+/** The edge's vertices have names already, and a semicircle's angle needs no label. */
+const SEMICIRCLE_LABEL_OVERRIDES: Shape['labelOverrides'] = {
+  angle: { isHidden: true },
+  'vertex:0': { isHidden: true },
+  'vertex:1': { isHidden: true },
+};
+
 /** The straight sides in vertex order: edge `index` starts at vertex `index`. */
 export function getSides(figure: Figure): readonly LineEdge[] {
   if (!hasOwnVertices(figure)) return [];
@@ -70,6 +77,7 @@ export function createSemicircleFields(
   return {
     type: 'sector',
     givens: { radius: toStoredValue(diameter.divide(Real.TWO)), angle: '180' },
+    labelOverrides: SEMICIRCLE_LABEL_OVERRIDES,
     transform: {
       position: toStoredPoint(getRealMidpoint(from, to)),
       rotation: toStoredValue(arctan2Degrees(direction.y, direction.x)),

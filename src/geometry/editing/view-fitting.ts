@@ -15,9 +15,9 @@ export interface ScaledView {
 }
 
 /** Points left around fitted bounds, for labels. */
-const FIT_MARGIN = 44;
-/** Bounds closer than this many points to a hidden margin count as off screen. */
-const VISIBILITY_MARGIN = 16;
+const FIT_MARGIN = 56;
+/** Bounds closer than this many points to a hidden margin count as off screen: their labels are. */
+const VISIBILITY_MARGIN = 32;
 /** Bounds that need up to this zoom to fill the canvas are still shown well at `MAX_ZOOM`. */
 const MAX_REQUIRED_ZOOM = 3 * MAX_ZOOM;
 const MIN_BASE_SCALE = 1e-9;
@@ -64,15 +64,21 @@ export function revealBounds(
 ): ScaledView | null {
   const target = insetRectangle(visible, VISIBILITY_MARGIN);
   const rectangle = projectBounds(viewport, bounds);
-  const extent = Math.max(rectangle.right - rectangle.left, rectangle.bottom - rectangle.top);
-  const isPoint = bounds.minX === bounds.maxX && bounds.minY === bounds.maxY;
-  const isTooSmall = !isPoint && Math.round(extent) < CELL_SIZE;
-  if (isTooSmall || getFillingScale(bounds, target) < viewport.pointsPerUnit) {
+  if (
+    isUnderOneCell(bounds, viewport) ||
+    getFillingScale(bounds, target) < viewport.pointsPerUnit
+  ) {
     return fitBounds(bounds, viewport, visible, baseScale);
   }
   return isRectangleInside(rectangle, target)
     ? null
     : centerBounds(bounds, viewport, visible, baseScale);
+}
+
+/** False for a single point, which no zoom enlarges. */
+export function isUnderOneCell(bounds: Bounds, { pointsPerUnit }: Viewport): boolean {
+  const extent = Math.max(bounds.maxX - bounds.minX, bounds.maxY - bounds.minY);
+  return extent > 0 && Math.round(extent * pointsPerUnit) < CELL_SIZE;
 }
 
 /** Points per unit at which `bounds` just fit `target`; Infinity for a single point. */

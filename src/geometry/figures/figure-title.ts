@@ -11,6 +11,7 @@ export function getFigureTitle(figure: Figure): string {
 
 /** An example figure keeps the name of its kind, because its proportions are assumed. */
 export function getFigureClassification({ shape, localGeometry, isExample }: Figure): string {
+  if (shape.type === 'sector' && shape.givens.angle === '180') return 'Semicircle';
   const name = isExample || shape.parts.length > 0 ? null : classifyOutline(localGeometry);
   return name ?? getShapeDefinition(shape.type).title;
 }

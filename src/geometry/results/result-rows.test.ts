@@ -179,6 +179,11 @@ describe('getSummaryRows', () => {
   test.each([
     ['a triangle', rightTriangle, ['area', 'perimeter']],
     ['a self-intersecting polygon', createPolygonFigure('0,0 2,2 2,0 0,2'), ['area', 'perimeter']],
+    [
+      'a circle without its given circumference',
+      createSolvedFigure('circle', { circumference: '12' }),
+      ['area', 'radius'],
+    ],
     ['an example figure', exampleTriangle, ['area', 'sideC']],
     [
       'a segment',

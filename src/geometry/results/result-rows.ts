@@ -33,11 +33,15 @@ export function getResultRows(
     );
 }
 
-/** The most important rows that have a value or a warning, or else those that say why none has. */
+/**
+ * The most important rows that have a value or a warning, or else those that say why none has. The
+ * user knows the givens, so they come last.
+ */
 export function getSummaryRows(figure: Figure, options: DisplayOptions): readonly ResultRow[] {
   const measurements = figure.getMeasurements();
   const summary: Measurement[] = [];
-  for (const measurement of measurements) {
+  const givens = measurements.filter(({ isGiven }) => isGiven);
+  for (const measurement of measurements.filter(({ isGiven }) => !isGiven).concat(givens)) {
     if (summary.length === SUMMARY_ROW_COUNT) break;
     const { result } = measurement;
     if (result.status === 'known' || createReasonDisplay(result.reason).isWarning) {

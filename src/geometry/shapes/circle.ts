@@ -14,6 +14,8 @@ const CIRCUMFERENCE_FORMULA = 'Use the circumference formula';
 const FROM_CIRCUMFERENCE = 'Rearrange the circumference formula';
 /** The diameter is drawn clear of the horizontal radius. */
 const DIAMETER_DEGREES = Real.fromInteger(120);
+/** The circumference's label is halfway round, above the circle, where a narrow screen has room. */
+const CIRCUMFERENCE_START_DEGREES = Real.fromInteger(270);
 
 const parameters: ShapeParameters = {
   noun: 'circle',
@@ -70,7 +72,7 @@ function buildOutline(getValue: GetValue): Outline {
       ),
       placeArc(
         'circumference',
-        createArcEdge(REAL_ORIGIN, radius, Real.ZERO, Real.fromInteger(360)),
+        createArcEdge(REAL_ORIGIN, radius, CIRCUMFERENCE_START_DEGREES, Real.fromInteger(360)),
       ),
     ],
     getHandles: () => [{ key: 'radius', kind: 'radius', position: radiusEnd }],

@@ -10,7 +10,7 @@ import { defineSolvedShape } from './solved-shape';
 
 /** An angle on the axis is reflex in a dart. */
 const AXIS_ANGLE_RANGE = createAngleRange(360);
-const NO_TRIANGLE = 'The two sides and the axis p must form a triangle';
+const NO_TRIANGLE = 'The two sides and diagonal p must form a triangle';
 const WIDE_DIAGONAL = 'Diagonal q cannot be longer than twice a side';
 
 const parameters: ShapeParameters = {
@@ -21,7 +21,7 @@ const parameters: ShapeParameters = {
     ...markPrimary(
       defineLength('sideA', 'Side a', 'a'),
       defineLength('sideB', 'Side b', 'b'),
-      defineLength('diagonalP', 'Axis p', 'p'),
+      defineLength('diagonalP', 'Diagonal p', 'p'),
       defineLength('diagonalQ', 'Diagonal q', 'q'),
     ),
     defineAngle('angleA', 'Angle A', 'A', AXIS_ANGLE_RANGE),

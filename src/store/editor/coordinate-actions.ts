@@ -1,18 +1,20 @@
 import { findPickablePoint } from '../../geometry/coordinates/pickable-points';
+import { getPointsBounds } from '../../geometry/figures/bounds';
 import type { Vertex } from '../../geometry/figures/figure';
 import { memoizeByIdentity } from '../../geometry/figures/memoize';
-import { parseStoredPoint } from '../../geometry/figures/real-vector';
+import { parseStoredPoint, toPoint } from '../../geometry/figures/real-vector';
 import type { StoredPoint } from '../../geometry/model/shape';
 import type { CoordinatePick, EditorState, PickIndex } from './editor-state';
 import type { EditorStore } from './editor-store';
 import { getDraftFigures, getFigures } from './selectors';
+import { revealArea } from './view-actions';
 
 const resolveTypedPoint = memoizeByIdentity((point: StoredPoint): Vertex => ({
   name: '',
   position: parseStoredPoint(point),
 }));
 
-/** Fills the active slot, then activates the other one. */
+/** Fills the active slot, then activates the other one. A typed point is brought on screen. */
 export function setCoordinatePick(store: EditorStore, pick: CoordinatePick): void {
   const { coordinatePicks, activePickIndex } = store.getState();
   store.setState(
@@ -20,6 +22,15 @@ export function setCoordinatePick(store: EditorStore, pick: CoordinatePick): voi
       ? { coordinatePicks: [pick, coordinatePicks[1]], activePickIndex: 1 }
       : { coordinatePicks: [coordinatePicks[0], pick], activePickIndex: 0 },
   );
+  if (pick.kind === 'typed') revealPicks(store);
+}
+
+function revealPicks(store: EditorStore): void {
+  const state = store.getState();
+  const points = [resolveCoordinatePick(state, 0), resolveCoordinatePick(state, 1)].flatMap(
+    (pick) => (pick ? [toPoint(pick.position)] : []),
+  );
+  revealArea(store, getPointsBounds(points));
 }
 
 export function setActivePickIndex(store: EditorStore, activePickIndex: PickIndex): void {

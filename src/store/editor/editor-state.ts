@@ -3,6 +3,7 @@ import type { Insets } from '../../geometry/editing/insets';
 import type { Drawing, DrawingContent, View } from '../../geometry/model/drawing';
 import type { Shape, ShapeMode, ShapeStyle, StoredPoint } from '../../geometry/model/shape';
 import type { Size, Viewport } from '../../geometry/scene/viewport';
+import type { ExportOptions } from '../export/export-options';
 
 export interface HistoryEntry {
   readonly label: string;
@@ -67,6 +68,8 @@ export interface EditorState {
   readonly coordinatePicks: readonly [CoordinatePick | null, CoordinatePick | null];
   /** The slot that the next pick fills. */
   readonly activePickIndex: PickIndex;
+  /** The last options chosen, so that a question and its answer key are exported alike. */
+  readonly exportOptions: ExportOptions;
 }
 
 /** The state fields of a drag or slider, with none in progress. */

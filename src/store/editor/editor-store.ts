@@ -4,6 +4,7 @@ import { NO_INSETS } from '../../geometry/editing/insets';
 import type { Drawing } from '../../geometry/model/drawing';
 import { DEFAULT_STYLE } from '../../geometry/model/shape';
 import type { Size } from '../../geometry/scene/viewport';
+import { DEFAULT_EXPORT_OPTIONS } from '../export/export-options';
 import { NO_DRAFT } from './editor-state';
 import type { EditorState } from './editor-state';
 
@@ -40,6 +41,7 @@ export function createEditorStore(drawing: Drawing, dependencies: EditorDependen
     drawPoints: [],
     coordinatePicks: [null, null],
     activePickIndex: 0,
+    exportOptions: DEFAULT_EXPORT_OPTIONS,
   }));
   return { ...store, dependencies };
 }

@@ -28,7 +28,13 @@ export function openPanel(store: EditorStore, panel: PanelName): void {
     highlightedKey: null,
     ...(panel === 'draw' && createSelection(null)),
   });
+  if (panel === 'overlays' || panel === 'style') selectOnlyShape(store);
   updateViewShift(store);
+}
+
+function selectOnlyShape(store: EditorStore): void {
+  const [shape, secondShape] = store.getState().drawing.shapes;
+  if (shape && !secondShape) selectShape(store, shape.id);
 }
 
 export function closePanel(store: EditorStore): void {

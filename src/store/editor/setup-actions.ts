@@ -2,12 +2,14 @@ import { createCircleFields, createSemicircleFields } from '../../geometry/editi
 import type { CircleKind, EdgeSide } from '../../geometry/editing/setups';
 import { translateShape } from '../../geometry/editing/shape-transforms';
 import { getAnchor } from '../../geometry/editing/typed-transform';
+import type { RealPoint } from '../../geometry/figures/figure';
 import { subtractRealPoints } from '../../geometry/figures/real-vector';
 import type { EditorStore } from './editor-store';
 import { commitShapes, refuseEdit, refuseMissingShape } from './history';
 import type { EditOutcome } from './history';
 import { getFigureById, getMovableFigures } from './selectors';
 import { addShape } from './shape-actions';
+import { revealSelection } from './view-actions';
 
 export { getAvailableSetups } from '../../geometry/editing/setups';
 
@@ -34,14 +36,26 @@ export function centerShapeOn(
   shapeId: string,
   targetShapeId: string,
 ): EditOutcome {
+  const target = getFigureById(store.getState(), targetShapeId);
+  if (target === null) return refuseMissingShape(store);
+  if (target.isExample) return refuseEdit(store, 'The centre of an example figure isn’t known');
+  return moveShapeAnchor(store, shapeId, getAnchor(target));
+}
+
+/** Moves the shape's centre to `position`, and leaves the selection as it is. */
+export function moveShapeAnchor(
+  store: EditorStore,
+  shapeId: string,
+  position: RealPoint,
+): EditOutcome {
   const state = store.getState();
   const figure = getFigureById(state, shapeId);
-  const target = getFigureById(state, targetShapeId);
-  if (figure === null || target === null) return refuseMissingShape(store);
-  if (target.isExample) return refuseEdit(store, 'The centre of an example figure isn’t known');
-  const offset = subtractRealPoints(getAnchor(target), getAnchor(figure));
+  if (figure === null) return refuseMissingShape(store);
+  const offset = subtractRealPoints(position, getAnchor(figure));
   const movedShapes = getMovableFigures(state, figure).map(({ shape }) =>
     translateShape(shape, offset),
   );
-  return commitShapes(store, 'Centre shape', movedShapes);
+  const outcome = commitShapes(store, 'Move shape', movedShapes);
+  if (outcome.status === 'applied') revealSelection(store);
+  return outcome;
 }

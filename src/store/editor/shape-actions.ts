@@ -7,6 +7,7 @@ import { getAnchor } from '../../geometry/editing/typed-transform';
 import type { Figure } from '../../geometry/figures/figure';
 import { subtractRealPoints } from '../../geometry/figures/real-vector';
 import { resolveFigure } from '../../geometry/figures/resolve-figures';
+import { getLength } from '../../geometry/figures/vector';
 import { getDefaultVertexName } from '../../geometry/figures/vertex-names';
 import { IDENTITY_TRANSFORM, createShape } from '../../geometry/model/shape';
 import type { Shape, ShapeMode } from '../../geometry/model/shape';
@@ -32,6 +33,8 @@ import { getRevealingView, revealSelection, revealShape } from './view-actions';
 
 /** A duplicate appears this many points right of and below its original. */
 const DUPLICATE_OFFSET = 32;
+/** On Cartesian paper, a shape is placed on an origin within this many points of the view's centre. */
+const ORIGIN_SNAP_DISTANCE = 80;
 const MAX_VERTEX_NAME_LENGTH = 8;
 const EXAMPLE_MESSAGE =
   'This figure is only an example. Give it more measurements to drag it freely.';
@@ -83,7 +86,10 @@ export function createNextShape(store: EditorStore, fields: ShapeFields): Shape 
 function centerInView(state: EditorState, shape: Shape): Shape {
   const { background, baseScale } = state.drawing;
   const { x, y } = getRectangleCenter(getVisibleArea(state));
-  const center = toWorldPoint(getDisplayedViewport(state), { screenX: x, screenY: y });
+  const viewport = getDisplayedViewport(state);
+  const viewCenter = toWorldPoint(viewport, { screenX: x, screenY: y });
+  const isNearOrigin = getLength(viewCenter) * viewport.pointsPerUnit <= ORIGIN_SNAP_DISTANCE;
+  const center = background === 'cartesian' && isNearOrigin ? { x: 0, y: 0 } : viewCenter;
   // A shape that changes the base scale lands on the coarser of the two grids.
   const nextBaseScale =
     getRevealingView(state, resolveFigure(shape).bounds)?.baseScale ?? baseScale;

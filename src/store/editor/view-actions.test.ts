@@ -3,8 +3,18 @@ import { NO_INSETS } from '../../geometry/editing/insets';
 import { DEFAULT_VIEW } from '../../geometry/model/drawing';
 import { projectBounds } from '../../geometry/scene/rectangle';
 import type { Rectangle } from '../../geometry/scene/scene-node';
+import { toggleRegionPart } from './combine-actions';
+import { setCoordinatePick } from './coordinate-actions';
+import { openPanel } from './selection-actions';
 import { getDisplayedView, getDisplayedViewport } from './selectors';
-import { fitView, previewView, resetView, setCoveredInsets, setView } from './view-actions';
+import {
+  fitView,
+  previewView,
+  resetView,
+  revealShape,
+  setCoveredInsets,
+  setView,
+} from './view-actions';
 
 const CIRCLE = createGivenShape('circle', { radius: '3' });
 
@@ -16,11 +26,37 @@ function getScreenBounds({ state, figure }: TestEditor): Rectangle {
   return projectBounds(getDisplayedViewport(state), figure.bounds);
 }
 
+describe('a typed point of the Coordinates tool', () => {
+  function getTypedPointScreenY(y: number): number {
+    const editor = new TestEditor([CIRCLE]);
+    openPanel(editor.store, 'coordinates');
+    coverBottom(editor, 240);
+    setCoordinatePick(editor.store, { kind: 'typed', point: { x: '0', y: String(y) } });
+    return editor.toScreenPoint([0, y]).screenY;
+  }
+
+  test.each([
+    ['under the panel', -6],
+    ['off the canvas', -60],
+  ])('is shown above the panel when it lies %s', (_, y) => {
+    expect(getTypedPointScreenY(y)).toBeLessThan(400);
+  });
+});
+
+test('selecting a small hole keeps its region in view', () => {
+  const hole = createGivenShape('circle', { radius: '0.1' }, '1', '1');
+  const editor = new TestEditor([createGivenShape('square', { side: '4' }), hole]);
+  openPanel(editor.store, 'combine');
+  toggleRegionPart(editor.store, hole.id);
+  revealShape(editor.store, hole.id);
+  expect(getDisplayedView(editor.state)).toEqual(DEFAULT_VIEW);
+});
+
 describe('Fit and Reset view', () => {
   test('Fit fills the width of the canvas, less a margin for labels', () => {
     const editor = new TestEditor([createFreePolygon('triangle', '20,20 24,20 20,23')]);
     fitView(editor.store);
-    expect(getScreenBounds(editor)).toMatchObject({ left: 44, right: 346 });
+    expect(getScreenBounds(editor)).toMatchObject({ left: 56, right: 334 });
   });
 
   test('Fit changes the base scale for a field that 10% cannot show', () => {

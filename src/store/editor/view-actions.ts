@@ -1,11 +1,12 @@
 import { shallow } from 'zustand/vanilla/shallow';
 import { NO_INSETS, getVisibleRectangle } from '../../geometry/editing/insets';
 import type { Insets } from '../../geometry/editing/insets';
-import { fitBounds, revealBounds } from '../../geometry/editing/view-fitting';
+import { fitBounds, isUnderOneCell, revealBounds } from '../../geometry/editing/view-fitting';
 import type { ScaledView } from '../../geometry/editing/view-fitting';
 import { getShiftedView } from '../../geometry/editing/view-shift';
-import { mergeAllBounds } from '../../geometry/figures/bounds';
+import { getPointsBounds, mergeAllBounds } from '../../geometry/figures/bounds';
 import type { Bounds, Figure } from '../../geometry/figures/figure';
+import { parseStoredPoint, toPoint } from '../../geometry/figures/real-vector';
 import { DEFAULT_VIEW } from '../../geometry/model/drawing';
 import type { View } from '../../geometry/model/drawing';
 import { getOverlayBounds } from '../../geometry/overlays/overlay-geometry';
@@ -55,8 +56,17 @@ export function revealShape(store: EditorStore, shapeId: string): void {
   revealSelection(store);
 }
 
+/** A hole that is under one cell is shown in its region, not alone. */
 export function revealSelection(store: EditorStore): void {
-  revealFigures(store, getSelectionFigures(store.getState()));
+  const state = store.getState();
+  const figure = getSelectedFigure(state);
+  const region =
+    figure && isUnderOneCell(figure.bounds, getStoredViewport(state))
+      ? getFigures(state).find(({ shape }) =>
+          shape.parts.some(({ shapeId }) => shapeId === figure.shape.id),
+        )
+      : undefined;
+  revealFigures(store, region ? getMovableFigures(state, region) : getSelectionFigures(state));
 }
 
 export function revealAllShapes(store: EditorStore): void {
@@ -68,7 +78,11 @@ export function revealAllShapes(store: EditorStore): void {
  * only hidden by a panel get the unstored shift.
  */
 export function revealFigures(store: EditorStore, figures: readonly Figure[]): void {
-  const bounds = mergeAllBounds(figures.filter(hasExtent).map((figure) => figure.bounds));
+  revealArea(store, mergeAllBounds(figures.filter(hasExtent).map((figure) => figure.bounds)));
+}
+
+/** `revealFigures` for any `bounds`. */
+export function revealArea(store: EditorStore, bounds: Bounds | null): void {
   const scaledView = bounds && getRevealingView(store.getState(), bounds);
   if (scaledView) setScaledView(store, scaledView);
   updateViewShift(store);
@@ -100,10 +114,19 @@ export function updateViewShift(store: EditorStore): void {
   const state = store.getState();
   if (state.drag !== null) return;
   const { baseScale } = state.drawing;
-  const bounds = getFiguresBounds(getPanelFigures(state));
+  const bounds = getPanelBounds(state);
   const viewport = getStoredViewport(state);
   const shiftedView = bounds && getShiftedView(bounds, viewport, getVisibleArea(state), baseScale);
   if (!shallow(shiftedView, state.shiftedView)) store.setState({ shiftedView });
+}
+
+function getPanelBounds(state: EditorState): Bounds | null {
+  const figuresBounds = getFiguresBounds(getPanelFigures(state));
+  const picks = state.panel === 'coordinates' ? state.coordinatePicks : [];
+  const pickBounds = picks.flatMap((pick) =>
+    pick?.kind === 'typed' ? [getPointsBounds([toPoint(parseStoredPoint(pick.point))])] : [],
+  );
+  return mergeAllBounds(figuresBounds ? [figuresBounds, ...pickBounds] : pickBounds);
 }
 
 function getPanelFigures(state: EditorState): readonly Figure[] {
