@@ -125,7 +125,8 @@ const styles = StyleSheet.create({
     justifyContent: 'flex-start',
     gap: SPACING.sm,
   },
-  ownRow: { flexBasis: '100%' },
+  // Yoga ignores the flex basis of a row's only flexible child.
+  ownRow: { minWidth: '100%' },
   title: { flexShrink: 1 },
   summary: { flexGrow: 0, flexShrink: 1 },
 });
