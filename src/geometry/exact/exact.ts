@@ -1,5 +1,5 @@
 import { findSumRoot } from './denesting';
-import { RATIONAL_HALF, type Rational } from './rational';
+import { RATIONAL_HALF, invertRational, type Rational } from './rational';
 import {
   SUM_ONE,
   addSums,
@@ -84,6 +84,7 @@ export function addExact(a: Exact, b: Exact): Exact {
 
 /** Applies a linear function that maps no non-zero sum to zero to every factor of `value`. */
 function mapFactors(value: Exact, mapSum: (sum: TermSum) => TermSum): Exact {
+  if (value.nestedRoots.length === 0) return createExact(mapSum(value.terms));
   return {
     terms: mapSum(value.terms),
     nestedRoots: value.nestedRoots.map(({ factor, radicand }) => ({
@@ -127,6 +128,10 @@ export function multiplyExact(a: Exact, b: Exact): Exact {
 }
 
 export function divideExact(dividend: Exact, divisor: Exact): Exact {
+  const rationalDivisor = getExactAsRational(divisor);
+  if (rationalDivisor !== null && !isExactZero(divisor)) {
+    return multiplyBySum(dividend, createSum(invertRational(rationalDivisor)));
+  }
   const [firstRoot, ...otherRoots] = divisor.nestedRoots;
   if (firstRoot === undefined) {
     return mapFactors(dividend, (factor) => divideSums(factor, divisor.terms));

@@ -9,6 +9,11 @@ interface SquareDecomposition {
 }
 
 const MAX_SAFE_INTEGER = BigInt(Number.MAX_SAFE_INTEGER);
+const MIN_SAFE_INTEGER = -MAX_SAFE_INTEGER;
+
+export function isSafeInteger(value: bigint): boolean {
+  return value <= MAX_SAFE_INTEGER && value >= MIN_SAFE_INTEGER;
+}
 
 export function getNumericSign(value: number | bigint): Sign {
   if (value > 0) return 1;
@@ -43,8 +48,15 @@ export function getGcd(first: bigint, second: bigint): bigint {
   return BigInt(getSafeIntegerGcd(Number(a), Number(b)));
 }
 
-function getSafeIntegerGcd(a: number, b: number): number {
-  return b === 0 ? a : getSafeIntegerGcd(b, a % b);
+/** For non-negative safe integers. */
+export function getSafeIntegerGcd(first: number, second: number): number {
+  let a = first;
+  for (let b = second; b !== 0;) {
+    const remainder = a % b;
+    a = b;
+    b = remainder;
+  }
+  return a;
 }
 
 /** Returns ⌊√value⌋ for a non-negative `value`, by Newton's method from above. */

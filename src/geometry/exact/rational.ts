@@ -1,4 +1,4 @@
-import { convertIntegerToFloat, getGcd } from './integer';
+import { convertIntegerToFloat, getGcd, getSafeIntegerGcd, isSafeInteger } from './integer';
 import { MAX_INTEGER, NoExactFormError } from './work-budget';
 
 /** A reduced fraction with a positive denominator. */
@@ -15,17 +15,33 @@ export const RATIONAL_HALF: Rational = { numerator: 1n, denominator: 2n };
 
 /** `denominator` must not be zero. */
 export function createRational(numerator: bigint, denominator = 1n): Rational {
+  if (denominator < 0n) return createRational(-numerator, -denominator);
+  if (isSafeInteger(numerator) && isSafeInteger(denominator)) {
+    return reduceSafeFraction(numerator, denominator);
+  }
   if (numerator > MAX_INTEGER || numerator < MIN_INTEGER || denominator > MAX_INTEGER) {
     throw new NoExactFormError('The numerator or denominator is too large.');
   }
-  if (denominator === 1n) return { numerator, denominator };
-  if (denominator < 0n) return createRational(-numerator, -denominator);
   const divisor = getGcd(numerator, denominator);
   return { numerator: numerator / divisor, denominator: denominator / divisor };
 }
 
+/** Divides floats, because a BigInt division takes ten times as long on Hermes. */
+function reduceSafeFraction(numerator: bigint, denominator: bigint): Rational {
+  const floatNumerator = Number(numerator);
+  const floatDenominator = Number(denominator);
+  const divisor = getSafeIntegerGcd(Math.abs(floatNumerator), floatDenominator);
+  return divisor === 1
+    ? { numerator, denominator }
+    : {
+        numerator: BigInt(floatNumerator / divisor),
+        denominator: BigInt(floatDenominator / divisor),
+      };
+}
+
 /** The exact value of a finite float, whose denominator is a power of two. */
 export function convertFloatToRational(value: number): Rational {
+  if (Number.isInteger(value)) return { numerator: BigInt(value), denominator: 1n };
   let scaledValue = value;
   let exponent = 0;
   for (; !Number.isInteger(scaledValue); exponent++) scaledValue *= 2;

@@ -52,20 +52,24 @@ function compareTerms(a: Term, b: Term): number {
   return a.radicand < b.radicand ? -1 : 1;
 }
 
-/** Sorts `terms` in place and combines like terms. */
-function collectTerms(terms: Term[]): TermSum {
-  if (terms.length < 2) return terms;
+/** Merges two ordered sums and combines their like terms. */
+function mergeSums(a: TermSum, b: TermSum): TermSum {
+  if (a.length === 0) return b;
   const sum: Term[] = [];
-  for (const term of terms.sort(compareTerms)) {
-    const previousTerm = sum[sum.length - 1];
-    if (previousTerm === undefined || compareTerms(previousTerm, term) !== 0) {
-      sum.push(term);
-      continue;
-    }
-    sum.pop();
-    const coefficient = addRationals(previousTerm.coefficient, term.coefficient);
-    if (coefficient.numerator !== 0n) sum.push(replaceCoefficient(term, coefficient));
+  let index = 0;
+  for (const termB of b) {
+    let termA = a[index];
+    for (; termA && compareTerms(termA, termB) < 0; termA = a[++index]) sum.push(termA);
+    if (termA && compareTerms(termA, termB) === 0) {
+      const coefficient = addRationals(termA.coefficient, termB.coefficient);
+      if (coefficient.numerator !== 0n) sum.push(replaceCoefficient(termA, coefficient));
+      index++;
+    } else sum.push(termB);
   }
+  return index < a.length ? sum.concat(a.slice(index)) : sum;
+}
+
+function requireTermLimit(sum: TermSum): TermSum {
   if (sum.length > MAX_TERM_COUNT) throw new NoExactFormError('The sum has too many terms.');
   return sum;
 }
@@ -75,7 +79,7 @@ function replaceCoefficient(term: Term, coefficient: Rational): Term {
 }
 
 export function addSums(a: TermSum, b: TermSum): TermSum {
-  return collectTerms(a.concat(b));
+  return requireTermLimit(mergeSums(a, b));
 }
 
 export function negateSum(sum: TermSum): TermSum {
@@ -106,11 +110,14 @@ function multiplyTerms(a: Term, b: Term): Term {
 export function multiplySums(a: TermSum, b: TermSum): TermSum {
   if (a === SUM_ONE) return b;
   if (b === SUM_ONE) return a;
-  const products: Term[] = [];
+  let product: TermSum = [];
   for (const termA of a) {
-    for (const termB of b) products.push(multiplyTerms(termA, termB));
+    const terms: Term[] = [];
+    for (const termB of b) terms.push(multiplyTerms(termA, termB));
+    // Multiplying by one term keeps unlike terms unlike, but can change their order.
+    product = mergeSums(product, terms.length > 1 ? terms.sort(compareTerms) : terms);
   }
-  return collectTerms(products);
+  return requireTermLimit(product);
 }
 
 export function squareSum(sum: TermSum): TermSum {

@@ -13,12 +13,12 @@ export function getPointsBounds(points: readonly Point[]): Bounds {
   let minY = Infinity;
   let maxX = -Infinity;
   let maxY = -Infinity;
-  points.forEach(({ x, y }) => {
+  for (const { x, y } of points) {
     if (x < minX) minX = x;
     if (y < minY) minY = y;
     if (x > maxX) maxX = x;
     if (y > maxY) maxY = y;
-  });
+  }
   return { minX, minY, maxX, maxY };
 }
 

@@ -1,4 +1,4 @@
-import { expandBounds, getPointsBounds, mergeBounds } from '../figures/bounds';
+import { getPointsBounds, mergeBounds } from '../figures/bounds';
 import { getCyclicItem } from '../figures/cyclic-list';
 import type { Bounds, Figure, Point } from '../figures/figure';
 import { memoizeByIdentity } from '../figures/memoize';
@@ -58,13 +58,16 @@ export function findOverlayHighlight(figure: Figure, measurementKey: string): Se
 /** The bounds of `figure` and of the finite parts of its overlays. */
 export function getOverlayBounds(figure: Figure): Bounds {
   if (figure.shape.overlays.length === 0) return figure.bounds;
-  return getOverlayGeometry(figure)
-    .flatMap(({ segments, centers, circles }) => [
-      ...segments.map(({ end }) => getPointsBounds([end])),
-      ...centers.map(({ position }) => getPointsBounds([position])),
-      ...circles.map(({ center, radius }) => expandBounds(getPointsBounds([center]), radius)),
-    ])
-    .reduce(mergeBounds, figure.bounds);
+  const points: Point[] = [];
+  for (const { segments, centers, circles } of getOverlayGeometry(figure)) {
+    for (const { end } of segments) points.push(end);
+    for (const { position } of centers) points.push(position);
+    for (const { center, radius } of circles) {
+      const { x, y } = center;
+      points.push({ x: x - radius, y: y - radius }, { x: x + radius, y: y + radius });
+    }
+  }
+  return points.length === 0 ? figure.bounds : mergeBounds(figure.bounds, getPointsBounds(points));
 }
 
 function buildOverlayParts(figure: Figure, key: OverlayKey): Partial<OverlayGeometry> {

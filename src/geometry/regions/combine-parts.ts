@@ -12,6 +12,12 @@ interface BoundaryEllipse extends ClassifiedEllipse {
   readonly isHole: boolean;
 }
 
+/** Bit i is set when part i has that operation. */
+interface OperationMasks {
+  readonly addMask: number;
+  readonly intersectMask: number;
+}
+
 export interface Region {
   readonly kind: 'region';
   readonly parts: readonly ResolvedPart[];
@@ -41,17 +47,18 @@ export function combineParts(parts: readonly ResolvedPart[]): Region | Unsupport
   if (typeof arrangement === 'string')
     return { kind: 'unsupported', reason: FAILURE_REASONS[arrangement] };
 
+  const masks = getOperationMasks(parts);
   const directedFragments: DirectedFragment[] = [];
   for (const fragment of arrangement.fragments) {
     const { source, start, end } = fragment;
-    const direction = getBoundaryDirection(fragment, parts);
+    const direction = getBoundaryDirection(fragment, masks);
     if (direction > 0) directedFragments.push({ source, start, end, direction });
     if (direction < 0) directedFragments.push({ source, start: end, end: start, direction });
   }
   const loops = traceLoops(directedFragments, arrangement.junctions);
   if (loops === null) return { kind: 'unsupported', reason: FAILURE_REASONS.openLoop };
   const ellipses = arrangement.ellipses.flatMap((ellipse) => {
-    const direction = getBoundaryDirection(ellipse, parts);
+    const direction = getBoundaryDirection(ellipse, masks);
     return direction === 0 ? [] : [{ ...ellipse, isHole: direction < 0 }];
   });
   const partBoundaries = [...arrangement.fragments, ...arrangement.ellipses];
@@ -62,28 +69,29 @@ export function isRegionEmpty({ loops, ellipses }: Region): boolean {
   return loops.length === 0 && ellipses.length === 0;
 }
 
-function applyOperation(
-  operation: RegionOperation,
-  isInRegion: boolean,
-  isInPart: boolean,
-): boolean {
-  if (operation === 'add') return isInRegion || isInPart;
-  return isInRegion && isInPart === (operation === 'intersect');
-}
-
 /** 1 when the region lies only on the left, −1 when only on the right, and otherwise 0. */
 export function getBoundaryDirection(
   { leftMask, rightMask }: Sides,
-  parts: readonly ResolvedPart[],
+  masks: OperationMasks,
 ): number {
-  return Number(isFaceInRegion(leftMask, parts)) - Number(isFaceInRegion(rightMask, parts));
+  return Number(isFaceInRegion(leftMask, masks)) - Number(isFaceInRegion(rightMask, masks));
 }
 
-/** A face is the set of points that lie in exactly the parts of `partMask`. */
-export function isFaceInRegion(partMask: number, parts: readonly ResolvedPart[]): boolean {
-  return parts.reduce(
-    (isInRegion, { operation }, index) =>
-      applyOperation(operation, isInRegion, (partMask & (1 << index)) !== 0),
-    false,
-  );
+export function getOperationMasks(parts: readonly ResolvedPart[]): OperationMasks {
+  const getMask = (operation: RegionOperation): number =>
+    parts.reduce(
+      (mask, part, index) => (part.operation === operation ? mask | (1 << index) : mask),
+      0,
+    );
+  return { addMask: getMask('add'), intersectMask: getMask('intersect') };
+}
+
+/**
+ * `face` is the set of points that lie in exactly the parts of that mask. An added or subtracted part
+ * decides about the faces inside it, an intersected part about those outside, and the last one wins.
+ */
+export function isFaceInRegion(face: number, { addMask, intersectMask }: OperationMasks): boolean {
+  const decidingMask = face ^ intersectMask;
+  const lastDecidingBit = 1 << (31 - Math.clz32(decidingMask));
+  return (decidingMask & lastDecidingBit & addMask) !== 0;
 }

@@ -1,5 +1,10 @@
 import type { RegionOperation } from '../model/shape';
-import { getBoundaryDirection, isFaceInRegion, type Region } from './combine-parts';
+import {
+  getBoundaryDirection,
+  getOperationMasks,
+  isFaceInRegion,
+  type Region,
+} from './combine-parts';
 
 /** A part whose whole area or perimeter is added to, or subtracted from, the region's. */
 export interface PartTerm {
@@ -16,20 +21,28 @@ interface Overlap {
 
 /** The area as a sum of whole parts, when they are nested or disjoint; otherwise null. */
 export function findAreaTerms({ parts, partBoundaries }: Region): PartTerm[] | null {
-  const faces = [
-    ...new Set(partBoundaries.flatMap(({ leftMask, rightMask }) => [leftMask, rightMask])),
-  ];
-  return parts.reduce<PartTerm[] | null>((terms, { operation }, partIndex) => {
-    const earlierParts = parts.slice(0, partIndex);
-    const regionFaces = new Set(faces.filter((face) => isFaceInRegion(face, earlierParts)));
-    const partFaces = faces.filter((face) => (face & (1 << partIndex)) !== 0);
-    const sharedCount = partFaces.filter((face) => regionFaces.has(face)).length;
-    return extendTerms(terms, partIndex, operation, {
-      isDisjoint: sharedCount === 0,
-      isPartInRegion: sharedCount === partFaces.length,
-      isRegionInPart: sharedCount === regionFaces.size,
-    });
-  }, []);
+  const faceSet = new Set<number>();
+  for (const { leftMask, rightMask } of partBoundaries) faceSet.add(leftMask).add(rightMask);
+  const faces = Array.from(faceSet);
+  return parts.reduce<PartTerm[] | null>(
+    (terms, { operation }, partIndex) =>
+      extendTerms(terms, partIndex, operation, getOverlap(faces, parts, partIndex)),
+    [],
+  );
+}
+
+function getOverlap(faces: readonly number[], parts: Region['parts'], partIndex: number): Overlap {
+  const partBit = 1 << partIndex;
+  const earlierMasks = getOperationMasks(parts.slice(0, partIndex));
+  const overlap = { isDisjoint: true, isPartInRegion: true, isRegionInPart: true };
+  for (const face of faces) {
+    const isInPart = (face & partBit) !== 0;
+    const isInRegion = isFaceInRegion(face & (partBit - 1), earlierMasks);
+    if (isInPart && isInRegion) overlap.isDisjoint = false;
+    else if (isInPart) overlap.isPartInRegion = false;
+    else if (isInRegion) overlap.isRegionInPart = false;
+  }
+  return overlap;
 }
 
 function extendTerms(
@@ -57,12 +70,13 @@ function extendTerms(
 
 /** The perimeter as a sum of whole parts, when no part's boundary is shared or cut; otherwise null. */
 export function findPerimeterTerms({ parts, partBoundaries }: Region): PartTerm[] | null {
+  const masks = getOperationMasks(parts);
   let keptMask = 0;
   let removedMask = 0;
   for (const sides of partBoundaries) {
     const ownerMask = sides.leftMask ^ sides.rightMask;
     const isShared = (ownerMask & (ownerMask - 1)) !== 0;
-    if (getBoundaryDirection(sides, parts) === 0) removedMask |= ownerMask;
+    if (getBoundaryDirection(sides, masks) === 0) removedMask |= ownerMask;
     else if (isShared) return null;
     else keptMask |= ownerMask;
   }

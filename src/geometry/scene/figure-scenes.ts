@@ -52,7 +52,7 @@ const getStaticLayerBuilder = memoizeByIdentity((context: SceneContext) =>
   memoizeByIdentity((scenes: readonly FigureScene[]): StaticLayer => {
     const neighbors = scenes.map(({ body, labelBoxes }) => createNeighbor(body, labelBoxes));
     return {
-      index: new SpatialIndex(getClipRectangle(context), neighbors),
+      index: indexNeighbors(neighbors, context),
       regionPartIds: getRegionPartIds(scenes.map(({ figure }) => figure)),
     };
   }),
@@ -81,7 +81,7 @@ export function buildFigureScenes(
     if (body)
       items.push({ body, rectangle: body.rectangle, labelBoxes: NO_LABELS.labelBoxes, entry });
   }
-  const index = new SpatialIndex<Neighbor>(getClipRectangle(context), items);
+  const index = indexNeighbors(items, context);
   return items.map((item) => {
     const area = expandRectangle(item.rectangle, LABEL_REACH);
     const neighbors = item.body.hasRoomForLabels()
@@ -94,6 +94,15 @@ export function buildFigureScenes(
     item.labelBoxes = scene.labelBoxes;
     return scene;
   });
+}
+
+/** A region has no lines or labels besides those of its parts, so its changes move no label. */
+function indexNeighbors(
+  neighbors: readonly Neighbor[],
+  context: SceneContext,
+): SpatialIndex<Neighbor> {
+  const obstructing = neighbors.filter(({ body }) => body.figure.shape.type !== 'region');
+  return new SpatialIndex(getClipRectangle(context), obstructing);
 }
 
 function createNeighbor(body: FigureBody, labelBoxes: readonly LabelBox[]): Neighbor {

@@ -179,6 +179,6 @@ function flattenArc(points: Point[], arc: ScreenArc, area: Rectangle, tolerance:
   appendPart(getArcPoint(arc, arc.startRadians), arc.startRadians, arc.sweepRadians, 0);
 }
 
-function isArc(step: Point | ScreenArc): step is ScreenArc {
+export function isArc(step: Point | ScreenArc): step is ScreenArc {
   return 'center' in step;
 }

@@ -14,6 +14,8 @@ export interface ScreenArc {
 export const FULL_TURN = 2 * Math.PI;
 /** A cubic curve is within 3·10⁻⁴ radii of a quarter circle, and 5·10⁻⁶ of an eighth. */
 const MAX_QUARTER_CURVE_RADIUS = 60;
+/** The distance in radii from an end of a quarter circle to its control point. */
+const QUARTER_CONTROL_SCALE = (4 / 3) * Math.tan(Math.PI / 8);
 
 /** Angles run clockwise on the screen, from the positive x axis. */
 export function createCircularArc(
@@ -41,31 +43,23 @@ export function getMaxRadius({ xAxis, yAxis }: ScreenArc): number {
 
 /** Appends the cubic curves of `arc` to a path whose current point is the arc's start. */
 export function appendArc(commands: PathCommand[], arc: ScreenArc): void {
-  const { xAxis, yAxis, startRadians, sweepRadians } = arc;
+  const { center, xAxis, yAxis, startRadians, sweepRadians } = arc;
   const maxCurveRadians = getMaxRadius(arc) <= MAX_QUARTER_CURVE_RADIUS ? Math.PI / 2 : Math.PI / 4;
   const curveCount = Math.max(1, Math.ceil(Math.abs(sweepRadians) / maxCurveRadians));
   const step = sweepRadians / curveCount;
   const controlScale = (4 / 3) * Math.tan(step / 4);
-  const getControlOffset = (radians: number): Point => ({
-    x: controlScale * (yAxis.x * Math.cos(radians) - xAxis.x * Math.sin(radians)),
-    y: controlScale * (yAxis.y * Math.cos(radians) - xAxis.y * Math.sin(radians)),
-  });
-  let start = getArcPoint(arc, startRadians);
-  let startOffset = getControlOffset(startRadians);
-  for (let index = 1; index <= curveCount; index++) {
-    const end = getArcPoint(arc, startRadians + index * step);
-    const endOffset = getControlOffset(startRadians + index * step);
-    commands.push([
-      'C',
-      start.x + startOffset.x,
-      start.y + startOffset.y,
-      end.x - endOffset.x,
-      end.y - endOffset.y,
-      end.x,
-      end.y,
-    ]);
-    start = end;
-    startOffset = endOffset;
+  let controlX = 0;
+  let controlY = 0;
+  for (let index = 0; index <= curveCount; index++) {
+    const cosine = Math.cos(startRadians + index * step);
+    const sine = Math.sin(startRadians + index * step);
+    const x = center.x + xAxis.x * cosine + yAxis.x * sine;
+    const y = center.y + xAxis.y * cosine + yAxis.y * sine;
+    const tangentX = controlScale * (yAxis.x * cosine - xAxis.x * sine);
+    const tangentY = controlScale * (yAxis.y * cosine - xAxis.y * sine);
+    if (index > 0) commands.push(['C', controlX, controlY, x - tangentX, y - tangentY, x, y]);
+    controlX = x + tangentX;
+    controlY = y + tangentY;
   }
 }
 
@@ -76,10 +70,17 @@ export function createArcCommands(arc: ScreenArc): PathCommand[] {
   return commands;
 }
 
-export function createCircleCommands(center: Point, radius: number): PathCommand[] {
-  const commands = createArcCommands(createCircularArc(center, radius));
-  commands.push(['Z']);
-  return commands;
+/** For a handle or a dot: `radius` is at most `MAX_QUARTER_CURVE_RADIUS`. */
+export function createCircleCommands({ x, y }: Point, radius: number): PathCommand[] {
+  const offset = QUARTER_CONTROL_SCALE * radius;
+  return [
+    ['M', x + radius, y],
+    ['C', x + radius, y + offset, x + offset, y + radius, x, y + radius],
+    ['C', x - offset, y + radius, x - radius, y + offset, x - radius, y],
+    ['C', x - radius, y - offset, x - offset, y - radius, x, y - radius],
+    ['C', x + offset, y - radius, x + radius, y - offset, x + radius, y],
+    ['Z'],
+  ];
 }
 
 export function createPolylineCommands(points: readonly Point[]): PathCommand[] {
@@ -100,19 +101,16 @@ export function createRoundedRectangleCommands(
   { left, top, right, bottom }: Rectangle,
   radius: number,
 ): PathCommand[] {
-  const cornerCenters = [
-    { x: right - radius, y: bottom - radius },
-    { x: left + radius, y: bottom - radius },
-    { x: left + radius, y: top + radius },
-    { x: right - radius, y: top + radius },
+  const inset = (1 - QUARTER_CONTROL_SCALE) * radius;
+  return [
+    ['M', right, bottom - radius],
+    ['C', right, bottom - inset, right - inset, bottom, right - radius, bottom],
+    ['L', left + radius, bottom],
+    ['C', left + inset, bottom, left, bottom - inset, left, bottom - radius],
+    ['L', left, top + radius],
+    ['C', left, top + inset, left + inset, top, left + radius, top],
+    ['L', right - radius, top],
+    ['C', right - inset, top, right, top + inset, right, top + radius],
+    ['Z'],
   ];
-  const commands: PathCommand[] = [];
-  cornerCenters.forEach((center, index) => {
-    const arc = createCircularArc(center, radius, (index * Math.PI) / 2, Math.PI / 2);
-    const start = getArcPoint(arc, arc.startRadians);
-    commands.push([index === 0 ? 'M' : 'L', start.x, start.y]);
-    appendArc(commands, arc);
-  });
-  commands.push(['Z']);
-  return commands;
 }

@@ -82,6 +82,7 @@ export function createNameContent(name: string): MathNode {
 
 /** Text that the user typed. A letter that stands alone is a variable, so "2x + 1" has an italic x. */
 export function createTypedContent(text: string): MathNode {
+  if (isVariable(text)) return createSymbol(text);
   const tokens = text.match(/[A-Za-zÀ-ÖØ-öø-ɏΑ-ω]+|[^A-Za-zÀ-ÖØ-öø-ɏΑ-ω]+/g) ?? [];
   const hasVariable = tokens.some(isVariable);
   const hasWord = tokens.some((token) => /^[A-Za-z]{3,}/.test(token));
