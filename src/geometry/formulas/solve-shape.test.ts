@@ -213,3 +213,10 @@ test('a message blames the area only when the area is given', () => {
     message: 'No triangle has all of these values',
   });
 });
+
+test.each<[ShapeType, string]>([
+  ['kite', 'sideA=13 sideB=13 area=151'],
+  ['trapezoid', 'angleA=90 angleC=90 area=24 perimeter=20'],
+])('the two poses of the %s with %s count as one solution', (type, givens) => {
+  expect(listValues(type, givens, 'area')).toHaveLength(1);
+});

@@ -49,7 +49,8 @@ const parameters: ShapeParameters = {
   assumableKeys: ['angleA', 'angleC', 'angleB', 'sideA', 'sideB'],
   getRank: (getValue) => -getValue('p').float,
   getCongruenceSignature: (getValue) => [
-    getValue('p').float,
+    getValue('Area').float,
+    Math.max(getValue('p').float, getValue('q').float),
     getValue('P').float,
     Math.max(getValue('a').float, getValue('b').float),
   ],

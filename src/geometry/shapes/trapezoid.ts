@@ -72,9 +72,7 @@ const parameters: ShapeParameters = {
   getRank: (getValue) => getOverhang(getValue),
   getCongruenceSignature: (getValue) => [
     getValue('Area').float,
-    getValue('P').float,
-    Math.max(getValue('a').float, getValue('b').float),
-    Math.max(getValue('c').float, getValue('d').float),
+    ...['a', 'b', 'c', 'd'].map((side) => getValue(side).float).sort((left, right) => left - right),
   ],
 };
 
