@@ -9,9 +9,9 @@ import type { Drawing } from '../src/geometry/model/drawing';
 import { DEFAULT_STYLE, OVERLAY_KEYS, SHAPE_TYPES, createShape } from '../src/geometry/model/shape';
 import type { Shape, ShapeType } from '../src/geometry/model/shape';
 import { getRecordKey } from '../src/store/persistence/drawing-repository';
-import { createTransform, parseStoredPoints } from '../test/figure-fixtures';
-import { decodePng } from '../test/png-pixels';
-import { createTestDrawing } from '../test/stored-drawings';
+import { createTransform, parseStoredPoints } from '../test/geometry/figure-fixtures';
+import { decodePng } from '../test/painting/png-pixels';
+import { createTestDrawing } from '../test/store/stored-drawings';
 
 const COORDINATES: Partial<Record<ShapeType, string>> = {
   polygon: '0,0 6,0 6,2 3,2 3,5 0,5',

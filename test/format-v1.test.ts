@@ -8,8 +8,8 @@ import { createPickedFile } from './fakes/fake-files';
 import { FakeStorage } from './fakes/fake-storage';
 import backup from './fixtures/backup-v1.json';
 import record from './fixtures/drawing-v1.json';
-import { launchLibrary } from './launch-library';
-import { getStoredDrawing } from './stored-drawings';
+import { launchLibrary } from './store/launch-library';
+import { getStoredDrawing } from './store/stored-drawings';
 
 // Users have files like these fixtures, so the fixtures never change.
 

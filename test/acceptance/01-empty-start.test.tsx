@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
 
-import { renderApp } from '../render-app';
+import { renderApp } from '../screens/render-app';
 
 test('a fresh install shows "No drawings yet" and the New drawing button', async () => {
   await renderApp();

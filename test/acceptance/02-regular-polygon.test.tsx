@@ -1,8 +1,8 @@
 import { screen } from '@testing-library/react-native';
 
-import { openShapeForm, pressKeys } from '../form-actions';
-import { pressControl } from '../press-control';
-import { renderDrawing } from '../render-app';
+import { openShapeForm, pressKeys } from '../screens/form-actions';
+import { pressControl } from '../screens/press-control';
+import { renderDrawing } from '../screens/render-app';
 
 test('a regular polygon with n = 6 and side 2 shows its measurements and steps', async () => {
   await renderDrawing();

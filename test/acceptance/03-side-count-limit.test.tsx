@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 
-import { fillField, openShapeForm } from '../form-actions';
-import { renderDrawing } from '../render-app';
+import { fillField, openShapeForm } from '../screens/form-actions';
+import { renderDrawing } from '../screens/render-app';
 
 test('a regular polygon with n = 21 shows "3–20 sides" and disables Place', async () => {
   await renderDrawing();

@@ -1,8 +1,8 @@
 import { screen } from '@testing-library/react-native';
 
-import { openShapeForm, pressKeys } from '../form-actions';
-import { pressControl } from '../press-control';
-import { renderDrawing } from '../render-app';
+import { openShapeForm, pressKeys } from '../screens/form-actions';
+import { pressControl } from '../screens/press-control';
+import { renderDrawing } from '../screens/render-app';
 
 test('the area of a circle with r = 2.5 toggles between 25π/4 and 19.635', async () => {
   await renderDrawing();

@@ -1,8 +1,8 @@
 import { screen } from '@testing-library/react-native';
 
-import { pressCanvasAt, tapCanvasAt } from '../canvas-gestures';
-import { RIGHT_TRIANGLE } from '../canvas-screen';
-import { renderDrawing } from '../render-app';
+import { pressCanvasAt, tapCanvasAt } from '../screens/canvas-gestures';
+import { RIGHT_TRIANGLE } from '../screens/canvas-screen';
+import { renderDrawing } from '../screens/render-app';
 
 test('the area changes from 6 to 9 while a vertex is dragged from (4, 0) to (6, 0)', async () => {
   await renderDrawing({ background: 'cartesian', shapes: [RIGHT_TRIANGLE] });

@@ -1,8 +1,8 @@
 import { screen } from '@testing-library/react-native';
 
-import { pressMenuRow, RIGHT_TRIANGLE, SMALL_CIRCLE } from '../canvas-screen';
-import { pressControl } from '../press-control';
-import { readSavedDrawing, renderDrawing } from '../render-app';
+import { pressMenuRow, RIGHT_TRIANGLE, SMALL_CIRCLE } from '../screens/canvas-screen';
+import { pressControl } from '../screens/press-control';
+import { readSavedDrawing, renderDrawing } from '../screens/render-app';
 
 test('Undo after a confirmed Clear brings both shapes back', async () => {
   const shapes = [RIGHT_TRIANGLE, SMALL_CIRCLE];

@@ -3,15 +3,15 @@ import type { PNG } from 'pngjs';
 
 import { createShape, DEFAULT_STYLE } from '../../src/geometry/model/shape';
 import { AUTOSAVE_DELAY_MS } from '../../src/store/library/autosave';
-import { tapCanvasAt } from '../canvas-gestures';
-import { runExport } from '../export-sheet';
+import { tapCanvasAt } from '../screens/canvas-gestures';
+import { runExport } from '../screens/export-sheet';
 import { FakeServices } from '../fakes/fake-services';
 import { FakeStorage } from '../fakes/fake-storage';
 import { THUMBNAIL_URI_PREFIX } from '../fakes/fake-thumbnails';
-import { countPixels, decodePng } from '../png-pixels';
-import { pressControl } from '../press-control';
-import { advanceTime, renderApp, type RenderedApp } from '../render-app';
-import { createTestDrawing } from '../stored-drawings';
+import { countPixels, decodePng } from '../painting/png-pixels';
+import { pressControl } from '../screens/press-control';
+import { advanceTime, renderApp, type RenderedApp } from '../screens/render-app';
+import { createTestDrawing } from '../store/stored-drawings';
 
 const CIRCLE = createShape({ id: 'circle', type: 'circle', givens: { radius: '2' } });
 const PINK = '#BE185D';

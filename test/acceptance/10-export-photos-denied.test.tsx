@@ -1,12 +1,12 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
 import { DEFAULT_STYLE } from '../../src/geometry/model/shape';
-import { runExport } from '../export-sheet';
+import { runExport } from '../screens/export-sheet';
 import { FakeServices } from '../fakes/fake-services';
-import { createPolygonFigure } from '../figure-fixtures';
-import { decodePng, getPixelColor } from '../png-pixels';
-import { pressControl } from '../press-control';
-import { renderDrawing } from '../render-app';
+import { createPolygonFigure } from '../geometry/figure-fixtures';
+import { decodePng, getPixelColor } from '../painting/png-pixels';
+import { pressControl } from '../screens/press-control';
+import { renderDrawing } from '../screens/render-app';
 
 const CANVAS_SIZE = { width: 360, height: 500 };
 

@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 
-import { fillFields, openShapeForm } from '../form-actions';
-import { renderDrawing } from '../render-app';
+import { fillFields, openShapeForm } from '../screens/form-actions';
+import { renderDrawing } from '../screens/render-app';
 
 test('an annulus with R = 3 and r = 5 shows "Outer radius must exceed inner"', async () => {
   await renderDrawing();

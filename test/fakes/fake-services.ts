@@ -3,7 +3,7 @@ import { randomUUID } from 'node:crypto';
 import type { DecimalSeparator } from '../../src/geometry/model/display-options';
 import type { PickedFile, Services, Unsubscribe } from '../../src/store/services/services';
 import type { ScenePainter } from '../../src/store/services/skia/scene-painter';
-import { createTestPainter } from '../test-painter';
+import { createTestPainter } from '../painting/test-painter';
 import { FakeClipboard, FakePhotos, FakeSharing } from './fake-files';
 import { FakeStorage } from './fake-storage';
 import { FakeThumbnails } from './fake-thumbnails';

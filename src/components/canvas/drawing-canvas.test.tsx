@@ -2,11 +2,11 @@ import type { SkPicture } from '@shopify/react-native-skia';
 import { act, screen } from '@testing-library/react-native';
 import { createGestureController } from 'react-native-gesture-handler/jest-utils';
 
-import { emitGesture, pressCanvasAt, tapCanvasAt } from '../../../test/canvas-gestures';
-import { RIGHT_TRIANGLE } from '../../../test/canvas-screen';
+import { emitGesture, pressCanvasAt, tapCanvasAt } from '../../../test/screens/canvas-gestures';
+import { RIGHT_TRIANGLE } from '../../../test/screens/canvas-screen';
 import { FakeServices } from '../../../test/fakes/fake-services';
-import { advanceTime, readSavedDrawing, renderDrawing } from '../../../test/render-app';
-import { createTestPainter } from '../../../test/test-painter';
+import { advanceTime, readSavedDrawing, renderDrawing } from '../../../test/screens/render-app';
+import { createTestPainter } from '../../../test/painting/test-painter';
 
 const DRAWING = { shapes: [RIGHT_TRIANGLE] };
 

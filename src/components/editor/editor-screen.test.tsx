@@ -1,7 +1,7 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { BackHandler, Platform } from 'react-native';
 
-import { pressCanvasAt, tapCanvasAt } from '../../../test/canvas-gestures';
+import { pressCanvasAt, tapCanvasAt } from '../../../test/screens/canvas-gestures';
 import {
   pressMenuRow,
   RIGHT_TRIANGLE,
@@ -9,10 +9,10 @@ import {
   SMALL_CIRCLE,
   submitPrompt,
   submitValues,
-} from '../../../test/canvas-screen';
-import { pressControl } from '../../../test/press-control';
-import { advanceTime, readSavedDrawing, renderDrawing } from '../../../test/render-app';
-import type { RenderedApp } from '../../../test/render-app';
+} from '../../../test/screens/canvas-screen';
+import { pressControl } from '../../../test/screens/press-control';
+import { advanceTime, readSavedDrawing, renderDrawing } from '../../../test/screens/render-app';
+import type { RenderedApp } from '../../../test/screens/render-app';
 import type { Shape } from '../../geometry/model/shape';
 import * as touchableModule from '../ui/touchable';
 

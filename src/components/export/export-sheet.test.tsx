@@ -1,12 +1,12 @@
 import { screen } from '@testing-library/react-native';
 
-import { runExport } from '../../../test/export-sheet';
+import { runExport } from '../../../test/screens/export-sheet';
 import { FakeServices } from '../../../test/fakes/fake-services';
-import { createSolvedFigure } from '../../../test/figure-fixtures';
-import { decodePng, getPixelColor } from '../../../test/png-pixels';
-import { pressControl } from '../../../test/press-control';
-import { advanceTime, renderDrawing } from '../../../test/render-app';
-import { createTestPainter } from '../../../test/test-painter';
+import { createSolvedFigure } from '../../../test/geometry/figure-fixtures';
+import { decodePng, getPixelColor } from '../../../test/painting/png-pixels';
+import { pressControl } from '../../../test/screens/press-control';
+import { advanceTime, renderDrawing } from '../../../test/screens/render-app';
+import { createTestPainter } from '../../../test/painting/test-painter';
 import type { Drawing } from '../../geometry/model/drawing';
 import { PALETTES } from '../../geometry/scene/palette';
 import { PROGRESS_DELAY_MS } from './use-export';

@@ -7,9 +7,9 @@ import {
   getField,
   openShapeForm,
   pressKeys,
-} from '../../../test/form-actions';
-import { pressControl } from '../../../test/press-control';
-import { advanceTime, readSavedDrawing, renderDrawing } from '../../../test/render-app';
+} from '../../../test/screens/form-actions';
+import { pressControl } from '../../../test/screens/press-control';
+import { advanceTime, readSavedDrawing, renderDrawing } from '../../../test/screens/render-app';
 import type { Point } from '../../geometry/figures/figure';
 import { toPoint } from '../../geometry/figures/real-vector';
 import { resolveFigures } from '../../geometry/figures/resolve-figures';

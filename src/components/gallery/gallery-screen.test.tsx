@@ -2,9 +2,9 @@ import { fireEvent, screen } from '@testing-library/react-native';
 
 import { createPickedFile } from '../../../test/fakes/fake-files';
 import { FakeServices } from '../../../test/fakes/fake-services';
-import { doublePressControl, pressControl } from '../../../test/press-control';
-import { advanceTime, renderApp, type RenderedApp } from '../../../test/render-app';
-import { createTestDrawing, getStoredDrawing } from '../../../test/stored-drawings';
+import { doublePressControl, pressControl } from '../../../test/screens/press-control';
+import { advanceTime, renderApp, type RenderedApp } from '../../../test/screens/render-app';
+import { createTestDrawing, getStoredDrawing } from '../../../test/store/stored-drawings';
 import { serializeDrawingFile } from '../../store/persistence/drawing-file';
 import { getRecordKey } from '../../store/persistence/drawing-repository';
 

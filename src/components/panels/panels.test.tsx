@@ -1,15 +1,15 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
-import { tapCanvasAt } from '../../../test/canvas-gestures';
+import { tapCanvasAt } from '../../../test/screens/canvas-gestures';
 import {
   RIGHT_TRIANGLE,
   selectShapeByTitle,
   SMALL_CIRCLE,
   submitPrompt,
   submitValues,
-} from '../../../test/canvas-screen';
-import { pressControl } from '../../../test/press-control';
-import { readSavedDrawing, renderDrawing } from '../../../test/render-app';
+} from '../../../test/screens/canvas-screen';
+import { pressControl } from '../../../test/screens/press-control';
+import { readSavedDrawing, renderDrawing } from '../../../test/screens/render-app';
 import { createShape } from '../../geometry/model/shape';
 import type { Shape } from '../../geometry/model/shape';
 

@@ -1,9 +1,9 @@
 import { screen } from '@testing-library/react-native';
 
 import type { FakeServices } from '../../../test/fakes/fake-services';
-import { fillFields, openShapeForm } from '../../../test/form-actions';
-import { pressControl } from '../../../test/press-control';
-import { renderDrawing } from '../../../test/render-app';
+import { fillFields, openShapeForm } from '../../../test/screens/form-actions';
+import { pressControl } from '../../../test/screens/press-control';
+import { renderDrawing } from '../../../test/screens/render-app';
 
 const HERON_TRIANGLE = { 'Side a': '7', 'Side b': '8', 'Side c': '9' };
 

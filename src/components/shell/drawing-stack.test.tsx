@@ -1,21 +1,21 @@
 import { screen } from '@testing-library/react-native';
 
-import { tapCanvasAt } from '../../../test/canvas-gestures';
+import { tapCanvasAt } from '../../../test/screens/canvas-gestures';
 import { FakeServices } from '../../../test/fakes/fake-services';
-import { doublePressControl, pressControl } from '../../../test/press-control';
+import { doublePressControl, pressControl } from '../../../test/screens/press-control';
 import {
   advanceTime,
   readSavedDrawing,
   renderApp,
   renderDrawing,
   type RenderedApp,
-} from '../../../test/render-app';
+} from '../../../test/screens/render-app';
 import {
   createTestDrawing,
   getStoredDrawing,
   TEST_DRAWING_ID,
-} from '../../../test/stored-drawings';
-import { createTestPainter } from '../../../test/test-painter';
+} from '../../../test/store/stored-drawings';
+import { createTestPainter } from '../../../test/painting/test-painter';
 import { createShape } from '../../geometry/model/shape';
 import { AUTOSAVE_DELAY_MS } from '../../store/library/autosave';
 import { getRecordKey } from '../../store/persistence/drawing-repository';

@@ -6,7 +6,7 @@ import {
   getRowTexts,
   getValueDisplay,
   parseRealPoints,
-} from '../../../test/figure-fixtures';
+} from '../../../test/geometry/figure-fixtures';
 import { getCyclicItem } from '../figures/cyclic-list';
 import { toPoint } from '../figures/real-vector';
 import { DEFAULT_DISPLAY_OPTIONS } from '../model/display-options';

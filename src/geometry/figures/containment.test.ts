@@ -1,6 +1,6 @@
 import * as fc from 'fast-check';
 
-import { createPolygonFigure, createSolvedFigure } from '../../../test/figure-fixtures';
+import { createPolygonFigure, createSolvedFigure } from '../../../test/geometry/figure-fixtures';
 import { isPointInsideContours } from './containment';
 import { getDistanceToEdge, sampleEdge, toFloatEdge } from './float-edge';
 import { getDistance } from './vector';

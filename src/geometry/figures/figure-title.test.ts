@@ -1,4 +1,4 @@
-import { createPolygonFigure, createSolvedFigure } from '../../../test/figure-fixtures';
+import { createPolygonFigure, createSolvedFigure } from '../../../test/geometry/figure-fixtures';
 import { getFigureTitle } from './figure-title';
 
 describe('getFigureTitle', () => {

@@ -6,7 +6,7 @@ import {
   createTransform,
   parseStoredPoints,
   transformArbitrary,
-} from '../../../test/figure-fixtures';
+} from '../../../test/geometry/figure-fixtures';
 import { DEFAULT_STYLE, createShape } from '../model/shape';
 import type { Shape } from '../model/shape';
 import { getPointsBounds } from './bounds';

@@ -1,5 +1,5 @@
-import { findFalseStep } from '../../../test/equation-checker';
-import { formatSteps, solveFor } from '../../../test/solver-fixtures';
+import { findFalseStep } from '../../../test/geometry/equation-checker';
+import { formatSteps, solveFor } from '../../../test/geometry/solver-fixtures';
 import { Real } from '../exact/real';
 import { DEFAULT_DISPLAY_OPTIONS } from '../model/display-options';
 import type { PiValue } from '../model/drawing';

@@ -1,14 +1,14 @@
 import * as fc from 'fast-check';
 
-import { findFalseStep } from '../../../test/equation-checker';
+import { findFalseStep } from '../../../test/geometry/equation-checker';
 import {
   createShapeArbitrary,
   formatSteps,
   getKnownValues,
   listSolutions,
   SHAPE_KINDS,
-} from '../../../test/solver-fixtures';
-import type { ShapeKind } from '../../../test/solver-fixtures';
+} from '../../../test/geometry/solver-fixtures';
+import type { ShapeKind } from '../../../test/geometry/solver-fixtures';
 import { resolveFigure } from '../figures/resolve-figures';
 import { toStoredValue } from '../input/stored-value';
 import { DEFAULT_DISPLAY_OPTIONS, NUMBER_FORMATS } from '../model/display-options';

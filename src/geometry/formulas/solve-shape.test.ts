@@ -1,4 +1,4 @@
-import { getKnownValues, listSolutions, solveFor } from '../../../test/solver-fixtures';
+import { getKnownValues, listSolutions, solveFor } from '../../../test/geometry/solver-fixtures';
 import { toStoredValue } from '../input/stored-value';
 import { DEFAULT_DISPLAY_OPTIONS } from '../model/display-options';
 import type { Shape, ShapeType } from '../model/shape';

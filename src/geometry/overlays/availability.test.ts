@@ -1,4 +1,4 @@
-import { createPolygonFigure, createSolvedFigure } from '../../../test/figure-fixtures';
+import { createPolygonFigure, createSolvedFigure } from '../../../test/geometry/figure-fixtures';
 import type { Figure } from '../figures/figure';
 import { OVERLAY_KEYS } from '../model/shape';
 import { getOverlayAvailability, getOverlayTargets } from './availability';
@@ -37,7 +37,11 @@ describe('getOverlayAvailability', () => {
     ['a polygon further from cyclic', createPolygonFigure('0,0 4,0 4,3 0,3.0001'), AXES],
     ['a circle', circle, AXES],
     ['a sector', createSolvedFigure('sector', { radius: '2', angle: '60' }), AXES],
-    ['a rectangle of assumed proportions', createSolvedFigure('rectangle', { area: '12' }), ['grid']],
+    [
+      'a rectangle of assumed proportions',
+      createSolvedFigure('rectangle', { area: '12' }),
+      ['grid'],
+    ],
     ['collinear vertices', createPolygonFigure('0,0 1,1 2,2'), ['grid']],
     ['crossing edges', createPolygonFigure('0,0 2,2 2,0 0,2'), ['grid']],
     ['a point', createPolygonFigure('1,2', { type: 'point' }), ['grid']],

@@ -6,7 +6,7 @@ import {
   createSolvedFigure,
   createTransform,
   transformArbitrary,
-} from '../../../test/figure-fixtures';
+} from '../../../test/geometry/figure-fixtures';
 import type { Figure } from '../figures/figure';
 import { toStoredPoint } from '../figures/real-vector';
 import { getDistance, projectOntoLine } from '../figures/vector';

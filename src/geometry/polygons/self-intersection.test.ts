@@ -1,6 +1,6 @@
 import * as fc from 'fast-check';
 
-import { parseRealPoints } from '../../../test/figure-fixtures';
+import { parseRealPoints } from '../../../test/geometry/figure-fixtures';
 import { getCyclicItem } from '../figures/cyclic-list';
 import type { Point } from '../figures/figure';
 import { getCrossProduct, getDistanceToSegment, subtractPoints } from '../figures/vector';

@@ -6,7 +6,7 @@ import {
   getResultTexts,
   getRowTexts,
   getValueDisplay,
-} from '../../../test/figure-fixtures';
+} from '../../../test/geometry/figure-fixtures';
 import type { Figure } from '../figures/figure';
 import { DEFAULT_DISPLAY_OPTIONS } from '../model/display-options';
 import type { DisplayOptions } from '../model/display-options';

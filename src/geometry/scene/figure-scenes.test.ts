@@ -5,13 +5,13 @@ import {
   createPolygonFigure,
   createSolvedFigure,
   createTransform,
-} from '../../../test/figure-fixtures';
+} from '../../../test/geometry/figure-fixtures';
 import {
   createTestContext,
   getPathNodes,
   getPathPoints,
   getSceneTexts,
-} from '../../../test/scene-fixtures';
+} from '../../../test/geometry/scene-fixtures';
 import type { Figure } from '../figures/figure';
 import { resolveFigures } from '../figures/resolve-figures';
 import { getDistance } from '../figures/vector';

@@ -2,13 +2,13 @@ import {
   createPolygonFigure,
   createSolvedFigure,
   parseRealPoints,
-} from '../../../test/figure-fixtures';
+} from '../../../test/geometry/figure-fixtures';
 import {
   createTestContext,
   getPathNodes,
   getPathPoints,
   getSceneTexts,
-} from '../../../test/scene-fixtures';
+} from '../../../test/geometry/scene-fixtures';
 import type { Figure, Point } from '../figures/figure';
 import { getDistance } from '../figures/vector';
 import { createText } from '../notation/math-builders';

@@ -1,4 +1,4 @@
-import { getPathPoints } from '../../../test/scene-fixtures';
+import { getPathPoints } from '../../../test/geometry/scene-fixtures';
 import { getDistance } from '../figures/vector';
 import { buildOutlineNodes, createArcContour, createSegmentContour } from './outline';
 import { createCircularArc } from './path-commands';

@@ -3,7 +3,7 @@ import {
   getPathNodes,
   getPathPoints,
   getSceneTexts,
-} from '../../../test/scene-fixtures';
+} from '../../../test/geometry/scene-fixtures';
 import { DEFAULT_DISPLAY_OPTIONS } from '../model/display-options';
 import { BACKGROUNDS } from '../model/drawing';
 import { getDistanceToSegment } from '../figures/vector';

@@ -1,10 +1,10 @@
-import { createSolvedFigure } from '../../../test/figure-fixtures';
+import { createSolvedFigure } from '../../../test/geometry/figure-fixtures';
 import {
   getPathNodes,
   getPathPoints,
   getSceneTexts,
   measureTestText,
-} from '../../../test/scene-fixtures';
+} from '../../../test/geometry/scene-fixtures';
 import { PALETTES } from './palette';
 import { buildPreviewScene } from './preview-scene';
 import type { PreviewOptions } from './preview-scene';

@@ -1,5 +1,5 @@
-import { createPolygonFigure } from '../../../test/figure-fixtures';
-import { getPathNodes, getPathPoints, getSceneTexts } from '../../../test/scene-fixtures';
+import { createPolygonFigure } from '../../../test/geometry/figure-fixtures';
+import { getPathNodes, getPathPoints, getSceneTexts } from '../../../test/geometry/scene-fixtures';
 import { DEFAULT_STYLE } from '../model/shape';
 import { buildThumbnailScene } from './thumbnail';
 

@@ -1,7 +1,11 @@
 import * as fc from 'fast-check';
 
-import { createSolvedFigure } from '../../../test/figure-fixtures';
-import { createShapeArbitrary, getKnownValues, SHAPE_KINDS } from '../../../test/solver-fixtures';
+import { createSolvedFigure } from '../../../test/geometry/figure-fixtures';
+import {
+  createShapeArbitrary,
+  getKnownValues,
+  SHAPE_KINDS,
+} from '../../../test/geometry/solver-fixtures';
 import { getCyclicItem } from '../figures/cyclic-list';
 import type { Annotation, Contour, Figure, Point } from '../figures/figure';
 import { sampleEdge, toFloatEdge } from '../figures/float-edge';

@@ -7,7 +7,7 @@ import {
   getResultTexts,
   getStepTexts,
   transformArbitrary,
-} from '../../../test/figure-fixtures';
+} from '../../../test/geometry/figure-fixtures';
 import { findAnnotations } from '../figures/annotation-lookup';
 import { getCyclicItem } from '../figures/cyclic-list';
 import type { Figure } from '../figures/figure';

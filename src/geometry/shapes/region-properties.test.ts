@@ -7,7 +7,7 @@ import {
   getArea,
   resolveRegionFigure,
   type Part,
-} from '../../../test/region-fixtures';
+} from '../../../test/geometry/region-fixtures';
 import { isPointInsideContours } from '../figures/containment';
 import { resolveFigure } from '../figures/resolve-figures';
 import { REGION_OPERATIONS, type Shape, type ShapeType, type StoredValue } from '../model/shape';

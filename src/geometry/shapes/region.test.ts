@@ -7,7 +7,7 @@ import {
   resolveRegionFigure,
   type Part,
   type Pose,
-} from '../../../test/region-fixtures';
+} from '../../../test/geometry/region-fixtures';
 import type { Figure } from '../figures/figure';
 import { createExactNode } from '../format/exact-form';
 import { DEFAULT_DISPLAY_OPTIONS } from '../model/display-options';

@@ -1,5 +1,5 @@
-import { createSolvedFigure } from '../../../test/figure-fixtures';
-import { getKnownValues } from '../../../test/solver-fixtures';
+import { createSolvedFigure } from '../../../test/geometry/figure-fixtures';
+import { getKnownValues } from '../../../test/geometry/solver-fixtures';
 import { Real } from '../exact/real';
 import type { Point } from '../figures/figure';
 import type { Shape, ShapeType } from '../model/shape';

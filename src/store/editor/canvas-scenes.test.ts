@@ -1,5 +1,5 @@
-import { createTestContext, getSceneTexts } from '../../../test/scene-fixtures';
-import { TestEditor, createFreePolygon, createGivenShape } from '../../../test/test-editor';
+import { createTestContext, getSceneTexts } from '../../../test/geometry/scene-fixtures';
+import { TestEditor, createFreePolygon, createGivenShape } from '../../../test/store/test-editor';
 import { buildLiveNodes } from './canvas-interaction';
 import { buildLiveScenes, getStaticScenes } from './canvas-scenes';
 import { toggleRegionPart } from './combine-actions';

@@ -1,5 +1,5 @@
-import { createSolvedFigure } from '../../../test/figure-fixtures';
-import { TestEditor, createFreePolygon, createGivenShape } from '../../../test/test-editor';
+import { createSolvedFigure } from '../../../test/geometry/figure-fixtures';
+import { TestEditor, createFreePolygon, createGivenShape } from '../../../test/store/test-editor';
 import { DEFAULT_VIEW } from '../../geometry/model/drawing';
 import type { Shape } from '../../geometry/model/shape';
 import { moveRegionPart, setPartOperation, toggleRegionPart } from './combine-actions';

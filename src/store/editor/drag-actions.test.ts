@@ -1,5 +1,5 @@
-import { createSolvedFigure } from '../../../test/figure-fixtures';
-import { TestEditor, createFreePolygon, createGivenShape } from '../../../test/test-editor';
+import { createSolvedFigure } from '../../../test/geometry/figure-fixtures';
+import { TestEditor, createFreePolygon, createGivenShape } from '../../../test/store/test-editor';
 import { getAnchor } from '../../geometry/editing/typed-transform';
 import { toPoint } from '../../geometry/figures/real-vector';
 import { addPoints, rotateVector, subtractPoints } from '../../geometry/figures/vector';

@@ -1,4 +1,4 @@
-import { TestEditor, createFreePolygon, createGivenShape } from '../../../test/test-editor';
+import { TestEditor, createFreePolygon, createGivenShape } from '../../../test/store/test-editor';
 import { createShape } from '../../geometry/model/shape';
 import type { StoredPoint } from '../../geometry/model/shape';
 import { renameDrawing, setBackground, setUnit } from './drawing-actions';

@@ -1,8 +1,8 @@
 import * as fc from 'fast-check';
 
-import { applyRandomEdit, randomEditArbitrary } from '../../../test/random-edits';
-import { createTestContext } from '../../../test/scene-fixtures';
-import { TestEditor } from '../../../test/test-editor';
+import { applyRandomEdit, randomEditArbitrary } from '../../../test/store/random-edits';
+import { createTestContext } from '../../../test/geometry/scene-fixtures';
+import { TestEditor } from '../../../test/store/test-editor';
 import type { Drawing } from '../../geometry/model/drawing';
 import { parseDrawing } from '../persistence/drawing-schema';
 import { buildLiveNodes } from './canvas-interaction';

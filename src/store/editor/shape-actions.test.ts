@@ -1,5 +1,5 @@
-import { createSolvedFigure, parseStoredPoints } from '../../../test/figure-fixtures';
-import { TestEditor, createFreePolygon, createGivenShape } from '../../../test/test-editor';
+import { createSolvedFigure, parseStoredPoints } from '../../../test/geometry/figure-fixtures';
+import { TestEditor, createFreePolygon, createGivenShape } from '../../../test/store/test-editor';
 import { DEFAULT_VIEW } from '../../geometry/model/drawing';
 import { setUnit } from './drawing-actions';
 import { undo } from './history';

@@ -1,4 +1,4 @@
-import { TestEditor, createFreePolygon, createGivenShape } from '../../../test/test-editor';
+import { TestEditor, createFreePolygon, createGivenShape } from '../../../test/store/test-editor';
 import { toPoint } from '../../geometry/figures/real-vector';
 import type { Shape } from '../../geometry/model/shape';
 import { getRectangleCenter } from '../../geometry/scene/rectangle';

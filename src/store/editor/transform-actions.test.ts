@@ -1,5 +1,5 @@
-import { createTransform } from '../../../test/figure-fixtures';
-import { TestEditor, createFreePolygon, createGivenShape } from '../../../test/test-editor';
+import { createTransform } from '../../../test/geometry/figure-fixtures';
+import { TestEditor, createFreePolygon, createGivenShape } from '../../../test/store/test-editor';
 import type { TypedTransform } from '../../geometry/editing/typed-transform';
 import type { Shape } from '../../geometry/model/shape';
 import { transformShape } from './transform-actions';

@@ -1,5 +1,5 @@
-import { createTransform } from '../../../test/figure-fixtures';
-import { TestEditor, createFreePolygon, createGivenShape } from '../../../test/test-editor';
+import { createTransform } from '../../../test/geometry/figure-fixtures';
+import { TestEditor, createFreePolygon, createGivenShape } from '../../../test/store/test-editor';
 import { deleteVertex, insertVertex, setEdgeLength, setVertexPosition } from './vertex-actions';
 
 const TRIANGLE = createFreePolygon('triangle', '0,0 4,0 0,3');

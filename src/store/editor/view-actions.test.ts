@@ -1,4 +1,4 @@
-import { TestEditor, createFreePolygon, createGivenShape } from '../../../test/test-editor';
+import { TestEditor, createFreePolygon, createGivenShape } from '../../../test/store/test-editor';
 import { NO_INSETS } from '../../geometry/editing/insets';
 import { DEFAULT_VIEW } from '../../geometry/model/drawing';
 import { projectBounds } from '../../geometry/scene/rectangle';

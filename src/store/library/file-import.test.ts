@@ -1,7 +1,7 @@
 import { createPickedFile } from '../../../test/fakes/fake-files';
 import { FakeStorage } from '../../../test/fakes/fake-storage';
-import { launchLibrary } from '../../../test/launch-library';
-import { createTestDrawing, getStoredDrawing } from '../../../test/stored-drawings';
+import { launchLibrary } from '../../../test/store/launch-library';
+import { createTestDrawing, getStoredDrawing } from '../../../test/store/stored-drawings';
 import { createShape } from '../../geometry/model/shape';
 import { serializeDrawingFile } from '../persistence/drawing-file';
 import { getRecordKey } from '../persistence/drawing-repository';

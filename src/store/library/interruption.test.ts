@@ -1,7 +1,7 @@
 import { createPickedFile } from '../../../test/fakes/fake-files';
 import { FakeStorage } from '../../../test/fakes/fake-storage';
-import { launchLibrary, relaunchLibrary } from '../../../test/launch-library';
-import { createTestDrawing } from '../../../test/stored-drawings';
+import { launchLibrary, relaunchLibrary } from '../../../test/store/launch-library';
+import { createTestDrawing } from '../../../test/store/stored-drawings';
 import type { Drawing } from '../../geometry/model/drawing';
 import { createShape } from '../../geometry/model/shape';
 import { serializeDrawingFile } from '../persistence/drawing-file';

@@ -1,6 +1,6 @@
 import { FakeStorage } from '../../../test/fakes/fake-storage';
-import { launchLibrary, relaunchLibrary, waitUntilIdle } from '../../../test/launch-library';
-import { createTestDrawing } from '../../../test/stored-drawings';
+import { launchLibrary, relaunchLibrary, waitUntilIdle } from '../../../test/store/launch-library';
+import { createTestDrawing } from '../../../test/store/stored-drawings';
 import { createShape } from '../../geometry/model/shape';
 import { getRecordKey, INDEX_KEY } from '../persistence/drawing-repository';
 import { loadLibrary, readDrawing, requireDrawing } from './library';

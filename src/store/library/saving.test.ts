@@ -1,8 +1,8 @@
 import { createStore } from 'zustand/vanilla';
 
 import type { FakeStorage } from '../../../test/fakes/fake-storage';
-import { launchLibrary, relaunchLibrary, waitUntilIdle } from '../../../test/launch-library';
-import { createTestDrawing, getStoredDrawing } from '../../../test/stored-drawings';
+import { launchLibrary, relaunchLibrary, waitUntilIdle } from '../../../test/store/launch-library';
+import { createTestDrawing, getStoredDrawing } from '../../../test/store/stored-drawings';
 import { getRecordKey, INDEX_KEY } from '../persistence/drawing-repository';
 import { attachAutosave, attachBackgroundSave, AUTOSAVE_DELAY_MS } from './autosave';
 import { requireDrawing } from './library';

@@ -1,5 +1,5 @@
-import { launchLibrary } from '../../../test/launch-library';
-import { createTestDrawing } from '../../../test/stored-drawings';
+import { launchLibrary } from '../../../test/store/launch-library';
+import { createTestDrawing } from '../../../test/store/stored-drawings';
 import { PALETTES } from '../../geometry/scene/palette';
 import type { Library } from './library';
 import { deleteAllDrawings, deleteDrawing } from './library-actions';

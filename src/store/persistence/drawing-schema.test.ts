@@ -1,8 +1,8 @@
 import * as fc from 'fast-check';
 
 import record from '../../../test/fixtures/drawing-v1.json';
-import { measureTestText } from '../../../test/scene-fixtures';
-import { createTestDrawing } from '../../../test/stored-drawings';
+import { measureTestText } from '../../../test/geometry/scene-fixtures';
+import { createTestDrawing } from '../../../test/store/stored-drawings';
 import { resolveFigures } from '../../geometry/figures/resolve-figures';
 import { DEFAULT_DISPLAY_OPTIONS } from '../../geometry/model/display-options';
 import { DEFAULT_VIEW, type Drawing } from '../../geometry/model/drawing';

@@ -2,13 +2,13 @@ import {
   FRACTION_OPTIONS,
   createPolygonFigure,
   createSolvedFigure,
-} from '../../../../test/figure-fixtures';
+} from '../../../../test/geometry/figure-fixtures';
 import {
   buildTestExportScene,
   getPathNodes,
   getPathPoints,
   getSceneTexts,
-} from '../../../../test/scene-fixtures';
+} from '../../../../test/geometry/scene-fixtures';
 import { DEFAULT_DISPLAY_OPTIONS } from '../../model/display-options';
 import { OVERLAY_KEYS } from '../../model/shape';
 import { isPointInRectangle } from '../rectangle';

@@ -1,5 +1,5 @@
-import { createSolvedFigure } from '../../../../test/figure-fixtures';
-import { buildTestExportScene, measureTestText } from '../../../../test/scene-fixtures';
+import { createSolvedFigure } from '../../../../test/geometry/figure-fixtures';
+import { buildTestExportScene, measureTestText } from '../../../../test/geometry/scene-fixtures';
 import type { Unit } from '../../model/drawing';
 import { serializeSceneToSvg } from './svg';
 

@@ -6,8 +6,12 @@ import {
   createPolygonFigure,
   createSolvedFigure,
   createTransform,
-} from '../../../../test/figure-fixtures';
-import { createTestContext, getPathNodes, getSceneTexts } from '../../../../test/scene-fixtures';
+} from '../../../../test/geometry/figure-fixtures';
+import {
+  createTestContext,
+  getPathNodes,
+  getSceneTexts,
+} from '../../../../test/geometry/scene-fixtures';
 import type { Figure } from '../../figures/figure';
 import { DEFAULT_DISPLAY_OPTIONS } from '../../model/display-options';
 import { DEFAULT_STYLE } from '../../model/shape';

@@ -1,10 +1,10 @@
 import { Skia } from '@shopify/react-native-skia';
 import type { PNG } from 'pngjs';
 
-import { createPolygonFigure, createSolvedFigure } from '../../../../test/figure-fixtures';
-import { countPixels, decodePng, getPixelColor } from '../../../../test/png-pixels';
-import { buildTestExportScene } from '../../../../test/scene-fixtures';
-import { createTestPainter } from '../../../../test/test-painter';
+import { createPolygonFigure, createSolvedFigure } from '../../../../test/geometry/figure-fixtures';
+import { countPixels, decodePng, getPixelColor } from '../../../../test/painting/png-pixels';
+import { buildTestExportScene } from '../../../../test/geometry/scene-fixtures';
+import { createTestPainter } from '../../../../test/painting/test-painter';
 import { getShapeParameters } from '../../../geometry/shapes/definitions';
 import type { Drawing } from '../../../geometry/model/drawing';
 import { DEFAULT_STYLE, SHAPE_TYPES } from '../../../geometry/model/shape';

@@ -1,6 +1,6 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
-import { createShape } from '../src/geometry/model/shape';
+import { createShape } from '../../src/geometry/model/shape';
 import { pressControl } from './press-control';
 
 /** The free triangle of the acceptance checks. */

@@ -1,8 +1,8 @@
-import { createDrawing, type Drawing } from '../src/geometry/model/drawing';
-import { withThumbnailFileName } from '../src/store/persistence/thumbnail-files';
-import { getRecordKey } from '../src/store/persistence/drawing-repository';
-import { parseDrawing } from '../src/store/persistence/drawing-schema';
-import type { FakeStorage } from './fakes/fake-storage';
+import { createDrawing, type Drawing } from '../../src/geometry/model/drawing';
+import { withThumbnailFileName } from '../../src/store/persistence/thumbnail-files';
+import { getRecordKey } from '../../src/store/persistence/drawing-repository';
+import { parseDrawing } from '../../src/store/persistence/drawing-schema';
+import type { FakeStorage } from '../fakes/fake-storage';
 
 export const TEST_DRAWING_ID = 'test-drawing';
 

@@ -1,5 +1,5 @@
-import { evaluateExpression } from '../src/geometry/formulas/expression';
-import { parseFormula } from '../src/geometry/formulas/parse-formula';
+import { evaluateExpression } from '../../src/geometry/formulas/expression';
+import { parseFormula } from '../../src/geometry/formulas/parse-formula';
 
 const EXACT_TOLERANCE = 1e-9;
 

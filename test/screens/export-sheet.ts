@@ -1,4 +1,4 @@
-import { PROGRESS_DELAY_MS } from '../src/components/export/use-export';
+import { PROGRESS_DELAY_MS } from '../../src/components/export/use-export';
 import { pressControl } from './press-control';
 import { advanceTime } from './render-app';
 

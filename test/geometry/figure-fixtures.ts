@@ -1,17 +1,17 @@
 import * as fc from 'fast-check';
 
-import type { Figure, RealPoint } from '../src/geometry/figures/figure';
-import { parseStoredPoint } from '../src/geometry/figures/real-vector';
-import { resolveFigure } from '../src/geometry/figures/resolve-figures';
-import { solveShape } from '../src/geometry/formulas/solve-shape';
-import { DEFAULT_DISPLAY_OPTIONS } from '../src/geometry/model/display-options';
-import type { DisplayOptions } from '../src/geometry/model/display-options';
-import { createShape } from '../src/geometry/model/shape';
-import type { Shape, ShapeTransform, ShapeType, StoredPoint } from '../src/geometry/model/shape';
-import { formatMathAsText } from '../src/geometry/notation/plain-text';
-import type { ResultRow, ValueDisplay } from '../src/geometry/results/result-row';
-import { getResultRows } from '../src/geometry/results/result-rows';
-import { formatRowValueAsText } from '../src/geometry/results/result-text';
+import type { Figure, RealPoint } from '../../src/geometry/figures/figure';
+import { parseStoredPoint } from '../../src/geometry/figures/real-vector';
+import { resolveFigure } from '../../src/geometry/figures/resolve-figures';
+import { solveShape } from '../../src/geometry/formulas/solve-shape';
+import { DEFAULT_DISPLAY_OPTIONS } from '../../src/geometry/model/display-options';
+import type { DisplayOptions } from '../../src/geometry/model/display-options';
+import { createShape } from '../../src/geometry/model/shape';
+import type { Shape, ShapeTransform, ShapeType, StoredPoint } from '../../src/geometry/model/shape';
+import { formatMathAsText } from '../../src/geometry/notation/plain-text';
+import type { ResultRow, ValueDisplay } from '../../src/geometry/results/result-row';
+import { getResultRows } from '../../src/geometry/results/result-rows';
+import { formatRowValueAsText } from '../../src/geometry/results/result-text';
 
 export const FRACTION_OPTIONS: DisplayOptions = {
   ...DEFAULT_DISPLAY_OPTIONS,

@@ -1,9 +1,14 @@
-import type { Real } from '../src/geometry/exact/real';
-import type { Figure } from '../src/geometry/figures/figure';
-import { resolveFigure } from '../src/geometry/figures/resolve-figures';
-import { createShape } from '../src/geometry/model/shape';
-import type { RegionOperation, Shape, ShapeType, StoredValue } from '../src/geometry/model/shape';
-import type { KnownResult, Measurement } from '../src/geometry/results/measurement';
+import type { Real } from '../../src/geometry/exact/real';
+import type { Figure } from '../../src/geometry/figures/figure';
+import { resolveFigure } from '../../src/geometry/figures/resolve-figures';
+import { createShape } from '../../src/geometry/model/shape';
+import type {
+  RegionOperation,
+  Shape,
+  ShapeType,
+  StoredValue,
+} from '../../src/geometry/model/shape';
+import type { KnownResult, Measurement } from '../../src/geometry/results/measurement';
 
 export type Part = readonly [RegionOperation, Shape];
 export type Pose = readonly [

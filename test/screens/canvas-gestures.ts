@@ -1,10 +1,10 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { createGestureController } from 'react-native-gesture-handler/jest-utils';
 
-import { DEFAULT_VIEW } from '../src/geometry/model/drawing';
-import { createViewport, toScreenPoint } from '../src/geometry/scene/viewport';
+import { DEFAULT_VIEW } from '../../src/geometry/model/drawing';
+import { createViewport, toScreenPoint } from '../../src/geometry/scene/viewport';
 import { advanceTime } from './render-app';
-import type { Coordinates } from './test-editor';
+import type { Coordinates } from '../store/test-editor';
 
 const CANVAS_SIZE = { width: 390, height: 640 };
 

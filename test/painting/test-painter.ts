@@ -1,5 +1,5 @@
-import { createScenePainter } from '../src/store/services/skia/scene-painter';
-import type { ScenePainter } from '../src/store/services/skia/scene-painter';
+import { createScenePainter } from '../../src/store/services/skia/scene-painter';
+import type { ScenePainter } from '../../src/store/services/skia/scene-painter';
 import { readFontFiles } from './font-files';
 
 /** The real painter on CanvasKit, with the bundled fonts read from disk. */

@@ -1,7 +1,7 @@
 import { readFileSync } from 'node:fs';
 
-import { mapFonts } from '../src/geometry/scene/text-metrics';
-import type { FontFiles } from '../src/geometry/scene/text-metrics';
+import { mapFonts } from '../../src/geometry/scene/text-metrics';
+import type { FontFiles } from '../../src/geometry/scene/text-metrics';
 
 const FONT_PATHS = {
   sans: 'inter/400Regular/Inter_400Regular.ttf',

@@ -1,9 +1,9 @@
 import { randomUUID } from 'node:crypto';
 
-import type { Drawing } from '../src/geometry/model/drawing';
-import { createLibrary, loadLibrary, type Library } from '../src/store/library/library';
-import { FakeStorage } from './fakes/fake-storage';
-import { FakeThumbnails } from './fakes/fake-thumbnails';
+import type { Drawing } from '../../src/geometry/model/drawing';
+import { createLibrary, loadLibrary, type Library } from '../../src/store/library/library';
+import { FakeStorage } from '../fakes/fake-storage';
+import { FakeThumbnails } from '../fakes/fake-thumbnails';
 import { storeRecords } from './stored-drawings';
 
 export interface LaunchedLibrary {

@@ -1,17 +1,17 @@
 import * as fc from 'fast-check';
 
-import { getQuantity } from '../src/geometry/formulas/compile-system';
-import type { Quantity, ShapeParameters } from '../src/geometry/formulas/shape-parameters';
-import type { SolveInput } from '../src/geometry/formulas/solve-input';
-import type { SolveOutcome } from '../src/geometry/formulas/solve-outcome';
-import { solveShape } from '../src/geometry/formulas/solve-shape';
-import { DEFAULT_DISPLAY_OPTIONS } from '../src/geometry/model/display-options';
-import type { DisplayOptions } from '../src/geometry/model/display-options';
-import { createShape, SHAPE_TYPES } from '../src/geometry/model/shape';
-import type { Shape, ShapeType } from '../src/geometry/model/shape';
-import { formatMathAsText } from '../src/geometry/notation/plain-text';
-import type { KnownResult, Measurement } from '../src/geometry/results/measurement';
-import { getShapeParameters } from '../src/geometry/shapes/definitions';
+import { getQuantity } from '../../src/geometry/formulas/compile-system';
+import type { Quantity, ShapeParameters } from '../../src/geometry/formulas/shape-parameters';
+import type { SolveInput } from '../../src/geometry/formulas/solve-input';
+import type { SolveOutcome } from '../../src/geometry/formulas/solve-outcome';
+import { solveShape } from '../../src/geometry/formulas/solve-shape';
+import { DEFAULT_DISPLAY_OPTIONS } from '../../src/geometry/model/display-options';
+import type { DisplayOptions } from '../../src/geometry/model/display-options';
+import { createShape, SHAPE_TYPES } from '../../src/geometry/model/shape';
+import type { Shape, ShapeType } from '../../src/geometry/model/shape';
+import { formatMathAsText } from '../../src/geometry/notation/plain-text';
+import type { KnownResult, Measurement } from '../../src/geometry/results/measurement';
+import { getShapeParameters } from '../../src/geometry/shapes/definitions';
 
 /** A shape type with givens, or one of its variants. */
 export interface ShapeKind {

@@ -1,17 +1,17 @@
-import type { Point } from '../src/geometry/figures/figure';
-import { DEFAULT_DISPLAY_OPTIONS } from '../src/geometry/model/display-options';
-import { createDrawing } from '../src/geometry/model/drawing';
-import type { Drawing } from '../src/geometry/model/drawing';
-import { buildExportScene } from '../src/geometry/scene/export/export-scene';
+import type { Point } from '../../src/geometry/figures/figure';
+import { DEFAULT_DISPLAY_OPTIONS } from '../../src/geometry/model/display-options';
+import { createDrawing } from '../../src/geometry/model/drawing';
+import type { Drawing } from '../../src/geometry/model/drawing';
+import { buildExportScene } from '../../src/geometry/scene/export/export-scene';
 import type {
   ExportLayout,
   ExportScene,
   ExportSource,
-} from '../src/geometry/scene/export/export-scene';
-import type { SceneContext } from '../src/geometry/scene/scene-context';
-import type { PathNode, SceneNode } from '../src/geometry/scene/scene-node';
-import type { MeasureText } from '../src/geometry/scene/text-metrics';
-import type { Viewport } from '../src/geometry/scene/viewport';
+} from '../../src/geometry/scene/export/export-scene';
+import type { SceneContext } from '../../src/geometry/scene/scene-context';
+import type { PathNode, SceneNode } from '../../src/geometry/scene/scene-node';
+import type { MeasureText } from '../../src/geometry/scene/text-metrics';
+import type { Viewport } from '../../src/geometry/scene/viewport';
 
 /** Inter's average advance, for tests that run without Skia. */
 export const measureTestText: MeasureText = (text, _font, fontSize) =>

@@ -3,19 +3,19 @@ import { renderRouter } from 'expo-router/testing-library';
 import type { ReactElement, ReactNode } from 'react';
 import { Dimensions } from 'react-native';
 
-import { AppProvider } from '../src/components/shell/app-provider';
-import type { Drawing } from '../src/geometry/model/drawing';
-import type { Size } from '../src/geometry/scene/viewport';
-import { AUTOSAVE_DELAY_MS } from '../src/store/library/autosave';
-import type { Preferences } from '../src/store/preferences/preferences';
-import { PREFERENCES_KEY } from '../src/store/preferences/preferences-store';
-import { FakeServices } from './fakes/fake-services';
+import { AppProvider } from '../../src/components/shell/app-provider';
+import type { Drawing } from '../../src/geometry/model/drawing';
+import type { Size } from '../../src/geometry/scene/viewport';
+import { AUTOSAVE_DELAY_MS } from '../../src/store/library/autosave';
+import type { Preferences } from '../../src/store/preferences/preferences';
+import { PREFERENCES_KEY } from '../../src/store/preferences/preferences-store';
+import { FakeServices } from '../fakes/fake-services';
 import {
   createTestDrawing,
   getStoredDrawing,
   storeRecords,
   TEST_DRAWING_ID,
-} from './stored-drawings';
+} from '../store/stored-drawings';
 
 /** The presets' own window, 750 points wide, would select the tablet layout. */
 const PHONE_SIZE: Size = { width: 390, height: 844 };
