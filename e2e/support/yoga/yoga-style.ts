@@ -1,5 +1,13 @@
-import { Align, Edge, FlexDirection, Gutter, Justify } from 'yoga-layout/load';
-import { Overflow, PositionType, Wrap } from 'yoga-layout/load';
+import {
+  Align,
+  Edge,
+  FlexDirection,
+  Gutter,
+  Justify,
+  Overflow,
+  PositionType,
+  Wrap,
+} from 'yoga-layout/load';
 import type { Node } from 'yoga-layout/load';
 
 type Length = number | `${number}%` | undefined;
