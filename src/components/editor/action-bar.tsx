@@ -1,17 +1,19 @@
 import type { LucideIcon } from 'lucide-react-native';
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet, View } from 'react-native';
 
 import { useEditor } from '../canvas/editor-context';
 import { AppText } from '../ui/app-text';
 import { Icon } from '../ui/icon';
-import { SPACING } from '../ui/tokens';
+import { MAX_BAR_FONT_SCALE, SPACING } from '../ui/tokens';
 import { Touchable } from '../ui/touchable';
+import { useFontScale } from '../ui/use-font-scale';
 import { useLayoutWidth } from '../ui/use-layout-width';
 import { FloatingCard } from './floating-card';
 
-/** Below this width, six actions fit only with less padding. */
+/** Six actions lose padding below the first width, and their captions below the second. */
 const MIN_PADDED_WIDTH = 332;
+const MIN_CAPTIONED_WIDTH = 296;
 
 export interface BarAction {
   readonly label: string;
@@ -30,23 +32,35 @@ interface ActionBarProps {
 export function ActionBar({ label, actions }: ActionBarProps): ReactElement {
   const isDragging = useEditor((state) => state.drag !== null);
   const [width, handleLayout] = useLayoutWidth(MIN_PADDED_WIDTH);
-  const isNarrow = width < MIN_PADDED_WIDTH;
+  const scaledWidth = width / useFontScale(MAX_BAR_FONT_SCALE);
+  const isNarrow = scaledWidth < MIN_PADDED_WIDTH;
+  const hasCaptions = scaledWidth >= MIN_CAPTIONED_WIDTH;
   return (
     <View onLayout={handleLayout} style={[styles.area, isDragging && styles.hidden]}>
       <FloatingCard role="toolbar" aria-label={label} style={styles.card}>
-        {actions.map((action) => (
-          <Touchable
-            key={action.label}
-            label={action.label}
-            onPress={action.onPress}
-            style={[styles.action, isNarrow && styles.narrowAction]}
-          >
-            <Icon icon={action.icon} size={20} color={action.isDestructive ? 'danger' : 'text'} />
-            <AppText variant="small" color={action.isDestructive ? 'danger' : 'textMuted'}>
-              {action.label}
-            </AppText>
-          </Touchable>
-        ))}
+        <ScrollView horizontal bounces={false} style={styles.scroll}>
+          {actions.map((action) => (
+            <Touchable
+              key={action.label}
+              label={action.label}
+              accessibilityShowsLargeContentViewer
+              accessibilityLargeContentTitle={action.label}
+              onPress={action.onPress}
+              style={[styles.action, isNarrow && styles.narrowAction]}
+            >
+              <Icon icon={action.icon} size={20} color={action.isDestructive ? 'danger' : 'text'} />
+              {hasCaptions && (
+                <AppText
+                  variant="small"
+                  maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
+                  color={action.isDestructive ? 'danger' : 'textMuted'}
+                >
+                  {action.label}
+                </AppText>
+              )}
+            </Touchable>
+          ))}
+        </ScrollView>
       </FloatingCard>
     </View>
   );
@@ -60,7 +74,8 @@ const styles = StyleSheet.create({
     pointerEvents: 'box-none',
   },
   hidden: { opacity: 0, pointerEvents: 'none' },
-  card: { flexShrink: 1, flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'center' },
+  card: { flexShrink: 1 },
+  scroll: { flexGrow: 0 },
   action: { alignItems: 'center', gap: 2, paddingHorizontal: 6, paddingVertical: 6 },
   narrowAction: { paddingHorizontal: 3 },
 });

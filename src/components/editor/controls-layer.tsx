@@ -3,6 +3,7 @@ import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useEditor } from '../canvas/editor-context';
+import { useLibraryState } from '../shell/app-context';
 import { SaveErrorBanner } from '../shell/save-error-banner';
 import { MAX_CONTENT_WIDTH, SPACING } from '../ui/tokens';
 import { useIsWideLayout } from '../ui/use-is-wide-layout';
@@ -26,6 +27,7 @@ export function ControlsLayer(dockProps: PanelDockProps): ReactElement {
   const isToolOpen = useEditor((state) => state.panel !== 'results');
   const hasSelection = useEditor((state) => state.selectedShapeId !== null);
   const isEmpty = useEditor((state) => state.drawing.shapes.length === 0);
+  const hasFailedSave = useLibraryState(({ failedSaveIds }) => failedSaveIds.length > 0);
 
   const hasPanel = isToolOpen || hasSelection;
   const isIdle = !isToolOpen && !dockProps.isResultsExpanded;
@@ -39,7 +41,7 @@ export function ControlsLayer(dockProps: PanelDockProps): ReactElement {
         <ViewControls />
         <View style={styles.messages}>
           <SaveErrorBanner />
-          {isIdle && !isEmpty && hasRoomForHints && <GestureHint />}
+          {isIdle && !isEmpty && hasRoomForHints && !hasFailedSave && <GestureHint />}
         </View>
         <View testID="visible-area" onLayout={handleVisibleAreaLayout} style={styles.fill}>
           {isIdle && isEmpty && <EmptyCanvasCard />}

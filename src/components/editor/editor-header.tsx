@@ -17,7 +17,7 @@ import { useEditor, useEditorStore } from '../canvas/editor-context';
 import { AppText } from '../ui/app-text';
 import { IconButton } from '../ui/icon-button';
 import { createThemedStyles } from '../ui/theme';
-import { SPACING } from '../ui/tokens';
+import { MAX_BAR_FONT_SCALE, SPACING } from '../ui/tokens';
 import { Touchable } from '../ui/touchable';
 import { DrawingMenu } from './drawing-menu';
 import type { MenuPage } from './drawing-menu';
@@ -53,7 +53,7 @@ export function EditorHeader(): ReactElement {
           onPress={() => setMenuPage('rename')}
           style={styles.title}
         >
-          <AppText variant="heading" numberOfLines={1}>
+          <AppText variant="heading" numberOfLines={1} maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}>
             {title}
           </AppText>
         </Touchable>

@@ -4,6 +4,7 @@ import { useEffect, useEffectEvent, useState } from 'react';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import type { EditorState } from '../../store/editor/editor-state';
 import { useEditorStore } from '../canvas/editor-context';
 import { usePreferences } from '../shell/app-context';
 import { useHint } from '../shell/use-hint';
@@ -11,7 +12,7 @@ import { AppText } from '../ui/app-text';
 import { Icon } from '../ui/icon';
 import { IconButton } from '../ui/icon-button';
 import { useColors } from '../ui/theme';
-import { MIN_TOUCH_SIZE, SPACING } from '../ui/tokens';
+import { MAX_BAR_FONT_SCALE, MIN_TOUCH_SIZE, SPACING } from '../ui/tokens';
 import { findGestureHint } from './gesture-hints';
 import type { GestureHintDefinition } from './gesture-hints';
 import { useCommittedFigure } from './use-committed-figure';
@@ -41,17 +42,25 @@ function HintPill({ hint, onDismiss }: HintPillProps): ReactElement {
     dismiss();
     onDismiss();
   }
-  const dismissIfPerformed = useEffectEvent(() => {
-    if (hint.isPerformed?.(store.getState())) dismissHint();
+  const dismissIfPerformed = useEffectEvent((state: EditorState, previousState: EditorState) => {
+    if (hint.isPerformed(state, previousState)) dismissHint();
   });
-  useEffect(() => store.subscribe(() => dismissIfPerformed()), [store]);
+  useEffect(
+    () => store.subscribe((state, previous) => dismissIfPerformed(state, previous)),
+    [store],
+  );
 
   return (
     <View style={styles.hint}>
       <View style={[styles.background, { backgroundColor: colors.accentMuted }]} />
       <View style={styles.message}>
         <Icon icon={Pointer} color="accent" size={16} />
-        <AppText variant="captionMedium" color="accent" style={styles.text}>
+        <AppText
+          variant="captionMedium"
+          color="accent"
+          maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
+          style={styles.text}
+        >
           {hint.message}
         </AppText>
       </View>

@@ -6,8 +6,8 @@ export interface GestureHintDefinition {
   readonly key: string;
   readonly message: string;
   readonly isRelevant: (selectedFigure: Figure | null) => boolean;
-  /** True while the user performs the gesture, which dismisses its hint. */
-  readonly isPerformed?: (state: EditorState) => boolean;
+  /** True when the user performs the gesture or achieves its effect, which dismisses the hint. */
+  readonly isPerformed: (state: EditorState, previousState: EditorState) => boolean;
 }
 
 /** In order of priority. */
@@ -45,7 +45,7 @@ const GESTURE_HINTS: readonly GestureHintDefinition[] = [
   },
   {
     key: 'selectShape',
-    message: 'Tap a shape to see its measurements',
+    message: 'Tap a shape to see its results',
     isRelevant: (figure) => figure === null,
     isPerformed: ({ selectedShapeId }) => selectedShapeId !== null,
   },
@@ -53,6 +53,8 @@ const GESTURE_HINTS: readonly GestureHintDefinition[] = [
     key: 'pinch',
     message: 'Pinch to zoom, two fingers to pan',
     isRelevant: (figure) => figure === null,
+    isPerformed: ({ drawing }, previousState) =>
+      drawing.view.zoom !== previousState.drawing.view.zoom,
   },
 ];
 

@@ -22,7 +22,7 @@ const TOOL_PANELS: Readonly<Record<Exclude<PanelName, 'results'>, ComponentType>
   combine: CombinePanel,
 };
 
-const SIDE_PANEL_WIDTH = { min: 256, max: 380, windowFraction: 0.4 };
+const SIDE_PANEL_WIDTH = { min: 248, max: 380, windowFraction: 0.4 };
 
 export interface PanelDockProps {
   readonly isToolbarCovered: boolean;
@@ -47,7 +47,8 @@ export function PanelDock({
     width: getSidePanelWidth(windowWidth) + safeArea.right,
     paddingRight: safeArea.right,
   };
-  const bottomStyle = isResultsExpanded ? styles.expandedDock : styles.bottomDock;
+  const resultsStyle = isResultsExpanded ? styles.expandedDock : styles.summaryDock;
+  const bottomStyle = ToolPanel ? styles.toolDock : resultsStyle;
   return (
     <View style={isWide ? [styles.sideDock, sideStyle] : bottomStyle}>
       {ToolPanel ? (
@@ -71,7 +72,8 @@ function getSidePanelWidth(windowWidth: number): number {
 }
 
 const useStyles = createThemedStyles((colors) => ({
-  bottomDock: { maxHeight: '62%' },
+  summaryDock: { maxHeight: '50%' },
+  toolDock: { maxHeight: '62%' },
   expandedDock: { maxHeight: '70%' },
   sideDock: { borderLeftWidth: 1, borderColor: colors.border, backgroundColor: colors.surface },
   bottomInset: { backgroundColor: colors.surface },

@@ -7,6 +7,7 @@ import { formatRowAsText } from '../../geometry/results/result-text';
 import { resolveColor } from '../../geometry/scene/colors';
 import { useDisplayOptions } from '../canvas/editor-context';
 import { ShapeIcon } from '../forms/shape-icon';
+import { formatRowAsSpeech } from '../results/row-speech';
 import { ChoiceRow } from '../ui/choice-row';
 import { useThemeScheme } from '../ui/theme';
 
@@ -23,9 +24,12 @@ interface ShapeRowProps {
 /** A shape in a list. Its colour and first result tell it from shapes with the same title. */
 export function ShapeRow({ figure, refusal = null, ...rowProps }: ShapeRowProps): ReactElement {
   const [summaryRow] = getSummaryRows(figure, useDisplayOptions());
+  const title = getFigureTitle(figure);
+  const spokenResult = summaryRow && formatRowAsSpeech(summaryRow.label, summaryRow.getDisplay());
   return (
     <ChoiceRow
-      label={getFigureTitle(figure)}
+      label={title}
+      spokenLabel={[title, refusal ?? spokenResult].filter(Boolean).join(', ')}
       description={refusal ?? (summaryRow && formatRowAsText(summaryRow))}
       isDisabled={refusal !== null}
       leadingContent={<FigureIcon figure={figure} />}

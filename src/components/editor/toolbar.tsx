@@ -5,7 +5,7 @@ import PenTool from 'lucide-react-native/icons/pen-tool';
 import Plus from 'lucide-react-native/icons/plus';
 import Ruler from 'lucide-react-native/icons/ruler';
 import type { ReactElement } from 'react';
-import { ScrollView, useWindowDimensions, View } from 'react-native';
+import { ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { closePanel, openPanel } from '../../store/editor/selection-actions';
@@ -13,7 +13,7 @@ import { useEditor, useEditorStore } from '../canvas/editor-context';
 import { AppText } from '../ui/app-text';
 import { Icon } from '../ui/icon';
 import { createThemedStyles } from '../ui/theme';
-import { SPACING } from '../ui/tokens';
+import { MAX_BAR_FONT_SCALE, SPACING } from '../ui/tokens';
 import { Touchable } from '../ui/touchable';
 import { useIsWideLayout } from '../ui/use-is-wide-layout';
 import { useOpenSheetRoute } from './use-open-sheet-route';
@@ -25,15 +25,11 @@ const TOOLS = [
   { panel: 'coordinates', label: 'Coordinates', icon: Ruler },
 ] as const;
 
-/** Above this font scale the labels fill their buttons and need a gap. */
-const MAX_FITTING_FONT_SCALE = 1.3;
-
-/** A bar below the canvas, or a rail beside it in a wide layout. It scrolls at large text sizes. */
+/** A bar below the canvas, or a rail beside it in a wide layout. It scrolls if it does not fit. */
 export function Toolbar(): ReactElement {
   const styles = useStyles();
   const store = useEditorStore();
   const isWide = useIsWideLayout();
-  const hasLargeText = useWindowDimensions().fontScale > MAX_FITTING_FONT_SCALE;
   const safeArea = useSafeAreaInsets();
   const openSheetRoute = useOpenSheetRoute();
   const activePanel = useEditor((state) => state.panel);
@@ -53,10 +49,7 @@ export function Toolbar(): ReactElement {
         horizontal={!isWide}
         bounces={false}
         showsVerticalScrollIndicator={false}
-        contentContainerStyle={[
-          isWide ? styles.railContent : styles.barContent,
-          hasLargeText && styles.spacedContent,
-        ]}
+        contentContainerStyle={isWide ? styles.railContent : styles.barContent}
       >
         <ToolButton label="Add shape" icon={Plus} isPrimary onPress={openAddShape} />
         {TOOLS.map(({ panel, label, icon }) => (
@@ -86,11 +79,22 @@ function ToolButton({ label, icon, isPrimary, isActive, onPress }: ToolButtonPro
   const styles = useStyles();
   const iconColor = isActive ? 'accent' : 'text';
   return (
-    <Touchable label={label} aria-expanded={isActive} onPress={onPress} style={styles.button}>
+    <Touchable
+      label={label}
+      accessibilityShowsLargeContentViewer
+      accessibilityLargeContentTitle={label}
+      aria-expanded={isActive}
+      onPress={onPress}
+      style={styles.button}
+    >
       <View style={[styles.pill, isPrimary && styles.primaryPill, isActive && styles.activePill]}>
         <Icon icon={icon} color={isPrimary ? 'onAccent' : iconColor} />
       </View>
-      <AppText variant="small" color={isActive ? 'accent' : 'textMuted'}>
+      <AppText
+        variant="small"
+        maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
+        color={isActive ? 'accent' : 'textMuted'}
+      >
         {label}
       </AppText>
     </Touchable>
@@ -101,7 +105,6 @@ const useStyles = createThemedStyles((colors) => ({
   bar: { borderTopWidth: 1, borderColor: colors.border },
   rail: { flex: 1, borderRightWidth: 1, borderColor: colors.border },
   barContent: { flexGrow: 1, paddingTop: SPACING.xs, paddingHorizontal: SPACING.xs },
-  spacedContent: { columnGap: SPACING.md },
   railContent: { gap: 2, padding: SPACING.xs },
   button: {
     flexGrow: 1,
@@ -110,7 +113,14 @@ const useStyles = createThemedStyles((colors) => ({
     paddingVertical: SPACING.xs,
     paddingHorizontal: 2,
   },
-  pill: { alignItems: 'center', justifyContent: 'center', width: 52, height: 30, borderRadius: 15 },
+  pill: {
+    alignItems: 'center',
+    justifyContent: 'center',
+    width: 52,
+    minHeight: 30,
+    paddingVertical: 2,
+    borderRadius: 18,
+  },
   primaryPill: { backgroundColor: colors.accent },
   activePill: { backgroundColor: colors.accentMuted },
 }));

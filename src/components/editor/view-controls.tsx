@@ -13,14 +13,20 @@ import { Icon } from '../ui/icon';
 import { IconButton } from '../ui/icon-button';
 import { SegmentedControl } from '../ui/segmented-control';
 import { createThemedStyles } from '../ui/theme';
-import { SHADOWS, SPACING } from '../ui/tokens';
+import { MAX_BAR_FONT_SCALE, SHADOWS, SPACING } from '../ui/tokens';
 import { Touchable } from '../ui/touchable';
+import { useFontScale } from '../ui/use-font-scale';
+import { useLayoutWidth } from '../ui/use-layout-width';
 import { FloatingCard } from './floating-card';
 
 const MODE_OPTIONS = [
   { value: 'parameter', label: 'Parameter' },
   { value: 'free', label: 'Free' },
 ] as const;
+
+/** To stay in one row, the controls lose padding below the first width and the zoom below the second. */
+const MIN_PADDED_WIDTH = 320;
+const MIN_ZOOM_WIDTH = 292;
 
 /** The mode toggle, snap, Fit and the zoom percentage, along the top of the canvas. */
 export function ViewControls(): ReactElement {
@@ -29,14 +35,19 @@ export function ViewControls(): ReactElement {
   const mode = useEditor(getActiveMode);
   const hasModes = useEditor((state) => getSelectedShape(state)?.type !== 'region');
   const isEmpty = useEditor((state) => state.drawing.shapes.length === 0);
+  const [width, handleLayout] = useLayoutWidth(MIN_PADDED_WIDTH);
+  const scaledWidth = width / useFontScale(MAX_BAR_FONT_SCALE);
+  const hasRoomForZoom = width >= MIN_ZOOM_WIDTH || !hasModes;
   return (
-    <View style={styles.row}>
+    <View onLayout={handleLayout} style={[styles.row, !hasRoomForZoom && styles.narrowRow]}>
       {hasModes && (
         <SegmentedControl
           label="Mode"
           options={MODE_OPTIONS}
           value={mode}
           onChange={(value) => setMode(store, value)}
+          isDense={scaledWidth < MIN_PADDED_WIDTH}
+          maxFontScale={MAX_BAR_FONT_SCALE}
           style={styles.modeToggle}
         />
       )}
@@ -50,7 +61,7 @@ export function ViewControls(): ReactElement {
           isDisabled={isEmpty}
           onPress={() => fitView(store)}
         />
-        <ZoomButton />
+        {hasRoomForZoom && <ZoomButton />}
       </FloatingCard>
     </View>
   );
@@ -85,7 +96,9 @@ function ZoomButton(): ReactElement {
       onPress={() => resetView(store)}
       style={styles.zoomButton}
     >
-      <AppText variant="captionMedium">{zoomText}</AppText>
+      <AppText variant="captionMedium" maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}>
+        {zoomText}
+      </AppText>
     </Touchable>
   );
 }
@@ -99,9 +112,17 @@ const useStyles = createThemedStyles((colors) => ({
     padding: SPACING.sm,
     pointerEvents: 'box-none',
   },
+  narrowRow: { paddingHorizontal: 2 },
   modeToggle: { boxShadow: SHADOWS.floating },
   card: { flexDirection: 'row', marginLeft: 'auto' },
-  snapIndicator: { alignSelf: 'center', padding: SPACING.sm, borderRadius: 10 },
+  snapIndicator: {
+    alignSelf: 'center',
+    alignItems: 'center',
+    justifyContent: 'center',
+    width: 34,
+    height: 34,
+    borderRadius: 10,
+  },
   activeSnapIndicator: { backgroundColor: colors.accentMuted },
   zoomButton: { alignItems: 'center', minWidth: 46, paddingRight: SPACING.sm },
 }));

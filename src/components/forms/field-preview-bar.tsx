@@ -5,10 +5,8 @@ import { getFieldPreview } from '../../store/forms/field-preview';
 import { useDisplayOptions } from '../canvas/editor-context';
 import { WrappingMathView } from '../math/wrapping-math-view';
 import { AppText } from '../ui/app-text';
-import { MIN_TOUCH_SIZE, SPACING } from '../ui/tokens';
+import { MAX_BAR_FONT_SCALE, MIN_TOUCH_SIZE, SPACING } from '../ui/tokens';
 import type { MathFieldState } from './math-field';
-
-const MAX_BAR_FONT_SCALE = 1.4;
 
 /** The line above the keys that typesets the focused field as it was read. */
 export function FieldPreviewBar({ field }: { readonly field: MathFieldState }): ReactElement {

@@ -3,12 +3,8 @@ import CircleCheck from 'lucide-react-native/icons/circle-check';
 import Info from 'lucide-react-native/icons/info';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
 
-import { AppText } from '../ui/app-text';
-import { Icon } from '../ui/icon';
-import { SPACING } from '../ui/tokens';
-import { useAnnouncement } from '../ui/use-announcement';
+import { StatusLine } from '../ui/status-line';
 
 const TONES = {
   prompt: { icon: Info, color: 'textMuted' },
@@ -24,19 +20,5 @@ export interface FormStatusProps {
 
 /** The line under a form's preview that says what the typed values amount to. */
 export function FormStatus({ tone, text }: FormStatusProps): ReactElement {
-  const { icon, color } = TONES[tone];
-  useAnnouncement(text);
-  return (
-    <View style={styles.status}>
-      <Icon icon={icon} color={color} size={18} />
-      <AppText variant="captionMedium" color={color} style={styles.text}>
-        {text}
-      </AppText>
-    </View>
-  );
+  return <StatusLine {...TONES[tone]} text={text} />;
 }
-
-const styles = StyleSheet.create({
-  status: { flexDirection: 'row', gap: SPACING.sm },
-  text: { flex: 1 },
-});

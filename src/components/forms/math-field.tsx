@@ -2,6 +2,7 @@ import { createContext, use, useEffect, useRef } from 'react';
 import type { ComponentRef, ReactElement } from 'react';
 import { Pressable, TextInput, View } from 'react-native';
 
+import { formatTextAsSpeech } from '../../geometry/notation/speech';
 import { formatImpliedValue } from '../../store/forms/field-preview';
 import type { FieldContent } from '../../store/forms/field-preview';
 import { clampSelection } from '../../store/forms/text-editing';
@@ -95,7 +96,7 @@ export function MathField({ field, isInvalid, shortLabel }: MathFieldProps): Rea
         <TextInput
           ref={inputRef}
           aria-label={label}
-          accessibilityHint={impliedText && `Works out as ${impliedText}`}
+          accessibilityHint={impliedText && `Works out as ${formatTextAsSpeech(impliedText)}`}
           value={isFocused ? text : widenMixedNumberSpaces(text)}
           selection={requestedSelection ? clampSelection(text, requestedSelection) : undefined}
           // iOS ignores focus() until the sheet is presented.

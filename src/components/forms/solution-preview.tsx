@@ -4,6 +4,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import type { Figure } from '../../geometry/figures/figure';
+import { formatTextAsSpeech } from '../../geometry/notation/speech';
 import type { ParameterEvaluation } from '../../store/forms/parameter-form';
 import { FigurePreview } from '../scene/figure-preview';
 import { AppText } from '../ui/app-text';
@@ -58,7 +59,7 @@ export function SolutionPreview({
           <Touchable
             key={index}
             role="radio"
-            label={`Solution ${index + 1}, ${caption}`}
+            label={`Solution ${index + 1}, ${formatTextAsSpeech(caption)}`}
             aria-checked={isChosen}
             onPress={() => onChoose(index)}
             style={styles.solution}

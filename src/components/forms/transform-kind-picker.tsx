@@ -12,7 +12,7 @@ import { AppText } from '../ui/app-text';
 import { Icon } from '../ui/icon';
 import type { Option } from '../ui/segmented-control';
 import { createThemedStyles } from '../ui/theme';
-import { RADII, SPACING } from '../ui/tokens';
+import { MAX_BAR_FONT_SCALE, RADII, SPACING } from '../ui/tokens';
 import { Touchable } from '../ui/touchable';
 
 type TransformKind = TypedTransform['kind'];
@@ -47,7 +47,7 @@ export function TransformKindPicker({ value, onChange }: TransformKindPickerProp
             style={[styles.option, isSelected && styles.selected]}
           >
             <Icon icon={option.icon} color={color} size={20} />
-            <AppText variant="small" color={color}>
+            <AppText variant="small" maxFontSizeMultiplier={MAX_BAR_FONT_SCALE} color={color}>
               {option.label}
             </AppText>
           </Touchable>

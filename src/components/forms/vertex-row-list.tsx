@@ -1,7 +1,7 @@
 import CircleMinus from 'lucide-react-native/icons/circle-minus';
 import { useEffect, useRef, useState } from 'react';
 import type { ReactElement } from 'react';
-import { FlatList, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { FlatList, StyleSheet, View } from 'react-native';
 
 import type { FormError } from '../../store/forms/field-value';
 import { AXES, formatFieldName, getRowName, parseFieldName } from '../../store/forms/vertex-rows';
@@ -9,7 +9,8 @@ import type { CoordinateField, VertexRow } from '../../store/forms/vertex-rows';
 import { AppText } from '../ui/app-text';
 import { FONT_FAMILIES } from '../ui/fonts';
 import { IconButton } from '../ui/icon-button';
-import { MAX_FONT_SCALE, SPACING } from '../ui/tokens';
+import { SPACING } from '../ui/tokens';
+import { useFontScale } from '../ui/use-font-scale';
 import { MathField, useMathForm } from './math-field';
 import type { MathFieldState } from './math-field';
 
@@ -53,7 +54,7 @@ export function VertexRowList({
   const scrollOffset = useRef(0);
   const [viewportHeight, setViewportHeight] = useState(0);
   const { focus } = useMathForm();
-  const fontScale = Math.min(useWindowDimensions().fontScale, MAX_FONT_SCALE);
+  const fontScale = useFontScale();
   const rowHeight = Math.ceil(LINE_HEIGHT * Math.max(1, fontScale)) + ROW_PADDING;
   const focusedTop = headerHeight + parseFieldName(focus.name).index * rowHeight;
   const invalidNames = new Set(errors.flatMap((error) => error.fieldNames));

@@ -1,5 +1,5 @@
 import { router } from 'expo-router';
-import Ellipsis from 'lucide-react-native/icons/ellipsis';
+import EllipsisVertical from 'lucide-react-native/icons/ellipsis-vertical';
 import { memo, type ReactElement } from 'react';
 import { Keyboard, StyleSheet, View } from 'react-native';
 
@@ -51,7 +51,7 @@ export const DrawingCard = memo(function DrawingCard({
         </View>
       </Touchable>
       <IconButton
-        icon={Ellipsis}
+        icon={EllipsisVertical}
         iconSize={18}
         color="textMuted"
         label={`Actions for ${entry.title}`}
@@ -65,5 +65,5 @@ export const DrawingCard = memo(function DrawingCard({
 const styles = StyleSheet.create({
   card: { alignSelf: 'flex-start' },
   caption: { paddingTop: SPACING.sm, paddingLeft: 2, paddingRight: MIN_TOUCH_SIZE - SPACING.lg },
-  menuButton: { position: 'absolute', right: -SPACING.sm, bottom: -2 },
+  menuButton: { position: 'absolute', right: -SPACING.md, bottom: -2 },
 });

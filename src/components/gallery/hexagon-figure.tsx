@@ -10,6 +10,8 @@ import { useColors } from '../ui/theme';
 const MAX_SIZE = 224;
 /** The share of the window's height that the figure may take. */
 const MAX_HEIGHT_RATIO = 0.28;
+/** In a window too short for this size, the message and its buttons take the room. */
+const MIN_SIZE = 116;
 const RADIUS = 100;
 const APOTHEM = (RADIUS * Math.sqrt(3)) / 2;
 const VERTICES = [0, 60, 120, 180, 240, 300].map((degrees) =>
@@ -17,9 +19,11 @@ const VERTICES = [0, 60, 120, 180, 240, 300].map((degrees) =>
 );
 
 /** The app's emblem: a regular hexagon with its apothem. */
-export function HexagonFigure(): ReactElement {
+export function HexagonFigure(): ReactElement | null {
   const { accent, overlay, surface } = useColors();
-  const size = Math.min(MAX_SIZE, useWindowDimensions().height * MAX_HEIGHT_RATIO);
+  const { height, fontScale } = useWindowDimensions();
+  const size = Math.min(MAX_SIZE, (height / fontScale) * MAX_HEIGHT_RATIO);
+  if (size < MIN_SIZE) return null;
   return (
     <Svg aria-hidden width={size} height={size} viewBox="-112 -112 224 224">
       <Circle r={RADIUS} fill="none" stroke={overlay} strokeWidth={1.25} strokeDasharray="5 5" />

@@ -1,6 +1,6 @@
 import { useMemo } from 'react';
 import type { ReactElement } from 'react';
-import { useWindowDimensions, View } from 'react-native';
+import { View } from 'react-native';
 import Svg, { G, Polyline, Text } from 'react-native-svg';
 
 import { layoutMathLines } from '../../geometry/notation/line-breaking';
@@ -12,7 +12,7 @@ import { usePainter } from '../shell/app-context';
 import { FONT_FAMILIES } from '../ui/fonts';
 import { useColors } from '../ui/theme';
 import type { ColorName } from '../ui/theme';
-import { MAX_FONT_SCALE } from '../ui/tokens';
+import { useFontScale } from '../ui/use-font-scale';
 
 /** Room for italic overhang and antialiasing, which the advance widths exclude. */
 const PADDING = 2;
@@ -47,7 +47,7 @@ export function MathView({
 }: MathViewProps): ReactElement {
   const colors = useColors();
   const { measureText } = usePainter();
-  const scaledFontSize = fontSize * Math.min(useWindowDimensions().fontScale, MAX_FONT_SCALE);
+  const scaledFontSize = fontSize * useFontScale();
   const lineWidth = (maxWidth * fontSize) / minFontSize - 2 * PADDING;
   const box = useMemo(
     () =>

@@ -4,6 +4,7 @@ import type { ReactElement } from 'react';
 
 import { getPickablePoints } from '../../geometry/coordinates/pickable-points';
 import { formatMathAsText } from '../../geometry/notation/plain-text';
+import { formatMathAsSpeech } from '../../geometry/notation/speech';
 import { formatPoint } from '../../geometry/results/value-format';
 import { setCoordinatePick } from '../../store/editor/coordinate-actions';
 import { getFigures } from '../../store/editor/selectors';
@@ -44,17 +45,21 @@ export function PointListSheet({
           onPress={onOpenKeypad}
         />
       }
-      renderRow={(point) => (
-        <ChoiceRow
-          label={`${point.name} ${formatMathAsText(formatPoint(point.position, options))}`}
-          description={point.description}
-          isSelected={point.id === selectedPointId}
-          onPress={() => {
-            onClose();
-            setCoordinatePick(store, { kind: 'shape', pointId: point.id });
-          }}
-        />
-      )}
+      renderRow={(point) => {
+        const coordinates = formatPoint(point.position, options);
+        return (
+          <ChoiceRow
+            label={`${point.name} ${formatMathAsText(coordinates)}`}
+            spokenLabel={`${point.name} ${formatMathAsSpeech(coordinates)}, ${point.description}`}
+            description={point.description}
+            isSelected={point.id === selectedPointId}
+            onPress={() => {
+              onClose();
+              setCoordinatePick(store, { kind: 'shape', pointId: point.id });
+            }}
+          />
+        );
+      }}
       emptyMessage="An example figure has no fixed points. Give it more measurements, or type the coordinates."
       onClose={onClose}
     />

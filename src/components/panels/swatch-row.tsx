@@ -68,6 +68,7 @@ export function SwatchRow({ colorKey, onOpenCustomColor }: SwatchRowProps): Reac
             <ColorWheel centerColor={isCustom ? ringColor : 'none'} />
           </SwatchButton>
         )}
+        {isWrapped && !onOpenCustomColor && <View style={styles.emptyCell} />}
       </View>
     </View>
   );
@@ -134,5 +135,6 @@ const styles = StyleSheet.create({
     borderWidth: 2,
     borderRadius: MIN_TOUCH_SIZE / 2,
   },
+  emptyCell: { width: MIN_TOUCH_SIZE },
   swatch: { width: SWATCH_SIZE, height: SWATCH_SIZE, borderRadius: SWATCH_SIZE / 2 },
 });

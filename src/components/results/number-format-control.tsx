@@ -10,19 +10,21 @@ const OPTIONS: readonly Option<NumberFormat>[] = [
   { value: 'fraction', label: 'Fraction' },
 ];
 
-export function NumberFormatControl({
-  isStretched,
-}: {
+interface NumberFormatControlProps {
   readonly isStretched?: boolean;
-}): ReactElement {
+  readonly isDense?: boolean;
+  readonly maxFontScale?: number;
+}
+
+export function NumberFormatControl(layoutProps: NumberFormatControlProps): ReactElement {
   const updatePreferences = useUpdatePreferences();
   return (
     <SegmentedControl
       label="Show results as"
-      isStretched={isStretched}
       options={OPTIONS}
       value={usePreferences((preferences) => preferences.numberFormat)}
       onChange={(numberFormat) => updatePreferences({ numberFormat })}
+      {...layoutProps}
     />
   );
 }

@@ -1,7 +1,7 @@
 import Pencil from 'lucide-react-native/icons/pencil';
 import { useCallback, useEffect } from 'react';
 import type { ReactElement } from 'react';
-import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { ScrollView, StyleSheet, View } from 'react-native';
 
 import { getFigureTitle } from '../../geometry/figures/figure-title';
 import type { EditorState } from '../../store/editor/editor-state';
@@ -11,9 +11,11 @@ import { useEditor, useEditorStore } from '../canvas/editor-context';
 import { AppText } from '../ui/app-text';
 import { Icon } from '../ui/icon';
 import { Panel } from '../ui/panel';
-import { SPACING } from '../ui/tokens';
+import { MAX_BAR_FONT_SCALE, SPACING } from '../ui/tokens';
 import { Touchable } from '../ui/touchable';
+import { useFontScale } from '../ui/use-font-scale';
 import { useIsWideLayout } from '../ui/use-is-wide-layout';
+import { useLayoutWidth } from '../ui/use-layout-width';
 import { NumberFormatControl } from './number-format-control';
 import { ResultsList } from './results-list';
 import { ResultsSummary } from './results-summary';
@@ -22,8 +24,10 @@ import { ResultsToolbar } from './results-toolbar';
 /** A longer title uses a smaller font, so that its lines fit beside the format control. */
 const MAX_LARGE_TITLE_LENGTH = 14;
 
-/** Above this scale the title has a row of its own, and more lines would crowd out the results. */
-const MAX_WRAPPING_FONT_SCALE = 1.3;
+/** A narrower header has a smaller title and a denser format control. */
+const MIN_REGULAR_WIDTH = 360;
+/** Fits the longest word of a title. With less room, the format control moves below the title. */
+const MIN_TITLE_WIDTH = 124;
 
 interface ResultsPanelProps {
   /** Ignored in the wide layout, where the panel is always expanded. */
@@ -77,17 +81,24 @@ export function ResultsPanel({
 
 function ResultsHeader({ onRename }: Pick<ResultsPanelProps, 'onRename'>): ReactElement {
   const title = useEditor(getSelectionTitle);
-  const { fontScale } = useWindowDimensions();
+  const [width, handleLayout] = useLayoutWidth(MIN_REGULAR_WIDTH);
+  const fontScale = useFontScale(MAX_BAR_FONT_SCALE);
+  const isNarrow = width / fontScale < MIN_REGULAR_WIDTH;
   return (
-    <View style={styles.header}>
+    <View onLayout={handleLayout} style={styles.header}>
       <Touchable
         label={`Rename ${title}`}
         onPress={onRename}
-        style={[styles.titleButton, fontScale > MAX_WRAPPING_FONT_SCALE && styles.ownRow]}
+        style={[
+          styles.titleButton,
+          isNarrow && styles.narrowTitleButton,
+          { minWidth: MIN_TITLE_WIDTH * fontScale },
+        ]}
       >
         <AppText
-          variant={title.length > MAX_LARGE_TITLE_LENGTH ? 'bodyStrong' : 'heading'}
-          numberOfLines={fontScale > MAX_WRAPPING_FONT_SCALE ? 1 : 3}
+          variant={isNarrow || title.length > MAX_LARGE_TITLE_LENGTH ? 'bodyStrong' : 'heading'}
+          numberOfLines={3}
+          maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
           style={styles.title}
         >
           {title}
@@ -96,7 +107,7 @@ function ResultsHeader({ onRename }: Pick<ResultsPanelProps, 'onRename'>): React
           <Icon icon={Pencil} color="textMuted" size={16} />
         </View>
       </Touchable>
-      <NumberFormatControl />
+      <NumberFormatControl isDense={isNarrow} maxFontScale={MAX_BAR_FONT_SCALE} />
     </View>
   );
 }
@@ -120,13 +131,12 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     flexGrow: 1,
     flexShrink: 1,
-    flexBasis: 92,
+    flexBasis: 0,
     alignItems: 'center',
     justifyContent: 'flex-start',
     gap: SPACING.sm,
   },
-  // Yoga ignores the flex basis of a row's only flexible child.
-  ownRow: { minWidth: '100%' },
+  narrowTitleButton: { gap: SPACING.xs },
   title: { flexShrink: 1 },
   summary: { flexGrow: 0, flexShrink: 1 },
 });

@@ -1,5 +1,5 @@
 import ChevronUp from 'lucide-react-native/icons/chevron-up';
-import { memo } from 'react';
+import { Fragment, memo } from 'react';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
@@ -7,17 +7,28 @@ import type { ResultRow } from '../../geometry/results/result-row';
 import { getSummaryRows } from '../../geometry/results/result-rows';
 import { useDisplayOptions, useSelectedFigure } from '../canvas/editor-context';
 import { MathView } from '../math/math-view';
+import { usePainter } from '../shell/app-context';
 import { AppText } from '../ui/app-text';
 import { Icon } from '../ui/icon';
 import { createThemedStyles } from '../ui/theme';
-import { MIN_TOUCH_SIZE, SPACING } from '../ui/tokens';
+import { MAX_BAR_FONT_SCALE, MIN_TOUCH_SIZE, SPACING } from '../ui/tokens';
 import { Touchable } from '../ui/touchable';
+import { useFontScale } from '../ui/use-font-scale';
 import { useLayoutWidth } from '../ui/use-layout-width';
 import { ResultReason } from './result-reason';
 import { formatRowAsSpeech } from './row-speech';
+import {
+  DETAIL_FONT_SIZE,
+  measureCell,
+  MIN_VALUE_FONT_SIZE,
+  splitWidth,
+  VALUE_FONT_SIZE,
+} from './summary-layout';
 
 const MIN_CELLS_WIDTH = 228;
 const CELL_GAP = SPACING.md;
+/** Two cells share a line down to this width at the default font scale. */
+const MIN_SIDE_BY_SIDE_WIDTH = 180;
 /** Fits a label, a value and its other form, so that the panel keeps its height during a drag. */
 const MIN_CELL_HEIGHT = 76;
 
@@ -33,12 +44,23 @@ export function ResultsSummary({ onExpand }: ResultsSummaryProps): ReactElement 
   const options = useDisplayOptions();
   const [width, handleLayout] = useLayoutWidth(MIN_CELLS_WIDTH);
   const rows = figure ? getSummaryRows(figure, options) : [];
-  const cellWidth = rows.length > 1 ? (width - CELL_GAP) / 2 : width;
+  const { measureText } = usePainter();
+  const fontScale = useFontScale();
+  const [firstWidth = 0, secondWidth] = rows.map(
+    (row) => measureCell(row, measureText) * fontScale,
+  );
+  const isSideBySide = secondWidth !== undefined && width / fontScale >= MIN_SIDE_BY_SIDE_WIDTH;
+  const cellWidths = isSideBySide
+    ? splitWidth(width - 2 * CELL_GAP - 1, firstWidth, secondWidth)
+    : [];
   return (
     <View style={styles.summary}>
-      <View onLayout={handleLayout} style={styles.cells}>
-        {rows.map((row) => (
-          <SummaryCell key={row.key} row={row} width={cellWidth} onPress={onExpand} />
+      <View onLayout={handleLayout} style={[styles.cells, isSideBySide && styles.sideBySide]}>
+        {rows.map((row, index) => (
+          <Fragment key={row.key}>
+            {isSideBySide && index > 0 && <View style={styles.divider} />}
+            <SummaryCell row={row} width={cellWidths[index] ?? width} onPress={onExpand} />
+          </Fragment>
         ))}
       </View>
       <ExpandButton resultKey={rows[0]?.key ?? ''} onPress={onExpand} />
@@ -66,7 +88,7 @@ const ExpandButton = memo(function ExpandButton({
       <View style={styles.expandIcon}>
         <Icon icon={ChevronUp} color="accent" size={20} />
       </View>
-      <AppText variant="small" color="accent">
+      <AppText variant="small" color="accent" maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}>
         Steps
       </AppText>
     </Touchable>
@@ -86,13 +108,18 @@ const SummaryCell = memo(function SummaryCell({
 }: SummaryCellProps): ReactElement {
   const styles = useStyles();
   const display = row.getDisplay();
-  const detailProps = { fontSize: 13, font: 'sans', color: 'textMuted', maxWidth: width } as const;
+  const detailProps = {
+    fontSize: DETAIL_FONT_SIZE,
+    font: 'sans',
+    color: 'textMuted',
+    maxWidth: width,
+  } as const;
   return (
     <Touchable
       label={formatRowAsSpeech(row.label, display)}
       accessibilityHint="Shows the steps"
       onPress={() => onPress(row.key)}
-      style={styles.cell}
+      style={[styles.cell, { width }]}
     >
       <AppText variant="caption" color="textMuted">
         {row.label}
@@ -104,8 +131,8 @@ const SummaryCell = memo(function SummaryCell({
           <MathView
             node={display.primary}
             unitText={display.unitText}
-            fontSize={26}
-            minFontSize={16}
+            fontSize={VALUE_FONT_SIZE}
+            minFontSize={MIN_VALUE_FONT_SIZE}
             maxWidth={width}
           />
           {display.secondary && <MathView node={display.secondary} {...detailProps} />}
@@ -126,9 +153,16 @@ const useStyles = createThemedStyles((colors) => ({
     paddingRight: SPACING.lg,
     paddingBottom: SPACING.sm,
   },
-  cells: { flex: 1, flexDirection: 'row', gap: CELL_GAP, minHeight: MIN_CELL_HEIGHT },
-  cell: { flex: 1, justifyContent: 'flex-start', gap: 2 },
-  expandButton: { alignItems: 'center', gap: 2 },
+  cells: { flex: 1, gap: CELL_GAP, minHeight: MIN_CELL_HEIGHT },
+  sideBySide: { flexDirection: 'row' },
+  divider: { width: 1, marginVertical: SPACING.xs, backgroundColor: colors.border },
+  cell: { flexShrink: 1, justifyContent: 'flex-start', gap: 2 },
+  expandButton: {
+    alignSelf: 'flex-start',
+    minHeight: MIN_CELL_HEIGHT,
+    alignItems: 'center',
+    gap: 2,
+  },
   expandIcon: {
     alignItems: 'center',
     justifyContent: 'center',

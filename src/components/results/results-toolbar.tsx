@@ -16,7 +16,7 @@ import { AppText } from '../ui/app-text';
 import { IconButton } from '../ui/icon-button';
 import { Stepper } from '../ui/stepper';
 import { createThemedStyles } from '../ui/theme';
-import { SPACING } from '../ui/tokens';
+import { MAX_BAR_FONT_SCALE, SPACING } from '../ui/tokens';
 
 interface ResultsToolbarProps {
   /** Absent where the panel cannot collapse. */
@@ -36,7 +36,7 @@ export function ResultsToolbar({ onCollapse }: ResultsToolbarProps): ReactElemen
           aria-hidden
           variant="caption"
           color="textMuted"
-          maxFontSizeMultiplier={1.3}
+          maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
           style={styles.label}
         >
           Decimal places

@@ -52,7 +52,7 @@ const useStyles = createThemedStyles((colors) => ({
     gap: SPACING.xl,
     paddingHorizontal: SPACING.xxl,
     paddingTop: SPACING.sm,
-    paddingBottom: 2 * SPACING.xxl,
+    paddingBottom: SPACING.xxl + SPACING.lg,
   },
   column: { width: '100%', maxWidth: MAX_COLUMN_WIDTH, gap: SPACING.sm },
   text: { textAlign: 'center' },

@@ -29,8 +29,13 @@ const variants = StyleSheet.create({
   small: { fontFamily: FONT_FAMILIES.sansMedium, fontSize: 11, lineHeight: 14 },
 });
 
+type Variant = keyof typeof variants;
+
+/** Text that is already large grows less, as it does in both systems' own type scales. */
+const MAX_VARIANT_SCALES: Partial<Record<Variant, number>> = { display: 1.35, title: 1.7 };
+
 interface AppTextProps extends TextProps {
-  readonly variant?: keyof typeof variants;
+  readonly variant?: Variant;
   readonly color?: ColorName;
 }
 
@@ -43,7 +48,7 @@ export function AppText({
   const colors = useColors();
   return (
     <Text
-      maxFontSizeMultiplier={MAX_FONT_SCALE}
+      maxFontSizeMultiplier={MAX_VARIANT_SCALES[variant] ?? MAX_FONT_SCALE}
       style={[variants[variant], { color: colors[color] }, style]}
       {...textProps}
     />

@@ -14,6 +14,10 @@ import { useColors } from './theme';
 import { MIN_TOUCH_SIZE, RADII, SPACING } from './tokens';
 import { Touchable } from './touchable';
 import { useAnnouncement } from './use-announcement';
+import { useFontScale } from './use-font-scale';
+
+/** With less room than this for the message, the action moves below it. */
+const MIN_MESSAGE_WIDTH = 100;
 
 const TONES = {
   info: { foreground: 'accent', background: 'accentMuted', icon: Info },
@@ -43,16 +47,23 @@ export function Banner({
   return (
     <View style={[styles.banner, { backgroundColor: useColors()[background] }, style]}>
       <Icon icon={icon ?? defaultIcon} color={foreground} size={18} />
-      <AppText role="alert" variant="captionMedium" color={foreground} style={styles.message}>
-        {message}
-      </AppText>
-      {action && (
-        <Touchable label={action.label} onPress={action.onPress} style={styles.action}>
-          <AppText variant="bodyStrong" color={foreground}>
-            {action.label}
-          </AppText>
-        </Touchable>
-      )}
+      <View style={styles.content}>
+        <AppText
+          role="alert"
+          variant="captionMedium"
+          color={foreground}
+          style={[styles.message, { minWidth: MIN_MESSAGE_WIDTH * useFontScale() }]}
+        >
+          {message}
+        </AppText>
+        {action && (
+          <Touchable label={action.label} onPress={action.onPress} style={styles.action}>
+            <AppText variant="bodyStrong" color={foreground}>
+              {action.label}
+            </AppText>
+          </Touchable>
+        )}
+      </View>
       {onDismiss && (
         <IconButton icon={X} iconSize={18} color={foreground} label="Dismiss" onPress={onDismiss} />
       )}
@@ -67,6 +78,13 @@ const styles = StyleSheet.create({
     minHeight: MIN_TOUCH_SIZE,
     paddingLeft: SPACING.md,
     borderRadius: RADII.field,
+  },
+  content: {
+    flex: 1,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'flex-end',
   },
   message: { flex: 1, padding: SPACING.sm },
   action: { paddingHorizontal: SPACING.md },

@@ -11,6 +11,8 @@ interface ChoiceRowProps {
   readonly label: string;
   /** A second line, which is also part of the accessible name. */
   readonly description?: string;
+  /** The accessible name, where the two lines contain notation that must be spoken as words. */
+  readonly spokenLabel?: string;
   readonly leadingContent?: ReactNode;
   readonly isSelected: boolean;
   readonly isDisabled?: boolean;
@@ -21,6 +23,7 @@ interface ChoiceRowProps {
 export function ChoiceRow({
   label,
   description,
+  spokenLabel = description ? `${label}, ${description}` : label,
   leadingContent,
   isSelected,
   isDisabled = false,
@@ -30,7 +33,7 @@ export function ChoiceRow({
   return (
     <Touchable
       role="radio"
-      label={description ? `${label}, ${description}` : label}
+      label={spokenLabel}
       aria-checked={isSelected}
       disabled={isDisabled}
       onPress={onPress}

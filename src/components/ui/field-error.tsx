@@ -1,25 +1,14 @@
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 
-import { AppText } from './app-text';
-import { Icon } from './icon';
+import { StatusLine } from './status-line';
 import { SPACING } from './tokens';
-import { useAnnouncement } from './use-announcement';
 
 export function FieldError({ message }: { readonly message: string }): ReactElement {
-  useAnnouncement(message);
   return (
-    <View style={styles.row}>
-      <Icon icon={CircleAlert} color="danger" size={18} />
-      <AppText role="alert" variant="captionMedium" color="danger" style={styles.message}>
-        {message}
-      </AppText>
-    </View>
+    <StatusLine role="alert" icon={CircleAlert} color="danger" text={message} style={styles.line} />
   );
 }
 
-const styles = StyleSheet.create({
-  row: { flexDirection: 'row', gap: SPACING.sm, marginTop: SPACING.sm },
-  message: { flex: 1 },
-});
+const styles = StyleSheet.create({ line: { marginTop: SPACING.sm } });

@@ -3,6 +3,8 @@ import type { ReactElement } from 'react';
 
 import { useColors } from './theme';
 import type { ColorName } from './theme';
+import { MAX_BAR_FONT_SCALE } from './tokens';
+import { useFontScale } from './use-font-scale';
 
 interface IconProps {
   /** A default import such as `lucide-react-native/icons/plus`. */
@@ -12,5 +14,6 @@ interface IconProps {
 }
 
 export function Icon({ icon: Glyph, color = 'text', size = 22 }: IconProps): ReactElement {
-  return <Glyph aria-hidden color={useColors()[color]} size={size} strokeWidth={1.8} />;
+  const scaledSize = size * Math.max(1, useFontScale(MAX_BAR_FONT_SCALE));
+  return <Glyph aria-hidden color={useColors()[color]} size={scaledSize} strokeWidth={1.8} />;
 }

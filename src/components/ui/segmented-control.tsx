@@ -4,7 +4,7 @@ import type { StyleProp, ViewStyle } from 'react-native';
 
 import { AppText } from './app-text';
 import { createThemedStyles } from './theme';
-import { RADII, SHADOWS, SPACING } from './tokens';
+import { MAX_FONT_SCALE, RADII, SHADOWS, SPACING } from './tokens';
 import { Touchable } from './touchable';
 
 export interface Option<T> {
@@ -20,8 +20,9 @@ interface SegmentedControlProps<T> {
   readonly onChange: (value: T) => void;
   /** For a control in a column. In a row, Yoga would widen it to the whole row. */
   readonly isStretched?: boolean;
-  /** Less padding, for a stretched control with long labels. */
+  /** Less padding, for a narrow space. */
   readonly isDense?: boolean;
+  readonly maxFontScale?: number;
   readonly style?: StyleProp<ViewStyle>;
 }
 
@@ -33,6 +34,7 @@ export function SegmentedControl<T>({
   onChange,
   isStretched = false,
   isDense = false,
+  maxFontScale = MAX_FONT_SCALE,
   style,
 }: SegmentedControlProps<T>): ReactElement {
   const styles = useStyles();
@@ -57,6 +59,7 @@ export function SegmentedControl<T>({
             <AppText
               variant="captionMedium"
               color={isSelected ? 'text' : 'textMuted'}
+              maxFontSizeMultiplier={maxFontScale}
               style={styles.label}
             >
               {option.label}
@@ -82,7 +85,7 @@ const useStyles = createThemedStyles((colors) => ({
     paddingVertical: SPACING.xs,
   },
   stretchedSegment: { flexGrow: 1 },
-  denseSegment: { paddingHorizontal: SPACING.sm },
+  denseSegment: { paddingHorizontal: SPACING.sm + 1 },
   indicator: {
     position: 'absolute',
     inset: SPACING.xs,

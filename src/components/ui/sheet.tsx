@@ -1,3 +1,4 @@
+import { useState } from 'react';
 import type { ReactElement, ReactNode } from 'react';
 import { ScrollView, View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
@@ -68,18 +69,27 @@ export function Sheet({
   children,
 }: SheetProps & { readonly footer?: ReactNode }): ReactElement {
   const styles = useStyles();
-  const { bottom } = useSafeAreaInsets();
+  const bottomInset = { paddingBottom: Math.max(useSafeAreaInsets().bottom, SPACING.lg) };
+  const [contentHeight, setContentHeight] = useState(0);
+  const [scrollHeight, setScrollHeight] = useState(Infinity);
+  const isScrollable = contentHeight > scrollHeight + 1;
   return (
     <SheetFrame title={title} onClose={onClose}>
       <ScrollView
         alwaysBounceVertical={false}
         keyboardShouldPersistTaps="handled"
+        onLayout={(event) => setScrollHeight(event.nativeEvent.layout.height)}
+        onContentSizeChange={(_width, height) => setContentHeight(height)}
         style={styles.scroll}
-        contentContainerStyle={styles.content}
+        contentContainerStyle={[styles.content, !footer && bottomInset]}
       >
         {children}
       </ScrollView>
-      <View style={[styles.footer, { paddingBottom: Math.max(bottom, SPACING.lg) }]}>{footer}</View>
+      {footer ? (
+        <View style={[styles.footer, bottomInset, isScrollable && styles.ruledFooter]}>
+          {footer}
+        </View>
+      ) : null}
     </SheetFrame>
   );
 }
@@ -97,5 +107,11 @@ const useStyles = createThemedStyles((colors) => ({
   fullSize: { flex: 1, maxWidth: MAX_FULL_WIDTH, maxHeight: MAX_FULL_HEIGHT },
   scroll: { flexGrow: 0 },
   content: { gap: SPACING.lg, paddingHorizontal: SPACING.screen, paddingBottom: SPACING.sm },
-  footer: { paddingHorizontal: SPACING.screen, paddingTop: SPACING.sm },
+  footer: {
+    paddingHorizontal: SPACING.screen,
+    paddingTop: SPACING.md,
+    borderTopWidth: 1,
+    borderColor: colors.surface,
+  },
+  ruledFooter: { borderColor: colors.border },
 }));

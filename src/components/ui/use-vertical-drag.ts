@@ -1,6 +1,11 @@
 import { useEffect } from 'react';
 import { usePanGesture } from 'react-native-gesture-handler';
-import { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
+import {
+  useAnimatedStyle,
+  useReducedMotion,
+  useSharedValue,
+  withTiming,
+} from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
 
 import { ANIMATION_DURATION_MS } from './tokens';
@@ -21,7 +26,7 @@ interface VerticalDrag {
 
 /** Slides a sheet or panel in on mount, moves it with the finger, and reports a completed drag. */
 export function useVerticalDrag(onDragDown?: () => void, onDragUp?: () => void): VerticalDrag {
-  const offset = useSharedValue(ENTRY_OFFSET);
+  const offset = useSharedValue(useReducedMotion() ? 0 : ENTRY_OFFSET);
   const minOffset = onDragUp ? -MAX_UPWARD_DRAG : 0;
   useEffect(() => {
     offset.set(withTiming(0, { duration: ANIMATION_DURATION_MS }));

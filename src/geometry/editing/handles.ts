@@ -35,6 +35,9 @@ export function getRotationHandle(
   const cornerInset = ROTATION_HANDLE_DISTANCE / 3;
   const candidates = [
     { x, y: top },
+    // Level with the top, the handle is clear of the labels at the middle of the sides.
+    { x: right, y: rectangle.top },
+    { x: left, y: rectangle.top },
     { x: right, y },
     { x: left, y },
     { x, y: bottom },

@@ -7,6 +7,7 @@ import type { Background } from '../model/drawing';
 import type { Shape } from '../model/shape';
 import { getPosition, translateShape } from './shape-transforms';
 import { getPaperPoint } from './snapping';
+import { getViewBounds } from './view-bounds';
 
 /** Centres `shape` on the world point `center`, as nearly as its origin on a snap point allows. */
 export function centerShapeAt(
@@ -16,7 +17,7 @@ export function centerShapeAt(
   baseScale: number,
 ): Shape {
   const origin = getPosition(shape);
-  const offset = subtractPoints(center, getBoundsCenter(resolveFigure(shape).bounds));
+  const offset = subtractPoints(center, getBoundsCenter(getViewBounds(resolveFigure(shape))));
   const target = getPaperPoint(addPoints(toPoint(origin), offset), background, baseScale);
   return translateShape(shape, subtractRealPoints(target, origin));
 }

@@ -7,7 +7,9 @@ import type { Viewport } from '../scene/viewport';
 import { clampZoom, toView } from './view-fitting';
 
 /** Points kept visible around the figure, for its labels. */
-const LABEL_MARGIN = 28;
+const LABEL_MARGIN = { x: 44, y: 28 };
+/** The largest share of the visible extent that one margin takes. */
+const MAX_MARGIN_RATIO = 0.22;
 
 /** An interval of one screen axis, in points. */
 interface Interval {
@@ -31,8 +33,8 @@ export function getShiftedView(
   if (right < 0 || left > viewport.width || bottom < 0 || top > viewport.height) return null;
   const figureX = { start: Math.max(0, left), end: Math.min(viewport.width, right) };
   const figureY = { start: Math.max(0, top), end: Math.min(viewport.height, bottom) };
-  const targetX = getTargetInterval(visible.left, visible.right);
-  const targetY = getTargetInterval(visible.top, visible.bottom);
+  const targetX = getTargetInterval(visible.left, visible.right, LABEL_MARGIN.x);
+  const targetY = getTargetInterval(visible.top, visible.bottom, LABEL_MARGIN.y);
   const isClearX = isClearOfPanels(
     figureX,
     visible.left > 0,
@@ -59,8 +61,8 @@ export function getShiftedView(
   return toView({ ...viewport, center, pointsPerUnit: viewport.pointsPerUnit * ratio }, baseScale);
 }
 
-function getTargetInterval(start: number, end: number): Interval {
-  const margin = Math.min(LABEL_MARGIN, (end - start) / 8);
+function getTargetInterval(start: number, end: number, labelMargin: number): Interval {
+  const margin = Math.min(labelMargin, (end - start) * MAX_MARGIN_RATIO);
   return { start: start + margin, end: end - margin };
 }
 

@@ -2,6 +2,7 @@ import type { MathStyle } from './layout';
 import { layoutMathLines } from './line-breaking';
 import type { MathBox } from './math-box';
 import {
+  createCoordinates,
   createEmphasis,
   createFraction,
   createNumber,
@@ -46,6 +47,16 @@ test.each([
 ])('fits a long %s into maxWidth', (_name, node) => {
   const chain = joinNodes([createSymbol('A'), node], '=');
   expect(layoutMathLines(chain, style, 150).width).toBeLessThanOrEqual(150);
+});
+
+test('breaks a coordinate pair after its comma', () => {
+  const pair = createCoordinates(createSum(2), createSum(2), '.');
+  expect(getLines(layoutMathLines(pair, style, 70))).toEqual(['(123+123,', '123+123)']);
+});
+
+test('never separates a number from its radical sign', () => {
+  const root = createRoot(createNumber('502010'));
+  expect(getLines(layoutMathLines(root, style, 30))).toEqual(['502010']);
 });
 
 test('leaves a single oversized token whole', () => {

@@ -15,7 +15,7 @@ type FitTest = (nodes: NodeList, isShrunk?: boolean) => boolean;
 
 /**
  * Typesets `node` in lines of at most `maxWidth`. A line breaks before a relation where it can,
- * then before another operator. A single token that is wider than `maxWidth` overflows, and so does
+ * then after a comma, then before another operator. A single token that is wider than `maxWidth` overflows, and so does
  * a product, root or fraction that stays whole when the caller shrinks the box by at most `minScale`.
  */
 export function layoutMathLines(
@@ -81,6 +81,8 @@ function stackLines(boxes: readonly MathBox[], indent: number, gap: number): Mat
 /** Splits `nodes` into chunks that fit, at the loosest operators first. */
 function splitToFit(nodes: NodeList, fits: FitTest): NodeList[] {
   if (fits(nodes)) return [nodes];
+  const items = splitBefore(nodes, (_node, previousNode) => previousNode?.kind === 'separator');
+  if (items.length > 1) return items.flatMap((item) => splitToFit(item, fits));
   const terms = splitBefore(nodes, isAdditive);
   if (terms.length > 1) return terms.flatMap((term) => splitToFit(term, fits));
   if (fits(nodes, true)) return [nodes];
@@ -119,7 +121,7 @@ function toInlineNodes(node: MathNode): NodeList | null {
     case 'absolute':
       return [createText('|'), ...getChildren(node.content), createText('|')];
     case 'root':
-      return [createText('√'), createParentheses(node.radicand)];
+      return isAtom(node.radicand) ? null : [createText('√'), createParentheses(node.radicand)];
     case 'square':
       return [node.base, createText('²')];
     case 'fraction':
@@ -139,11 +141,14 @@ function toOperand(node: MathNode): MathNode {
   return isAtom(node) ? node : createParentheses(node);
 }
 
-function splitBefore(nodes: NodeList, isBreak: (node: MathNode) => boolean): NodeList[] {
+function splitBefore(
+  nodes: NodeList,
+  isBreak: (node: MathNode, previousNode?: MathNode) => boolean,
+): NodeList[] {
   const parts: MathNode[][] = [];
   for (const node of nodes) {
     const part = parts[parts.length - 1];
-    if (part && !isBreak(node)) part.push(node);
+    if (part && !isBreak(node, part[part.length - 1])) part.push(node);
     else parts.push([node]);
   }
   return parts;

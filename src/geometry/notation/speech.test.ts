@@ -8,7 +8,7 @@ import {
   joinNodes,
   PI_NODE,
 } from './math-builders';
-import { formatMathAsSpeech } from './speech';
+import { formatMathAsSpeech, formatTextAsSpeech } from './speech';
 
 const [two, five] = [createNumber('2'), createNumber('5')];
 const sum = joinNodes([two, five], '+');
@@ -30,4 +30,13 @@ test.each([
   ['a primed vertex name', createSymbol('A′'), 'A prime'],
 ])('speaks %s', (_name, node, expected) => {
   expect(formatMathAsSpeech(node)).toBe(expected);
+});
+
+test.each([
+  ['They give angle A ≈ 48.190°.', 'They give angle A approximately 48.190 degrees.'],
+  ['c = 8√5/9 − 2', 'c equals 8 root 5 over 9 minus 2'],
+  ['(−3, 2π)', '(negative 3, 2 pi)'],
+  ['Couldn’t save', 'Couldn’t save'],
+])('speaks the symbols in the sentence "%s"', (text, expected) => {
+  expect(formatTextAsSpeech(text)).toBe(expected);
 });

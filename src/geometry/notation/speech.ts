@@ -19,6 +19,14 @@ const SYMBOL_WORDS = new Map([
   ['″', 'double prime'],
 ]);
 
+const INLINE_SYMBOL_WORDS = new Map([
+  ...SYMBOL_WORDS,
+  ...Object.entries(OPERATOR_WORDS),
+  ['√', 'root'],
+  ['²', 'squared'],
+  ['°', 'degrees'],
+]);
+
 const TEXT_WORDS = new Map([
   ['sin', 'sine'],
   ['cos', 'cosine'],
@@ -39,6 +47,17 @@ const TEXT_WORDS = new Map([
 /** Words for a screen reader. `unitText` is a unit symbol such as "cm²", or an empty string. */
 export function formatMathAsSpeech(node: MathNode, unitText = ''): string {
   return `${speakNode(node)} ${speakText(unitText)}`.replace(/ +/g, ' ').replace(/ ,/g, ',').trim();
+}
+
+/** Words for the symbols in a sentence such as "c ≈ 5√2". */
+export function formatTextAsSpeech(text: string): string {
+  return text
+    .replace(/−(?=\S)/g, 'negative ')
+    .replace(/(\S)\/(?=\S)/g, '$1 over ')
+    .replace(/[√²°πθΔ′″−·=≈]/g, (symbol) => ` ${INLINE_SYMBOL_WORDS.get(symbol) ?? symbol} `)
+    .replace(/ +/g, ' ')
+    .replace(/ (?=[,.)]|$)/g, '')
+    .trim();
 }
 
 function speakNode(node: MathNode): string {

@@ -20,7 +20,7 @@ const ORIGINAL_STYLE: ShapeStyle = {
   strokeWidth: 1.5,
   isDashed: true,
   fillColor: null,
-  annotationColor: PALETTES.light.axis,
+  annotationColor: PALETTES.light.textMuted,
 };
 
 /** Figures before a transform, dashed, and their images, on Cartesian paper fitted to both. */

@@ -2,6 +2,7 @@ import { TestEditor, createFreePolygon, createGivenShape } from '../../../test/s
 import { NO_INSETS } from '../../geometry/editing/insets';
 import { DEFAULT_VIEW } from '../../geometry/model/drawing';
 import { projectBounds } from '../../geometry/scene/rectangle';
+import { projectPoint } from '../../geometry/scene/scene-context';
 import type { Rectangle } from '../../geometry/scene/scene-node';
 import { toggleRegionPart } from './combine-actions';
 import { setCoordinatePick } from './coordinate-actions';
@@ -100,20 +101,26 @@ describe('the view shift', () => {
   test('shrinks a figure that does not fit above the panel', () => {
     const editor = new TestEditor([CIRCLE]);
     coverBottom(editor, 480);
-    expect(getScreenBounds(editor).top).toBeCloseTo(20);
-    expect(getScreenBounds(editor).bottom).toBeCloseTo(140);
+    expect(getScreenBounds(editor).top).toBeCloseTo(28);
+    expect(getScreenBounds(editor).bottom).toBeCloseTo(132);
   });
 
   test('moves a figure clear of a side panel', () => {
     const editor = new TestEditor([CIRCLE]);
     setCoveredInsets(editor.store, { ...NO_INSETS, right: 150 });
-    expect(getScreenBounds(editor).right).toBeCloseTo(212);
+    expect(getScreenBounds(editor).right).toBeCloseTo(196);
   });
 
   test('leaves room for labels at the uncovered edge', () => {
     const editor = new TestEditor([CIRCLE]);
     setCoveredInsets(editor.store, { ...NO_INSETS, right: 160 });
-    expect(getScreenBounds(editor).left).toBeCloseTo(28);
+    expect(getScreenBounds(editor).left).toBeCloseTo(44);
+  });
+
+  test('keeps the centre of an arc clear of the panel', () => {
+    const editor = new TestEditor([createGivenShape('arc', { radius: '5', angle: '50' })]);
+    coverBottom(editor, 340);
+    expect(projectPoint(getDisplayedViewport(editor.state), { x: 0, y: 0 }).y).toBeCloseTo(272);
   });
 
   test('is not stored', () => {

@@ -1,6 +1,7 @@
 import { shallow } from 'zustand/vanilla/shallow';
 import { NO_INSETS, getVisibleRectangle } from '../../geometry/editing/insets';
 import type { Insets } from '../../geometry/editing/insets';
+import { getViewBounds } from '../../geometry/editing/view-bounds';
 import { fitBounds, isUnderOneCell, revealBounds } from '../../geometry/editing/view-fitting';
 import type { ScaledView } from '../../geometry/editing/view-fitting';
 import { getShiftedView } from '../../geometry/editing/view-shift';
@@ -78,7 +79,7 @@ export function revealAllShapes(store: EditorStore): void {
  * only hidden by a panel get the unstored shift.
  */
 export function revealFigures(store: EditorStore, figures: readonly Figure[]): void {
-  revealArea(store, mergeAllBounds(figures.filter(hasExtent).map((figure) => figure.bounds)));
+  revealArea(store, mergeAllBounds(figures.filter(hasExtent).map(getViewBounds)));
 }
 
 /** `revealFigures` for any `bounds`. */
@@ -142,7 +143,11 @@ function getSelectionFigures(state: EditorState): readonly Figure[] {
 }
 
 function getFiguresBounds(figures: readonly Figure[]): Bounds | null {
-  return mergeAllBounds(figures.filter(hasExtent).map(getOverlayBounds));
+  return mergeAllBounds(
+    figures
+      .filter(hasExtent)
+      .flatMap((figure) => [getViewBounds(figure), getOverlayBounds(figure)]),
+  );
 }
 
 /** False for an empty region, whose bounds are meaningless. */

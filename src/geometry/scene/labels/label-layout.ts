@@ -45,7 +45,8 @@ export const LABEL_REACH = 56;
 /** A label that was moved further than this is joined to its anchor by a line. */
 const MIN_LEADER_OFFSET = 28;
 const LEADER_WIDTH = 0.75;
-const BACKING_OPACITY = 0.88;
+/** Nearly opaque, so that an axis number below a label does not show through its digits. */
+const BACKING_OPACITY = 0.96;
 
 /** Places `requests` in order, so a label is dropped only in favour of more important ones. */
 export function placeLabels(
