@@ -171,6 +171,16 @@ export const SCENARIOS: Readonly<Record<string, Scenario>> = {
       ],
     },
   },
+  editing: {
+    url: '/drawing/sample-desk?samples',
+    states: {
+      'vertex-names': [...selectShape(/agon/), 'Labels', tapControl(/^Rename vertices/)],
+      'first-part': ['Cancel', 'Close', 'Combine'],
+      'semicircle-side': ['Semicircle'],
+      'label-style': ['Close', 'Close', 'Style', chooseOption('Labels')],
+      'second-keypad-page': ['Close', 'Edit', 'More symbols and units'],
+    },
+  },
   'failed-save': {
     url: '/drawing/sample-desk?samples&failSaves',
     states: {
