@@ -15,5 +15,17 @@ export async function startBrowserApp(query: URLSearchParams): Promise<void> {
     await storeMissingDrawings(await openKeyValueStorage(), drawings);
   }
   if (query.has('fontScale')) emulateFontScale(Number(query.get('fontScale')));
+  document.addEventListener('touchend', cancelClickOnOpenedModal);
   registerApp(await createBrowserServices(query), withBrowserInsets(ROUTE_CONTEXT));
+}
+
+/**
+ * A phone delivers a touch to the view where it began. A browser clicks whatever is under the
+ * finger when it lifts, which after a long press is the menu that the press opened.
+ */
+function cancelClickOnOpenedModal(event: TouchEvent): void {
+  const touch = event.changedTouches[0];
+  if (!touch || !(event.target instanceof Node)) return;
+  const modal = document.elementFromPoint(touch.clientX, touch.clientY)?.closest('[aria-modal]');
+  if (modal && !modal.contains(event.target)) event.preventDefault();
 }

@@ -104,11 +104,11 @@ function centerBounds(
   return { view: toView({ ...viewport, center }, baseScale), baseScale };
 }
 
-/** Prefers the current base scale, then 1, then the 1-2-5 step that gives a zoom from 100%. */
+/** Prefers a base scale of 1, then the current one, then the 1-2-5 step that gives a zoom from 100%. */
 function chooseBaseScale(pointsPerUnit: number, currentBaseScale: number): number {
   const unitsPerCell = CELL_SIZE / pointsPerUnit;
   const isSuitable = (baseScale: number): boolean =>
     baseScale / unitsPerCell >= MIN_ZOOM && baseScale / unitsPerCell <= MAX_REQUIRED_ZOOM;
   const step = Number(roundUpToPreferredNumber(unitsPerCell).toPrecision(1));
-  return [currentBaseScale, 1].find(isSuitable) ?? Math.max(MIN_BASE_SCALE, step);
+  return [1, currentBaseScale].find(isSuitable) ?? Math.max(MIN_BASE_SCALE, step);
 }

@@ -115,6 +115,13 @@ describe('a region', () => {
     expect(editor.results.area).toBe('64');
   });
 
+  test('stays in the Combine panel when its second part is undone', () => {
+    const editor = openCombine(SQUARE);
+    addCircleOf(editor.store, SQUARE.id, 'incircle');
+    undo(editor.store);
+    expect(editor.state).toMatchObject({ panel: 'combine', selectedShapeId: SQUARE.id });
+  });
+
   test('gets a deleted part back on undo', () => {
     const editor = createPlate();
     deleteShape(editor.store, 'circle');

@@ -108,11 +108,17 @@ function restoreEntry(store: EditorStore, sourceName: StackName, targetName: Sta
   if (unit !== state.drawing.unit && shapes !== state.drawing.shapes) revealAllShapes(store);
 }
 
-/** Clears the selection when `content` no longer has the selected shape. */
+/**
+ * Clears the selection when `content` no longer has the selected shape. The Combine panel returns to
+ * its region's first part instead, so that a wrong pick can be undone.
+ */
 function getSelectionChanges(state: EditorState, content: DrawingContent): Partial<EditorState> {
   if (state.selectedShapeId === null) return {};
   if (content.shapes.some(({ id }) => id === state.selectedShapeId)) return {};
-  return { ...createSelection(null), panel: state.panel === 'combine' ? 'results' : state.panel };
+  if (state.panel !== 'combine') return createSelection(null);
+  const firstPartId = getSelectedShape(state)?.parts[0]?.shapeId;
+  const firstPart = content.shapes.find(({ id }) => id === firstPartId);
+  return firstPart ? createSelection(firstPart.id) : { ...createSelection(null), panel: 'results' };
 }
 
 function getContent(drawing: DrawingContent): DrawingContent {

@@ -29,7 +29,12 @@ import {
   getSelectedFigure,
   getVisibleArea,
 } from './selectors';
-import { getRevealingView, revealSelection, revealShape } from './view-actions';
+import {
+  getRevealingView,
+  resetViewForFirstShape,
+  revealSelection,
+  revealShape,
+} from './view-actions';
 
 /** A duplicate appears this many points right of and below its original. */
 const DUPLICATE_OFFSET = 32;
@@ -47,6 +52,7 @@ export function addShape(store: EditorStore, fields: ShapeFields): EditOutcome {
   const shape = createNextShape(store, fields);
   const message = findShapeError(shape);
   if (message !== null) return refuseEdit(store, message);
+  resetViewForFirstShape(store, resolveFigure(shape).bounds);
   const state = store.getState();
   const isPart = state.panel === 'combine' && getPartRefusal(resolveFigure(shape)) === null;
   const placedShape = positionShape(state, shape, isPart ? getFirstPart(state) : null);

@@ -7,6 +7,7 @@ import type { Rectangle } from '../../geometry/scene/scene-node';
 import { toggleRegionPart } from './combine-actions';
 import { setCoordinatePick } from './coordinate-actions';
 import { openPanel } from './selection-actions';
+import { addShape } from './shape-actions';
 import { getDisplayedView, getDisplayedViewport } from './selectors';
 import {
   fitView,
@@ -76,6 +77,18 @@ describe('Fit and Reset view', () => {
     const editor = new TestEditor([], { view: { zoom: 3, panX: 5, panY: 5 } });
     resetView(editor.store);
     expect(getDisplayedView(editor.state)).toEqual(DEFAULT_VIEW);
+  });
+
+  test('Fit returns an ordinary figure to the default base scale', () => {
+    const editor = new TestEditor([createGivenShape('square', { side: '20' })], { baseScale: 50 });
+    fitView(editor.store);
+    expect(editor.state.drawing.baseScale).toBe(1);
+  });
+
+  test('the next problem on a cleared canvas does not inherit the scale of the last', () => {
+    const editor = new TestEditor([], { baseScale: 5 });
+    addShape(editor.store, { type: 'circle', givens: { radius: '3' } });
+    expect(editor.state.drawing.baseScale).toBe(1);
   });
 
   test('a pan in progress is not stored', () => {

@@ -11,7 +11,7 @@ import { parseStoredPoint, toPoint } from '../../geometry/figures/real-vector';
 import { DEFAULT_VIEW } from '../../geometry/model/drawing';
 import type { View } from '../../geometry/model/drawing';
 import { getOverlayBounds } from '../../geometry/overlays/overlay-geometry';
-import { createViewport } from '../../geometry/scene/viewport';
+import { CELL_SIZE, createViewport } from '../../geometry/scene/viewport';
 import type { Size, Viewport } from '../../geometry/scene/viewport';
 import { NO_DRAFT, createSelection } from './editor-state';
 import type { EditorState } from './editor-state';
@@ -24,6 +24,9 @@ import {
   getVisibleArea,
 } from './selectors';
 
+/** In points. */
+const MIN_FIRST_SHAPE_SIZE = 160;
+
 /** Stores the view that the user chose. It replaces any panel shift, and is not undoable. */
 export function setView(store: EditorStore, view: View): void {
   setScaledView(store, { view, baseScale: store.getState().drawing.baseScale });
@@ -34,8 +37,19 @@ export function previewView(store: EditorStore, view: View): void {
   store.setState({ previewedView: view });
 }
 
+/** An empty drawing also loses the base scale that its deleted shapes needed. */
 export function resetView(store: EditorStore): void {
-  setView(store, DEFAULT_VIEW);
+  const { shapes, baseScale } = store.getState().drawing;
+  setScaledView(store, { view: DEFAULT_VIEW, baseScale: shapes.length === 0 ? 1 : baseScale });
+}
+
+/** Resets the view of an empty drawing if it is zoomed out too far to label a figure of `bounds`. */
+export function resetViewForFirstShape(store: EditorStore, bounds: Bounds): void {
+  const state = store.getState();
+  const { pointsPerUnit } = getStoredViewport(state);
+  const size = Math.max(bounds.maxX - bounds.minX, bounds.maxY - bounds.minY) * pointsPerUnit;
+  const isTooSmall = pointsPerUnit < CELL_SIZE && size < MIN_FIRST_SHAPE_SIZE;
+  if (state.drawing.shapes.length === 0 && isTooSmall) resetView(store);
 }
 
 /** Fills the visible part of the canvas with every shape and its overlays. */
