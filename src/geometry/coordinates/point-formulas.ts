@@ -27,11 +27,11 @@ export function getPairInputs(first: PointVariables, second: PointVariables): Pa
 export function deriveDistance(
   first: PointVariables,
   second: PointVariables,
-  symbol = createSymbol(first.name + second.name),
+  name = first.name + second.name,
 ): Variable {
   return deriveVariable({
-    title: 'Use the distance formula',
-    symbol,
+    title: `Use the distance formula for ${name}`,
+    symbol: createSymbol(name),
     dimension: 'length',
     formula: '√((x_2 − x_1)² + (y_2 − y_1)²)',
     inputs: getPairInputs(first, second),

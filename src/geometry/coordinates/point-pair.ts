@@ -1,6 +1,5 @@
 import type { RealPoint } from '../figures/figure';
 import { areRealPointsEqual } from '../figures/real-vector';
-import { createSymbol } from '../notation/math-builders';
 import { LazyMeasurement, createUnavailableResult } from '../results/lazy-measurement';
 import type { Measurement } from '../results/measurement';
 import {
@@ -24,7 +23,7 @@ export function measurePointPair(from: RealPoint, to: RealPoint): PointPairMeasu
   const second = createPointVariables({ name: '2', position: to });
   return {
     distance: new LazyMeasurement('distance', 'Distance', 'length', () =>
-      deriveDistance(first, second, createSymbol('d')),
+      deriveDistance(first, second, 'd'),
     ),
     midpointX: new LazyMeasurement('midpointX', 'Midpoint x', 'length', () =>
       deriveMidpointCoordinate(first, second, 'x'),

@@ -109,8 +109,8 @@ function prependInteger(integer: bigint, factors: readonly MathNode[]): MathNode
 }
 
 /**
- * Writes the root with integer coefficients, 12√(5 − 2√5), unless that form is longer. The root of
- * one term, √(50/π), is rewritten only to shorten it.
+ * Writes the root with integer coefficients, 12√(5 − 2√5), unless that form is longer. A root
+ * such as √(50/π) is rewritten only to shorten it.
  */
 function createRootSummand(root: NestedRoot): Summand {
   const radicand = squareNestedRoot(root);
@@ -119,7 +119,8 @@ function createRootSummand(root: NestedRoot): Summand {
   const factoredNode = attemptExactForm(() =>
     createScaledRoot(radicand, getSquareFactorRoot(radicand)),
   );
-  const maxSymbolCount = countSymbols(plainNode) + (radicand.length > 1 ? 1 : -1);
+  const isQuotientOfPi = radicand.every(({ piPower }) => piPower < 0);
+  const maxSymbolCount = countSymbols(plainNode) + (isQuotientOfPi ? -1 : 1);
   const isFactored = factoredNode && countSymbols(factoredNode) <= maxSymbolCount;
   return { isNegative, magnitude: isFactored ? factoredNode : plainNode };
 }

@@ -25,6 +25,7 @@ test.each<[ShapeType, string, string, string]>([
   ['triangle', 'angleC=90 sideC=13 area=30', 'perimeter', '30'],
   ['kite', 'sideA=5 sideB=5 angleB=50', 'angleA', '130'],
   ['trapezoid', 'baseA=10 legC=4 legD=4 angleA=50', 'angleB', '50'],
+  ['circle', 'area=200π²', 'radius', '10√(2π)'],
   ['circle', 'area=30000π²/16129', 'radius', '100√(3π)/127'],
   ['rectangle', 'area=24 perimeter=20', 'diagonal', '2√13'],
   ['square', 'diagonal=10', 'side', '5√2'],

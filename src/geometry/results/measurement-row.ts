@@ -1,6 +1,6 @@
 import type { Real } from '../exact/real';
 import { createLazy } from '../figures/memoize';
-import { createExactNode } from '../format/exact-form';
+import { createExactNode, createLiteralNode } from '../format/exact-form';
 import { createRadiansNode, createSixteenthsNode, formatFraction } from '../format/fraction';
 import type { FormattedValue } from '../format/fraction';
 import { getUnitText } from '../input/units';
@@ -78,7 +78,7 @@ function createValueDisplay(
 function formatBothForms(value: Real, isApproximation: boolean, options: DisplayOptions): Forms {
   const { node, isRounded } = formatAsDecimal(value, options);
   const decimal = { node, isRounded: isRounded || isApproximation };
-  const exact = formatExactForm(value, decimal);
+  const exact = formatExactForm(value, decimal, options);
   const chain = exact ? [exact, decimal] : [decimal];
   if (options.numberFormat === 'decimal') {
     // A decimal is understood to be rounded, so only an approximate formula marks it with "≈".
@@ -89,13 +89,19 @@ function formatBothForms(value: Real, isApproximation: boolean, options: Display
 }
 
 /** The exact form, or null when there is none or it adds no information to `decimal`. */
-function formatExactForm(value: Real, decimal: FormattedValue): FormattedValue | null {
+function formatExactForm(
+  value: Real,
+  decimal: FormattedValue,
+  options: DisplayOptions,
+): FormattedValue | null {
   const node = createExactNode(value);
   if (node === null) return null;
   const exact = { node, isRounded: false };
-  if (decimal.isRounded) return exact;
   const isShort = formatMathAsText(node).length <= MAX_REDUNDANT_FRACTION_LENGTH;
-  return isShort && !haveSameText(exact, decimal) ? exact : null;
+  if (!decimal.isRounded) return isShort && !haveSameText(exact, decimal) ? exact : null;
+  if (isShort || options.numberFormat === 'fraction') return exact;
+  // 7855.507632 is easier to read than 490969227/62500.
+  return { node: createLiteralNode(value, options.decimalSeparator) ?? node, isRounded: false };
 }
 
 function haveSameText(a: FormattedValue, b: FormattedValue): boolean {

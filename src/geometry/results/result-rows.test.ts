@@ -54,6 +54,11 @@ describe('number forms', () => {
     expect(getForms(rightTriangle, 'angleB')).toEqual(['36.870°']);
   });
 
+  test('a rounded terminating decimal is shown in full, not as a long fraction', () => {
+    const rectangle = createSolvedFigure('rectangle', { width: '1.234', height: '5.678' });
+    expect(getForms(rectangle, 'area', DEFAULT_DISPLAY_OPTIONS)).toEqual(['7.007', '7.006652']);
+  });
+
   test('a value without an exact form is an approximate fraction', () => {
     expect(getForms(rightTriangle, 'angleB', FRACTION_OPTIONS)[0]).toMatch(/^≈ \d+\/\d+°$/);
   });
