@@ -1,25 +1,25 @@
 import * as fc from 'fast-check';
-
 import type { TypedTransform } from '../../src/geometry/editing/typed-transform';
 import { getBoundsCenter } from '../../src/geometry/figures/bounds';
 import { toPoint } from '../../src/geometry/figures/real-vector';
 import { createExampleShape } from '../../src/geometry/formulas/example-shape';
 import { BACKGROUNDS, PI_VALUES, UNITS } from '../../src/geometry/model/drawing';
-import { OVERLAY_KEYS, REGION_OPERATIONS, SHAPE_TYPES } from '../../src/geometry/model/shape';
-import type { StoredPoint } from '../../src/geometry/model/shape';
+import {
+  OVERLAY_KEYS,
+  REGION_OPERATIONS,
+  SHAPE_TYPES,
+  type StoredPoint,
+} from '../../src/geometry/model/shape';
 import { getShapeParameters } from '../../src/geometry/shapes/definitions';
+import { addShape, duplicateShape } from '../../src/store/editor/add-actions';
 import { setPartOperation, toggleRegionPart } from '../../src/store/editor/combine-actions';
 import { setBackground, setPiValue, setUnit } from '../../src/store/editor/drawing-actions';
+import { toggleOverlay } from '../../src/store/editor/overlay-actions';
 import { getSelectionRotationHandle } from '../../src/store/editor/pointer-targets';
 import { closePanel, openPanel } from '../../src/store/editor/selection-actions';
 import { addCircleOf, addSemicircle, centerShapeOn } from '../../src/store/editor/setup-actions';
-import {
-  addShape,
-  deleteShape,
-  duplicateShape,
-  setMode,
-} from '../../src/store/editor/shape-actions';
-import { setStyle, toggleOverlay } from '../../src/store/editor/style-actions';
+import { deleteShape, setMode } from '../../src/store/editor/shape-actions';
+import { setStyle } from '../../src/store/editor/style-actions';
 import { transformShape } from '../../src/store/editor/transform-actions';
 import { deleteVertex, insertVertex, setEdgeLength } from '../../src/store/editor/vertex-actions';
 import { revealShape } from '../../src/store/editor/view-actions';

@@ -2,16 +2,13 @@ import Check from 'lucide-react-native/icons/check';
 import EyeOff from 'lucide-react-native/icons/eye-off';
 import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
 import Type from 'lucide-react-native/icons/type';
-import { useState } from 'react';
-import type { ReactElement } from 'react';
-
+import { useState, type ReactElement } from 'react';
 import type { Figure } from '../../geometry/figures/figure';
+import { describeLabel } from '../../store/editor/figure-labels';
+import { setLabelOverride } from '../../store/editor/label-actions';
 import { selectElement } from '../../store/editor/selection-actions';
-import { setLabelOverride } from '../../store/editor/style-actions';
 import { useEditorStore } from '../canvas/editor-context';
-import { ActionBar } from './action-bar';
-import type { BarAction } from './action-bar';
-import { describeLabel } from './figure-labels';
+import { ActionBar, type BarAction } from './action-bar';
 import { LabelTextDialog } from './label-dialogs';
 
 interface LabelBarProps {

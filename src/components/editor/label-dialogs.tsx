@@ -1,14 +1,16 @@
 import type { ReactElement } from 'react';
-
 import type { Figure } from '../../geometry/figures/figure';
 import { getFigureClassification } from '../../geometry/figures/figure-title';
-import { getVertexNamesError, renameShape, renameVertices } from '../../store/editor/shape-actions';
-import { setLabelOverride } from '../../store/editor/style-actions';
-import { getTitleError } from '../../store/persistence/title';
+import type { FigureLabel } from '../../store/editor/figure-labels';
+import { renameShape, renameVertices, setLabelOverride } from '../../store/editor/label-actions';
+import {
+  parseVertexNames,
+  getVertexNamesError,
+  getNameListError,
+  getOptionalTextError,
+} from '../../store/forms/name-rules';
 import { useEditorStore } from '../canvas/editor-context';
 import { PromptDialog } from '../ui/prompt-dialog';
-import type { FigureLabel } from './figure-labels';
-import { parseVertexNames } from './vertex-name-list';
 
 const NOTATION_INPUT = { autoCapitalize: 'none', autoCorrect: false } as const;
 const VERTEX_INPUT = { autoCapitalize: 'characters', autoCorrect: false } as const;
@@ -16,16 +18,6 @@ const VERTEX_INPUT = { autoCapitalize: 'characters', autoCorrect: false } as con
 interface FigureDialogProps {
   readonly figure: Figure;
   readonly onClose: () => void;
-}
-
-/** Blank text is valid: it restores the automatic text. */
-function getOptionalTextError(text: string): string | null {
-  return text.trim() === '' ? null : getTitleError(text);
-}
-
-function getNameListError(names: readonly string[], vertexCount: number): string | null {
-  if (names.length === vertexCount) return getVertexNamesError(names);
-  return vertexCount === 1 ? 'Enter one name' : `Enter ${vertexCount} names, one for each vertex`;
 }
 
 export function ShapeNameDialog({ figure, onClose }: FigureDialogProps): ReactElement {

@@ -1,16 +1,15 @@
 import Pencil from 'lucide-react-native/icons/pencil';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-
 import type { Figure } from '../../geometry/figures/figure';
-import { setLabelOverride } from '../../store/editor/style-actions';
+import type { FigureLabel } from '../../store/editor/figure-labels';
+import { setLabelOverride } from '../../store/editor/label-actions';
 import { useEditorStore } from '../canvas/editor-context';
 import { AppText } from '../ui/app-text';
 import { Icon } from '../ui/icon';
 import { Toggle } from '../ui/toggle';
 import { SPACING } from '../ui/tokens';
 import { Touchable } from '../ui/touchable';
-import type { FigureLabel } from './figure-labels';
 
 interface LabelRowProps {
   readonly figure: Figure;

@@ -1,12 +1,11 @@
-import { useState } from 'react';
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-
 import type { Figure } from '../../geometry/figures/figure';
 import { getFigureTitle } from '../../geometry/figures/figure-title';
 import { LABEL_VISIBILITIES } from '../../geometry/model/drawing';
 import { setLabelVisibility } from '../../store/editor/drawing-actions';
-import { resetLabels } from '../../store/editor/style-actions';
+import { describeLabel, getLabelKeys, type FigureLabel } from '../../store/editor/figure-labels';
+import { resetLabels } from '../../store/editor/label-actions';
 import { useEditor, useEditorStore } from '../canvas/editor-context';
 import { Button } from '../ui/button';
 import { ActionRow, List, SectionTitle } from '../ui/list';
@@ -14,8 +13,6 @@ import { ListSheet } from '../ui/list-sheet';
 import { SegmentedControl } from '../ui/segmented-control';
 import { SPACING } from '../ui/tokens';
 import { LABEL_VISIBILITY_CHOICES } from './drawing-option-sheets';
-import { describeLabel, getLabelKeys } from './figure-labels';
-import type { FigureLabel } from './figure-labels';
 import { LabelTextDialog, ShapeNameDialog, VertexNamesDialog } from './label-dialogs';
 import { LabelRow } from './label-row';
 

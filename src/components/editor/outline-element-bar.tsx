@@ -4,12 +4,11 @@ import Crosshair from 'lucide-react-native/icons/crosshair';
 import Rainbow from 'lucide-react-native/icons/rainbow';
 import Ruler from 'lucide-react-native/icons/ruler';
 import Trash2 from 'lucide-react-native/icons/trash-2';
-import { useState } from 'react';
-import type { ReactElement } from 'react';
-
+import { useState, type ReactElement } from 'react';
 import type { Figure } from '../../geometry/figures/figure';
 import { getRealDistance, toStoredPoint } from '../../geometry/figures/real-vector';
 import { toStoredValue } from '../../geometry/input/stored-value';
+import { getSideTitle } from '../../store/editor/figure-labels';
 import { selectElement } from '../../store/editor/selection-actions';
 import { addSemicircle } from '../../store/editor/setup-actions';
 import {
@@ -18,13 +17,11 @@ import {
   listElementActions,
   setEdgeLength,
   setVertexPosition,
+  type ElementAction,
 } from '../../store/editor/vertex-actions';
-import type { ElementAction } from '../../store/editor/vertex-actions';
 import { useEditorStore } from '../canvas/editor-context';
 import { LengthSheet, PointSheet } from '../forms/value-sheet';
-import { ActionBar } from './action-bar';
-import type { BarAction } from './action-bar';
-import { getSideTitle } from './figure-labels';
+import { ActionBar, type BarAction } from './action-bar';
 
 interface OutlineElementBarProps {
   readonly figure: Figure;

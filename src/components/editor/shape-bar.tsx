@@ -4,16 +4,14 @@ import RotateCw from 'lucide-react-native/icons/rotate-cw';
 import SlidersHorizontal from 'lucide-react-native/icons/sliders-horizontal';
 import Trash2 from 'lucide-react-native/icons/trash-2';
 import Type from 'lucide-react-native/icons/type';
-import { useState } from 'react';
-import type { ReactElement } from 'react';
-
+import { useState, type ReactElement } from 'react';
 import type { Figure } from '../../geometry/figures/figure';
 import { getFigureTitle } from '../../geometry/figures/figure-title';
+import { duplicateShape } from '../../store/editor/add-actions';
 import { openPanel } from '../../store/editor/selection-actions';
-import { deleteShape, duplicateShape } from '../../store/editor/shape-actions';
+import { deleteShape } from '../../store/editor/shape-actions';
 import { useEditorStore } from '../canvas/editor-context';
-import { ActionBar } from './action-bar';
-import type { BarAction } from './action-bar';
+import { ActionBar, type BarAction } from './action-bar';
 import { LabelsSheet } from './labels-sheet';
 import { useOpenSheetRoute } from './use-open-sheet-route';
 

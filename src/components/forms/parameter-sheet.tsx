@@ -1,17 +1,16 @@
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import ChevronUp from 'lucide-react-native/icons/chevron-up';
-import { useMemo, useState } from 'react';
-import type { ReactElement } from 'react';
+import { useMemo, useState, type ReactElement } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
-
 import { resolveFigure } from '../../geometry/figures/resolve-figures';
 import { createExampleShape } from '../../geometry/formulas/example-shape';
 import type { ShapeParameters } from '../../geometry/formulas/shape-parameters';
+import { getQuantityLabel } from '../../geometry/formulas/symbols';
 import type { Shape } from '../../geometry/model/shape';
 import { getShapeDefinition } from '../../geometry/shapes/definitions';
-import { getQuantityLabel } from '../../geometry/formulas/symbols';
+import { addShape } from '../../store/editor/add-actions';
 import type { EditOutcome } from '../../store/editor/history';
-import { addShape, editShape } from '../../store/editor/shape-actions';
+import { editShape } from '../../store/editor/shape-actions';
 import {
   evaluateParameterForm,
   getParameterChanges,

@@ -1,11 +1,8 @@
-import { useState } from 'react';
-import type { ReactElement } from 'react';
-
-import { createShape } from '../../geometry/model/shape';
-import type { Shape } from '../../geometry/model/shape';
+import { useState, type ReactElement } from 'react';
+import { createShape, type Shape } from '../../geometry/model/shape';
+import { isVertexShapeType } from '../../geometry/model/vertex-shapes';
 import { getShapeParameters } from '../../geometry/shapes/definitions';
 import { FORM_SHAPE_TYPES } from '../../store/forms/shape-choices';
-import { isVertexShapeType } from '../../store/forms/vertex-rows';
 import { useEditorStore } from '../canvas/editor-context';
 import { MissingShapeSheet } from './missing-shape-sheet';
 import { ParameterSheet } from './parameter-sheet';

@@ -1,23 +1,23 @@
 import ClipboardList from 'lucide-react-native/icons/clipboard-list';
 import Plus from 'lucide-react-native/icons/plus';
-import { memo, useDeferredValue, useMemo, useState } from 'react';
-import type { ReactElement } from 'react';
+import { memo, useDeferredValue, useMemo, useState, type ReactElement } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
 import { StyleSheet, View } from 'react-native';
-
 import type { Figure } from '../../geometry/figures/figure';
 import { getFigureClassification } from '../../geometry/figures/figure-title';
 import { resolveFigure } from '../../geometry/figures/resolve-figures';
 import type { Shape } from '../../geometry/model/shape';
+import { VERTEX_COUNT_RANGES, type VertexShapeType } from '../../geometry/model/vertex-shapes';
 import { getShapeDefinition } from '../../geometry/shapes/definitions';
+import { addShape } from '../../store/editor/add-actions';
 import type { EditOutcome } from '../../store/editor/history';
-import { addShape, editShape } from '../../store/editor/shape-actions';
+import { editShape } from '../../store/editor/shape-actions';
 import {
   createCoordinateReader,
   evaluateVertexForm,
   findPastedRows,
+  type VertexEvaluation,
 } from '../../store/forms/vertex-form';
-import type { VertexEvaluation } from '../../store/forms/vertex-form';
 import { createPreviewFigure, getPlaceholderFigure } from '../../store/forms/vertex-preview';
 import {
   formatFieldName,
@@ -26,9 +26,8 @@ import {
   padRows,
   parseFieldName,
   replaceCoordinate,
-  VERTEX_COUNT_RANGES,
+  type VertexRow,
 } from '../../store/forms/vertex-rows';
-import type { VertexRow, VertexShapeType } from '../../store/forms/vertex-rows';
 import { useDisplayOptions, useEditorStore } from '../canvas/editor-context';
 import { FigurePreview } from '../scene/figure-preview';
 import { AppText } from '../ui/app-text';
@@ -36,8 +35,7 @@ import { Portal } from '../ui/portal';
 import { TextButton } from '../ui/text-button';
 import { SPACING } from '../ui/tokens';
 import { PinnedHeader } from './form-body';
-import { FormStatus } from './form-status';
-import type { FormStatusProps } from './form-status';
+import { FormStatus, type FormStatusProps } from './form-status';
 import { KeypadSheet } from './keypad-sheet';
 import { PreviewCard } from './preview-card';
 import { useFieldFocus } from './use-field-focus';
@@ -128,7 +126,7 @@ export function VertexSheet({ type, editedShape, onClose }: VertexSheetProps): R
       isDirty={isDirty}
       isLastField={type !== 'polygon' && focused.axis === 'y' && focused.index === range.max - 1}
       submitLabel={editedShape ? 'Save' : 'Place'}
-      onSubmit={evaluation.obstacle === null ? submitShape : null}
+      onSubmit={evaluation.blockingMessage === null ? submitShape : null}
       onChangeText={changeText}
       onNext={moveToNextField}
       onClose={onClose}
@@ -200,8 +198,12 @@ function RowActions({ onAdd, onPasteList }: RowActionsProps): ReactElement {
   );
 }
 
-function getStatus({ errors, obstacle }: VertexEvaluation, figure: Figure | null): FormStatusProps {
-  if (obstacle !== null) return { tone: errors.length > 0 ? 'error' : 'prompt', text: obstacle };
+function getStatus(
+  { errors, blockingMessage }: VertexEvaluation,
+  figure: Figure | null,
+): FormStatusProps {
+  if (blockingMessage !== null)
+    return { tone: errors.length > 0 ? 'error' : 'prompt', text: blockingMessage };
   if (figure?.selfIntersection) {
     return { tone: 'warning', text: 'The sides cross, so it has no area. Check the order.' };
   }

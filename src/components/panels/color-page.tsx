@@ -1,19 +1,22 @@
-import { useState } from 'react';
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import ColorPicker, { HueSlider, Panel1 } from 'reanimated-color-picker';
-
 import type { ShapeStyle } from '../../geometry/model/shape';
 import { getActiveStyle } from '../../store/editor/selectors';
 import { previewStyle, setStyle } from '../../store/editor/style-actions';
+import {
+  COLOR_LABELS,
+  createColorPatch,
+  getStyleColor,
+  parseHexColor,
+  type ColorKey,
+} from '../../store/editor/style-colors';
 import { useEditor, useEditorStore } from '../canvas/editor-context';
 import { useCommittedFigure } from '../editor/use-committed-figure';
 import { ActionRow } from '../ui/list';
 import { PromptDialog } from '../ui/prompt-dialog';
 import { MIN_TOUCH_SIZE, RADII, SPACING } from '../ui/tokens';
 import { useBackAction } from '../ui/use-back-action';
-import { COLOR_LABELS, createColorPatch, getStyleColor, parseHexColor } from './style-colors';
-import type { ColorKey } from './style-colors';
 import { SwatchRow } from './swatch-row';
 import { PanelBody, ToolPanel } from './tool-panel';
 

@@ -3,17 +3,15 @@ import CircleDot from 'lucide-react-native/icons/circle-dot';
 import List from 'lucide-react-native/icons/list';
 import Plus from 'lucide-react-native/icons/plus';
 import Rainbow from 'lucide-react-native/icons/rainbow';
-import { useState } from 'react';
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-
+import { findApplicableSetups } from '../../store/editor/applicable-setups';
 import { addCircleOf } from '../../store/editor/setup-actions';
 import { useEditor, useEditorStore } from '../canvas/editor-context';
 import { useOpenSheetRoute } from '../editor/use-open-sheet-route';
 import { Chip } from '../ui/chip';
 import { SPACING } from '../ui/tokens';
 import { PartListSheet, SemicircleSheet } from './combine-sheets';
-import { findSetupOffers } from './setup-offers';
 import type { PartFigure } from './use-part-figures';
 
 /** The ways to bring in the next part. */
@@ -26,7 +24,9 @@ export function CombineSetups({ parts }: { readonly parts: readonly PartFigure[]
   );
   const [openSheet, setOpenSheet] = useState<'parts' | 'semicircle' | null>(null);
   const closeSheet = (): void => setOpenSheet(null);
-  const { incircle, circumcircle, semicircle } = findSetupOffers(parts.map(({ figure }) => figure));
+  const { incircle, circumcircle, semicircle } = findApplicableSetups(
+    parts.map(({ figure }) => figure),
+  );
 
   return (
     <View style={styles.chips}>

@@ -1,8 +1,5 @@
-import { useState } from 'react';
-import type { ReactElement } from 'react';
-
-import { getSides } from '../../geometry/editing/setups';
-import type { EdgeSide } from '../../geometry/editing/setups';
+import { useState, type ReactElement } from 'react';
+import { getSides, type EdgeSide } from '../../geometry/editing/setups';
 import type { Figure, LineEdge } from '../../geometry/figures/figure';
 import { getRealDistance } from '../../geometry/figures/real-vector';
 import type { DisplayOptions } from '../../geometry/model/display-options';
@@ -10,10 +7,10 @@ import { formatMathAsText } from '../../geometry/notation/plain-text';
 import { getPartRefusal } from '../../geometry/regions/region-support';
 import { createValueContent } from '../../geometry/scene/labels/label-text';
 import { toggleRegionPart } from '../../store/editor/combine-actions';
+import { getSideTitle } from '../../store/editor/figure-labels';
 import { getFigures } from '../../store/editor/selectors';
 import { addSemicircle } from '../../store/editor/setup-actions';
 import { useDisplayOptions, useEditor, useEditorStore } from '../canvas/editor-context';
-import { getSideTitle } from '../editor/figure-labels';
 import { ShapeRow } from '../editor/shape-row';
 import { ActionRow } from '../ui/list';
 import { ListSheet } from '../ui/list-sheet';

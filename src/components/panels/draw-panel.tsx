@@ -1,15 +1,13 @@
 import Keyboard from 'lucide-react-native/icons/keyboard';
 import Undo2 from 'lucide-react-native/icons/undo-2';
-import { useState } from 'react';
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-
 import { parseStoredPoint } from '../../geometry/figures/real-vector';
 import { formatPoint } from '../../geometry/results/value-format';
 import {
   addDrawPoint,
-  cancelDrawing,
-  finishDrawing,
+  discardDrawPoints,
+  commitDrawPoints,
   removeLastDrawPoint,
 } from '../../store/editor/draw-actions';
 import { useDisplayOptions, useEditor, useEditorStore } from '../canvas/editor-context';
@@ -61,12 +59,17 @@ export function DrawPanel(): ReactElement {
       <PanelBody>
         <AppText color="textMuted">{instruction}</AppText>
         <ButtonRow>
-          <Button label="Cancel" variant="neutral" isCompact onPress={() => cancelDrawing(store)} />
+          <Button
+            label="Cancel"
+            variant="neutral"
+            isCompact
+            onPress={() => discardDrawPoints(store)}
+          />
           <Button
             label={finishLabel}
             isCompact
             isDisabled={pointCount === 0}
-            onPress={() => finishDrawing(store)}
+            onPress={() => commitDrawPoints(store)}
           />
         </ButtonRow>
         {isWide && <DrawnPointList />}

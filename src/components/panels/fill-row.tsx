@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-
 import { mixColors, resolveColor } from '../../geometry/scene/colors';
 import { getActiveStyle, getSelectedFigure } from '../../store/editor/selectors';
 import { setStyle } from '../../store/editor/style-actions';
+import { COLOR_LABELS } from '../../store/editor/style-colors';
 import { useEditor, useEditorStore } from '../canvas/editor-context';
 import { AppText } from '../ui/app-text';
 import { ControlRow } from '../ui/list';
@@ -11,7 +11,6 @@ import { useColors, useThemeScheme } from '../ui/theme';
 import { Toggle } from '../ui/toggle';
 import { SPACING } from '../ui/tokens';
 import { Touchable } from '../ui/touchable';
-import { COLOR_LABELS } from './style-colors';
 
 const PREVIEW_TINT = 0.2;
 

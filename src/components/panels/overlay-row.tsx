@@ -2,10 +2,9 @@ import Check from 'lucide-react-native/icons/check';
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import ChevronUp from 'lucide-react-native/icons/chevron-up';
 import Plus from 'lucide-react-native/icons/plus';
-import { useState } from 'react';
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { View } from 'react-native';
-
+import { getAvailableSetups } from '../../geometry/editing/setups';
 import type { Figure } from '../../geometry/figures/figure';
 import type { OverlayKey } from '../../geometry/model/shape';
 import {
@@ -13,8 +12,8 @@ import {
   getOverlayTargets,
   OVERLAY_LABELS,
 } from '../../geometry/overlays/availability';
-import { addCircleOf, getAvailableSetups } from '../../store/editor/setup-actions';
-import { setOverlayVertex, toggleOverlay } from '../../store/editor/style-actions';
+import { toggleOverlay, setOverlayVertex } from '../../store/editor/overlay-actions';
+import { addCircleOf } from '../../store/editor/setup-actions';
 import { useEditorStore } from '../canvas/editor-context';
 import { AppText } from '../ui/app-text';
 import { Chip } from '../ui/chip';

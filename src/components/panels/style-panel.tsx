@@ -1,7 +1,5 @@
-import { useState } from 'react';
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { View } from 'react-native';
-
 import {
   MAX_LABEL_SIZE,
   MAX_LINE_WIDTH,
@@ -10,6 +8,7 @@ import {
 } from '../../geometry/model/limits';
 import { getActiveStyle, getSelectedShape } from '../../store/editor/selectors';
 import { setStyle } from '../../store/editor/style-actions';
+import type { ColorKey } from '../../store/editor/style-colors';
 import { useEditor, useEditorStore } from '../canvas/editor-context';
 import { AppText } from '../ui/app-text';
 import { ControlRow } from '../ui/list';
@@ -17,7 +16,6 @@ import { SegmentedControl } from '../ui/segmented-control';
 import { Toggle } from '../ui/toggle';
 import { ColorPage } from './color-page';
 import { FillRow } from './fill-row';
-import type { ColorKey } from './style-colors';
 import { StyleSlider } from './style-slider';
 import { SwatchRow } from './swatch-row';
 import { PanelBody, ToolPanel } from './tool-panel';

@@ -1,18 +1,21 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Svg, { Circle } from 'react-native-svg';
-
 import { resolveColor, SWATCHES } from '../../geometry/scene/colors';
 import { getActiveStyle } from '../../store/editor/selectors';
 import { setStyle } from '../../store/editor/style-actions';
+import {
+  COLOR_LABELS,
+  createColorPatch,
+  getStyleColor,
+  type ColorKey,
+} from '../../store/editor/style-colors';
 import { useEditor, useEditorStore } from '../canvas/editor-context';
 import { AppText } from '../ui/app-text';
 import { useThemeScheme } from '../ui/theme';
 import { MIN_TOUCH_SIZE, SPACING } from '../ui/tokens';
 import { Touchable } from '../ui/touchable';
 import { useLayoutWidth } from '../ui/use-layout-width';
-import { COLOR_LABELS, createColorPatch, getStyleColor } from './style-colors';
-import type { ColorKey } from './style-colors';
 
 const SWATCH_SIZE = 34;
 const SINGLE_ROW_WIDTH = (SWATCHES.length + 1) * MIN_TOUCH_SIZE;

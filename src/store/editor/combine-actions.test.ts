@@ -2,11 +2,12 @@ import { createSolvedFigure } from '../../../test/geometry/figure-fixtures';
 import { TestEditor, createFreePolygon, createGivenShape } from '../../../test/store/test-editor';
 import { DEFAULT_VIEW } from '../../geometry/model/drawing';
 import type { Shape } from '../../geometry/model/shape';
+import { addShape, duplicateShape } from './add-actions';
 import { moveRegionPart, setPartOperation, toggleRegionPart } from './combine-actions';
 import { undo } from './history';
 import { closePanel, openPanel } from './selection-actions';
 import { addCircleOf, addSemicircle, centerShapeOn } from './setup-actions';
-import { addShape, deleteShape, duplicateShape } from './shape-actions';
+import { deleteShape } from './shape-actions';
 import { transformShape } from './transform-actions';
 import { setCoveredInsets } from './view-actions';
 

@@ -1,21 +1,21 @@
 import { areRealPointsEqual, parseStoredPoint } from '../../geometry/figures/real-vector';
 import { MAX_LENGTH, MAX_POLYGON_VERTEX_COUNT } from '../../geometry/model/limits';
-import type { ShapeType, StoredPoint } from '../../geometry/model/shape';
+import type { StoredPoint } from '../../geometry/model/shape';
+import { getVertexShapeType } from '../../geometry/model/vertex-shapes';
+import { createNextShape } from './add-actions';
 import { COORDINATE_LIMIT_MESSAGE, VERTEX_LIMIT_MESSAGE } from './drawing-limits';
 import { NO_DRAFT, createSelection } from './editor-state';
 import type { EditorStore } from './editor-store';
-import { APPLIED, commitEdit, refuseEdit } from './history';
-import type { EditOutcome } from './history';
-import { createNextShape } from './shape-actions';
+import { APPLIED, commitEdit, refuseEdit, type EditOutcome } from './history';
 
 /** Adds a vertex. The first vertex again closes the polygon, and the last again is ignored. */
 export function addDrawPoint(store: EditorStore, point: StoredPoint): EditOutcome {
   const { drawPoints } = store.getState();
   const position = parseStoredPoint(point);
-  const isAt = (other: StoredPoint | undefined): boolean =>
+  const isSamePoint = (other: StoredPoint | undefined): boolean =>
     other !== undefined && areRealPointsEqual(position, parseStoredPoint(other));
-  if (isAt(drawPoints[drawPoints.length - 1])) return APPLIED;
-  if (isAt(drawPoints[0])) return drawPoints.length > 2 ? finishDrawing(store) : APPLIED;
+  if (isSamePoint(drawPoints[drawPoints.length - 1])) return APPLIED;
+  if (isSamePoint(drawPoints[0])) return drawPoints.length > 2 ? commitDrawPoints(store) : APPLIED;
   if (drawPoints.length >= MAX_POLYGON_VERTEX_COUNT) return refuseEdit(store, VERTEX_LIMIT_MESSAGE);
   if (Math.max(Math.abs(position.x.float), Math.abs(position.y.float)) > MAX_LENGTH) {
     return refuseEdit(store, COORDINATE_LIMIT_MESSAGE);
@@ -29,13 +29,13 @@ export function removeLastDrawPoint(store: EditorStore): void {
 }
 
 /** Turns the tapped points into a point, a line segment or a polygon, and closes the Draw panel. */
-export function finishDrawing(store: EditorStore): EditOutcome {
+export function commitDrawPoints(store: EditorStore): EditOutcome {
   const { drawPoints: vertices, drawing } = store.getState();
   if (vertices.length === 0) {
-    cancelDrawing(store);
+    discardDrawPoints(store);
     return APPLIED;
   }
-  const shape = createNextShape(store, { type: getDrawnType(vertices.length), vertices });
+  const shape = createNextShape(store, { type: getVertexShapeType(vertices.length), vertices });
   const outcome = commitEdit(
     store,
     'Draw',
@@ -46,11 +46,6 @@ export function finishDrawing(store: EditorStore): EditOutcome {
   return outcome;
 }
 
-export function cancelDrawing(store: EditorStore): void {
+export function discardDrawPoints(store: EditorStore): void {
   store.setState({ ...NO_DRAFT, drawPoints: [], panel: 'results' });
-}
-
-function getDrawnType(vertexCount: number): ShapeType {
-  if (vertexCount === 1) return 'point';
-  return vertexCount === 2 ? 'lineSegment' : 'polygon';
 }

@@ -10,6 +10,7 @@ import {
   MAX_SHAPE_COUNT,
 } from '../../geometry/model/limits';
 import type { Shape } from '../../geometry/model/shape';
+import { countVertices } from '../../geometry/model/vertex-shapes';
 import { getShapeParameters } from '../../geometry/shapes/definitions';
 import { isDrawingTooLarge } from '../persistence/drawing-size';
 import { shapeSchema } from '../persistence/shape-schema';
@@ -28,8 +29,8 @@ export function findExceededLimit(drawing: Drawing, previousDrawing: Drawing): s
     const message = findShapeError(shape, previousShapes.get(shape.id));
     if (message !== null) return message;
   }
-  const vertexCount = shapes.reduce((count, shape) => count + shape.vertices.length, 0);
-  if (vertexCount > MAX_DRAWING_VERTEX_COUNT) return 'A drawing holds at most 10,000 vertices';
+  if (countVertices(shapes) > MAX_DRAWING_VERTEX_COUNT)
+    return 'A drawing holds at most 10,000 vertices';
   return isDrawingTooLarge(drawing) ? 'A drawing holds at most 1.5 MB' : null;
 }
 

@@ -1,9 +1,10 @@
 import { TestEditor, createFreePolygon, createGivenShape } from '../../../test/store/test-editor';
-import { createShape } from '../../geometry/model/shape';
-import type { StoredPoint } from '../../geometry/model/shape';
+import { createShape, type StoredPoint } from '../../geometry/model/shape';
+import { addShape, duplicateShape } from './add-actions';
 import { renameDrawing, setBackground, setUnit } from './drawing-actions';
 import { commitEdit, redo, undo } from './history';
-import { addShape, clearShapes, duplicateShape, renameShape } from './shape-actions';
+import { renameShape } from './label-actions';
+import { clearShapes } from './shape-actions';
 import { previewStyle, setStyle } from './style-actions';
 import { setView } from './view-actions';
 

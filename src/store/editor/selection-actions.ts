@@ -1,6 +1,5 @@
-import { finishDrawing } from './draw-actions';
-import { NO_DRAFT, createSelection } from './editor-state';
-import type { PanelName, ShapeElement } from './editor-state';
+import { commitDrawPoints } from './draw-actions';
+import { NO_DRAFT, createSelection, type PanelName, type ShapeElement } from './editor-state';
 import type { EditorStore } from './editor-store';
 import { updateViewShift } from './view-actions';
 
@@ -20,7 +19,7 @@ export function selectElement(store: EditorStore, selectedElement: ShapeElement 
 export function openPanel(store: EditorStore, panel: PanelName): void {
   const previousPanel = store.getState().panel;
   if (panel === previousPanel) return;
-  if (previousPanel === 'draw' && finishDrawing(store).status === 'refused') return;
+  if (previousPanel === 'draw' && commitDrawPoints(store).status === 'refused') return;
   store.setState({
     ...NO_DRAFT,
     panel,

@@ -1,17 +1,18 @@
-import { createCircleFields, createSemicircleFields } from '../../geometry/editing/setups';
-import type { CircleKind, EdgeSide } from '../../geometry/editing/setups';
+import {
+  createCircleFields,
+  createSemicircleFields,
+  type CircleKind,
+  type EdgeSide,
+} from '../../geometry/editing/setups';
 import { translateShape } from '../../geometry/editing/shape-transforms';
 import { getAnchor } from '../../geometry/editing/typed-transform';
 import type { RealPoint } from '../../geometry/figures/figure';
 import { subtractRealPoints } from '../../geometry/figures/real-vector';
+import { addShape } from './add-actions';
 import type { EditorStore } from './editor-store';
-import { commitShapes, refuseEdit, refuseMissingShape } from './history';
-import type { EditOutcome } from './history';
+import { commitShapes, refuseEdit, refuseMissingShape, type EditOutcome } from './history';
 import { getFigureById, getMovableFigures } from './selectors';
-import { addShape } from './shape-actions';
 import { revealSelection } from './view-actions';
-
-export { getAvailableSetups } from '../../geometry/editing/setups';
 
 export function addCircleOf(store: EditorStore, shapeId: string, kind: CircleKind): EditOutcome {
   const figure = getFigureById(store.getState(), shapeId);

@@ -1,19 +1,15 @@
 import { createSolvedFigure, parseStoredPoints } from '../../../test/geometry/figure-fixtures';
 import { TestEditor, createFreePolygon, createGivenShape } from '../../../test/store/test-editor';
 import { DEFAULT_VIEW } from '../../geometry/model/drawing';
+import { addShape, duplicateShape } from './add-actions';
 import { setUnit } from './drawing-actions';
 import { undo } from './history';
+import { renameShape, renameVertices, setLabelOverride } from './label-actions';
+import { toggleOverlay, setOverlayVertex } from './overlay-actions';
 import { selectShape } from './selection-actions';
 import { getDisplayedViewport } from './selectors';
-import {
-  addShape,
-  duplicateShape,
-  editShape,
-  renameShape,
-  renameVertices,
-  setMode,
-} from './shape-actions';
-import { setLabelOverride, setOverlayVertex, setStyle, toggleOverlay } from './style-actions';
+import { editShape, setMode } from './shape-actions';
+import { setStyle } from './style-actions';
 import { setCoveredInsets, setView } from './view-actions';
 
 const TRIANGLE = createFreePolygon('triangle', '0,0 4,0 0,3');

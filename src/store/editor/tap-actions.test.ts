@@ -3,7 +3,7 @@ import { toPoint } from '../../geometry/figures/real-vector';
 import type { Shape } from '../../geometry/model/shape';
 import { getRectangleCenter } from '../../geometry/scene/rectangle';
 import { resolveCoordinatePick } from './coordinate-actions';
-import { cancelDrawing, finishDrawing, removeLastDrawPoint } from './draw-actions';
+import { discardDrawPoints, commitDrawPoints, removeLastDrawPoint } from './draw-actions';
 import type { PanelName } from './editor-state';
 import { closePanel, openPanel, selectShape } from './selection-actions';
 import { deleteShape } from './shape-actions';
@@ -93,7 +93,7 @@ describe('Draw', () => {
   ])('finishing after %d taps leaves a %s', (tapCount, expectedType) => {
     const editor = createEditor('draw');
     for (let index = 0; index < tapCount; index++) editor.tap([index, index * index]);
-    finishDrawing(editor.store);
+    commitDrawPoints(editor.store);
     expect(editor.figure.shape.type).toBe(expectedType);
   });
 
@@ -127,7 +127,7 @@ describe('Draw', () => {
   test('cancelling leaves no shape', () => {
     const editor = createEditor('draw');
     editor.tap([0, 0], [2, 0]);
-    cancelDrawing(editor.store);
+    discardDrawPoints(editor.store);
     expect(editor.state).toMatchObject({ drawing: { shapes: [] }, drawPoints: [] });
   });
 });

@@ -11,15 +11,15 @@ import type { LabelBox } from '../../geometry/scene/scene-node';
 import type { ScreenPoint } from '../../geometry/scene/viewport';
 import { getCombineParts, toggleRegionPart } from './combine-actions';
 import { setCoordinatePick } from './coordinate-actions';
-import { addDrawPoint, finishDrawing } from './draw-actions';
+import { addDrawPoint, commitDrawPoints } from './draw-actions';
 import type { EditorStore } from './editor-store';
 import {
   createPointer,
   findElement,
   getSelectionRotationHandle,
   isPointerNear,
+  type Pointer,
 } from './pointer-targets';
-import type { Pointer } from './pointer-targets';
 import { selectElement, selectShape } from './selection-actions';
 import { getFigures, getSelectedFigure } from './selectors';
 import { createSnapContext } from './snap-context';
@@ -56,7 +56,7 @@ export function drawAtPointer(store: EditorStore, pointer: Pointer): void {
     drawPoints.length > 2 &&
     isPointerNear(pointer, toPoint(parseStoredPoint(firstPoint)))
   ) {
-    finishDrawing(store);
+    commitDrawPoints(store);
     return;
   }
   const { position, kind } = snapPoint(pointer.point, createSnapContext(store));

@@ -2,15 +2,14 @@ import {
   applyTypedTransform,
   getAnchor,
   getTransformError,
+  type TypedTransform,
 } from '../../geometry/editing/typed-transform';
-import type { TypedTransform } from '../../geometry/editing/typed-transform';
 import type { Figure } from '../../geometry/figures/figure';
 import type { Shape } from '../../geometry/model/shape';
+import { appendCopies } from './add-actions';
 import type { EditorStore } from './editor-store';
-import { commitShapes, refuseEdit, refuseMissingShape } from './history';
-import type { EditOutcome } from './history';
+import { commitShapes, refuseEdit, refuseMissingShape, type EditOutcome } from './history';
 import { getFigureById, getMovableFigures, getSelectedFigure } from './selectors';
-import { appendCopies } from './shape-actions';
 import { revealFigures, revealShape } from './view-actions';
 
 /** A region is transformed through its parts. With `keepOriginal`, the image is named A′B′C′. */

@@ -11,10 +11,10 @@ import { areRealPointsEqual, parseStoredPoint } from '../../geometry/figures/rea
 import { parseStoredValue } from '../../geometry/input/stored-value';
 import { MAX_LENGTH } from '../../geometry/model/limits';
 import type { Shape, StoredPoint, StoredValue } from '../../geometry/model/shape';
+import { VERTEX_COUNT_RANGES } from '../../geometry/model/vertex-shapes';
 import type { ShapeElement } from './editor-state';
 import type { EditorStore } from './editor-store';
-import { APPLIED, commitShapes, refuseEdit } from './history';
-import type { EditOutcome } from './history';
+import { APPLIED, commitShapes, refuseEdit, type EditOutcome } from './history';
 import { getSelectedFigure } from './selectors';
 import { revealSelection } from './view-actions';
 
@@ -26,7 +26,7 @@ export type ElementAction =
   | 'addSemicircle'
   | 'editLabel';
 
-const MIN_POLYGON_VERTEX_COUNT = 3;
+const MIN_POLYGON_VERTEX_COUNT = VERTEX_COUNT_RANGES.polygon.min;
 const UNAVAILABLE_MESSAGE = 'This needs a straight-sided shape in Free mode';
 
 /** What can be done with `element` of `figure`. */

@@ -4,10 +4,10 @@ import { DEFAULT_VIEW } from '../../geometry/model/drawing';
 import { projectBounds } from '../../geometry/scene/rectangle';
 import { projectPoint } from '../../geometry/scene/scene-context';
 import type { Rectangle } from '../../geometry/scene/scene-node';
+import { addShape } from './add-actions';
 import { toggleRegionPart } from './combine-actions';
 import { setCoordinatePick } from './coordinate-actions';
 import { openPanel } from './selection-actions';
-import { addShape } from './shape-actions';
 import { getDisplayedView, getDisplayedViewport } from './selectors';
 import {
   fitView,

@@ -77,9 +77,9 @@ export function isHalfTyped(text: string, dimension: Dimension, options: InputOp
   if (letters !== undefined && INPUT_WORDS.some((word) => isProperPrefix(letters, word))) {
     return true;
   }
-  const closers = ')'.repeat(Math.max(0, countOpenParentheses(text)));
+  const closingParentheses = ')'.repeat(Math.max(0, countOpenParentheses(text)));
   const endings = /\d$/.test(text) ? ['', '/999999', ' in'] : ['', '1'];
-  return endings.some((ending) => isValid(text + ending + closers));
+  return endings.some((ending) => isValid(text + ending + closingParentheses));
 }
 
 function isProperPrefix(prefix: string, word: string): boolean {

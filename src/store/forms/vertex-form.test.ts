@@ -1,11 +1,15 @@
 import { resolveFigure } from '../../geometry/figures/resolve-figures';
 import { DEFAULT_DISPLAY_OPTIONS } from '../../geometry/model/display-options';
 import { createShape, IDENTITY_TRANSFORM } from '../../geometry/model/shape';
+import type { VertexShapeType } from '../../geometry/model/vertex-shapes';
 import { createTypedValue } from './field-value';
-import { createCoordinateReader, evaluateVertexForm, findPastedRows } from './vertex-form';
-import type { VertexContext } from './vertex-form';
-import { loadFigureRows, padRows } from './vertex-rows';
-import type { VertexRow, VertexShapeType } from './vertex-rows';
+import {
+  createCoordinateReader,
+  evaluateVertexForm,
+  findPastedRows,
+  type VertexContext,
+} from './vertex-form';
+import { loadFigureRows, padRows, type VertexRow } from './vertex-rows';
 
 function createContext(type: VertexShapeType = 'polygon'): VertexContext {
   const options = DEFAULT_DISPLAY_OPTIONS;
@@ -20,30 +24,32 @@ const TRIANGLE_ROWS = [createRow('0', '0'), createRow('4', '0'), createRow('0', 
 
 test('an empty row does not prevent submission', () => {
   const rows = [...TRIANGLE_ROWS, createRow('', '')];
-  expect(evaluateVertexForm(rows, createContext(), null).obstacle).toBeNull();
+  expect(evaluateVertexForm(rows, createContext(), null).blockingMessage).toBeNull();
 });
 
 test('a row with one coordinate is named', () => {
   const rows = [...TRIANGLE_ROWS, createRow('1', '')];
-  expect(evaluateVertexForm(rows, createContext(), null).obstacle).toBe('Enter x and y for D');
+  expect(evaluateVertexForm(rows, createContext(), null).blockingMessage).toBe(
+    'Enter x and y for D',
+  );
 });
 
 test('an error names its vertex and axis', () => {
   const rows = [...TRIANGLE_ROWS, createRow('1', '2000000')];
-  expect(evaluateVertexForm(rows, createContext(), null).obstacle).toMatch(/^y of D: /);
+  expect(evaluateVertexForm(rows, createContext(), null).blockingMessage).toMatch(/^y of D: /);
 });
 
 test('a half-typed coordinate blocks submission without an error', () => {
   const rows = [...TRIANGLE_ROWS, createRow('1', '3/')];
   expect(evaluateVertexForm(rows, createContext(), 'y3')).toMatchObject({
     errors: [],
-    obstacle: 'Enter x and y for D',
+    blockingMessage: 'Enter x and y for D',
   });
 });
 
 test('a line segment needs two different ends', () => {
   const rows = [createRow('1', '0.5'), createRow('1', '1/2')];
-  expect(evaluateVertexForm(rows, createContext('lineSegment'), null).obstacle).toBe(
+  expect(evaluateVertexForm(rows, createContext('lineSegment'), null).blockingMessage).toBe(
     'The two ends must be different points',
   );
 });

@@ -1,9 +1,16 @@
 import { areRealPointsEqual, parseStoredPoint } from '../../geometry/figures/real-vector';
 import { parseVertexList } from '../../geometry/input/vertex-list';
 import type { Shape, StoredPoint } from '../../geometry/model/shape';
+import { VERTEX_COUNT_RANGES, type VertexShapeType } from '../../geometry/model/vertex-shapes';
 import { COORDINATE_RULE, validateField } from './field-rules';
-import { createTypedValue, isHalfTyped } from './field-value';
-import type { FieldReading, FieldValue, FormError, InputOptions } from './field-value';
+import {
+  createTypedValue,
+  isHalfTyped,
+  type FieldReading,
+  type FieldValue,
+  type FormError,
+  type InputOptions,
+} from './field-value';
 import {
   AXES,
   formatFieldName,
@@ -11,9 +18,8 @@ import {
   isRowEmpty,
   loadListRows,
   padRows,
-  VERTEX_COUNT_RANGES,
+  type VertexRow,
 } from './vertex-rows';
-import type { VertexRow, VertexShapeType } from './vertex-rows';
 
 export type CoordinateReader = (field: FieldValue) => FieldReading;
 
@@ -28,7 +34,7 @@ export interface VertexEvaluation {
   /** The rows that have both coordinates. */
   readonly geometry: Pick<Shape, 'vertices' | 'vertexNames'>;
   /** What is missing or wrong, or null when the form can be submitted. */
-  readonly obstacle: string | null;
+  readonly blockingMessage: string | null;
 }
 
 const PROMPTS: Readonly<Record<VertexShapeType, string>> = {
@@ -79,7 +85,7 @@ export function evaluateVertexForm(
   return {
     errors,
     geometry: { vertices, vertexNames: names.length > 0 ? names : null },
-    obstacle: errors[0]?.message ?? (isTooShort ? PROMPTS[context.type] : missingText),
+    blockingMessage: errors[0]?.message ?? (isTooShort ? PROMPTS[context.type] : missingText),
   };
 }
 

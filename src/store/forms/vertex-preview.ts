@@ -1,9 +1,11 @@
 import type { Figure } from '../../geometry/figures/figure';
 import { resolveFigure } from '../../geometry/figures/resolve-figures';
-import { createShape } from '../../geometry/model/shape';
-import type { Shape, ShapeType } from '../../geometry/model/shape';
-import { VERTEX_COUNT_RANGES } from './vertex-rows';
-import type { VertexShapeType } from './vertex-rows';
+import { createShape, type Shape } from '../../geometry/model/shape';
+import {
+  VERTEX_COUNT_RANGES,
+  getVertexShapeType,
+  type VertexShapeType,
+} from '../../geometry/model/vertex-shapes';
 
 const PLACEHOLDER_VERTICES = [
   { x: '0', y: '0' },
@@ -18,8 +20,7 @@ export function createPreviewFigure(
 ): Figure | null {
   const vertexCount = geometry.vertices.length;
   if (vertexCount === 0) return null;
-  const openType: ShapeType = vertexCount === 1 ? 'point' : 'lineSegment';
-  const type = vertexCount < VERTEX_COUNT_RANGES.polygon.min ? openType : 'polygon';
+  const type = getVertexShapeType(vertexCount);
   return resolveFigure(createShape({ id: 'preview', type, ...geometry }));
 }
 

@@ -4,19 +4,13 @@ import { getDefaultVertexName } from '../../geometry/figures/vertex-names';
 import { parseStoredValue } from '../../geometry/input/stored-value';
 import type { ValidVertexList } from '../../geometry/input/vertex-list';
 import type { DecimalSeparator } from '../../geometry/model/display-options';
-import { MAX_POLYGON_VERTEX_COUNT } from '../../geometry/model/limits';
 import type { ShapeTransform, StoredPoint } from '../../geometry/model/shape';
-import { createTypedValue, EMPTY_FIELD_VALUE, loadFieldValue } from './field-value';
-import type { FieldValue } from './field-value';
-
-export const VERTEX_COUNT_RANGES = {
-  point: { min: 1, max: 1 },
-  lineSegment: { min: 2, max: 2 },
-  polygon: { min: 3, max: MAX_POLYGON_VERTEX_COUNT },
-} as const;
-
-/** A shape type whose form lists coordinates. */
-export type VertexShapeType = keyof typeof VERTEX_COUNT_RANGES;
+import {
+  createTypedValue,
+  EMPTY_FIELD_VALUE,
+  loadFieldValue,
+  type FieldValue,
+} from './field-value';
 
 export const AXES = ['x', 'y'] as const;
 type Axis = (typeof AXES)[number];
@@ -31,10 +25,6 @@ export interface VertexRow {
 export interface CoordinateField {
   readonly index: number;
   readonly axis: Axis;
-}
-
-export function isVertexShapeType(type: string): type is VertexShapeType {
-  return type in VERTEX_COUNT_RANGES;
 }
 
 export function formatFieldName({ index, axis }: CoordinateField): string {

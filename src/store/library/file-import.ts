@@ -1,10 +1,10 @@
 import type { Drawing } from '../../geometry/model/drawing';
 import { MAX_FILE_BYTE_COUNT, parseDrawingFile } from '../persistence/drawing-file';
+import { withThumbnailFileName } from '../persistence/thumbnail-files';
 import { createCopyTitle } from '../persistence/title';
 import type { PickedFile } from '../services/services';
 import { hasDrawing, publishEntries, type Library } from './library';
 import { getTitles } from './library-actions';
-import { withThumbnailFileName } from '../persistence/thumbnail-files';
 
 const BYTES_PER_MEGABYTE = 1_000_000;
 
@@ -57,9 +57,9 @@ async function storeDrawings(
       existingIds.push(id);
       continue;
     }
-    const isIdTaken =
+    const isIdInUse =
       hasDrawing(library, id) || repository.getSkipReasons().has(id) || additions.has(id);
-    const addition = isIdTaken
+    const addition = isIdInUse
       ? {
           ...drawing,
           id: services.createId(),

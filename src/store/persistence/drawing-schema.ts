@@ -1,5 +1,4 @@
 import { z } from 'zod';
-
 import { getRange } from '../../geometry/formulas/compile-system';
 import { parseStoredValue } from '../../geometry/input/stored-value';
 import {
@@ -18,6 +17,7 @@ import {
   MIN_ZOOM,
 } from '../../geometry/model/limits';
 import type { Shape } from '../../geometry/model/shape';
+import { countVertices } from '../../geometry/model/vertex-shapes';
 import { getShapeParameters } from '../../geometry/shapes/definitions';
 import { idSchema, shapeSchema } from './shape-schema';
 import { withThumbnailFileName } from './thumbnail-files';
@@ -70,8 +70,7 @@ function hasDistinctIds(shapes: readonly Shape[]): boolean {
 }
 
 function isWithinVertexLimit(shapes: readonly Shape[]): boolean {
-  const vertexCount = shapes.reduce((count, { vertices }) => count + vertices.length, 0);
-  return vertexCount <= MAX_DRAWING_VERTEX_COUNT;
+  return countVertices(shapes) <= MAX_DRAWING_VERTEX_COUNT;
 }
 
 const shapesSchema = z

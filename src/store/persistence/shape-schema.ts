@@ -1,5 +1,4 @@
 import { z } from 'zod';
-
 import { isStoredValueValid, parseStoredValue } from '../../geometry/input/stored-value';
 import {
   MAX_LABEL_SIZE,
@@ -15,9 +14,9 @@ import {
   SHAPE_MODES,
   SHAPE_TYPES,
   type Shape,
-  type ShapeType,
   type StoredValue,
 } from '../../geometry/model/shape';
+import { isVertexShapeType, VERTEX_COUNT_RANGES } from '../../geometry/model/vertex-shapes';
 
 /** Far above what any text field accepts; it only bounds the cost of laying a text out. */
 const MAX_TEXT_LENGTH = 1000;
@@ -26,13 +25,6 @@ const MAX_LABEL_OFFSET = 1e6;
 const MAX_MAGNITUDE = 1e15;
 /** A smaller quantity underflows when it is cubed, and has too many digits for `toFixed`. */
 const MIN_QUANTITY = 1e-90;
-
-/** The types that are defined by vertices. Every other type has none. */
-const VERTEX_COUNT_RANGES: Readonly<Partial<Record<ShapeType, readonly [number, number]>>> = {
-  point: [1, 1],
-  lineSegment: [2, 2],
-  polygon: [3, MAX_POLYGON_VERTEX_COUNT],
-};
 
 function isStoredValue(value: unknown): boolean {
   if (typeof value !== 'string' && typeof value !== 'number') return false;
@@ -45,8 +37,9 @@ function isNotUnderflowing(value: StoredValue): boolean {
 }
 
 function hasValidVertexCount({ type, vertices }: Shape): boolean {
-  const [minCount, maxCount] = VERTEX_COUNT_RANGES[type] ?? [0, 0];
-  return vertices.length >= minCount && vertices.length <= maxCount;
+  if (!isVertexShapeType(type)) return vertices.length === 0;
+  const { min, max } = VERTEX_COUNT_RANGES[type];
+  return vertices.length >= min && vertices.length <= max;
 }
 
 /** An id is part of a storage key, a route and a file name. */

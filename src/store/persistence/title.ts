@@ -20,12 +20,12 @@ export function createDefaultTitle(titles: readonly string[]): string {
   return `Untitled ${highestNumber + 1}`;
 }
 
-/** Returns "`title` copy", or "`title` copy n" when that is taken, within the length limit. */
-export function createCopyTitle(title: string, takenTitles: ReadonlySet<string>): string {
+/** Returns "`title` copy", or "`title` copy n" when that is in `usedTitles`, within the length limit. */
+export function createCopyTitle(title: string, usedTitles: ReadonlySet<string>): string {
   for (let copyNumber = 1; ; copyNumber += 1) {
     const suffix = copyNumber === 1 ? ' copy' : ` copy ${copyNumber}`;
     const prefix = Array.from(title).slice(0, MAX_TITLE_LENGTH - suffix.length);
     const candidate = prefix.join('').trimEnd() + suffix;
-    if (!takenTitles.has(candidate)) return candidate;
+    if (!usedTitles.has(candidate)) return candidate;
   }
 }

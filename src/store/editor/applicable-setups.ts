@@ -1,11 +1,14 @@
-import { createCircleFields, getAvailableSetups } from '../../geometry/editing/setups';
-import type { CircleKind } from '../../geometry/editing/setups';
+import {
+  createCircleFields,
+  getAvailableSetups,
+  type CircleKind,
+} from '../../geometry/editing/setups';
 import type { Figure } from '../../geometry/figures/figure';
 
 /** The set-ups that would change a region. Each names the part that it builds on, or is null. */
-type SetupOffers = Record<CircleKind | 'semicircle', Figure | null>;
+type ApplicableSetups = Record<CircleKind | 'semicircle', Figure | null>;
 
-export function findSetupOffers(parts: readonly Figure[]): SetupOffers {
+export function findApplicableSetups(parts: readonly Figure[]): ApplicableSetups {
   return {
     incircle: findPartWithoutCircle(parts, 'incircle'),
     circumcircle: findPartWithoutCircle(parts, 'circumcircle'),

@@ -1,4 +1,4 @@
-import { parseVertexNames } from './vertex-name-list';
+import { parseVertexNames } from './name-rules';
 
 test.each([
   ['PQR', ['P', 'Q', 'R']],
