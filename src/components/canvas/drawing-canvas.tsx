@@ -1,12 +1,11 @@
-import { memo, useRef, useState } from 'react';
-import type { ReactElement, RefObject } from 'react';
-import { View } from 'react-native';
-import type { LayoutChangeEvent } from 'react-native';
+import { memo, useRef, useState, type ReactElement, type RefObject } from 'react';
+import { View, type LayoutChangeEvent } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
 import type { SharedValue } from 'react-native-reanimated';
 import type { Camera } from '../../geometry/editing/camera';
 import type { LabelBox } from '../../geometry/scene/scene-node';
 import { setCanvasSize } from '../../store/editor/view-actions';
+import { formatCount } from '../ui/format-count';
 import { createThemedStyles } from '../ui/theme';
 import { useEditor, useEditorStore } from './editor-context';
 import { LiveLayer } from './live-layer';
@@ -37,7 +36,7 @@ export const DrawingCanvas = memo(function DrawingCanvas(): ReactElement {
       <View
         accessible
         role="img"
-        aria-label={`Canvas with ${shapeCount} ${shapeCount === 1 ? 'shape' : 'shapes'}`}
+        aria-label={`Canvas with ${formatCount(shapeCount, 'shape')}`}
         accessibilityHint="Select a shape from More, then Shapes"
         testID="drawing-canvas"
         collapsable={false}

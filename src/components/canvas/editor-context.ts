@@ -4,7 +4,7 @@ import type { Figure } from '../../geometry/figures/figure';
 import type { DisplayOptions } from '../../geometry/model/display-options';
 import type { EditorState } from '../../store/editor/editor-state';
 import type { EditorStore } from '../../store/editor/editor-store';
-import { getSelectedFigure } from '../../store/editor/selectors';
+import { getSelectedFigure, getCommittedFigure } from '../../store/editor/selectors';
 import { usePreferences, useServices } from '../shell/app-context';
 
 export const EditorContext = createContext<EditorStore | null>(null);
@@ -23,6 +23,11 @@ export function useEditor<Value>(selector: (state: EditorState) => Value): Value
 /** The selected figure. It changes on every frame of a drag. */
 export function useSelectedFigure(): Figure | null {
   return useEditor(getSelectedFigure);
+}
+
+/** The selected figure as last committed. It does not change during a drag. */
+export function useCommittedFigure(): Figure | null {
+  return useEditor(getCommittedFigure);
 }
 
 export function useDisplayOptions(): DisplayOptions {

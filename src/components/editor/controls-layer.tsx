@@ -1,7 +1,8 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-
+import { isDrawingEmpty, hasSelectedShape, isToolPanelOpen } from '../../store/editor/selectors';
+import { hasFailedSave } from '../../store/library/library';
 import { useEditor } from '../canvas/editor-context';
 import { useLibraryState } from '../shell/app-context';
 import { SaveErrorBanner } from '../shell/save-error-banner';
@@ -10,8 +11,7 @@ import { useIsWideLayout } from '../ui/use-is-wide-layout';
 import { EmptyCanvasCard } from './empty-canvas-card';
 import { GestureHint } from './gesture-hint';
 import { NoticeBanner } from './notice-banner';
-import { PanelDock } from './panel-dock';
-import type { PanelDockProps } from './panel-dock';
+import { PanelDock, type PanelDockProps } from './panel-dock';
 import { SelectionBar } from './selection-bar';
 import { useVisibleAreaLayout } from './use-visible-area-layout';
 import { ViewControls } from './view-controls';
@@ -24,10 +24,10 @@ export function ControlsLayer(dockProps: PanelDockProps): ReactElement {
   const safeArea = useSafeAreaInsets();
   const hasRoomForHints = useWindowDimensions().height >= MIN_HINT_WINDOW_HEIGHT;
   const handleVisibleAreaLayout = useVisibleAreaLayout();
-  const isToolOpen = useEditor((state) => state.panel !== 'results');
-  const hasSelection = useEditor((state) => state.selectedShapeId !== null);
-  const isEmpty = useEditor((state) => state.drawing.shapes.length === 0);
-  const hasFailedSave = useLibraryState(({ failedSaveIds }) => failedSaveIds.length > 0);
+  const isToolOpen = useEditor(isToolPanelOpen);
+  const hasSelection = useEditor(hasSelectedShape);
+  const isEmpty = useEditor(isDrawingEmpty);
+  const hasSaveError = useLibraryState(hasFailedSave);
 
   const hasPanel = isToolOpen || hasSelection;
   const isIdle = !isToolOpen && !dockProps.isResultsExpanded;
@@ -41,7 +41,7 @@ export function ControlsLayer(dockProps: PanelDockProps): ReactElement {
         <ViewControls />
         <View style={styles.messages}>
           <SaveErrorBanner />
-          {isIdle && !isEmpty && hasRoomForHints && !hasFailedSave && <GestureHint />}
+          {isIdle && !isEmpty && hasRoomForHints && !hasSaveError && <GestureHint />}
         </View>
         <View testID="visible-area" onLayout={handleVisibleAreaLayout} style={styles.fill}>
           {isIdle && isEmpty && <EmptyCanvasCard />}

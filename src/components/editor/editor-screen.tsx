@@ -1,7 +1,6 @@
-import { useState } from 'react';
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { View } from 'react-native';
-
+import { hasSelectedShape, isToolPanelOpen } from '../../store/editor/selectors';
 import { DrawingCanvas } from '../canvas/drawing-canvas';
 import { useEditor } from '../canvas/editor-context';
 import { createThemedStyles } from '../ui/theme';
@@ -15,8 +14,8 @@ import { useEditorBackAction } from './use-editor-back-action';
 export function EditorScreen(): ReactElement {
   const styles = useStyles();
   const isWide = useIsWideLayout();
-  const hasSelection = useEditor((state) => state.selectedShapeId !== null);
-  const isToolOpen = useEditor((state) => state.panel !== 'results');
+  const hasSelection = useEditor(hasSelectedShape);
+  const isToolOpen = useEditor(isToolPanelOpen);
   const [toolbarSize, setToolbarSize] = useState({ width: 0, height: 0 });
   const [isResultsExpanded, setIsResultsExpanded] = useState(false);
   if (isResultsExpanded && (!hasSelection || isToolOpen || isWide)) setIsResultsExpanded(false);

@@ -1,11 +1,9 @@
 import Pointer from 'lucide-react-native/icons/pointer';
 import X from 'lucide-react-native/icons/x';
-import { useEffect, useEffectEvent, useState } from 'react';
-import type { ReactElement } from 'react';
+import { useEffect, useEffectEvent, useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-
 import type { EditorState } from '../../store/editor/editor-state';
-import { useEditorStore } from '../canvas/editor-context';
+import { useEditorStore, useCommittedFigure } from '../canvas/editor-context';
 import { usePreferences } from '../shell/app-context';
 import { useHint } from '../shell/use-hint';
 import { AppText } from '../ui/app-text';
@@ -13,9 +11,7 @@ import { Icon } from '../ui/icon';
 import { IconButton } from '../ui/icon-button';
 import { useColors } from '../ui/theme';
 import { MAX_BAR_FONT_SCALE, MIN_TOUCH_SIZE, SPACING } from '../ui/tokens';
-import { findGestureHint } from './gesture-hints';
-import type { GestureHintDefinition } from './gesture-hints';
-import { useCommittedFigure } from './use-committed-figure';
+import { findGestureHint, type GestureHintDefinition } from './gesture-hints';
 
 /** At most one hint. After a dismissal, the next waits until the selection or its mode changes. */
 export function GestureHint(): ReactElement | null {

@@ -42,14 +42,14 @@ export function LabelsSheet({ figure, onClose }: LabelsSheetProps): ReactElement
         <ActionRow
           label="Rename shape"
           description={getFigureTitle(figure)}
-          valueText=""
+          hasChevron
           onPress={() => setEditedText('shapeName')}
         />
         {figure.vertices.length > 1 && (
           <ActionRow
             label="Rename vertices"
             description={formatVertexNames(figure)}
-            valueText=""
+            hasChevron
             onPress={() => setEditedText('vertexNames')}
           />
         )}

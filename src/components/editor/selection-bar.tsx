@@ -1,10 +1,8 @@
 import type { ReactElement } from 'react';
-
-import { useEditor } from '../canvas/editor-context';
+import { useEditor, useCommittedFigure } from '../canvas/editor-context';
 import { LabelBar } from './label-bar';
 import { OutlineElementBar } from './outline-element-bar';
 import { ShapeBar } from './shape-bar';
-import { useCommittedFigure } from './use-committed-figure';
 
 /** The actions of the selected vertex, edge or label, or else those of the selected shape. */
 export function SelectionBar(): ReactElement | null {

@@ -1,10 +1,8 @@
-import { useState } from 'react';
-import type { ReactElement } from 'react';
-
+import { useState, type ReactElement } from 'react';
+import { useCommittedFigure } from '../canvas/editor-context';
 import { ResultsPanel } from '../results/results-panel';
 import { useBackAction } from '../ui/use-back-action';
 import { ShapeNameDialog } from './label-dialogs';
-import { useCommittedFigure } from './use-committed-figure';
 
 interface SelectionResultsProps {
   readonly isExpanded: boolean;

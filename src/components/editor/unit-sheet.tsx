@@ -1,6 +1,4 @@
-import { useState } from 'react';
-import type { ReactElement } from 'react';
-
+import { useState, type ReactElement } from 'react';
 import { formatDecimal } from '../../geometry/format/decimal';
 import { getUnitFactor } from '../../geometry/input/units';
 import type { Unit } from '../../geometry/model/drawing';
@@ -53,13 +51,13 @@ export function UnitSheet({ onClose }: { readonly onClose: () => void }): ReactE
         {
           label: 'Convert the lengths',
           description: `1 ${unit} becomes ${factor.isRounded ? 'about ' : ''}${factor.text} ${targetUnit}`,
-          valueText: '',
+          hasChevron: true,
           onPress: () => setUnit(store, targetUnit, 'convert'),
         },
         {
           label: 'Keep the numbers',
           description: `1 ${unit} becomes 1 ${targetUnit}`,
-          valueText: '',
+          hasChevron: true,
           onPress: () => setUnit(store, targetUnit, 'keep'),
         },
       ]}

@@ -2,8 +2,12 @@ import Magnet from 'lucide-react-native/icons/magnet';
 import Scan from 'lucide-react-native/icons/scan';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
-
-import { getActiveMode, getDisplayedView, getSelectedShape } from '../../store/editor/selectors';
+import {
+  getActiveMode,
+  getDisplayedView,
+  getSelectedShape,
+  isDrawingEmpty,
+} from '../../store/editor/selectors';
 import { setMode } from '../../store/editor/shape-actions';
 import { fitView, resetView } from '../../store/editor/view-actions';
 import { useEditor, useEditorStore } from '../canvas/editor-context';
@@ -34,7 +38,7 @@ export function ViewControls(): ReactElement {
   const store = useEditorStore();
   const mode = useEditor(getActiveMode);
   const hasModes = useEditor((state) => getSelectedShape(state)?.type !== 'region');
-  const isEmpty = useEditor((state) => state.drawing.shapes.length === 0);
+  const isEmpty = useEditor(isDrawingEmpty);
   const [width, handleLayout] = useLayoutWidth(MIN_PADDED_WIDTH);
   const scaledWidth = width / useFontScale(MAX_BAR_FONT_SCALE);
   const hasRoomForZoom = width >= MIN_ZOOM_WIDTH || !hasModes;

@@ -1,11 +1,10 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
-
 import type { ExportOptions } from '../../store/export/export-options';
 import { AppText } from '../ui/app-text';
 import { ControlRow, List } from '../ui/list';
 import { SegmentedControl } from '../ui/segmented-control';
-import { Toggle } from '../ui/toggle';
+import { ToggleRow } from '../ui/toggle';
 
 interface ExportControlsProps {
   readonly options: ExportOptions;
@@ -78,13 +77,11 @@ export function ExportControls({
           </ControlRow>
         )}
         {hasShapes && (
-          <ControlRow label="Results as a caption">
-            <Toggle
-              label="Results as a caption"
-              isOn={options.hasCaption}
-              onChange={(hasCaption) => onChange({ hasCaption })}
-            />
-          </ControlRow>
+          <ToggleRow
+            label="Results as a caption"
+            isOn={options.hasCaption}
+            onChange={(hasCaption) => onChange({ hasCaption })}
+          />
         )}
       </List>
     </View>

@@ -1,10 +1,12 @@
 import Share from 'lucide-react-native/icons/share';
-import { useMemo } from 'react';
-import type { ReactElement } from 'react';
+import { useMemo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-
-import { buildExportScene } from '../../geometry/scene/export/export-scene';
-import type { ExportLayout, ExportScene } from '../../geometry/scene/export/export-scene';
+import {
+  buildExportScene,
+  type ExportLayout,
+  type ExportScene,
+} from '../../geometry/scene/export/export-scene';
+import { setExportOptions } from '../../store/export/export-actions';
 import type { ExportOptions } from '../../store/export/export-options';
 import { describeExportSize } from '../../store/export/size-text';
 import { useDisplayOptions, useEditor, useEditorStore } from '../canvas/editor-context';
@@ -32,7 +34,7 @@ export function ExportSheet(): ReactElement {
   const job = { drawing, scene, options, painter };
 
   function changeOptions(changes: Partial<ExportOptions>): void {
-    store.setState({ exportOptions: { ...options, ...changes } });
+    setExportOptions(store, changes);
     clearOutcome();
   }
 

@@ -1,8 +1,18 @@
-import { createContext, use, useCallback, useEffect, useRef, useState } from 'react';
-import type { ComponentRef, ReactElement, ReactNode, RefObject } from 'react';
+import {
+  createContext,
+  use,
+  useCallback,
+  useEffect,
+  useRef,
+  useState,
+  type ComponentRef,
+  type ReactElement,
+  type ReactNode,
+  type RefObject,
+} from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
-
 import { SPACING } from '../ui/tokens';
+import { getRevealOffset } from './reveal-offset';
 
 type ViewInstance = ComponentRef<typeof View>;
 
@@ -19,8 +29,8 @@ export function FormScrollView({ children }: { readonly children: ReactNode }): 
     (view: ViewInstance) => {
       if (contentRef.current === null || viewportHeight === 0) return;
       view.measureLayout(contentRef.current, (_left, top, _width, height) => {
-        const minOffset = top + height + SPACING.sm - viewportHeight;
-        const offset = Math.min(top, Math.max(minOffset, scrollOffset.current));
+        const bottom = top + height + SPACING.sm;
+        const offset = getRevealOffset(scrollOffset.current, viewportHeight, top, bottom);
         if (offset !== scrollOffset.current) scrollViewRef.current?.scrollTo({ y: offset });
       });
     },

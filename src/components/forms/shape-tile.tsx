@@ -1,33 +1,12 @@
 import type { ReactElement, ReactNode } from 'react';
-import { View } from 'react-native';
-import type { StyleProp, ViewStyle } from 'react-native';
-
+import { View, type StyleProp, type ViewStyle } from 'react-native';
+import { getShapeDefinition } from '../../geometry/shapes/definitions';
 import type { FormShapeType } from '../../store/forms/shape-choices';
 import { AppText } from '../ui/app-text';
 import { createThemedStyles } from '../ui/theme';
 import { RADII, SPACING } from '../ui/tokens';
 import { Touchable } from '../ui/touchable';
 import { ShapeIcon } from './shape-icon';
-
-const SHAPE_LABELS: Readonly<Record<FormShapeType, string>> = {
-  triangle: 'Triangle',
-  rectangle: 'Rectangle',
-  square: 'Square',
-  parallelogram: 'Parallelogram',
-  rhombus: 'Rhombus',
-  trapezoid: 'Trapezoid',
-  kite: 'Kite',
-  regularPolygon: 'Regular polygon',
-  polygon: 'Polygon',
-  circle: 'Circle',
-  ellipse: 'Ellipse',
-  sector: 'Sector',
-  arc: 'Arc',
-  segment: 'Segment',
-  annulus: 'Annulus',
-  point: 'Point',
-  lineSegment: 'Line segment',
-};
 
 interface TileControlProps {
   readonly onPress: () => void;
@@ -65,7 +44,7 @@ export function ShapeTile({
   ...controlProps
 }: TileControlProps & { readonly type: FormShapeType }): ReactElement {
   return (
-    <Tile label={SHAPE_LABELS[type]} {...controlProps}>
+    <Tile label={getShapeDefinition(type).title} {...controlProps}>
       <ShapeIcon type={type} />
     </Tile>
   );

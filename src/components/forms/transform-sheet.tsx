@@ -1,6 +1,4 @@
-import { useMemo, useState } from 'react';
-import type { ReactElement } from 'react';
-
+import { useMemo, useState, type ReactElement } from 'react';
 import { getAnchor } from '../../geometry/editing/typed-transform';
 import type { Figure } from '../../geometry/figures/figure';
 import { toStoredPoint } from '../../geometry/figures/real-vector';
@@ -10,14 +8,12 @@ import {
   createTransform,
   getTransformFields,
   previewTransform,
+  type TransformChoice,
 } from '../../store/forms/transform-form';
-import type { TransformChoice } from '../../store/forms/transform-form';
 import { useEditorStore } from '../canvas/editor-context';
 import { AppText } from '../ui/app-text';
-import { ControlRow } from '../ui/list';
-import { SegmentedControl } from '../ui/segmented-control';
-import type { Option } from '../ui/segmented-control';
-import { Toggle } from '../ui/toggle';
+import { SegmentedControl, type Option } from '../ui/segmented-control';
+import { ToggleRow } from '../ui/toggle';
 import { FieldGrid } from './field-grid';
 import { FormBody } from './form-body';
 import { KeypadSheet } from './keypad-sheet';
@@ -117,9 +113,7 @@ function TransformForm({ figure, originals, onClose }: TransformFormProps): Reac
             {hint}
           </AppText>
         )}
-        <ControlRow label="Keep the original">
-          <Toggle label="Keep the original" isOn={keepOriginal} onChange={setKeepOriginal} />
-        </ControlRow>
+        <ToggleRow label="Keep the original" isOn={keepOriginal} onChange={setKeepOriginal} />
       </FormBody>
     </KeypadSheet>
   );

@@ -1,18 +1,22 @@
 import CircleMinus from 'lucide-react-native/icons/circle-minus';
-import { useEffect, useRef, useState } from 'react';
-import type { ReactElement } from 'react';
+import { useEffect, useRef, useState, type ReactElement } from 'react';
 import { FlatList, StyleSheet, View } from 'react-native';
-
 import type { FormError } from '../../store/forms/field-value';
-import { AXES, formatFieldName, getRowName, parseFieldName } from '../../store/forms/vertex-rows';
-import type { CoordinateField, VertexRow } from '../../store/forms/vertex-rows';
+import {
+  AXES,
+  formatFieldName,
+  getRowName,
+  parseFieldName,
+  type CoordinateField,
+  type VertexRow,
+} from '../../store/forms/vertex-rows';
 import { AppText } from '../ui/app-text';
 import { FONT_FAMILIES } from '../ui/fonts';
 import { IconButton } from '../ui/icon-button';
 import { SPACING } from '../ui/tokens';
 import { useFontScale } from '../ui/use-font-scale';
-import { MathField, useMathForm } from './math-field';
-import type { MathFieldState } from './math-field';
+import { MathField, useMathForm, type MathFieldState } from './math-field';
+import { getRevealOffset } from './reveal-offset';
 
 const LINE_HEIGHT = 28;
 const ROW_PADDING = 24;
@@ -60,8 +64,8 @@ export function VertexRowList({
   const invalidNames = new Set(errors.flatMap((error) => error.fieldNames));
 
   function revealFocusedRow(): void {
-    const minOffset = focusedTop + rowHeight - viewportHeight;
-    const offset = Math.min(focusedTop, Math.max(minOffset, scrollOffset.current));
+    const bottom = focusedTop + rowHeight;
+    const offset = getRevealOffset(scrollOffset.current, viewportHeight, focusedTop, bottom);
     if (viewportHeight === 0 || offset === scrollOffset.current) return;
     listRef.current?.scrollToOffset({ offset });
   }

@@ -1,12 +1,11 @@
 import { useEffect, useRef, type ReactElement } from 'react';
 import { FlatList, StyleSheet, useWindowDimensions } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-
 import type { IndexEntry } from '../../store/persistence/drawing-index';
 import { SPACING } from '../ui/tokens';
 import { DrawingCard } from './drawing-card';
+import { formatRelativeTime } from './relative-time';
 import { useCurrentTime } from './use-current-time';
-import { formatRelativeTime } from './wording';
 
 const MIN_CARD_WIDTH = 130;
 const PREFERRED_CARD_WIDTH = 190;

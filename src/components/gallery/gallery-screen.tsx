@@ -2,13 +2,12 @@ import Plus from 'lucide-react-native/icons/plus';
 import { useCallback, useMemo, useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { SafeAreaView, useSafeAreaInsets } from 'react-native-safe-area-context';
-
 import { searchEntries } from '../../store/library/title-search';
 import type { IndexEntry } from '../../store/persistence/drawing-index';
 import { useLibraryState } from '../shell/app-context';
 import { LoadingView } from '../shell/loading-view';
 import { SaveErrorBanner } from '../shell/save-error-banner';
-import { Banner } from '../ui/banner';
+import { Banner, type Notice } from '../ui/banner';
 import { IconButton } from '../ui/icon-button';
 import { createThemedStyles } from '../ui/theme';
 import { SHADOWS, SPACING } from '../ui/tokens';
@@ -18,7 +17,7 @@ import { GalleryHeader, SearchHeader } from './gallery-header';
 import { EmptyGallery, GalleryLoadFailure, NoSearchMatches } from './gallery-states';
 import { NewDrawingSheet } from './new-drawing-sheet';
 import { SkippedRecordsNotice } from './skipped-records-notice';
-import { useFileImport, type Notice } from './use-file-import';
+import { useFileImport } from './use-file-import';
 
 const ADD_BUTTON_SIZE = 60;
 

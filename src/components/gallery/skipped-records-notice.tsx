@@ -1,11 +1,10 @@
 import type { ReactElement } from 'react';
-
 import { loadLibrary } from '../../store/library/library';
 import type { SkipReason } from '../../store/persistence/drawing-repository';
 import { useLibrary, useLibraryState } from '../shell/app-context';
 import { useHint } from '../shell/use-hint';
 import { Banner } from '../ui/banner';
-import { formatCount } from './wording';
+import { formatCount } from '../ui/format-count';
 
 const EXPLANATIONS: Readonly<Record<SkipReason, string>> = {
   corrupt: 'damaged, but kept on this device',

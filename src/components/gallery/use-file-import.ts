@@ -1,14 +1,9 @@
 import { router } from 'expo-router';
 import { useState } from 'react';
-
 import { importFile } from '../../store/library/file-import';
 import { useLibrary, useServices } from '../shell/app-context';
-import { formatCount } from './wording';
-
-export interface Notice {
-  readonly tone: 'info' | 'danger';
-  readonly message: string;
-}
+import type { Notice } from '../ui/banner';
+import { formatCount } from '../ui/format-count';
 
 interface FileImport {
   readonly isImporting: boolean;

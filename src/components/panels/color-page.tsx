@@ -11,8 +11,7 @@ import {
   parseHexColor,
   type ColorKey,
 } from '../../store/editor/style-colors';
-import { useEditor, useEditorStore } from '../canvas/editor-context';
-import { useCommittedFigure } from '../editor/use-committed-figure';
+import { useEditor, useEditorStore, useCommittedFigure } from '../canvas/editor-context';
 import { ActionRow } from '../ui/list';
 import { PromptDialog } from '../ui/prompt-dialog';
 import { MIN_TOUCH_SIZE, RADII, SPACING } from '../ui/tokens';

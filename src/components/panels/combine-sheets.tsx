@@ -82,7 +82,7 @@ export function SemicircleSheet({ figure, onClose }: SemicircleSheetProps): Reac
         <ActionRow
           label={getSideTitle(figure, index)}
           description={formatEdgeLength(edge, options)}
-          valueText=""
+          hasChevron
           onPress={() => {
             onClose();
             addSemicircle(store, figure.shape.id, index, side);

@@ -1,9 +1,7 @@
 import Crosshair from 'lucide-react-native/icons/crosshair';
 import Eraser from 'lucide-react-native/icons/eraser';
-import { useMemo, useState } from 'react';
-import type { ReactElement } from 'react';
+import { useMemo, useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-
 import { getPointPairRows } from '../../geometry/coordinates/point-pair-rows';
 import {
   clearCoordinatePicks,
@@ -12,6 +10,7 @@ import {
   setCoordinatePick,
 } from '../../store/editor/coordinate-actions';
 import type { PickIndex } from '../../store/editor/editor-state';
+import { isDrawingEmpty } from '../../store/editor/selectors';
 import { useDisplayOptions, useEditor, useEditorStore } from '../canvas/editor-context';
 import { PointSheet } from '../forms/value-sheet';
 import { NumberFormatControl } from '../results/number-format-control';
@@ -35,7 +34,7 @@ export function CoordinatesPanel(): ReactElement {
   const to = useEditor((state) => resolveCoordinatePick(state, 1));
   const activeIndex = useEditor((state) => state.activePickIndex);
   const activePick = useEditor((state) => state.coordinatePicks[state.activePickIndex]);
-  const isEmpty = useEditor((state) => state.drawing.shapes.length === 0);
+  const isEmpty = useEditor(isDrawingEmpty);
   const [openSheet, setOpenSheet] = useState<'list' | 'keypad' | null>(null);
   const rows = useMemo(
     () => from && to && getPointPairRows(from.position, to.position, options),

@@ -1,11 +1,9 @@
 import Layers from 'lucide-react-native/icons/layers';
-import { useState } from 'react';
-import type { ReactElement } from 'react';
-
+import { useState, type ReactElement } from 'react';
 import { OVERLAY_KEYS } from '../../geometry/model/shape';
-import { useEditor } from '../canvas/editor-context';
+import { isDrawingEmpty } from '../../store/editor/selectors';
+import { useEditor, useCommittedFigure } from '../canvas/editor-context';
 import { ShapesSheet } from '../editor/shapes-sheet';
-import { useCommittedFigure } from '../editor/use-committed-figure';
 import { useOpenSheetRoute } from '../editor/use-open-sheet-route';
 import { Button } from '../ui/button';
 import { List } from '../ui/list';
@@ -34,7 +32,7 @@ export function OverlaysPanel(): ReactElement {
 
 function NoSelectionMessage(): ReactElement {
   const openSheetRoute = useOpenSheetRoute();
-  const isEmpty = useEditor((state) => state.drawing.shapes.length === 0);
+  const isEmpty = useEditor(isDrawingEmpty);
   const [isListOpen, setIsListOpen] = useState(false);
   return (
     <PanelMessage

@@ -6,14 +6,13 @@ import {
   MIN_LABEL_SIZE,
   MIN_LINE_WIDTH,
 } from '../../geometry/model/limits';
-import { getActiveStyle, getSelectedShape } from '../../store/editor/selectors';
+import { getActiveStyle, getSelectedShape, hasSelectedShape } from '../../store/editor/selectors';
 import { setStyle } from '../../store/editor/style-actions';
 import type { ColorKey } from '../../store/editor/style-colors';
 import { useEditor, useEditorStore } from '../canvas/editor-context';
 import { AppText } from '../ui/app-text';
-import { ControlRow } from '../ui/list';
 import { SegmentedControl } from '../ui/segmented-control';
-import { Toggle } from '../ui/toggle';
+import { ToggleRow } from '../ui/toggle';
 import { ColorPage } from './color-page';
 import { FillRow } from './fill-row';
 import { StyleSlider } from './style-slider';
@@ -34,7 +33,7 @@ const SIZE_RANGE = { min: MIN_LABEL_SIZE, max: MAX_LABEL_SIZE, step: 1 };
 export function StylePanel(): ReactElement {
   const [tab, setTab] = useState<Tab>('shape');
   const [customColorKey, setCustomColorKey] = useState<ColorKey | null>(null);
-  const hasSelection = useEditor((state) => state.selectedShapeId !== null);
+  const hasSelection = useEditor(hasSelectedShape);
 
   if (customColorKey !== null) {
     return <ColorPage colorKey={customColorKey} onClose={() => setCustomColorKey(null)} />;
@@ -74,13 +73,11 @@ function ShapeTab({ onOpenCustomColor }: TabProps): ReactElement {
     <View>
       <SwatchRow colorKey="strokeColor" onOpenCustomColor={onOpenCustomColor} />
       <StyleSlider label="Line weight" styleKey="strokeWidth" range={WEIGHT_RANGE} />
-      <ControlRow label="Dashed">
-        <Toggle
-          label="Dashed"
-          isOn={isDashed}
-          onChange={(isOn) => setStyle(store, { isDashed: isOn })}
-        />
-      </ControlRow>
+      <ToggleRow
+        label="Dashed"
+        isOn={isDashed}
+        onChange={(isOn) => setStyle(store, { isDashed: isOn })}
+      />
       <FillRow onOpenColor={() => onOpenCustomColor('fillColor')} />
     </View>
   );

@@ -1,10 +1,8 @@
 import { useMemo } from 'react';
-
 import type { Figure } from '../../geometry/figures/figure';
 import { findFigure } from '../../geometry/figures/resolve-figures';
 import type { RegionOperation } from '../../geometry/model/shape';
 import { getCombineParts } from '../../store/editor/combine-actions';
-import { NO_DRAFT } from '../../store/editor/editor-state';
 import { useEditor } from '../canvas/editor-context';
 
 export interface PartFigure {
@@ -14,7 +12,7 @@ export interface PartFigure {
 
 /** The figures of the parts that the Combine panel edits. They do not change during a drag. */
 export function usePartFigures(): readonly PartFigure[] {
-  const parts = useEditor((state) => getCombineParts({ ...state, ...NO_DRAFT }));
+  const parts = useEditor(getCombineParts);
   const shapes = useEditor((state) => state.drawing.shapes);
   return useMemo(
     () =>

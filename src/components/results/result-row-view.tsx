@@ -1,9 +1,7 @@
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import ChevronUp from 'lucide-react-native/icons/chevron-up';
-import { memo } from 'react';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { View } from 'react-native';
-
 import type { ResultRow, ValueDisplay } from '../../geometry/results/result-row';
 import { formatRowValueAsText } from '../../geometry/results/result-text';
 import { MathView } from '../math/math-view';
@@ -13,6 +11,7 @@ import { createThemedStyles } from '../ui/theme';
 import { RADII, SPACING } from '../ui/tokens';
 import { Touchable } from '../ui/touchable';
 import { CopyButton } from './copy-button';
+import { ResultDetail } from './result-detail';
 import { ResultReason } from './result-reason';
 import { formatRowAsSpeech } from './row-speech';
 import { StepList } from './step-list';
@@ -80,7 +79,7 @@ interface RowContentProps {
 
 function RowContent({ row, display, width }: RowContentProps): ReactElement {
   const styles = useStyles();
-  const detailProps = { fontSize: 13, font: 'sans', color: 'textMuted', maxWidth: width } as const;
+
   return (
     <View aria-hidden style={styles.content}>
       <View style={styles.mainLine}>
@@ -93,7 +92,7 @@ function RowContent({ row, display, width }: RowContentProps): ReactElement {
           )}
         </AppText>
         <View style={styles.values}>
-          {display.secondary && <MathView node={display.secondary} {...detailProps} />}
+          {display.secondary && <ResultDetail node={display.secondary} maxWidth={width} />}
           <MathView
             node={display.primary}
             unitText={display.unitText}
@@ -106,7 +105,7 @@ function RowContent({ row, display, width }: RowContentProps): ReactElement {
       {display.notes.length > 0 && (
         <View style={styles.notes}>
           {display.notes.map((note, index) => (
-            <MathView key={index} node={note} {...detailProps} />
+            <ResultDetail key={index} node={note} maxWidth={width} />
           ))}
         </View>
       )}

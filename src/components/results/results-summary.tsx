@@ -1,8 +1,6 @@
 import ChevronUp from 'lucide-react-native/icons/chevron-up';
-import { Fragment, memo } from 'react';
-import type { ReactElement } from 'react';
+import { Fragment, memo, type ReactElement } from 'react';
 import { View } from 'react-native';
-
 import type { ResultRow } from '../../geometry/results/result-row';
 import { getSummaryRows } from '../../geometry/results/result-rows';
 import { useDisplayOptions, useSelectedFigure } from '../canvas/editor-context';
@@ -15,15 +13,10 @@ import { MAX_BAR_FONT_SCALE, MIN_TOUCH_SIZE, SPACING } from '../ui/tokens';
 import { Touchable } from '../ui/touchable';
 import { useFontScale } from '../ui/use-font-scale';
 import { useLayoutWidth } from '../ui/use-layout-width';
+import { ResultDetail } from './result-detail';
 import { ResultReason } from './result-reason';
 import { formatRowAsSpeech } from './row-speech';
-import {
-  DETAIL_FONT_SIZE,
-  measureCell,
-  MIN_VALUE_FONT_SIZE,
-  splitWidth,
-  VALUE_FONT_SIZE,
-} from './summary-layout';
+import { measureCell, MIN_VALUE_FONT_SIZE, splitWidth, VALUE_FONT_SIZE } from './summary-layout';
 
 const MIN_CELLS_WIDTH = 228;
 const CELL_GAP = SPACING.md;
@@ -108,12 +101,7 @@ const SummaryCell = memo(function SummaryCell({
 }: SummaryCellProps): ReactElement {
   const styles = useStyles();
   const display = row.getDisplay();
-  const detailProps = {
-    fontSize: DETAIL_FONT_SIZE,
-    font: 'sans',
-    color: 'textMuted',
-    maxWidth: width,
-  } as const;
+
   return (
     <Touchable
       label={formatRowAsSpeech(row.label, display)}
@@ -135,9 +123,9 @@ const SummaryCell = memo(function SummaryCell({
             minFontSize={MIN_VALUE_FONT_SIZE}
             maxWidth={width}
           />
-          {display.secondary && <MathView node={display.secondary} {...detailProps} />}
+          {display.secondary && <ResultDetail node={display.secondary} maxWidth={width} />}
           {display.notes.map((note, index) => (
-            <MathView key={index} node={note} {...detailProps} />
+            <ResultDetail key={index} node={note} maxWidth={width} />
           ))}
         </View>
       )}

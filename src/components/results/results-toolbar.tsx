@@ -1,22 +1,19 @@
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import Copy from 'lucide-react-native/icons/copy';
 import Share from 'lucide-react-native/icons/share';
-import { useState } from 'react';
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { View } from 'react-native';
-
-import { MAX_PRECISION } from '../../geometry/model/limits';
 import { formatWorkedSolution } from '../../geometry/results/result-text';
 import { showNotice } from '../../store/editor/selection-actions';
 import { getSelectedFigure } from '../../store/editor/selectors';
 import { useDisplayOptions, useEditorStore } from '../canvas/editor-context';
-import { useServices, useUpdatePreferences } from '../shell/app-context';
+import { useServices } from '../shell/app-context';
 import { ActionMenu } from '../ui/action-menu';
 import { AppText } from '../ui/app-text';
 import { IconButton } from '../ui/icon-button';
-import { Stepper } from '../ui/stepper';
 import { createThemedStyles } from '../ui/theme';
 import { MAX_BAR_FONT_SCALE, SPACING } from '../ui/tokens';
+import { PrecisionStepper } from './precision-stepper';
 
 interface ResultsToolbarProps {
   /** Absent where the panel cannot collapse. */
@@ -26,8 +23,7 @@ interface ResultsToolbarProps {
 /** The controls below the expanded results: precision, the worked solution and collapse. */
 export function ResultsToolbar({ onCollapse }: ResultsToolbarProps): ReactElement {
   const styles = useStyles();
-  const { precision } = useDisplayOptions();
-  const updatePreferences = useUpdatePreferences();
+
   const [isMenuOpen, setIsMenuOpen] = useState(false);
   return (
     <View style={styles.toolbar}>
@@ -41,13 +37,7 @@ export function ResultsToolbar({ onCollapse }: ResultsToolbarProps): ReactElemen
         >
           Decimal places
         </AppText>
-        <Stepper
-          noun="decimal places"
-          value={precision}
-          min={0}
-          max={MAX_PRECISION}
-          onChange={(value) => updatePreferences({ precision: value })}
-        />
+        <PrecisionStepper />
       </View>
       <IconButton
         icon={Copy}

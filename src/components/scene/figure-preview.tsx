@@ -1,11 +1,10 @@
-import { useState } from 'react';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
-
 import type { Figure } from '../../geometry/figures/figure';
 import { buildPreviewScene } from '../../geometry/scene/preview-scene';
 import { usePainter } from '../shell/app-context';
 import { useColors, useThemeScheme } from '../ui/theme';
+import { useLayoutWidth } from '../ui/use-layout-width';
 import { SceneView } from './scene-view';
 
 interface FigurePreviewProps {
@@ -25,7 +24,7 @@ export function FigurePreview({
   invalidKeys = [],
   isMuted = false,
 }: FigurePreviewProps): ReactElement {
-  const [width, setWidth] = useState(0);
+  const [width, handleLayout] = useLayoutWidth(0);
   const { measureText } = usePainter();
   const scheme = useThemeScheme();
   const backgroundColor = useColors().paper;
@@ -38,10 +37,7 @@ export function FigurePreview({
     isMuted,
   };
   return (
-    <View
-      style={{ height, backgroundColor, overflow: 'hidden' }}
-      onLayout={(event) => setWidth(event.nativeEvent.layout.width)}
-    >
+    <View style={{ height, backgroundColor, overflow: 'hidden' }} onLayout={handleLayout}>
       {figure && width > 0 && <SceneView scene={buildPreviewScene(figure, options)} />}
     </View>
   );

@@ -1,16 +1,14 @@
 import { useState, type ReactElement } from 'react';
-
 import {
   createBackupCursor,
   createBackupPart,
   type BackupCursor,
 } from '../../store/library/backup';
 import { deleteAllDrawings } from '../../store/library/library-actions';
-import type { Notice } from '../gallery/use-file-import';
-import { formatCount } from '../gallery/wording';
 import { useLibrary, useLibraryState, useServices } from '../shell/app-context';
-import { Banner } from '../ui/banner';
+import { Banner, type Notice } from '../ui/banner';
 import { ConfirmDialog } from '../ui/confirm-dialog';
+import { formatCount } from '../ui/format-count';
 import { ActionRow, ListSection } from '../ui/list';
 
 /** Backs up or deletes every drawing. */
@@ -53,7 +51,7 @@ export function DrawingsSection(): ReactElement {
         <ActionRow
           label="Back up all drawings"
           description={describeBackup(drawingCount, skippedCount, isBackingUp)}
-          valueText=""
+          hasChevron
           isDisabled={isDisabled}
           onPress={() => void shareBackupPart(createBackupCursor(library))}
         />

@@ -1,11 +1,10 @@
 import { useState, type ReactElement } from 'react';
-
 import type { Preferences } from '../../store/preferences/preferences';
 import { usePreferences, useUpdatePreferences } from '../shell/app-context';
-import { ActionRow, ControlRow, ListSection } from '../ui/list';
+import { ActionRow, ListSection } from '../ui/list';
 import { Portal } from '../ui/portal';
 import { Sheet } from '../ui/sheet';
-import { Toggle } from '../ui/toggle';
+import { ToggleRow } from '../ui/toggle';
 import { BACKGROUND_LABELS } from './option-labels';
 import { PaperPicker } from './paper-picker';
 import { UnitPicker } from './unit-picker';
@@ -33,9 +32,11 @@ export function NewDrawingSection(): ReactElement {
           valueText={defaultUnit === 'none' ? 'None' : defaultUnit}
           onPress={() => setOpenPicker('Unit')}
         />
-        <ControlRow label="Snap">
-          <Toggle label="Snap" isOn={snap} onChange={(isOn) => updatePreferences({ snap: isOn })} />
-        </ControlRow>
+        <ToggleRow
+          label="Snap"
+          isOn={snap}
+          onChange={(isOn) => updatePreferences({ snap: isOn })}
+        />
       </ListSection>
       {openPicker !== null && (
         <Portal>

@@ -2,16 +2,14 @@ import Constants from 'expo-constants';
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
-
-import { MAX_PRECISION } from '../../geometry/model/limits';
 import { THEMES, type Preferences } from '../../store/preferences/preferences';
 import { NumberFormatControl } from '../results/number-format-control';
+import { PrecisionStepper } from '../results/precision-stepper';
 import { usePreferences, useUpdatePreferences } from '../shell/app-context';
 import { AppText } from '../ui/app-text';
 import { ActionRow, ControlRow, ListSection } from '../ui/list';
 import { SegmentedControl } from '../ui/segmented-control';
-import { Stepper } from '../ui/stepper';
-import { Toggle } from '../ui/toggle';
+import { ToggleRow } from '../ui/toggle';
 import { DrawingsSection } from './drawings-section';
 import { NewDrawingSection } from './new-drawing-section';
 import { SettingsPage } from './settings-page';
@@ -34,21 +32,13 @@ export function SettingsScreen(): ReactElement {
           <NumberFormatControl />
         </ControlRow>
         <ControlRow label="Decimal places">
-          <Stepper
-            noun="decimal places"
-            value={preferences.precision}
-            min={0}
-            max={MAX_PRECISION}
-            onChange={(precision) => updatePreferences({ precision })}
-          />
+          <PrecisionStepper />
         </ControlRow>
-        <ControlRow label="Radians beside degrees">
-          <Toggle
-            label="Radians beside degrees"
-            isOn={preferences.showRadians}
-            onChange={(showRadians) => updatePreferences({ showRadians })}
-          />
-        </ControlRow>
+        <ToggleRow
+          label="Radians beside degrees"
+          isOn={preferences.showRadians}
+          onChange={(showRadians) => updatePreferences({ showRadians })}
+        />
       </ListSection>
       <ListSection title="Appearance">
         <ControlRow label="Theme">
@@ -67,11 +57,7 @@ export function SettingsScreen(): ReactElement {
           isDisabled={preferences.dismissedHints.length === 0}
           onPress={() => updatePreferences({ dismissedHints: [] })}
         />
-        <ActionRow
-          label="Font licences"
-          valueText=""
-          onPress={() => router.navigate('/licenses')}
-        />
+        <ActionRow label="Font licences" hasChevron onPress={() => router.navigate('/licenses')} />
       </ListSection>
       <AppText variant="caption" color="textMuted" style={styles.footer}>
         Apothem {Constants.expoConfig?.version}

@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-
+import { hasFailedSave } from '../../store/library/library';
 import { saveDrawings } from '../../store/library/saving';
 import { Banner } from '../ui/banner';
 import { useLibrary, useLibraryState } from './app-context';
@@ -7,8 +7,8 @@ import { useLibrary, useLibraryState } from './app-context';
 /** Shows while any drawing's last write has failed. */
 export function SaveErrorBanner(): ReactElement | null {
   const library = useLibrary();
-  const hasFailedSave = useLibraryState(({ failedSaveIds }) => failedSaveIds.length > 0);
-  if (!hasFailedSave) return null;
+  const hasSaveError = useLibraryState(hasFailedSave);
+  if (!hasSaveError) return null;
   return (
     <Banner
       tone="danger"

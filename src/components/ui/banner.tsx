@@ -1,12 +1,10 @@
+import type { ReactElement } from 'react';
 import type { LucideIcon } from 'lucide-react-native';
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import Info from 'lucide-react-native/icons/info';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import X from 'lucide-react-native/icons/x';
-import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
-import type { StyleProp, ViewStyle } from 'react-native';
-
+import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 import { AppText } from './app-text';
 import { Icon } from './icon';
 import { IconButton } from './icon-button';
@@ -24,6 +22,12 @@ const TONES = {
   warning: { foreground: 'warning', background: 'warningMuted', icon: TriangleAlert },
   danger: { foreground: 'danger', background: 'dangerMuted', icon: CircleAlert },
 } as const;
+
+/** The outcome of an action, which a screen shows in a `Banner`. */
+export interface Notice {
+  readonly tone: 'info' | 'danger';
+  readonly message: string;
+}
 
 interface BannerProps {
   readonly tone: keyof typeof TONES;

@@ -1,9 +1,7 @@
 import type { LucideIcon } from 'lucide-react-native';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
-import { Children, Fragment, isValidElement } from 'react';
-import type { ReactElement, ReactNode } from 'react';
+import { Children, Fragment, isValidElement, type ReactElement, type ReactNode } from 'react';
 import { View } from 'react-native';
-
 import { AppText } from './app-text';
 import { Icon } from './icon';
 import { createThemedStyles } from './theme';
@@ -84,8 +82,10 @@ export interface ActionRowProps {
   readonly icon?: LucideIcon;
   /** A second line: an explanation, or the reason that the row is disabled. */
   readonly description?: string;
-  /** The current value, shown before a chevron. An empty string shows the chevron alone. */
+  /** The current value, shown before the chevron. */
   readonly valueText?: string;
+  /** By default, a row has a chevron when it has a `valueText`. */
+  readonly hasChevron?: boolean;
   readonly isDestructive?: boolean;
   readonly isDisabled?: boolean;
 }
@@ -96,6 +96,7 @@ export function ActionRow({
   icon,
   description,
   valueText,
+  hasChevron = valueText !== undefined,
   isDestructive = false,
   isDisabled = false,
 }: ActionRowProps): ReactElement {
@@ -121,7 +122,7 @@ export function ActionRow({
           </AppText>
         )}
       </View>
-      {valueText !== undefined && (
+      {hasChevron && (
         <View style={styles.value}>
           <AppText color="textMuted">{valueText}</AppText>
           <Icon icon={ChevronRight} color="textMuted" size={18} />

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Animated, { useAnimatedStyle, withTiming } from 'react-native-reanimated';
-
+import { ControlRow } from './list';
 import { useColors } from './theme';
 import { ANIMATION_DURATION_MS, SHADOWS } from './tokens';
 import { Touchable } from './touchable';
@@ -29,6 +29,15 @@ export function Toggle({ label, isOn, onChange }: ToggleProps): ReactElement {
         <Animated.View style={[styles.thumb, { backgroundColor: colors.thumb }, thumbPosition]} />
       </View>
     </Touchable>
+  );
+}
+
+/** A list row whose label is also the toggle's accessible name. */
+export function ToggleRow(props: ToggleProps): ReactElement {
+  return (
+    <ControlRow label={props.label}>
+      <Toggle {...props} />
+    </ControlRow>
   );
 }
 

@@ -9,13 +9,12 @@ import type { DisplayOptions } from '../../geometry/model/display-options';
 import { formatLabelValue, formatPoint } from '../../geometry/results/value-format';
 import type { FigureScene } from '../../geometry/scene/figure-scenes';
 import type { InteractionHandle } from '../../geometry/scene/handle-nodes';
-import { buildInteractionScene } from '../../geometry/scene/interaction';
-import type { Interaction } from '../../geometry/scene/interaction';
+import { buildInteractionScene, type Interaction } from '../../geometry/scene/interaction';
 import type { SceneContext } from '../../geometry/scene/scene-context';
 import type { SceneNode } from '../../geometry/scene/scene-node';
 import { getStaticScenes } from './canvas-scenes';
 import { getCombineParts } from './combine-actions';
-import { resolveCoordinatePick } from './coordinate-actions';
+import { getPickedPositions } from './coordinate-actions';
 import type { EditorState } from './editor-state';
 import { getSelectionRotationHandle } from './pointer-targets';
 import { getDisplayedViewport, getFigureById, getSelectedFigure } from './selectors';
@@ -80,15 +79,15 @@ function getShapeHandles(state: EditorState, figure: Figure): InteractionHandle[
   const activeKey =
     dragFeedback && 'handleKey' in dragFeedback ? dragFeedback.handleKey : selectedKey;
   const minDistance = MIN_HANDLE_SPACING / getDisplayedViewport(state).pointsPerUnit;
-  const marks: InteractionHandle[] = [];
+  const handles: InteractionHandle[] = [];
   for (const handle of getDraggableHandles(figure)) {
     const position = toPoint(handle.position);
     const isActive = handle.key === activeKey;
-    const previous = marks[marks.length - 1];
-    const isCrowded = previous && getDistance(previous.position, position) < minDistance;
-    if (isActive || !isCrowded) marks.push({ kind: handle.kind, position, isActive });
+    const previous = handles[handles.length - 1];
+    const isOverlapping = previous && getDistance(previous.position, position) < minDistance;
+    if (isActive || !isOverlapping) handles.push({ kind: handle.kind, position, isActive });
   }
-  return marks;
+  return handles;
 }
 
 function getRotationHandles(state: EditorState): InteractionHandle[] {
@@ -119,11 +118,7 @@ function getPanelInteraction(state: EditorState): Interaction {
     case 'draw':
       return { drawPoints: getDrawPolyline(state) };
     case 'coordinates':
-      return {
-        pickedPoints: [resolveCoordinatePick(state, 0), resolveCoordinatePick(state, 1)].flatMap(
-          (pick) => pick?.position ?? [],
-        ),
-      };
+      return { pickedPoints: getPickedPositions(state) };
     case 'combine':
       return {
         pickedParts: getCombineParts(state).flatMap(({ shapeId, operation }) => {

@@ -1,15 +1,17 @@
 import { appendPart, normalizeParts } from '../../geometry/editing/region-parts';
 import type { Figure } from '../../geometry/figures/figure';
 import { memoizeByIdentity } from '../../geometry/figures/memoize';
-import { createShape } from '../../geometry/model/shape';
-import type { RegionOperation, RegionPart, Shape } from '../../geometry/model/shape';
+import {
+  createShape,
+  type RegionOperation,
+  type RegionPart,
+  type Shape,
+} from '../../geometry/model/shape';
 import { getPartRefusal } from '../../geometry/regions/region-support';
-import { createSelection } from './editor-state';
-import type { EditorState } from './editor-state';
+import { createSelection, type EditorState } from './editor-state';
 import type { EditorStore } from './editor-store';
-import { APPLIED, commitEdit, refuseEdit, refuseMissingShape } from './history';
-import type { EditOutcome } from './history';
-import { getFigureById, getSelectedShape } from './selectors';
+import { APPLIED, commitEdit, refuseEdit, refuseMissingShape, type EditOutcome } from './history';
+import { getFigureById, getSelectedShape, getCommittedFigure } from './selectors';
 
 const NO_PARTS: readonly RegionPart[] = [];
 
@@ -19,8 +21,8 @@ const getShapeParts = memoizeByIdentity((shape: Shape): readonly RegionPart[] =>
 
 /** The parts of the selected region. Any other selected shape is the first part of one to come. */
 export function getCombineParts(state: EditorState): readonly RegionPart[] {
-  const shape = getSelectedShape(state);
-  return shape ? getShapeParts(shape) : NO_PARTS;
+  const figure = getCommittedFigure(state);
+  return figure ? getShapeParts(figure.shape) : NO_PARTS;
 }
 
 export function getFirstPart(state: EditorState): Figure | null {

@@ -1,10 +1,10 @@
 import { findPickablePoint } from '../../geometry/coordinates/pickable-points';
 import { getPointsBounds } from '../../geometry/figures/bounds';
-import type { Vertex } from '../../geometry/figures/figure';
+import type { RealPoint, Vertex } from '../../geometry/figures/figure';
 import { memoizeByIdentity } from '../../geometry/figures/memoize';
 import { parseStoredPoint, toPoint } from '../../geometry/figures/real-vector';
 import type { StoredPoint } from '../../geometry/model/shape';
-import type { CoordinatePick, EditorState, PickIndex } from './editor-state';
+import type { EditorState, CoordinatePick, PickIndex } from './editor-state';
 import type { EditorStore } from './editor-store';
 import { getDraftFigures, getFigures } from './selectors';
 import { revealArea } from './view-actions';
@@ -26,11 +26,7 @@ export function setCoordinatePick(store: EditorStore, pick: CoordinatePick): voi
 }
 
 function revealPicks(store: EditorStore): void {
-  const state = store.getState();
-  const points = [resolveCoordinatePick(state, 0), resolveCoordinatePick(state, 1)].flatMap(
-    (pick) => (pick ? [toPoint(pick.position)] : []),
-  );
-  revealArea(store, getPointsBounds(points));
+  revealArea(store, getPointsBounds(getPickedPositions(store.getState()).map(toPoint)));
 }
 
 export function setActivePickIndex(store: EditorStore, activePickIndex: PickIndex): void {
@@ -53,4 +49,10 @@ export function resolveCoordinatePick(state: EditorState, index: PickIndex): Ver
     findPickablePoint(getDraftFigures(state), pick.pointId) ??
     findPickablePoint(getFigures(state), pick.pointId)
   );
+}
+
+/** The positions of the filled slots, in slot order. */
+export function getPickedPositions(state: EditorState): RealPoint[] {
+  const picks = [resolveCoordinatePick(state, 0), resolveCoordinatePick(state, 1)];
+  return picks.flatMap((pick) => pick?.position ?? []);
 }

@@ -1,8 +1,7 @@
 import type { DrawingContent } from '../../geometry/model/drawing';
 import type { Shape } from '../../geometry/model/shape';
 import { findExceededLimit } from './drawing-limits';
-import { NO_DRAFT, createSelection } from './editor-state';
-import type { EditorState, HistoryEntry } from './editor-state';
+import { NO_DRAFT, createSelection, type EditorState, type HistoryEntry } from './editor-state';
 import type { EditorStore } from './editor-store';
 import { getSelectedShape } from './selectors';
 import { revealAllShapes } from './view-actions';
@@ -34,7 +33,7 @@ export function commitEdit(
   const message = findExceededLimit(drawing, state.drawing);
   if (message !== null) return refuseEdit(store, message);
   store.setState({
-    ...getSelectionChanges(state, drawing),
+    ...getSelectionReset(state, drawing),
     ...NO_DRAFT,
     drawing,
     undoStack: [...state.undoStack, { label, content: previousContent }].slice(-MAX_HISTORY_LENGTH),
@@ -96,7 +95,7 @@ function restoreEntry(store: EditorStore, sourceName: StackName, targetName: Sta
   if (entry === undefined) return;
   const inverseEntry: HistoryEntry = { label: entry.label, content: getContent(state.drawing) };
   store.setState({
-    ...getSelectionChanges(state, entry.content),
+    ...getSelectionReset(state, entry.content),
     ...NO_DRAFT,
     selectedElement: null,
     drawing: { ...state.drawing, ...entry.content },
@@ -112,7 +111,7 @@ function restoreEntry(store: EditorStore, sourceName: StackName, targetName: Sta
  * Clears the selection when `content` no longer has the selected shape. The Combine panel returns to
  * its region's first part instead, so that a wrong pick can be undone.
  */
-function getSelectionChanges(state: EditorState, content: DrawingContent): Partial<EditorState> {
+function getSelectionReset(state: EditorState, content: DrawingContent): Partial<EditorState> {
   if (state.selectedShapeId === null) return {};
   if (content.shapes.some(({ id }) => id === state.selectedShapeId)) return {};
   if (state.panel !== 'combine') return createSelection(null);

@@ -8,8 +8,7 @@ import {
 import type { View } from '../../geometry/model/drawing';
 import type { Shape, ShapeMode, ShapeStyle } from '../../geometry/model/shape';
 import type { Rectangle } from '../../geometry/scene/scene-node';
-import { createViewport } from '../../geometry/scene/viewport';
-import type { Viewport } from '../../geometry/scene/viewport';
+import { createViewport, type Viewport } from '../../geometry/scene/viewport';
 import type { EditorState } from './editor-state';
 
 const NO_FIGURES: readonly Figure[] = [];
@@ -74,4 +73,21 @@ export function getMovableFigures(state: EditorState, figure: Figure): readonly 
   const { parts } = figure.shape;
   if (parts.length === 0) return [figure];
   return parts.flatMap(({ shapeId }) => findFigure(state.drawing.shapes, shapeId) ?? []);
+}
+
+export function isDrawingEmpty(state: EditorState): boolean {
+  return state.drawing.shapes.length === 0;
+}
+
+export function hasSelectedShape(state: EditorState): boolean {
+  return state.selectedShapeId !== null;
+}
+
+export function isToolPanelOpen(state: EditorState): boolean {
+  return state.panel !== 'results';
+}
+
+/** Unlike `getSelectedFigure`, it ignores the draft shapes. */
+export function getCommittedFigure({ drawing, selectedShapeId }: EditorState): Figure | null {
+  return selectedShapeId === null ? null : findFigure(drawing.shapes, selectedShapeId);
 }

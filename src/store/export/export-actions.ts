@@ -1,13 +1,12 @@
 import { fromByteArray } from 'base64-js';
-
 import type { Drawing } from '../../geometry/model/drawing';
 import type { ExportScene } from '../../geometry/scene/export/export-scene';
 import { serializeSceneToSvg } from '../../geometry/scene/export/svg';
+import type { EditorStore } from '../editor/editor-store';
 import { createFileName } from '../services/file-name';
 import type { Photos, Sharing } from '../services/services';
 import type { ScenePainter } from '../services/skia/scene-painter';
-import { getCappedScale } from './export-options';
-import type { ExportOptions } from './export-options';
+import { getCappedScale, type ExportOptions } from './export-options';
 
 export interface ExportJob {
   readonly drawing: Pick<Drawing, 'title' | 'unit'>;
@@ -18,6 +17,10 @@ export interface ExportJob {
 
 export type ExportOutcome =
   'shared' | 'saved' | 'denied' | 'renderFailed' | 'shareFailed' | 'saveFailed';
+
+export function setExportOptions(store: EditorStore, changes: Partial<ExportOptions>): void {
+  store.setState(({ exportOptions }) => ({ exportOptions: { ...exportOptions, ...changes } }));
+}
 
 export async function shareExport(job: ExportJob, sharing: Sharing): Promise<ExportOutcome> {
   const type = job.options.format;

@@ -1,5 +1,4 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
-
 import type { Drawing } from '../../geometry/model/drawing';
 import { createIndexEntry, type IndexEntry } from '../persistence/drawing-index';
 import {
@@ -66,6 +65,10 @@ export function publishEntries({ store, repository, unsavedDrawings }: Library):
 function compareNewestFirst(first: IndexEntry, second: IndexEntry): number {
   if (first.updatedAt === second.updatedAt) return 0;
   return first.updatedAt > second.updatedAt ? -1 : 1;
+}
+
+export function hasFailedSave({ failedSaveIds }: LibraryState): boolean {
+  return failedSaveIds.length > 0;
 }
 
 export function hasDrawing({ repository, unsavedDrawings }: Library, id: string): boolean {

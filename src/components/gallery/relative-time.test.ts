@@ -1,4 +1,4 @@
-import { formatRelativeTime } from './wording';
+import { formatRelativeTime } from './relative-time';
 
 const NOW = new Date('2027-03-10T09:30:00');
 

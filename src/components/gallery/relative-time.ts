@@ -1,13 +1,10 @@
+import { formatCount } from '../ui/format-count';
+
 const MINUTE_MS = 60_000;
 const HOUR_MS = 60 * MINUTE_MS;
 const DAY_MS = 24 * HOUR_MS;
 const DAYS_PER_WEEK = 7;
 const MONTH_NAMES = 'Jan Feb Mar Apr May Jun Jul Aug Sep Oct Nov Dec'.split(' ');
-
-/** Returns "1 drawing" or "1,000 drawings". */
-export function formatCount(count: number, noun: string): string {
-  return `${count.toLocaleString('en-GB')} ${noun}${count === 1 ? '' : 's'}`;
-}
 
 /** Describes when `date` was, in the device's time zone. Hermes has no Intl.RelativeTimeFormat. */
 export function formatRelativeTime(date: Date, now: Date): string {

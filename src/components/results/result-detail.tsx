@@ -1,0 +1,14 @@
+import type { ReactElement } from 'react';
+import type { MathNode } from '../../geometry/notation/math-node';
+import { MathView } from '../math/math-view';
+import { DETAIL_FONT_SIZE } from './summary-layout';
+
+interface ResultDetailProps {
+  readonly node: MathNode;
+  readonly maxWidth: number;
+}
+
+/** A result's other number format, or a note on it. */
+export function ResultDetail(props: ResultDetailProps): ReactElement {
+  return <MathView {...props} fontSize={DETAIL_FONT_SIZE} font="sans" color="textMuted" />;
+}
