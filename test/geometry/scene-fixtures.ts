@@ -33,7 +33,7 @@ export function createTestContext(
   };
 }
 
-/** By default, the view of a phone's canvas on its paper. */
+/** By default, the view of a phone's canvas on an opaque background. */
 export function buildTestExportScene(
   fields: Partial<Drawing>,
   layout: Partial<ExportLayout> = {},
@@ -48,7 +48,7 @@ export function buildTestExportScene(
       measureText: measureTestText,
       ...source,
     },
-    { area: 'view', background: 'paper', hasCaption: false, ...layout },
+    { area: 'view', background: 'opaque', hasCaption: false, ...layout },
   );
 }
 

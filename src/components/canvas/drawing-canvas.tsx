@@ -66,5 +66,5 @@ function CanvasLayers({ camera, labelBoxesRef }: CanvasLayersProps): ReactElemen
 }
 
 const useStyles = createThemedStyles((colors) => ({
-  canvas: { position: 'absolute', inset: 0, backgroundColor: colors.paper },
+  canvas: { position: 'absolute', inset: 0, backgroundColor: colors.canvasBackground },
 }));

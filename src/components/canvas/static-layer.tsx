@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import type { SharedValue } from 'react-native-reanimated';
 import type { Camera } from '../../geometry/editing/camera';
 import { buildInteractionScene } from '../../geometry/scene/interaction';
-import { buildPaperScene } from '../../geometry/scene/paper';
+import { buildBackgroundScene } from '../../geometry/scene/background';
 import type { SceneContext } from '../../geometry/scene/scene-context';
 import { getFigureMarkers } from '../../store/editor/canvas-interaction';
 import { getStaticScenes } from '../../store/editor/canvas-scenes';
@@ -29,7 +29,7 @@ export function StaticLayer({ camera, context }: LayerProps): ReactElement {
   useEffect(() => () => recorder.disposeChunks(), [recorder]);
   const recordPicture = useCallback(() => {
     const content = {
-      paperNodes: buildPaperScene(context, paper),
+      paperNodes: buildBackgroundScene(context, paper),
       scenes,
       shapes: store.getState().drawing.shapes,
       markerNodes: buildInteractionScene(getFigureMarkers(scenes, isPicking), context),

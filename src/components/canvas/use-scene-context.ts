@@ -1,8 +1,8 @@
 import { useMemo } from 'react';
 import { getOverscan } from '../../geometry/editing/camera';
 import { memoizeByIdentity } from '../../geometry/figures/memoize';
-import { hasCoordinateGrid, hasNumberedAxes } from '../../geometry/scene/paper';
-import type { PaperOptions } from '../../geometry/scene/paper';
+import { hasCoordinateGrid, hasNumberedAxes } from '../../geometry/scene/background';
+import type { BackgroundOptions } from '../../geometry/scene/background';
 import type { SceneContext } from '../../geometry/scene/scene-context';
 import { createViewport } from '../../geometry/scene/viewport';
 import { getDisplayedView } from '../../store/editor/selectors';
@@ -12,7 +12,7 @@ import { useDisplayOptions, useEditor } from './editor-context';
 
 const hasGridOverlay = memoizeByIdentity(hasCoordinateGrid);
 
-export function usePaperOptions(): PaperOptions {
+export function usePaperOptions(): BackgroundOptions {
   const background = useEditor((state) => state.drawing.background);
   const baseScale = useEditor((state) => state.drawing.baseScale);
   const hasGrid = useEditor((state) => hasGridOverlay(state.drawing.shapes));

@@ -52,7 +52,7 @@ const useStyles = createThemedStyles((colors) => ({
   screen: { flex: 1, backgroundColor: colors.surface },
   body: { flex: 1 },
   wideBody: { flexDirection: 'row-reverse' },
-  canvas: { flex: 1, overflow: 'hidden', backgroundColor: colors.paper },
+  canvas: { flex: 1, overflow: 'hidden', backgroundColor: colors.canvasBackground },
   controls: {
     position: 'absolute',
     top: 0,

@@ -23,7 +23,7 @@ const SCALE_OPTIONS = [
   { value: 4, label: '4×' },
 ] as const;
 const BACKGROUND_OPTIONS = [
-  { value: 'paper', label: 'Paper' },
+  { value: 'opaque', label: 'Paper' },
   { value: 'transparent', label: 'Transparent' },
 ] as const;
 const AREA_OPTIONS = [

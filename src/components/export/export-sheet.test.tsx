@@ -41,7 +41,7 @@ test('an export is light when the app is dark', async () => {
   await runExport('Share');
 
   expect(getPixelColor(decodePng(sharing.sharedFiles[0]?.content), 2, 2)).toBe(
-    PALETTES.light.paper,
+    PALETTES.light.canvasBackground,
   );
 });
 

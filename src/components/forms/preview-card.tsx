@@ -21,7 +21,7 @@ export function PreviewCard({ isSelected = false, children }: PreviewCardProps):
 }
 
 const useStyles = createThemedStyles((colors) => ({
-  card: { overflow: 'hidden', borderRadius: RADII.card, backgroundColor: colors.paper },
+  card: { overflow: 'hidden', borderRadius: RADII.card, backgroundColor: colors.canvasBackground },
   border: {
     position: 'absolute',
     inset: 0,

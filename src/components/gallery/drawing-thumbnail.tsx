@@ -52,7 +52,7 @@ const useStyles = createThemedStyles((colors) => ({
     borderRadius: RADII.card,
     borderWidth: 1,
     borderColor: colors.border,
-    backgroundColor: colors.paper,
+    backgroundColor: colors.canvasBackground,
   },
   image: { flex: 1 },
 }));

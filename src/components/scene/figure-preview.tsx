@@ -27,7 +27,7 @@ export function FigurePreview({
   const [width, handleLayout] = useLayoutWidth(0);
   const { measureText } = usePainter();
   const scheme = useThemeScheme();
-  const backgroundColor = useColors().paper;
+  const backgroundColor = useColors().canvasBackground;
   const options = {
     size: { width, height },
     scheme,

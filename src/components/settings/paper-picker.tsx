@@ -66,7 +66,7 @@ const useStyles = createThemedStyles((colors) => ({
     borderRadius: RADII.field,
     borderWidth: 1,
     borderColor: colors.border,
-    backgroundColor: colors.paper,
+    backgroundColor: colors.canvasBackground,
   },
   selectedTile: { borderWidth: 2, borderColor: colors.accent },
   label: { textAlign: 'center' },

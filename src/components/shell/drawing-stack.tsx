@@ -27,7 +27,7 @@ export function DrawingStack({
   const { createId, triggerHaptic } = useServices();
   const library = useLibrary();
   const preferencesStore = usePreferencesStore();
-  const contentStyle = { backgroundColor: useColors().paper };
+  const contentStyle = { backgroundColor: useColors().canvasBackground };
   const [editorStore] = useState(() => {
     const store = createEditorStore(initialDrawing, {
       createId,

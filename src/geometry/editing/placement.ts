@@ -6,7 +6,7 @@ import type { Point } from '../figures/figure';
 import type { Background } from '../model/drawing';
 import type { Shape } from '../model/shape';
 import { getPosition, translateShape } from './shape-transforms';
-import { getPaperPoint } from './snapping';
+import { getGridPoint } from './snapping';
 import { getViewBounds } from './view-bounds';
 
 /** Centres `shape` on the world point `center`, as nearly as its origin on a snap point allows. */
@@ -18,6 +18,6 @@ export function centerShapeAt(
 ): Shape {
   const origin = getPosition(shape);
   const offset = subtractPoints(center, getBoundsCenter(getViewBounds(resolveFigure(shape))));
-  const target = getPaperPoint(addPoints(toPoint(origin), offset), background, baseScale);
+  const target = getGridPoint(addPoints(toPoint(origin), offset), background, baseScale);
   return translateShape(shape, subtractRealPoints(target, origin));
 }

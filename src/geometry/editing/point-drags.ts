@@ -5,7 +5,7 @@ import { createDragFunction } from './drag-frame';
 import type { DragFunction } from './drag-frame';
 import { prepareVertexMove } from './free-vertices';
 import { getPosition, translateShape } from './shape-transforms';
-import { isSnapNoticeable, snapPoint, snapToPaper } from './snapping';
+import { isSnapNoticeable, snapPoint, snapToGrid } from './snapping';
 import type { Snap, SnapContext } from './snapping';
 import { moveVertex } from './vertex-editing';
 
@@ -43,20 +43,20 @@ export function createVertexDrag(
   );
 }
 
-/** Moves `figures` as one. The first of them snaps to the paper, and any of them to other shapes. */
+/** Moves `figures` as one. The first of them snaps to the grid, and any of them to other shapes. */
 export function createShapeDrag(
   figures: readonly [Figure, ...Figure[]],
   start: Point,
   context: SnapContext,
 ): DragFunction {
-  const origin = getPaperReference(figures[0]);
+  const origin = getGridReference(figures[0]);
   const sources = context.index === null ? [] : listSnapSources(figures, start);
   const getSnap = (pointer: Point): ShapeSnap => {
     const offset = subtractPoints(pointer, start);
     const point = addPoints(toPoint(origin), offset);
     return (
       findShapeSnap(sources, offset, context) ?? {
-        ...preferOrigin(snapToPaper(point, context), origin, point),
+        ...preferOrigin(snapToGrid(point, context), origin, point),
         source: origin,
       }
     );
@@ -101,7 +101,7 @@ function isSameSnap({ position: first }: Snap, { position: second }: Snap): bool
 }
 
 /** The first stored vertex, or the origin of a parametric shape. */
-function getPaperReference({ shape, vertices }: Figure): RealPoint {
+function getGridReference({ shape, vertices }: Figure): RealPoint {
   return shape.vertices.length > 0 && vertices[0] ? vertices[0].position : getPosition(shape);
 }
 

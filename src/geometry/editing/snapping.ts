@@ -8,7 +8,7 @@ import type { SnapIndex } from './snap-index';
 export interface Snap {
   readonly position: RealPoint;
   /** `shape` is a point of another shape; `none` is only rounded to a short decimal. */
-  readonly kind: 'shape' | 'paper' | 'none';
+  readonly kind: 'shape' | 'grid' | 'none';
 }
 
 export interface SnapContext {
@@ -25,14 +25,14 @@ const HALF_ROOT_THREE = Real.fromInteger(3).sqrt().divide(Real.TWO);
 /** The exact point that stands for the world `point` under the finger. */
 export function snapPoint(point: Point, context: SnapContext): Snap {
   const target = context.index?.findTarget(point);
-  return target ? { position: target, kind: 'shape' } : snapToPaper(point, context);
+  return target ? { position: target, kind: 'shape' } : snapToGrid(point, context);
 }
 
 /** Like `snapPoint`, but ignores other shapes. */
-export function snapToPaper(point: Point, context: SnapContext): Snap {
+export function snapToGrid(point: Point, context: SnapContext): Snap {
   const { background, baseScale, pointsPerUnit } = context;
-  if (hasPaperSnap(context)) {
-    return { position: getPaperPoint(point, background, baseScale), kind: 'paper' };
+  if (hasGridSnap(context)) {
+    return { position: getGridPoint(point, background, baseScale), kind: 'grid' };
   }
   const step = getDecimalStep(pointsPerUnit);
   return {
@@ -41,8 +41,8 @@ export function snapToPaper(point: Point, context: SnapContext): Snap {
   };
 }
 
-/** The nearest lattice point on isometric paper, and the nearest half cell on any other. */
-export function getPaperPoint(point: Point, background: Background, baseScale: number): RealPoint {
+/** The nearest lattice point on an isometric background, and the nearest half cell on any other. */
+export function getGridPoint(point: Point, background: Background, baseScale: number): RealPoint {
   const cellSize = toExactStep(baseScale);
   if (background === 'isometric') return getLatticePoint(point, cellSize);
   const step = cellSize.divide(Real.TWO);
@@ -51,18 +51,18 @@ export function getPaperPoint(point: Point, background: Background, baseScale: n
 
 /** The step to which a dragged length is rounded: half a cell with a grid, else a decimal step. */
 export function getLengthStep(context: SnapContext): Real {
-  if (!hasPaperSnap(context)) return getDecimalStep(context.pointsPerUnit);
+  if (!hasGridSnap(context)) return getDecimalStep(context.pointsPerUnit);
   return toExactStep(context.baseScale).divide(Real.TWO);
 }
 
-export function hasPaperSnap({ index, background }: SnapContext): boolean {
+export function hasGridSnap({ index, background }: SnapContext): boolean {
   return index !== null && background !== 'plain';
 }
 
 /** Whether a snap deserves a haptic. On a finer grid, the haptics would merge into a buzz. */
 export function isSnapNoticeable(kind: Snap['kind'], context: SnapContext): boolean {
   const cellSize = context.baseScale * context.pointsPerUnit;
-  return kind === 'shape' || (kind === 'paper' && cellSize >= MIN_HAPTIC_CELL_SIZE);
+  return kind === 'shape' || (kind === 'grid' && cellSize >= MIN_HAPTIC_CELL_SIZE);
 }
 
 function roundToStep(value: number, step: Real): Real {

@@ -29,7 +29,7 @@ import {
   buildPerpendicularBisectors,
 } from './triangle-lines';
 
-/** What the active overlays draw. The coordinate grid belongs to the paper and is left out. */
+/** What the active overlays draw. The coordinate grid belongs to the background and is left out. */
 export const getOverlayGeometry = memoizeByIdentity((figure: Figure): readonly OverlayGeometry[] =>
   getActiveOverlayKeys(figure)
     .filter((key) => key !== 'grid')

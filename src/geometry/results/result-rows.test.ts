@@ -114,11 +114,11 @@ describe('rows that depend on position', () => {
     [createEllipse('0'), 'x²/25 + (y − 1)²/4 = 1'],
     [createEllipse('90'), 'x²/4 + (y − 1)²/25 = 1'],
     [createEllipse('30'), undefined],
-  ])('Cartesian paper shows the equation (%#)', (figure, expected) => {
+  ])('a Cartesian background shows the equation (%#)', (figure, expected) => {
     expect(getResultTexts(figure).equation).toBe(expected);
   });
 
-  test('other paper shows no equation', () => {
+  test('another background shows no equation', () => {
     expect(getRowTexts(getRows(circle, {}))).not.toHaveProperty('equation');
   });
 

@@ -23,7 +23,7 @@ export function buildAxes(context: SceneContext): SceneNode {
   return { kind: 'path', commands, stroke };
 }
 
-/** The strips that the two axes and their numbers occupy, if the paper has them. */
+/** The strips that the two axes and their numbers occupy, if the background has them. */
 export function getAxisStrips(context: SceneContext): Rectangle[] {
   if (!context.hasNumberedAxes) return [];
   const clip = getClipRectangle(context);

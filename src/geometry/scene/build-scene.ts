@@ -1,17 +1,21 @@
 import type { Figure } from '../figures/figure';
 import { buildFigureScenes } from './figure-scenes';
-import { buildPaperScene } from './paper';
-import type { PaperOptions } from './paper';
+import { buildBackgroundScene } from './background';
+import type { BackgroundOptions } from './background';
 import type { SceneContext } from './scene-context';
 import type { Scene } from './scene-node';
 
-/** The figures with their overlays and labels, on `paper`. */
+/** The figures with their overlays and labels, on the background. */
 export function buildScene(
   figures: readonly Figure[],
   context: SceneContext,
-  paper: PaperOptions,
+  backgroundOptions: BackgroundOptions,
 ): Scene {
   const { width, height } = context.viewport;
   const figureNodes = buildFigureScenes(figures, context).flatMap(({ nodes }) => nodes);
-  return { width, height, nodes: buildPaperScene(context, paper).concat(figureNodes) };
+  return {
+    width,
+    height,
+    nodes: buildBackgroundScene(context, backgroundOptions).concat(figureNodes),
+  };
 }

@@ -1,7 +1,7 @@
 import { PALETTES } from './palette';
 import type { ColorScheme } from './palette';
 
-/** The colours that the Style panel offers. Shapes store `color`; dark paper shows `darkColor`. */
+/** The colours that the Style panel offers. Shapes store `color`; a dark background shows `darkColor`. */
 export const SWATCHES = [
   { name: 'Black', color: '#171B26', darkColor: '#F1F2F5' },
   { name: 'Blue', color: '#2450D8', darkColor: '#8AA8FF' },
@@ -14,9 +14,9 @@ export const SWATCHES = [
 
 export const FILL_OPACITY = 0.09;
 
-/** A custom colour on dark paper is lightened until it is as legible as text. */
+/** A custom colour on a dark background is lightened until it is as legible as text. */
 const MIN_DARK_CONTRAST = 4.5;
-/** On light paper, which exports use, the chosen colour is kept unless it would disappear. */
+/** On a light background, which exports use, the chosen colour is kept unless it would disappear. */
 const MIN_LIGHT_CONTRAST = 1.25;
 const MIX_STEP = 0.05;
 
@@ -25,7 +25,7 @@ const resolvedColors: Record<ColorScheme, Map<string, string>> = {
   dark: new Map(SWATCHES.map(({ color, darkColor }) => [color, darkColor])),
 };
 
-/** The colour that shows the stored `#RRGGBB` `color` on the paper of `scheme`. */
+/** The colour that shows the stored `#RRGGBB` `color` on the background of `scheme`. */
 export function resolveColor(color: string, scheme: ColorScheme): string {
   const cachedColor = resolvedColors[scheme].get(color);
   if (cachedColor !== undefined) return cachedColor;
@@ -40,7 +40,7 @@ function raiseContrast(color: string, scheme: ColorScheme): string {
   const isDark = scheme === 'dark';
   const minContrast = isDark ? MIN_DARK_CONTRAST : MIN_LIGHT_CONTRAST;
   let adjustedColor = color;
-  while (getContrastRatio(adjustedColor, PALETTES[scheme].paper) < minContrast) {
+  while (getContrastRatio(adjustedColor, PALETTES[scheme].canvasBackground) < minContrast) {
     adjustedColor = mixColors(adjustedColor, isDark ? '#FFFFFF' : '#000000', MIX_STEP);
   }
   return adjustedColor;

@@ -33,7 +33,7 @@ describe('outlines', () => {
     });
   });
 
-  test('dark paper shows the twin of the stroke colour', () => {
+  test('a dark background shows the dark variant of the stroke colour', () => {
     const nodes = buildNodes(
       createPolygonFigure('0,0 4,0 0,3'),
       createTestContext({}, { scheme: 'dark' }),

@@ -43,7 +43,7 @@ export function buildHandle(
   center: Point,
   context: SceneContext,
 ): SceneNode[] {
-  const { accent, paper } = PALETTES[context.scheme];
+  const { accent, canvasBackground } = PALETTES[context.scheme];
   const halo = createCircleCommands(center, HALO_RADIUS);
   const nodes: SceneNode[] = handle.isActive
     ? [{ kind: 'path', commands: halo, fill: { color: accent, opacity: 0.16 } }]
@@ -62,7 +62,7 @@ export function buildHandle(
             ]),
           )
         : createCircleCommands(center, HANDLE_RADIUS),
-    fill: { color: handle.isActive ? accent : paper },
+    fill: { color: handle.isActive ? accent : canvasBackground },
     stroke: { color: accent, width: HANDLE_LINE_WIDTH },
   });
 }
@@ -72,7 +72,7 @@ function buildRotationHandle(
   center: Point,
   context: SceneContext,
 ): SceneNode[] {
-  const { accent, paper } = PALETTES[context.scheme];
+  const { accent, canvasBackground } = PALETTES[context.scheme];
   const stem = anchor ? [projectPoint(context.viewport, anchor), center] : [];
   const arrowCommands = [
     ...createArcCommands(createCircularArc(center, 5, 0.12 * Math.PI, 1.68 * Math.PI)),
@@ -93,7 +93,7 @@ function buildRotationHandle(
     {
       kind: 'path',
       commands: createCircleCommands(center, 11),
-      fill: { color: paper },
+      fill: { color: canvasBackground },
       stroke: { color: accent, width: 1.25 },
     },
     { kind: 'path', commands: arrowCommands, stroke: { color: accent, width: 1.5 } },
@@ -108,9 +108,16 @@ export function buildSnapIndicator(center: Point, { scheme }: SceneContext): Sce
 }
 
 export function buildPickablePoint(center: Point, { scheme }: SceneContext): SceneNode[] {
-  const { accent, paper } = PALETTES[scheme];
+  const { accent, canvasBackground } = PALETTES[scheme];
   const commands = createCircleCommands(center, 5);
-  return [{ kind: 'path', commands, fill: { color: paper }, stroke: { color: accent, width: 2 } }];
+  return [
+    {
+      kind: 'path',
+      commands,
+      fill: { color: canvasBackground },
+      stroke: { color: accent, width: 2 },
+    },
+  ];
 }
 
 export function buildWarningBadge(center: Point, { scheme }: SceneContext): SceneNode[] {
@@ -161,7 +168,7 @@ export function buildReadout(content: MathNode, touch: Point, context: SceneCont
     x: rectangle.left + READOUT_PADDING.x,
     y: rectangle.top + READOUT_PADDING.y + label.box.ascent,
   };
-  appendMathNodes(nodes, label.box, origin, PALETTES[scheme].paper);
+  appendMathNodes(nodes, label.box, origin, PALETTES[scheme].canvasBackground);
   return nodes;
 }
 

@@ -69,7 +69,7 @@ function projectUnannotatedLength({ figure, context }: LabelFrame, key: string):
   return segment ? [projectSegment(context.viewport, segment)] : [];
 }
 
-/** Draws again, on a patch of paper, the labels that the highlighted line runs through. */
+/** Draws again, on an opaque backing, the labels that the highlighted line runs through. */
 function raiseCrossedLabels(scene: FigureScene, frame: LabelFrame, key: string): SceneNode[] {
   const contours = findAnnotations(frame.figure, key).flatMap((annotation) =>
     projectOwnLines(annotation, frame),

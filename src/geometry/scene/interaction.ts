@@ -159,7 +159,7 @@ function buildPickedPart({ figure, operation }: PickedPart, context: SceneContex
   if (operation !== 'subtract') return nodes;
   const width = strokeWidth + 0.5;
   return nodes.concat(
-    traceFigure(frame, { stroke: { color: palette.paper, width } }),
+    traceFigure(frame, { stroke: { color: palette.canvasBackground, width } }),
     traceFigure(frame, { stroke: createDashedStroke(color, width, [2, 2.5]) }),
   );
 }

@@ -36,7 +36,7 @@ export interface OverlayScene {
   readonly contours: readonly ScreenContour[];
 }
 
-/** Dash and gap lengths in line widths. The incircle is solid, and the grid is part of the paper. */
+/** Dash and gap lengths in line widths. The incircle is solid, and the grid is part of the background. */
 const DASH_PATTERNS: Partial<Record<OverlayKey, readonly number[]>> = {
   altitudes: [9, 2.6],
   medians: [3, 3],

@@ -16,7 +16,7 @@ export interface SceneContext {
   readonly labelVisibility: LabelVisibility;
   /** Points drawn beyond each edge of the viewport, at coordinates relative to the viewport. */
   readonly overscan: number;
-  /** True when the paper has numbered axes, which labels keep clear of. */
+  /** True when the background has numbered axes, which labels keep clear of. */
   readonly hasNumberedAxes?: boolean;
 }
 

@@ -18,7 +18,7 @@ test('a thumbnail has no labels or axis numbers', () => {
   expect(getSceneTexts(buildThumbnailScene({ shapes, background: 'cartesian' }).nodes)).toEqual([]);
 });
 
-test('the thumbnail of an empty drawing shows its paper', () => {
+test('the thumbnail of an empty drawing shows its background', () => {
   const { nodes } = buildThumbnailScene({ shapes: [], background: 'isometric' });
   expect(getPathPoints(nodes).length).toBeGreaterThan(40);
 });

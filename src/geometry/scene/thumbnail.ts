@@ -6,7 +6,7 @@ import { buildFigureBody } from './figure-body';
 import { getRegionPartIds, sortRegionsFirst } from './figure-scenes';
 import { getGridStep, roundUpToPreferredNumber } from './grid-steps';
 import type { ColorScheme } from './palette';
-import { buildUnnumberedPaper, hasCoordinateGrid } from './paper';
+import { buildUnnumberedBackground, hasCoordinateGrid } from './background';
 import { createFittedViewport, createPictureContext } from './picture-context';
 import type { Scene, SceneNode } from './scene-node';
 import type { Size, Viewport } from './viewport';
@@ -17,7 +17,7 @@ const THUMBNAIL_LINE_SCALE = 0.75;
 const MIN_THUMBNAIL_CELL_SIZE = 12;
 const SWATCH_CELL_SIZE = 12;
 
-/** All of the drawing's figures on its paper, without labels. */
+/** All of the drawing's figures on its background, without labels. */
 export function buildThumbnailScene(
   drawing: Pick<Drawing, 'shapes' | 'background'>,
   scheme: ColorScheme = 'light',
@@ -39,15 +39,15 @@ export function buildThumbnailScene(
   const step = getGridStep(cellSize, viewport.pointsPerUnit);
   return {
     ...THUMBNAIL_SIZE,
-    nodes: buildUnnumberedPaper(context, background, step).concat(figureNodes),
+    nodes: buildUnnumberedBackground(context, background, step).concat(figureNodes),
   };
 }
 
-/** A square sample of a paper, `size` points wide. */
+/** A square sample of a background, `size` points wide. */
 export function buildSwatchScene(background: Background, size: number, scheme: ColorScheme): Scene {
   const viewport = createOriginViewport({ width: size, height: size }, SWATCH_CELL_SIZE);
   const context = createPictureContext(viewport, scheme);
-  const nodes = buildUnnumberedPaper(context, background, { size: 1, majorInterval: 1 });
+  const nodes = buildUnnumberedBackground(context, background, { size: 1, majorInterval: 1 });
   return { width: size, height: size, nodes };
 }
 

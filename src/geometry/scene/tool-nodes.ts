@@ -48,7 +48,7 @@ export function buildDrawPreview(points: readonly RealPoint[], context: SceneCon
   const [first] = positions;
   const last = positions[positions.length - 1];
   if (!first || !last) return [];
-  const { accent, paper } = PALETTES[context.scheme];
+  const { accent, canvasBackground } = PALETTES[context.scheme];
   const clip = getClipRectangle(context);
   const polyline: ScreenContour = { start: first, steps: positions.slice(1), isClosed: false };
   const canClose = points.length >= 3;
@@ -68,7 +68,7 @@ export function buildDrawPreview(points: readonly RealPoint[], context: SceneCon
     nodes.push({
       kind: 'path',
       commands: createCircleCommands(position, isClosingPoint ? 9 : 4.5),
-      fill: { color: index === positions.length - 1 ? accent : paper },
+      fill: { color: index === positions.length - 1 ? accent : canvasBackground },
       stroke: { color: accent, width: 2.25 },
     });
   });

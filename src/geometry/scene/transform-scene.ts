@@ -23,7 +23,7 @@ const ORIGINAL_STYLE: ShapeStyle = {
   annotationColor: PALETTES.light.textMuted,
 };
 
-/** Figures before a transform, dashed, and their images, on Cartesian paper fitted to both. */
+/** Figures before a transform, dashed, and their images, on a Cartesian background fitted to both. */
 export function buildTransformScene(
   originals: readonly Figure[],
   images: readonly Figure[],

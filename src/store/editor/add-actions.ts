@@ -1,7 +1,7 @@
 import { centerShapeAt } from '../../geometry/editing/placement';
 import type { ShapeFields } from '../../geometry/editing/setups';
 import { translateShape } from '../../geometry/editing/shape-transforms';
-import { getPaperPoint } from '../../geometry/editing/snapping';
+import { getGridPoint } from '../../geometry/editing/snapping';
 import { getAnchor } from '../../geometry/editing/typed-transform';
 import type { Figure } from '../../geometry/figures/figure';
 import { subtractRealPoints } from '../../geometry/figures/real-vector';
@@ -106,7 +106,7 @@ export function duplicateShape(store: EditorStore, shapeId: string): EditOutcome
     baseScale / 2,
     DUPLICATE_OFFSET / getDisplayedViewport(state).pointsPerUnit,
   );
-  const offset = getPaperPoint({ x: distance, y: -distance }, background, baseScale);
+  const offset = getGridPoint({ x: distance, y: -distance }, background, baseScale);
   const movedShapes = getMovableFigures(state, figure).map(({ shape }) =>
     translateShape(shape, offset),
   );

@@ -13,7 +13,7 @@ export const DEFAULT_EXPORT_OPTIONS: ExportOptions = {
   format: 'png',
   scale: 4,
   area: 'view',
-  background: 'paper',
+  background: 'opaque',
   hasCaption: false,
 };
 

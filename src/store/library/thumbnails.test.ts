@@ -49,7 +49,7 @@ test('the dark theme has its own file, on dark paper', async () => {
   const lightUri = await loadUri(library);
 
   expect(await loadUri(library, { scheme: 'dark' })).not.toBe(lightUri);
-  expect(JSON.stringify(renderPng.mock.lastCall)).toContain(PALETTES.dark.paper);
+  expect(JSON.stringify(renderPng.mock.lastCall)).toContain(PALETTES.dark.canvasBackground);
 });
 
 test('an edit replaces the file with one at a new URI', async () => {

@@ -32,7 +32,7 @@ export function appendCaption(
   scene: Scene,
   figures: readonly Figure[],
   context: SceneContext,
-  hasPaper: boolean,
+  isOpaque: boolean,
 ): Scene {
   if (figures.length === 0) return scene;
   const { width, height: top } = scene;
@@ -55,8 +55,8 @@ export function appendCaption(
     commands: createRectangleCommands({ left: 0, top, right: width, bottom }),
     fill: { color },
   });
-  const bands = hasPaper
-    ? [createBand(height, palette.paper), createBand(top + 1, palette.border)]
+  const bands = isOpaque
+    ? [createBand(height, palette.canvasBackground), createBand(top + 1, palette.border)]
     : [];
   return { ...scene, height, caption: { top, nodes: bands.concat(textNodes) } };
 }

@@ -26,7 +26,7 @@ test('the view has the size of the canvas', () => {
   expect(buildTestExportScene({ shapes: [TRIANGLE] })).toMatchObject({ width: 390, height: 600 });
 });
 
-test('a transparent background has no paper', () => {
+test('a transparent background has no nodes', () => {
   expect(buildTestExportScene({ background: 'grid' }, { background: 'transparent' }).nodes).toEqual(
     [],
   );

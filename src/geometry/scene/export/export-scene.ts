@@ -9,7 +9,7 @@ import { buildFigureScenes, getRegionPartIds } from '../figure-scenes';
 import type { FigureScene } from '../figure-scenes';
 import { includeAnnotations } from '../labels/annotation-geometry';
 import { requestValueLabels } from '../labels/value-labels';
-import { hasCoordinateGrid, hasNumberedAxes } from '../paper';
+import { hasCoordinateGrid, hasNumberedAxes } from '../background';
 import { createFittedViewport } from '../picture-context';
 import { getRectangleCenter, mergeRectangles, projectBounds } from '../rectangle';
 import type { SceneContext } from '../scene-context';
@@ -30,7 +30,7 @@ export interface ExportSource {
 
 export interface ExportLayout {
   readonly area: 'view' | 'all';
-  readonly background: 'paper' | 'transparent';
+  readonly background: 'opaque' | 'transparent';
   readonly hasCaption: boolean;
 }
 
@@ -51,12 +51,12 @@ export function buildExportScene(source: ExportSource, layout: ExportLayout): Ex
   const { drawing, canvasSize, displayOptions, measureText } = source;
   const { shapes, view, baseScale, background, labelVisibility } = drawing;
   const figures = resolveFigures(shapes);
-  const hasPaper = layout.background === 'paper';
-  const paper = {
+  const isOpaque = layout.background === 'opaque';
+  const backgroundOptions = {
     background,
     baseScale,
     hasCoordinateGrid: hasCoordinateGrid(shapes),
-    isTransparent: !hasPaper,
+    isTransparent: !isOpaque,
   };
   const viewSize = { width: Math.round(canvasSize.width), height: Math.round(canvasSize.height) };
   const viewContext: SceneContext = {
@@ -66,19 +66,19 @@ export function buildExportScene(source: ExportSource, layout: ExportLayout): Ex
     displayOptions,
     labelVisibility,
     overscan: 0,
-    hasNumberedAxes: hasNumberedAxes(paper),
+    hasNumberedAxes: hasNumberedAxes(backgroundOptions),
   };
   const viewport =
     layout.area === 'all'
       ? getContentViewport(figures, viewContext, layout.hasCaption ? MIN_CAPTION_WIDTH : 0)
       : viewContext.viewport;
   const context = { ...viewContext, viewport };
-  const scene = buildScene(figures, context, paper);
+  const scene = buildScene(figures, context, backgroundOptions);
   const captionFigures = layout.hasCaption
     ? selectCaptionFigures(figures, source.selectedShapeId)
     : [];
   return {
-    ...appendCaption(scene, captionFigures, context, hasPaper),
+    ...appendCaption(scene, captionFigures, context, isOpaque),
     pointsPerUnit: viewport.pointsPerUnit,
   };
 }

@@ -128,7 +128,7 @@ export function buildLabelNodes(
     }
     if (coversLine) {
       const commands = createRoundedRectangleCommands(expandRectangle(rectangle, 2), 3);
-      const fill = { color: PALETTES[context.scheme].paper, opacity: BACKING_OPACITY };
+      const fill = { color: PALETTES[context.scheme].canvasBackground, opacity: BACKING_OPACITY };
       nodes.push({ kind: 'path', commands, fill });
     }
     const { box } = request.label;

@@ -39,7 +39,7 @@ const ANGLE_SCALE = 0.86;
 /** The length in label sizes that an angle's arms, or a side between two names, need for a value. */
 const MIN_SIDE_LENGTH_EM = 3.6;
 const MIN_DIMENSION_LENGTH_EM = 1;
-/** How far the colour of marks and derived angles moves towards the paper's. */
+/** How far the colour of marks and derived angles moves towards the background's. */
 const MUTED_RATIO = 0.3;
 
 /** Measurements keep their identity while a figure moves and while the view does. */
@@ -216,7 +216,11 @@ export function getMarkStroke(style: ShapeStyle, scheme: ColorScheme): Stroke {
 function getMutedColor({ annotationColor }: ShapeStyle, scheme: ColorScheme): string {
   const color =
     mutedColors[scheme].get(annotationColor) ??
-    mixColors(resolveColor(annotationColor, scheme), PALETTES[scheme].paper, MUTED_RATIO);
+    mixColors(
+      resolveColor(annotationColor, scheme),
+      PALETTES[scheme].canvasBackground,
+      MUTED_RATIO,
+    );
   mutedColors[scheme].set(annotationColor, color);
   return color;
 }

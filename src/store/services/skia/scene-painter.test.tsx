@@ -13,7 +13,7 @@ import { PALETTES } from '../../../geometry/scene/palette';
 import type { FontKey } from '../../../geometry/scene/text-metrics';
 
 const painter = createTestPainter();
-const { paper } = PALETTES.light;
+const { canvasBackground } = PALETTES.light;
 const { strokeColor } = DEFAULT_STYLE;
 
 function renderDrawing(fields: Partial<Drawing>, layout: Partial<ExportLayout> = {}): PNG {
@@ -46,8 +46,8 @@ describe('a circle of radius 10⁶ at 1000%', () => {
 
   test('is filled on its inner side only', () => {
     const image = renderCircle();
-    expect(getPixelColor(image, 385, 5)).toBe(paper);
-    expect(getPixelColor(image, 5, 595)).not.toBe(paper);
+    expect(getPixelColor(image, 385, 5)).toBe(canvasBackground);
+    expect(getPixelColor(image, 5, 595)).not.toBe(canvasBackground);
   });
 });
 
@@ -55,7 +55,7 @@ describe('a circle of radius 0.001', () => {
   const shapes = [createSolvedFigure('circle', { radius: '0.001' }).shape];
 
   test('is a dot at 100%', () => {
-    expect(getPixelColor(renderDrawing({ shapes }), 195, 300)).not.toBe(paper);
+    expect(getPixelColor(renderDrawing({ shapes }), 195, 300)).not.toBe(canvasBackground);
   });
 
   test('is round at its own base scale', () => {
@@ -70,13 +70,13 @@ describe('a circle of radius 0.001', () => {
 
 test('the hole of an annulus is not filled', () => {
   const shapes = [createSolvedFigure('annulus', { outerRadius: '4', innerRadius: '2' }).shape];
-  expect(getPixelColor(renderDrawing({ shapes }), 195, 300)).toBe(paper);
+  expect(getPixelColor(renderDrawing({ shapes }), 195, 300)).toBe(canvasBackground);
 });
 
 test('dot paper has a dot at each lattice point and none between', () => {
   const image = renderDrawing({ background: 'dot' });
-  expect(getPixelColor(image, 195 + 64, 300 + 32)).not.toBe(paper);
-  expect(getPixelColor(image, 195 + 48, 300 + 32)).toBe(paper);
+  expect(getPixelColor(image, 195 + 64, 300 + 32)).not.toBe(canvasBackground);
+  expect(getPixelColor(image, 195 + 48, 300 + 32)).toBe(canvasBackground);
 });
 
 test('a figure is cut off above a transparent caption', () => {

@@ -11,12 +11,12 @@ import { getClipRectangle, projectPoint } from './scene-context';
 import type { SceneContext } from './scene-context';
 import type { PathCommand, SceneNode } from './scene-node';
 
-export interface PaperOptions {
+export interface BackgroundOptions {
   readonly background: Background;
   readonly baseScale: number;
-  /** The coordinate grid overlay: grid lines and numbered axes on any paper. */
+  /** The coordinate grid overlay: grid lines and numbered axes on any background. */
   readonly hasCoordinateGrid: boolean;
-  /** Leaves out the paper itself. The coordinate grid is an overlay, so it stays. */
+  /** Omits the fill and the ruling. The coordinate grid is an overlay, so it stays. */
   readonly isTransparent?: boolean;
 }
 
@@ -28,32 +28,35 @@ export function hasCoordinateGrid(shapes: readonly Shape[]): boolean {
   return shapes.some((shape) => shape.overlays.includes('grid'));
 }
 
-export function hasNumberedAxes(options: PaperOptions): boolean {
+export function hasNumberedAxes(options: BackgroundOptions): boolean {
   return getRuling(options) === 'cartesian';
 }
 
-/** The paper's colour, its ruling and, with a coordinate grid, the numbered axes. */
-export function buildPaperScene(context: SceneContext, options: PaperOptions): SceneNode[] {
+/** The background's colour, its ruling and, with a coordinate grid, the numbered axes. */
+export function buildBackgroundScene(
+  context: SceneContext,
+  options: BackgroundOptions,
+): SceneNode[] {
   const ruling = getRuling(options);
   const step = getGridStep(options.baseScale, context.viewport.pointsPerUnit);
   const nodes = options.isTransparent
     ? buildRuling(context, ruling, step)
-    : buildUnnumberedPaper(context, ruling, step);
+    : buildUnnumberedBackground(context, ruling, step);
   return hasNumberedAxes(options) ? nodes.concat(buildAxisNumbers(context, step)) : nodes;
 }
 
-function getRuling(options: PaperOptions): Background {
+function getRuling(options: BackgroundOptions): Background {
   if (options.hasCoordinateGrid) return 'cartesian';
   return options.isTransparent ? 'plain' : options.background;
 }
 
-export function buildUnnumberedPaper(
+export function buildUnnumberedBackground(
   context: SceneContext,
   background: Background,
   step: GridStep,
 ): SceneNode[] {
   const commands = createRectangleCommands(getClipRectangle(context));
-  const fill = { color: PALETTES[context.scheme].paper };
+  const fill = { color: PALETTES[context.scheme].canvasBackground };
   return [{ kind: 'path', commands, fill }, ...buildRuling(context, background, step)];
 }
 

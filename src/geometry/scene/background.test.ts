@@ -7,14 +7,18 @@ import {
 import { DEFAULT_DISPLAY_OPTIONS } from '../model/display-options';
 import { BACKGROUNDS } from '../model/drawing';
 import { getDistanceToSegment } from '../figures/vector';
-import { buildPaperScene } from './paper';
-import type { PaperOptions } from './paper';
+import { buildBackgroundScene } from './background';
+import type { BackgroundOptions } from './background';
 import { projectPoint } from './scene-context';
 
-const CARTESIAN: PaperOptions = { background: 'cartesian', baseScale: 1, hasCoordinateGrid: false };
+const CARTESIAN: BackgroundOptions = {
+  background: 'cartesian',
+  baseScale: 1,
+  hasCoordinateGrid: false,
+};
 
 function getAxisNumbers(context: ReturnType<typeof createTestContext>, baseScale = 1): string[] {
-  return getSceneTexts(buildPaperScene(context, { ...CARTESIAN, baseScale }));
+  return getSceneTexts(buildBackgroundScene(context, { ...CARTESIAN, baseScale }));
 }
 
 test('at 100% every unit is numbered, with a true minus sign', () => {
@@ -57,26 +61,28 @@ test('the numbers use the decimal separator of the region', () => {
 });
 
 test('far from the origin the numbers stay in view', () => {
-  const nodes = buildPaperScene(createTestContext({ center: { x: 1e6, y: 1e6 } }), CARTESIAN);
+  const nodes = buildBackgroundScene(createTestContext({ center: { x: 1e6, y: 1e6 } }), CARTESIAN);
   const numbers = nodes.filter((node) => node.kind === 'text');
   expect(numbers.filter(({ text, x, y }) => text === '1000000' && x > 0 && y < 600)).toHaveLength(
     2,
   );
 });
 
-test('the coordinate grid overlay numbers the axes of plain paper', () => {
-  const paper = { ...CARTESIAN, background: 'plain', hasCoordinateGrid: true } as const;
-  expect(getSceneTexts(buildPaperScene(createTestContext(), paper))).toContain('3');
+test('the coordinate grid overlay numbers the axes of a plain background', () => {
+  const options = { ...CARTESIAN, background: 'plain', hasCoordinateGrid: true } as const;
+  expect(getSceneTexts(buildBackgroundScene(createTestContext(), options))).toContain('3');
 });
 
-test('transparent paper draws nothing', () => {
-  expect(buildPaperScene(createTestContext(), { ...CARTESIAN, isTransparent: true })).toEqual([]);
+test('a transparent background draws nothing', () => {
+  expect(buildBackgroundScene(createTestContext(), { ...CARTESIAN, isTransparent: true })).toEqual(
+    [],
+  );
 });
 
 test('three isometric lines meet at each lattice point', () => {
   const context = createTestContext({ center: { x: 1.3, y: -2.1 } });
   const points = getPathPoints(
-    buildPaperScene(context, { ...CARTESIAN, background: 'isometric' }).slice(1),
+    buildBackgroundScene(context, { ...CARTESIAN, background: 'isometric' }).slice(1),
   );
   const latticePoint = projectPoint(context.viewport, { x: (3 * Math.sqrt(3)) / 2, y: -0.5 });
   const lineStarts = points.filter(
@@ -87,8 +93,8 @@ test('three isometric lines meet at each lattice point', () => {
   expect(lineStarts).toHaveLength(3);
 });
 
-test.each(BACKGROUNDS)('%s paper covers the overscan', (background) => {
-  const nodes = buildPaperScene(createTestContext({}, { overscan: 300 }), {
+test.each(BACKGROUNDS)('%s background covers the overscan', (background) => {
+  const nodes = buildBackgroundScene(createTestContext({}, { overscan: 300 }), {
     ...CARTESIAN,
     background,
   });
