@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 
-import { getPartRefusal } from '../../geometry/regions/region-support';
+import { getPartRejectionReason } from '../../geometry/regions/region-support';
 import { List } from '../ui/list';
 import { CombinePartRow } from './combine-part-row';
 import { CombineSetups } from './combine-setups';
@@ -12,7 +12,7 @@ import { usePartFigures } from './use-part-figures';
 export function CombinePanel(): ReactElement {
   const parts = usePartFigures();
   const [firstPart] = parts;
-  const canAddParts = firstPart !== undefined && getPartRefusal(firstPart.figure) === null;
+  const canAddParts = firstPart !== undefined && getPartRejectionReason(firstPart.figure) === null;
   return (
     <ToolPanel title="Combine" hasDoneButton={parts.length > 1}>
       <PanelBody>

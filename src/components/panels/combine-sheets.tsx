@@ -4,7 +4,7 @@ import type { Figure, LineEdge } from '../../geometry/figures/figure';
 import { getRealDistance } from '../../geometry/figures/real-vector';
 import type { DisplayOptions } from '../../geometry/model/display-options';
 import { formatMathAsText } from '../../geometry/notation/plain-text';
-import { getPartRefusal } from '../../geometry/regions/region-support';
+import { getPartRejectionReason } from '../../geometry/regions/region-support';
 import { createValueContent } from '../../geometry/scene/labels/label-text';
 import { toggleRegionPart } from '../../store/editor/combine-actions';
 import { getSideTitle } from '../../store/editor/figure-labels';
@@ -42,7 +42,7 @@ export function PartListSheet({ parts, onClose }: PartListSheetProps): ReactElem
         <ShapeRow
           figure={figure}
           isSelected={false}
-          refusal={getPartRefusal(figure)}
+          refusal={getPartRejectionReason(figure)}
           onPress={() => {
             onClose();
             toggleRegionPart(store, figure.shape.id);

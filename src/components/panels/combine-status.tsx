@@ -4,7 +4,7 @@ import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import { useMemo } from 'react';
 import type { ReactElement } from 'react';
 
-import { getPartRefusal, getRegionStatus } from '../../geometry/regions/region-support';
+import { getPartRejectionReason, getRegionStatus } from '../../geometry/regions/region-support';
 import { getSummaryRows } from '../../geometry/results/result-rows';
 import { useDisplayOptions, useSelectedFigure } from '../canvas/editor-context';
 import { ResultRowList } from '../results/result-row-list';
@@ -14,7 +14,7 @@ import type { PartFigure } from './use-part-figures';
 /** The region's area, or the reason that there is none yet. */
 export function CombineStatus({ parts }: { readonly parts: readonly PartFigure[] }): ReactElement {
   const status = useMemo(() => (parts.length > 1 ? getRegionStatus(parts) : null), [parts]);
-  const firstPartRefusal = parts[0] ? getPartRefusal(parts[0].figure) : null;
+  const firstPartRefusal = parts[0] ? getPartRejectionReason(parts[0].figure) : null;
   const reason = status?.kind === 'unsupported' ? status.reason : firstPartRefusal;
 
   if (reason !== null) {

@@ -41,14 +41,14 @@ export const getPickablePoints = memoizeByIdentity((figure: Figure): readonly Pi
   if (center && figure.center) {
     points.push(createPoint('center', center.name, center.role, figure.center));
   }
-  for (const marked of getEnabledCenters(figure)) {
-    if (marked.name === center?.name) continue;
+  for (const enabledCenter of getEnabledCenters(figure)) {
+    if (enabledCenter.name === center?.name) continue;
     points.push(
       createPoint(
-        `center:${marked.name}`,
-        marked.name,
-        marked.label,
-        toRealPoint(getTriangleCenters(figure)[marked.name]()),
+        `center:${enabledCenter.name}`,
+        enabledCenter.name,
+        enabledCenter.label,
+        toRealPoint(getTriangleCenters(figure)[enabledCenter.name]()),
       ),
     );
   }

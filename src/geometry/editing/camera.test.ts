@@ -17,12 +17,12 @@ function toViewport({ centerX: x, centerY: y, pointsPerUnit }: Camera): Viewport
   return { ...SIZE, center: { x, y }, pointsPerUnit };
 }
 
-test('a pan moves the content with the finger', () => {
+test('a pan moves the content with the pointer', () => {
   const viewport = toViewport(panCamera(CAMERA, 64, 32));
   expect(toScreenPoint(viewport, { x: 3, y: -2 })).toEqual({ screenX: 264, screenY: 332 });
 });
 
-test('a pinch keeps the point between the fingers in place', () => {
+test('a pinch keeps the focal point fixed', () => {
   const focalPoint = { screenX: 264, screenY: 172 };
   const zoomedCamera = zoomCamera(CAMERA, 2, { x: 64, y: -128 }, 1);
   expect(toWorldPoint(toViewport(zoomedCamera), focalPoint)).toEqual({ x: 5, y: 2 });

@@ -4,7 +4,7 @@ import type { Size, Viewport } from '../scene/viewport';
 
 // The functions of this module are worklets: pan and pinch call them on the UI thread.
 
-/** The view as the fingers hold it. It is flat so that it can be animated. */
+/** The view during a pan or pinch. It is flat so that it can be animated. */
 export type Camera = Readonly<Record<'centerX' | 'centerY' | 'pointsPerUnit', number>>;
 
 /** Maps screen points of a recorded scene to the screen: scale about the top left, then translate. */
@@ -30,7 +30,7 @@ export function panCamera(camera: Camera, deltaX: number, deltaY: number): Camer
   };
 }
 
-/** Zooms within the limits. The world point at `focalOffset` from the canvas centre stays put. */
+/** Zooms within the limits. The world point at `focalOffset` from the canvas centre stays fixed. */
 export function zoomCamera(
   camera: Camera,
   factor: number,

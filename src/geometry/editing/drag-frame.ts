@@ -26,11 +26,11 @@ export interface DragFrame {
   /** Empty when the drag is back where it started. */
   readonly shapes: readonly Shape[];
   readonly feedback: DragFeedback;
-  /** True when arriving at this frame deserves a haptic. */
+  /** True when arriving at this frame triggers a haptic. */
   readonly isSnapped: boolean;
 }
 
-/** Maps the finger's world position to a frame. It returns the previous frame when none changed. */
+/** Maps the pointer's world position to a frame. It returns the previous frame when none changed. */
 export type DragFunction = (pointer: Point) => DragFrame;
 
 /** Builds a frame from `getStep(pointer)` only when that step differs from the previous one. */

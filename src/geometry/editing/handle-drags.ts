@@ -14,7 +14,7 @@ import { getShapeDefinition } from '../shapes/definitions';
 import { createDragFunction } from './drag-frame';
 import type { DragFunction } from './drag-frame';
 import { getRotation, rotateShape } from './shape-transforms';
-import { getLengthStep, hasGridSnap, isSnapNoticeable } from './snapping';
+import { getLengthStep, hasGridSnap, shouldTriggerHaptic } from './snapping';
 import type { SnapContext } from './snapping';
 import { getAnchor } from './typed-transform';
 
@@ -45,7 +45,7 @@ export function createCurveHandleDrag(
   return createDragFunction(getShape, haveSameGivens, (movedShape) => ({
     shapes: haveSameGivens(movedShape, shape) ? [] : [movedShape],
     feedback: { kind: 'handle', handleKey: handle.key },
-    isSnapped: hasGridSnap(context) && isSnapNoticeable('grid', context),
+    isSnapped: hasGridSnap(context) && shouldTriggerHaptic('grid', context),
   }));
 }
 

@@ -21,7 +21,7 @@ export function getDraggableHandles(figure: Figure): readonly Handle[] {
 
 /**
  * The world position of the rotation handle: beside the first of the top, right, left and bottom
- * of the figure that has room in `visible`. Null without room, or when rotation changes nothing.
+ * of the figure that lies in `visible`. Null when none does, or when rotation changes nothing.
  */
 export function getRotationHandle(
   figure: Figure,

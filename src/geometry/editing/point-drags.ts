@@ -5,19 +5,19 @@ import { createDragFunction } from './drag-frame';
 import type { DragFunction } from './drag-frame';
 import { prepareVertexMove } from './free-vertices';
 import { getPosition, translateShape } from './shape-transforms';
-import { isSnapNoticeable, snapPoint, snapToGrid } from './snapping';
+import { shouldTriggerHaptic, snapPoint, snapToGrid } from './snapping';
 import type { Snap, SnapContext } from './snapping';
 import { moveVertex } from './vertex-editing';
 
-/** A dragged shape snaps to other shapes by its centre and by the vertices nearest the finger. */
+/** A dragged shape snaps to other shapes by its centre and by the vertices nearest the pointer. */
 const MAX_SNAPPING_VERTEX_COUNT = 6;
 
-/** A point of the dragged shape, and where it lands. */
+/** A point of the dragged shape, and its snapped position. */
 interface ShapeSnap extends Snap {
   readonly source: RealPoint;
 }
 
-/** The vertex keeps its offset from the finger. Its first move frees a parametric polygon. */
+/** The vertex keeps its offset from the pointer. Its first move converts a parametric polygon to a free one. */
 export function createVertexDrag(
   figure: Figure,
   handle: Handle,
@@ -38,7 +38,7 @@ export function createVertexDrag(
         ? []
         : [moveVertex(freeShape, index, position)],
       feedback: { kind: 'point', position, snapKind: kind, handleKey: handle.key },
-      isSnapped: isSnapNoticeable(kind, context),
+      isSnapped: shouldTriggerHaptic(kind, context),
     }),
   );
 }
@@ -70,13 +70,13 @@ export function createShapeDrag(
       return {
         shapes: isAtStart ? [] : figures.map(({ shape }) => translateShape(shape, offset)),
         feedback: { kind: 'point', position, snapKind: kind },
-        isSnapped: isSnapNoticeable(kind, context),
+        isSnapped: shouldTriggerHaptic(kind, context),
       };
     },
   );
 }
 
-/** The next vertex of the Draw tool, which follows the finger and changes no shape. */
+/** The next vertex of the Draw tool, which follows the pointer and changes no shape. */
 export function createDrawPointDrag(context: SnapContext): DragFunction {
   return createDragFunction(
     (pointer) => snapPoint(pointer, context),
@@ -84,12 +84,12 @@ export function createDrawPointDrag(context: SnapContext): DragFunction {
     ({ position, kind }) => ({
       shapes: [],
       feedback: { kind: 'point', position, snapKind: kind },
-      isSnapped: isSnapNoticeable(kind, context),
+      isSnapped: shouldTriggerHaptic(kind, context),
     }),
   );
 }
 
-/** A point off the grid stays where it is until the finger is nearer to a snap position. */
+/** A point off the grid stays where it is until the pointer is nearer to a snap position. */
 function preferOrigin(snap: Snap, origin: RealPoint, point: Point): Snap {
   const isOriginNearer =
     getDistance(toPoint(origin), point) < getDistance(toPoint(snap.position), point);

@@ -14,7 +14,7 @@ export function normalizeParts(parts: readonly RegionPart[]): RegionPart[] {
   return parts.map((part, index) => (index === 0 ? { ...part, operation: 'add' } : part));
 }
 
-/** Removes the shape from the drawing and from every region. A region without parts goes too. */
+/** Removes the shape from the drawing and from every region. A region without parts is removed too. */
 export function removeShape(shapes: readonly Shape[], shapeId: string): Shape[] {
   return shapes.flatMap((shape) => {
     if (shape.id === shapeId) return [];

@@ -5,7 +5,7 @@ import { getRealMidpoint, toPoint } from '../figures/real-vector';
 import type { Viewport } from '../scene/viewport';
 import { findNearestItem } from './hit-testing';
 
-/** Another shape's point attracts a dragged point from this many points away. */
+/** The distance in points within which a dragged point snaps to a point of another shape. */
 const SNAP_RADIUS = 10;
 const BUCKET_SIZE = 48;
 

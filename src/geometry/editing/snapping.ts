@@ -22,7 +22,7 @@ export interface SnapContext {
 const MIN_HAPTIC_CELL_SIZE = 16;
 const HALF_ROOT_THREE = Real.fromInteger(3).sqrt().divide(Real.TWO);
 
-/** The exact point that stands for the world `point` under the finger. */
+/** The exact point to which the world `point` snaps. */
 export function snapPoint(point: Point, context: SnapContext): Snap {
   const target = context.index?.findTarget(point);
   return target ? { position: target, kind: 'shape' } : snapToGrid(point, context);
@@ -59,8 +59,8 @@ export function hasGridSnap({ index, background }: SnapContext): boolean {
   return index !== null && background !== 'plain';
 }
 
-/** Whether a snap deserves a haptic. On a finer grid, the haptics would merge into a buzz. */
-export function isSnapNoticeable(kind: Snap['kind'], context: SnapContext): boolean {
+/** False below `MIN_HAPTIC_CELL_SIZE`, where consecutive haptics would be indistinguishable. */
+export function shouldTriggerHaptic(kind: Snap['kind'], context: SnapContext): boolean {
   const cellSize = context.baseScale * context.pointsPerUnit;
   return kind === 'shape' || (kind === 'grid' && cellSize >= MIN_HAPTIC_CELL_SIZE);
 }

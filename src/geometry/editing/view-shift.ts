@@ -66,7 +66,7 @@ function getTargetInterval(start: number, end: number, labelMargin: number): Int
   return { start: start + margin, end: end - margin };
 }
 
-/** A figure at an uncovered edge of the canvas is where the user put it, and causes no shift. */
+/** A figure at an uncovered edge of the canvas causes no shift. */
 function isClearOfPanels(
   figure: Interval,
   isStartCovered: boolean,

@@ -46,7 +46,7 @@ export function evaluateSine(angle: Expression, evaluator: ExactEvaluator): Exac
   return findUnitVector(angle, RATIONAL_ONE, evaluator, 0)?.sine ?? null;
 }
 
-/** The float only nominates a special angle θ. The identity y² cos² θ = x² sin² θ decides. */
+/** The float only selects a candidate angle θ. The identity y² cos² θ = x² sin² θ decides. */
 export function evaluateDirection(node: Expression, evaluator: ExactEvaluator): Exact | null {
   const candidate = findNearbySpecialAngle(node.float, node.error);
   if (candidate === null || node.left === null || node.right === null) return null;

@@ -14,7 +14,7 @@ const SPECIAL_ANGLES = Array.from({ length: 240 }, (_, index) => 180 - 1.5 * ind
   (degrees) => degrees % 15 === 0 || degrees % 18 === 0 || degrees % 22.5 === 0,
 );
 
-/** Forgets how `value` was computed, as saving and reopening does. */
+/** Discards the expression of `value`, as saving and reopening does. */
 function reloadValue(value: Real): Real {
   return parseStoredValue(toStoredValue(value));
 }

@@ -19,7 +19,7 @@ export interface FigureMarks {
   readonly rightAngleKeys: ReadonlySet<string>;
 }
 
-/** More ticks on one side cannot be counted at a glance. */
+/** More ticks on one side are hard to count. */
 const MAX_TICK_COUNT = 3;
 /** On a polygon with more sides, ticks are clutter. */
 const MAX_TICKED_SIDE_COUNT = 20;

@@ -35,7 +35,7 @@ export interface Branch {
   blockedFormulas: readonly CompiledFormula[];
   choices: readonly Choice[];
   /**
-   * A constraint that a derived value breaks. The branch goes on, because a formula may fail with a
+   * A constraint that a derived value violates. Propagation continues, because a formula may fail with a
    * reason that is closer to what was given.
    */
   violation: Failure | null;

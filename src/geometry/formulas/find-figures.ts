@@ -30,13 +30,15 @@ export function findFigures(problem: Problem, givens: Variables): FigureSearch {
   const consistentBranches = completeBranches.filter((branch) =>
     isConsistent(problem, givens, branch),
   );
-  const drawableBranches = consistentBranches.filter((branch) => isDrawable(system, branch));
+  const branchesWithinLimit = consistentBranches.filter((branch) =>
+    isWithinLengthLimit(system, branch),
+  );
   const sizeFailure: Failure | null =
-    drawableBranches.length < consistentBranches.length
+    branchesWithinLimit.length < consistentBranches.length
       ? { message: 'These values give a length above the limit of 1,000,000', mask: ~0 }
       : null;
   return {
-    figures: dropCongruentFigures(system, sortByRank(system, drawableBranches)),
+    figures: dropCongruentFigures(system, sortByRank(system, branchesWithinLimit)),
     consistentBranches,
     partialBranches: branches.filter((branch) => !completeBranches.includes(branch)),
     failure: sizeFailure ?? failure,
@@ -87,7 +89,10 @@ function isClose(actual: Real, expected: Real): boolean {
   );
 }
 
-function isDrawable({ definingQuantities }: CompiledSystem, variables: Variables): boolean {
+function isWithinLengthLimit(
+  { definingQuantities }: CompiledSystem,
+  variables: Variables,
+): boolean {
   return definingQuantities.every(
     ({ symbol }) => getVariable(variables, symbol).value.float <= MAX_DERIVED_LENGTH,
   );

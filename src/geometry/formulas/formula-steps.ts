@@ -9,7 +9,7 @@ import type { ChainLink } from './equation-chain';
 import { bindNames, evaluateExpression, listNodes } from './expression';
 import type { Expression } from './expression';
 import { createExpressionNode } from './expression-notation';
-import { markAngle, formatExactly, formatWithGuardDigits, isCompact } from './number-style';
+import { formatAngleNode, formatExactly, formatWithGuardDigits, isCompact } from './number-style';
 import type { NumberStyle } from './number-style';
 import { getDisplayedValue, substituteValues } from './pi-substitution';
 import { listSimplifications } from './simplify-expression';
@@ -31,7 +31,7 @@ export interface StepContext {
 }
 
 /** The part of a chain between a variable's symbol and its value. */
-interface Working {
+interface IntermediateLinks {
   readonly links: readonly ChainLink[];
   /** The relation between the last link and the exact value. */
   readonly relation: ChainLink['relation'];
@@ -47,7 +47,7 @@ export function createFormulaSteps(
 ): Step[] {
   const { style, options, isResult } = context;
   const value = getDisplayedValue(variable, options);
-  const { links, relation, exactExpression } = createWorking(source, context);
+  const { links, relation, exactExpression } = createIntermediateLinks(source, context);
   const isAngle = variable.dimension === 'angle';
   const valueLinks = createValueLinks({ value, isAngle, isResult, relation }, style);
   const title = createTitle(source, options);
@@ -66,7 +66,10 @@ export function createFormulaSteps(
   return steps;
 }
 
-function createWorking(source: FormulaSource, { style, options }: StepContext): Working {
+function createIntermediateLinks(
+  source: FormulaSource,
+  { style, options }: StepContext,
+): IntermediateLinks {
   const substitution = substituteValues(source, options);
   const isTooLong = listNodes(substitution).some(
     (node) => node.kind === 'sum' && node.terms.length > MAX_TERM_COUNT,
@@ -129,7 +132,7 @@ function selectSimplifications(substitution: Expression, style: NumberStyle): Ex
 function createNode(expression: Expression, style: NumberStyle): MathNode {
   return createExpressionNode(expression, ({ value, isAngle, isFraction }) => {
     const node = isFraction ? createExactNode(value) : formatExactly(value, style);
-    return markAngle(node ?? formatWithGuardDigits(value, style), isAngle);
+    return formatAngleNode(node ?? formatWithGuardDigits(value, style), isAngle);
   });
 }
 

@@ -8,8 +8,8 @@ interface FormulaOptions {
   readonly secondTitle?: string;
   /** The reason that no figure exists when the formula has no value within the range. */
   readonly failureMessage?: string;
-  /** The quantity that `failureMessage` blames. The message is used only when that one is given. */
-  readonly blamedSymbol?: string;
+  /** The quantity that `failureMessage` names as the cause. The message is used only when that one is given. */
+  readonly causeSymbol?: string;
   /** The cost of this step when routes are compared. The default is 1. */
   readonly cost?: number;
 }
@@ -21,7 +21,7 @@ export interface Formula extends FormulaOptions {
   readonly equation: string;
 }
 
-/** The cost of a formula that a teacher uses only when no usual route exists. */
+/** The cost of a formula that applies only when no standard derivation exists. */
 const UNUSUAL_FORMULA_COST = 4;
 
 export function defineFormula(title: string, equation: string, options?: FormulaOptions): Formula {

@@ -42,8 +42,8 @@ export function indexGivens(givens: readonly Given[]): Variables {
   return variables;
 }
 
-/** Returns the limit that `given` breaks, or null. */
-export function findBrokenLimit({ quantity, variable: { value } }: Given): ValueRange | null {
+/** Returns the limit that `given` violates, or null. */
+export function findViolatedLimit({ quantity, variable: { value } }: Given): ValueRange | null {
   const range = getRange(quantity);
   if (!value.isDefined()) return range;
   const limits = [range, ...(SIZE_LIMITS[quantity.dimension] ?? [])];

@@ -10,7 +10,7 @@ import { createChain } from './equation-chain';
 import type { ChainLink } from './equation-chain';
 import { createFormulaSteps } from './formula-steps';
 import type { StepContext } from './formula-steps';
-import { chooseNumberStyle, markAngle } from './number-style';
+import { chooseNumberStyle, formatAngleNode } from './number-style';
 import { getDisplayedValue } from './pi-substitution';
 import { createValueLinks } from './value-links';
 import { listDependencies } from './variable';
@@ -122,7 +122,12 @@ function createConversionStep(
   const appendUnit = (link: ChainLink): ChainLink =>
     unitText ? { ...link, node: createRow(link.node, createText(` ${unitText}`)) } : link;
   const conversionLinks: ChainLink[] = input.conversion
-    ? [{ relation: '=', node: markAngle(parenthesizeSum(input.conversion), dimension === 'angle') }]
+    ? [
+        {
+          relation: '=',
+          node: formatAngleNode(parenthesizeSum(input.conversion), dimension === 'angle'),
+        },
+      ]
     : [];
   return {
     title: `Convert to ${dimension === 'angle' ? 'degrees' : formatMathAsSpeech(createText(unitText))}`,

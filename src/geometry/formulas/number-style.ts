@@ -75,7 +75,7 @@ export function formatWithGuardDigits(value: Real, { options }: NumberStyle): Ma
 }
 
 /** Writes an angle as 60° or (360/π)°, and returns another value as it is. */
-export function markAngle(node: MathNode, isAngle: boolean): MathNode {
+export function formatAngleNode(node: MathNode, isAngle: boolean): MathNode {
   if (!isAngle) return node;
   return appendDegreeSign(
     isAtom(node) || isDecimal(node) ? node : createParentheses(node),

@@ -60,7 +60,11 @@ class FormulaParser {
     const numerator = this.parseJuxtaposition();
     if (!this.acceptToken('/')) return numerator;
     const denominator = this.parseJuxtaposition();
-    return { kind: 'quotient', numerator: ungroup(numerator), denominator: ungroup(denominator) };
+    return {
+      kind: 'quotient',
+      numerator: removeGrouping(numerator),
+      denominator: removeGrouping(denominator),
+    };
   }
 
   private parseJuxtaposition(): Expression {
@@ -112,7 +116,7 @@ function isFunctionName(token: string): token is FunctionName {
 }
 
 function createCall(name: FunctionName, argument: Expression): Expression {
-  return { kind: 'function', name, argument: ungroup(argument) };
+  return { kind: 'function', name, argument: removeGrouping(argument) };
 }
 
 function createProduct(factors: readonly Expression[]): Expression {
@@ -125,7 +129,7 @@ function createProduct(factors: readonly Expression[]): Expression {
 }
 
 /** A fraction bar, a radical and a function call delimit their operands themselves. */
-function ungroup(expression: Expression): Expression {
+function removeGrouping(expression: Expression): Expression {
   return expression.kind === 'function' && expression.name === 'group'
     ? expression.argument
     : expression;

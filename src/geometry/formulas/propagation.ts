@@ -99,9 +99,9 @@ function addVariable(
 ): Failure | null {
   const { target, definition } = formula;
   if (!variable.value.isDefined() || target.range?.contains(variable.value) === false) {
-    const { failureMessage = null, blamedSymbol } = definition;
-    const isBlamedGiven = !blamedSymbol || branch.variables[blamedSymbol]?.source.kind === 'given';
-    const failure = { message: isBlamedGiven ? failureMessage : null, mask: ancestorMask };
+    const { failureMessage = null, causeSymbol } = definition;
+    const isCauseGiven = !causeSymbol || branch.variables[causeSymbol]?.source.kind === 'given';
+    const failure = { message: isCauseGiven ? failureMessage : null, mask: ancestorMask };
     return failure.message === null ? (branch.violation ?? failure) : failure;
   }
   setVariable(branch, target, variable, ancestorMask);

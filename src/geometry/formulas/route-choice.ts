@@ -23,7 +23,7 @@ export function chooseFormula(branch: Branch): Choice | null {
   return null;
 }
 
-/** Drops the formulas whose target is known, and prices those whose inputs have become known. */
+/** Drops the formulas whose target is known, and computes the cost of those whose inputs have become known. */
 function updateChoices(branch: Branch): void {
   const { knownMask } = branch;
   const choices = branch.choices.filter(({ formula }) => (formula.target.bit & knownMask) === 0);

@@ -33,7 +33,7 @@ function simplifyOnce(expression: Expression, isPrintable: IsPrintable): Express
     return multiplyCoefficients(expression, isPrintable);
   }
   let index = 0;
-  return tidyExpression(
+  return normalizeExpression(
     mapOperands(expression, (operand) => simplifiedOperands[index++] ?? operand),
   );
 }
@@ -61,7 +61,7 @@ function evaluateIfPrintable(expression: Expression, isPrintable: IsPrintable): 
 }
 
 /** Turns (5) into 5, and π · 9 into 9π. */
-function tidyExpression(expression: Expression): Expression {
+function normalizeExpression(expression: Expression): Expression {
   const [first, second, third] = getOperands(expression);
   if (
     expression.kind === 'product' &&
@@ -75,7 +75,7 @@ function tidyExpression(expression: Expression): Expression {
   return isGroup && expression.argument.kind === 'constant' ? expression.argument : expression;
 }
 
-/** Such as arcsin(4/5). Unless the angle is exact, it goes into a calculator as it stands. */
+/** Such as arcsin(4/5). Unless the angle is exact, it is not simplified. */
 function isInverseOfRatio(expression: Expression): boolean {
   if (expression.kind !== 'function' || !expression.name.startsWith('arc')) return false;
   const { argument } = expression;

@@ -3,7 +3,7 @@ import { findExample } from './assumptions';
 import type { Example } from './assumptions';
 import type { Failure } from './branch';
 import { findFigures } from './find-figures';
-import { findBrokenLimit, indexGivens } from './givens';
+import { findViolatedLimit, indexGivens } from './givens';
 import type { Given } from './givens';
 import type { Problem } from './propagation';
 import { checkRedundancy } from './redundancy';
@@ -35,7 +35,7 @@ export function solveGivens(
   assumedValues: Readonly<Record<string, StoredValue>>,
 ): Resolution {
   for (const given of givens) {
-    const limit = findBrokenLimit(given);
+    const limit = findViolatedLimit(given);
     if (limit) return { kind: 'outOfRange', given, limit };
   }
 

@@ -31,7 +31,7 @@ export function describeSolved(context: MessageContext, figureCount: number): st
     return `${capitalize(formatCount(figureCount))} ${noun}s fit these values. Pick one.`;
   }
   const quantities = context.givens.map(({ quantity }) => quantity);
-  const names = quantities.map((quantity) => getName(context, quantity));
+  const names = quantities.map((quantity) => getQuantityName(context, quantity));
   return `Solved from ${describeGivens?.(quantities.map(({ key }) => key)) ?? joinWords(names, 'and')}`;
 }
 
@@ -45,7 +45,7 @@ export function describeConflict(
   { given, impliedValues }: Conflict,
 ): string {
   const { quantity, variable } = given;
-  const name = getName(context, quantity);
+  const name = getQuantityName(context, quantity);
   const impliedTexts = impliedValues.map((value) =>
     formatValue(context, quantity, value, getDistinguishingPrecision(value, variable.value)),
   );
@@ -67,7 +67,7 @@ export function describeUnsupported(context: MessageContext): string {
       [...givenSymbols, symbol].map((name) => [name, typicalFigure[name]]),
     );
     if (findFigures(problem, typicalGivens).figures.length > 0)
-      names.push(getName(context, quantity));
+      names.push(getQuantityName(context, quantity));
   }
   const addition = names.length > 0 ? joinWords(names, 'or') : 'another value';
   return `These values are enough to fix the ${problem.system.parameters.noun}, but Apothem has no formula for them. Add ${addition}.`;
@@ -125,7 +125,7 @@ function getDistinguishingPrecision(implied: Real, given: Real): number {
 }
 
 /** The label as it reads within a sentence. */
-function getName({ problem, vertexNames }: MessageContext, quantity: Quantity): string {
+function getQuantityName({ problem, vertexNames }: MessageContext, quantity: Quantity): string {
   const label = getQuantityLabel(problem.system.parameters, quantity, vertexNames);
   return quantity.name ?? label.charAt(0).toLowerCase() + label.slice(1);
 }

@@ -208,7 +208,7 @@ describe('the perimeter of an ellipse', () => {
   });
 });
 
-test('a message blames the area only when the area is given', () => {
+test('a message names the area only when the area is given', () => {
   const givens = parseGivens('sideA=9 angleA=120 altitudeA=3');
   expect(solveShape({ type: 'triangle', givens })).toMatchObject({
     message: 'No triangle has all of these values',

@@ -18,7 +18,7 @@ import type { InvalidOutcome, Solution, SolveOutcome } from './solve-outcome';
 import { getQuantityLabel } from './symbols';
 import type { Variables } from './variable';
 
-/** Solves a type that has `ShapeParameters`. In a conflict, the last of `input.givens` is blamed. */
+/** Solves a type that has `ShapeParameters`. In a conflict, the last of `input.givens` is reported. */
 export function solveShape(
   input: SolveInput,
   decimalSeparator: DecimalSeparator = '.',

@@ -4,7 +4,7 @@ import { createExactNode } from '../format/exact-form';
 import { createNumber } from '../notation/math-builders';
 import type { MathNode } from '../notation/math-node';
 import type { ChainLink } from './equation-chain';
-import { markAngle, formatExactly, formatWithGuardDigits } from './number-style';
+import { formatAngleNode, formatExactly, formatWithGuardDigits } from './number-style';
 import type { NumberStyle } from './number-style';
 
 /** A value at the end of a step. */
@@ -22,7 +22,7 @@ export function createValueLinks(stepValue: StepValue, style: NumberStyle): Chai
   const { value, isAngle, isResult, relation } = stepValue;
   const createLink = (linkRelation: ChainLink['relation'], node: MathNode): ChainLink => ({
     relation: linkRelation,
-    node: markAngle(node, isAngle),
+    node: formatAngleNode(node, isAngle),
   });
   if (!isResult) {
     const node = formatExactly(value, style);

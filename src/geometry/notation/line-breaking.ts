@@ -32,13 +32,13 @@ export function layoutMathLines(
   const clauses = splitBefore(getChildren(node), isRelation);
   const subjectWidth = measureWidth(clauses[0] ?? []) + measureOperatorSpace(style);
   const indent = subjectWidth <= MAX_INDENT_RATIO * maxWidth ? subjectWidth : style.fontSize;
-  const fits: FitTest = (children, isShrunk) =>
+  const canFit: FitTest = (children, isShrunk) =>
     measureWidth(children) <= maxWidth / (isShrunk ? minScale : 1) - indent;
 
   const lines: MathNode[][] = [];
   let isPreviousClauseSplit = false;
   for (const [clauseIndex, clause] of clauses.entries()) {
-    const chunks = splitToFit(clause, fits);
+    const chunks = splitToFit(clause, canFit);
     // A clause that takes several lines shares them with nothing but the subject.
     const startsLine = isPreviousClauseSplit || (chunks.length > 1 && clauseIndex > 1);
     for (const [chunkIndex, chunk] of chunks.entries()) {
@@ -79,35 +79,37 @@ function stackLines(boxes: readonly MathBox[], indent: number, gap: number): Mat
 }
 
 /** Splits `nodes` into chunks that fit, at the loosest operators first. */
-function splitToFit(nodes: NodeList, fits: FitTest): NodeList[] {
-  if (fits(nodes)) return [nodes];
+function splitToFit(nodes: NodeList, canFit: FitTest): NodeList[] {
+  if (canFit(nodes)) return [nodes];
   const items = splitBefore(nodes, (_node, previousNode) => previousNode?.kind === 'separator');
-  if (items.length > 1) return items.flatMap((item) => splitToFit(item, fits));
+  if (items.length > 1) return items.flatMap((item) => splitToFit(item, canFit));
   const terms = splitBefore(nodes, isAdditive);
-  if (terms.length > 1) return terms.flatMap((term) => splitToFit(term, fits));
-  if (fits(nodes, true)) return [nodes];
+  if (terms.length > 1) return terms.flatMap((term) => splitToFit(term, canFit));
+  if (canFit(nodes, true)) return [nodes];
   const factors = splitBefore(nodes, isOperator);
-  if (factors.length > 1) return factors.flatMap((factor) => splitToFit(factor, fits));
-  const overflowIndex = findOverflowIndex(nodes, fits);
+  if (factors.length > 1) return factors.flatMap((factor) => splitToFit(factor, canFit));
+  const overflowIndex = findOverflowIndex(nodes, canFit);
   const overflowNode = nodes[overflowIndex];
   const inlineNodes = overflowNode && toInlineNodes(overflowNode);
-  if (!inlineNodes) return nodes.length > 2 ? splitInHalf(nodes, fits) : [nodes];
+  if (!inlineNodes) return nodes.length > 2 ? splitInHalf(nodes, canFit) : [nodes];
   return splitToFit(
     [...nodes.slice(0, overflowIndex), ...inlineNodes, ...nodes.slice(overflowIndex + 1)],
-    fits,
+    canFit,
   );
 }
 
 /** The index of the first compound node that does not fit after a leading operator, or −1. */
-function findOverflowIndex(nodes: NodeList, fits: FitTest): number {
+function findOverflowIndex(nodes: NodeList, canFit: FitTest): number {
   const leadingNodes = nodes.slice(0, 1).filter(isOperator);
-  return nodes.findIndex((node) => toInlineNodes(node) !== null && !fits([...leadingNodes, node]));
+  return nodes.findIndex(
+    (node) => toInlineNodes(node) !== null && !canFit([...leadingNodes, node]),
+  );
 }
 
-function splitInHalf(nodes: NodeList, fits: FitTest): NodeList[] {
+function splitInHalf(nodes: NodeList, canFit: FitTest): NodeList[] {
   const middleIndex = Math.ceil(nodes.length / 2);
   return [nodes.slice(0, middleIndex), nodes.slice(middleIndex)].flatMap((half) =>
-    splitToFit(half, fits),
+    splitToFit(half, canFit),
   );
 }
 

@@ -23,15 +23,15 @@ const AVAILABLE: OverlayAvailability = { isAvailable: true, note: null };
 
 export function getOverlayAvailability(figure: Figure, key: OverlayKey): OverlayAvailability {
   if (key === 'grid') return AVAILABLE;
-  if (figure.shape.parts.length > 0) return refuseOverlay('Not for combined shapes');
+  if (figure.shape.parts.length > 0) return createUnavailability('Not for combined shapes');
   const ring = getPolygonRing(figure.localGeometry);
-  if (ring?.kind === 'collinear') return refuseOverlay('The vertices are in a line');
+  if (ring?.kind === 'collinear') return createUnavailability('The vertices are in a line');
   if (isTriangleLineKey(key))
-    return isTriangle(figure) ? AVAILABLE : refuseOverlay('Triangles only');
+    return isTriangle(figure) ? AVAILABLE : createUnavailability('Triangles only');
   if (ring === null) return getCurveAvailability(figure, key);
-  if (ring.kind === 'selfIntersecting') return refuseOverlay('The polygon crosses itself');
+  if (ring.kind === 'selfIntersecting') return createUnavailability('The polygon crosses itself');
   if (key !== 'symmetryAxes' && isTriangle(figure)) return AVAILABLE;
-  if (hasAssumedProportions(figure)) return refuseOverlay('Needs more information');
+  if (hasAssumedProportions(figure)) return createUnavailability('Needs more information');
   return getPolygonAvailability(figure, key);
 }
 
@@ -55,10 +55,12 @@ export function getOverlayTargets(figure: Figure, key: OverlayKey): OverlayTarge
 
 function getPolygonAvailability(figure: Figure, key: OverlayKey): OverlayAvailability {
   if (key === 'incircle') {
-    return findIncircle(figure) ? AVAILABLE : refuseOverlay('No circle touches every side');
+    return findIncircle(figure) ? AVAILABLE : createUnavailability('No circle touches every side');
   }
   if (key === 'circumcircle') {
-    return findCircumcircle(figure) ? AVAILABLE : refuseOverlay('No circle meets every vertex');
+    return findCircumcircle(figure)
+      ? AVAILABLE
+      : createUnavailability('No circle meets every vertex');
   }
   if (findSymmetry(figure).axes.length > 0) return AVAILABLE;
   return {
@@ -68,9 +70,9 @@ function getPolygonAvailability(figure: Figure, key: OverlayKey): OverlayAvailab
 }
 
 function getCurveAvailability(figure: Figure, key: OverlayKey): OverlayAvailability {
-  if (key !== 'symmetryAxes') return refuseOverlay('Polygons only');
+  if (key !== 'symmetryAxes') return createUnavailability('Polygons only');
   const { axes, isInfinite } = findSymmetry(figure);
-  if (axes.length === 0) return refuseOverlay('Polygons and curves only');
+  if (axes.length === 0) return createUnavailability('Polygons and curves only');
   return isInfinite ? { isAvailable: true, note: 'Infinitely many; two are drawn' } : AVAILABLE;
 }
 
@@ -84,6 +86,6 @@ function hasAssumedProportions(figure: Figure): boolean {
   return !(areAnglesKnown && (isRegular || isTriangle(figure)));
 }
 
-function refuseOverlay(reason: string): OverlayAvailability {
+function createUnavailability(reason: string): OverlayAvailability {
   return { isAvailable: false, reason };
 }

@@ -41,7 +41,7 @@ function createGeneralTerm(first: string, second: string): MathNode {
 }
 
 export function deriveShoelaceArea(edges: readonly MeasuredEdge[]): Variable {
-  // Far from the origin, the products would swamp the digits of approximate coordinates.
+  // Far from the origin, products of approximate coordinates lose precision to cancellation.
   const isTranslated = edges.some(
     ({ startVertex: { position } }) => position.x.isApproximate || position.y.isApproximate,
   );

@@ -76,7 +76,7 @@ function removeEdges(ring: SweepRing, activeEdges: SweepEdge[], vertex: SweepVer
   return intersection;
 }
 
-/** The edges between two edges that meet at `vertex` have no room, so some adjacent pair crosses. */
+/** The edges at `lowIndex` and `highIndex` meet at `vertex`, so an edge between them crosses a neighbour. */
 function findEnclosedCrossing(
   ring: SweepRing,
   activeEdges: readonly SweepEdge[],

@@ -13,7 +13,7 @@ import { deriveShoelaceArea } from './polygon-formulas';
 
 /**
  * All results of the triangle with `edges`. A value in `polygonMeasurements` is reused, so the
- * triangle is solved only for its heights and radii, and for steps that take a teacher's route.
+ * triangle is solved only for its heights and radii, and for steps that use the triangle formulas.
  */
 export function measureTriangle(
   edges: readonly MeasuredEdge[],

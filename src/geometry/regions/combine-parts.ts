@@ -39,7 +39,7 @@ const FAILURE_REASONS: Readonly<Record<ArrangementFailure | 'openLoop', string>>
   openLoop: 'Two edges are too close to tell apart. Move one of the parts slightly',
 };
 
-/** Applies the parts' operations in order, starting from the empty set. No part has a refusal. */
+/** Applies the parts' operations in order, starting from the empty set. No part has a rejection reason. */
 export function combineParts(parts: readonly ResolvedPart[]): Region | UnsupportedRegion {
   if (parts.length === 0)
     return { kind: 'region', parts, loops: [], ellipses: [], partBoundaries: [] };

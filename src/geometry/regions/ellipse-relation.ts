@@ -17,7 +17,7 @@ export type EllipseRelation = 'inside' | 'outside' | 'identical' | 'crossing';
 
 const SAMPLE_COUNT = 24;
 const REFINEMENT_COUNT = 44;
-const GOLDEN_RATIO = (Math.sqrt(5) - 1) / 2;
+const INVERSE_GOLDEN_RATIO = (Math.sqrt(5) - 1) / 2;
 const TOUCH_TOLERANCE = 1e-12;
 /** Irregular, so that the points do not all fall where a symmetric figure touches the ellipse. */
 const PROBE_PARAMETERS = [0.071, 0.193, 0.337, 0.419, 0.563, 0.701, 0.887];
@@ -74,10 +74,10 @@ function hasValueBelow(
 function findMinimum(evaluate: (parameter: number) => number, start: number, end: number): number {
   let near = start;
   let far = end;
-  let best = far + GOLDEN_RATIO * (near - far);
+  let best = far + INVERSE_GOLDEN_RATIO * (near - far);
   let bestValue = evaluate(best);
   for (let iteration = 0; iteration < REFINEMENT_COUNT; iteration++) {
-    const probe = near + GOLDEN_RATIO * (far - near);
+    const probe = near + INVERSE_GOLDEN_RATIO * (far - near);
     const probeValue = evaluate(probe);
     if (probeValue < bestValue) {
       near = best;

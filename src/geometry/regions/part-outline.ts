@@ -42,7 +42,7 @@ export interface PartOutline {
 
 export const FULL_TURN = Real.fromInteger(360);
 
-/** `figure` must have no `getPartRefusal`. */
+/** `figure` must have no `getPartRejectionReason`. */
 export const getPartOutline = memoizeByIdentity(({ contours, bounds }: Figure): PartOutline => {
   const firstEdge = contours[0]?.edges[0];
   if (firstEdge?.kind !== 'ellipse') return { loops: orientLoops(contours), ellipse: null, bounds };

@@ -29,7 +29,7 @@ export function findRadialBoundary({ loops, parts }: Region): RadialBoundary | n
     .filter((arc) => isCenteredAt(arc, center))
     .flatMap(({ sweepDegrees }) => [sweepDegrees.abs(), FULL_TURN.subtract(sweepDegrees.abs())]);
   return {
-    arcs: arcs.map((arc) => adoptPartAngle(arc, partAngles)),
+    arcs: arcs.map((arc) => substitutePartAngle(arc, partAngles)),
     sideLengths: sides.map((side) => getRadialLength(side, center, arcs)),
   };
 }
@@ -39,7 +39,7 @@ function isCenteredAt(arc: ArcEdge, center: RealPoint): boolean {
 }
 
 /** Replaces a sweep that was measured between corners with the equal angle of a part. */
-function adoptPartAngle(arc: ArcEdge, partAngles: readonly Real[]): ArcEdge {
+function substitutePartAngle(arc: ArcEdge, partAngles: readonly Real[]): ArcEdge {
   const sweep = arc.sweepDegrees.abs();
   const angle = sweep.isApproximate ? undefined : partAngles.find((other) => other.equals(sweep));
   if (angle === undefined) return arc;

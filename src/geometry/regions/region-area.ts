@@ -55,11 +55,11 @@ export function deriveRegionArea(region: Region): KnownResult {
   const isSplitAtChords = partSummands === null && summands.some(({ name }) => name === 'segment');
   const title = isRegionEmpty(region)
     ? 'Nothing is left of the region'
-    : getTitle(summands, isSplitAtChords);
+    : getStepTitle(summands, isSplitAtChords);
   return deriveTotal(title, AREA_SYMBOL, 'area', summands);
 }
 
-function getTitle(summands: readonly Summand[], isSplitAtChords: boolean): string {
+function getStepTitle(summands: readonly Summand[], isSplitAtChords: boolean): string {
   if (summands.length === 1 && summands[0]?.count === 1) return 'This is the whole region';
   if (isSplitAtChords) return 'Split the region along the chords of its arcs';
   const subtractedCount = summands.filter(({ isSubtracted }) => isSubtracted).length;

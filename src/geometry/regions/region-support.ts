@@ -7,7 +7,7 @@ import type { ResolvedPart } from './part-outline';
 export type RegionStatus = { readonly kind: 'ready' | 'empty' } | UnsupportedRegion;
 
 /** Why `figure` cannot be a part of any region, or null when it can. */
-export function getPartRefusal(figure: Figure): string | null {
+export function getPartRejectionReason(figure: Figure): string | null {
   const { shape, contours, isExample, localGeometry } = figure;
   if (shape.parts.length > 0) return 'A region can’t be a part of another region';
   if (contours.length === 0 || contours.some(({ isClosed }) => !isClosed)) {
@@ -20,7 +20,7 @@ export function getPartRefusal(figure: Figure): string | null {
 }
 
 export function resolveRegion(parts: readonly ResolvedPart[]): Region | UnsupportedRegion {
-  const reason = findRefusal(parts);
+  const reason = findRejectionReason(parts);
   return reason === null ? combineParts(parts) : { kind: 'unsupported', reason };
 }
 
@@ -30,11 +30,11 @@ export function getRegionStatus(parts: readonly ResolvedPart[]): RegionStatus {
   return { kind: isRegionEmpty(region) ? 'empty' : 'ready' };
 }
 
-function findRefusal(parts: readonly ResolvedPart[]): string | null {
+function findRejectionReason(parts: readonly ResolvedPart[]): string | null {
   if (parts.length > MAX_REGION_PART_COUNT)
     return `A region can have at most ${MAX_REGION_PART_COUNT} parts`;
   return parts.reduce<string | null>(
-    (reason, { figure }) => reason ?? getPartRefusal(figure),
+    (reason, { figure }) => reason ?? getPartRejectionReason(figure),
     null,
   );
 }

@@ -27,7 +27,10 @@ function createCircleEquation({ center, radius }: ArcEdge): Equation {
     title: 'Write (x − h)² + (y − k)² = r² for the centre (h, k)',
     buildSides: (formatValue) => [
       joinNodes(
-        [squareOffset('x', center.x, formatValue), squareOffset('y', center.y, formatValue)],
+        [
+          createSquaredOffset('x', center.x, formatValue),
+          createSquaredOffset('y', center.y, formatValue),
+        ],
         '+',
       ),
       formatValue(radius.square()),
@@ -42,7 +45,7 @@ function createEllipseEquation(ellipse: EllipseEdge): Equation | null {
   const semiAxes =
     quarterTurnCount % 2 === 0 ? { x: semiAxisX, y: semiAxisY } : { x: semiAxisY, y: semiAxisX };
   const buildTerm = (axis: 'x' | 'y', formatValue: ValueFormatter): MathNode => {
-    const numerator = squareOffset(axis, center[axis], formatValue);
+    const numerator = createSquaredOffset(axis, center[axis], formatValue);
     const divisor = semiAxes[axis].square();
     return divisor.equals(Real.ONE) ? numerator : createFraction(numerator, formatValue(divisor));
   };
@@ -55,6 +58,10 @@ function createEllipseEquation(ellipse: EllipseEdge): Equation | null {
   };
 }
 
-function squareOffset(axis: string, coordinate: Real, formatValue: ValueFormatter): MathNode {
+function createSquaredOffset(
+  axis: string,
+  coordinate: Real,
+  formatValue: ValueFormatter,
+): MathNode {
   return createSquare(appendSignedTerm(createSymbol(axis), coordinate.negate(), formatValue));
 }

@@ -24,7 +24,7 @@ export function attachWorldSteps(
   const getSteps = (key: string, result: KnownResult, options: DisplayOptions): readonly Step[] => {
     const worldResult = getWorldMeasurements().find((candidate) => candidate.key === key)?.result;
     if (worldResult?.status === 'known') return worldResult.getSteps(options);
-    return noteOriginalCoordinates(result.getSteps(options));
+    return appendCoordinatesNote(result.getSteps(options));
   };
   return localMeasurements.map((measurement) => {
     const { key, label, dimension } = measurement;
@@ -43,7 +43,7 @@ function keepsCoordinatesSimple({ position, rotation }: ShapeTransform): boolean
   return !isApproximate && countQuarterTurns(parseStoredValue(rotation)) !== null;
 }
 
-function noteOriginalCoordinates(steps: readonly Step[]): Step[] {
+function appendCoordinatesNote(steps: readonly Step[]): Step[] {
   return steps.map((step, index) =>
     index === 0 ? { ...step, title: `${step.title} (coordinates before the shape moved)` } : step,
   );

@@ -33,7 +33,7 @@ export function clipSegment(start: Point, end: Point, clip: Rectangle): Interval
 
 /**
  * The parts of a polyline that lie in `clip`. With a `dashPeriod` above 0, a part starts a whole
- * number of periods from the polyline's start, so the dashes stay in place as the view moves.
+ * number of periods from the polyline's start, so the dashes stay fixed as the view moves.
  */
 export function clipPolyline(
   points: readonly Point[],
@@ -42,12 +42,12 @@ export function clipPolyline(
 ): PathCommand[] {
   const commands: PathCommand[] = [];
   let isConnected = false;
-  let travelledLength = 0;
+  let precedingLength = 0;
   forEachSegment(points, (start, end) => {
     const interval = clipSegment(start, end, clip);
     const length = getDistance(start, end);
     if (interval && !isConnected) {
-      const phase = dashPeriod > 0 ? (travelledLength + interval[0] * length) % dashPeriod : 0;
+      const phase = dashPeriod > 0 ? (precedingLength + interval[0] * length) % dashPeriod : 0;
       const entry = interpolatePoints(start, end, length > 0 ? interval[0] - phase / length : 0);
       commands.push(['M', entry.x, entry.y]);
     }
@@ -56,7 +56,7 @@ export function clipPolyline(
       commands.push(['L', exit.x, exit.y]);
     }
     isConnected = interval?.[1] === 1;
-    travelledLength += length;
+    precedingLength += length;
   });
   return commands;
 }

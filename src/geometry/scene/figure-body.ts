@@ -31,19 +31,19 @@ export interface FigureBody {
   readonly interiorNodes: readonly SceneNode[];
   readonly overlayMarkNodes: readonly SceneNode[];
   readonly outlineNodes: readonly SceneNode[];
-  readonly hasRoomForLabels: () => boolean;
+  readonly canFitLabels: () => boolean;
   readonly getOutlineObstacles: () => readonly LineObstacle[];
   readonly getOverlayObstacles: () => readonly LineObstacle[];
 }
 
 const REGION_FILL_OPACITY = 0.3;
 const OUTLINE_DASH_PATTERN = [2.4, 2.8];
-/** Below this size in points, a figure has no room for marks and labels. */
+/** Below this size in points, a figure has no marks or labels. */
 const MIN_DETAILED_SIZE = 40;
 /** A small circle in a region is a hole, whose given size is labelled beside it. */
-const MIN_LABELLED_HOLE_SIZE = 6;
-/** With more of its edges in view, a polygon is too crowded to label. */
-const MAX_LABELLED_EDGE_COUNT = 64;
+const MIN_LABELED_HOLE_SIZE = 6;
+/** With more of its edges in view, a polygon has no labels. */
+const MAX_LABELED_EDGE_COUNT = 64;
 
 /** Null for a figure out of view. A region's part is not filled, so only the region is shaded. */
 export function buildFigureBody(
@@ -76,10 +76,10 @@ export function buildFigureBody(
     interiorNodes: fillNodes.concat(overlays.lineNodes),
     overlayMarkNodes: overlays.markNodes,
     outlineNodes: buildStrokeNodes(figure, contours, outlineRectangle, context),
-    hasRoomForLabels: () =>
-      (isPoint || size >= (isHole ? MIN_LABELLED_HOLE_SIZE : MIN_DETAILED_SIZE)) &&
-      (figure.vertices.length <= MAX_LABELLED_EDGE_COUNT ||
-        getOutlineObstacles().length <= MAX_LABELLED_EDGE_COUNT),
+    canFitLabels: () =>
+      (isPoint || size >= (isHole ? MIN_LABELED_HOLE_SIZE : MIN_DETAILED_SIZE)) &&
+      (figure.vertices.length <= MAX_LABELED_EDGE_COUNT ||
+        getOutlineObstacles().length <= MAX_LABELED_EDGE_COUNT),
     getOutlineObstacles,
     getOverlayObstacles: createLazy(() => createLineObstacles(overlays.contours, labelArea)),
   };

@@ -155,7 +155,7 @@ describe('caching', () => {
     expect(after).toBe(before);
   });
 
-  test('labels are placed again when a figure arrives beside them', () => {
+  test('labels are positioned again when a figure is added beside them', () => {
     const [before] = buildFigureScenes([left], context);
     const [after] = buildFigureScenes(
       [left, createPolygonFigure('-7,4.5 -2,4.5 -4,2', { id: 'right' })],

@@ -3,9 +3,9 @@ import { memoizeByIdentity } from '../figures/memoize';
 import { buildFigureBody } from './figure-body';
 import type { FigureBody } from './figure-body';
 import { NO_LABELS, buildFigureLabels } from './labels/figure-labels';
-import type { Surroundings } from './labels/figure-labels';
+import type { NeighborObstacles } from './labels/figure-labels';
 import { LABEL_REACH } from './labels/label-layout';
-import type { PlacedLabel } from './labels/label-layout';
+import type { PositionedLabel } from './labels/label-layout';
 import type { LineObstacle } from './labels/obstacles';
 import { expandRectangle } from './rectangle';
 import { getClipRectangle } from './scene-context';
@@ -18,11 +18,11 @@ export interface FigureScene {
   readonly figure: Figure;
   readonly body: FigureBody;
   readonly nodes: readonly SceneNode[];
-  readonly labels: readonly PlacedLabel[];
+  readonly labels: readonly PositionedLabel[];
   readonly labelBoxes: readonly LabelBox[];
 }
 
-/** A figure near the one being labelled. It has label boxes once its own labels are placed. */
+/** A figure near the one being labelled. It has label boxes once its own labels are positioned. */
 interface Neighbor {
   readonly body: FigureBody;
   readonly rectangle: Rectangle;
@@ -42,7 +42,7 @@ interface StaticLayer {
   readonly regionPartIds: ReadonlySet<string>;
 }
 
-/** Bounds the cost of labelling a figure in a pile of others. */
+/** Bounds the cost of labelling a figure that many others overlap. */
 const MAX_NEIGHBOR_COUNT = 12;
 const NO_SCENES: readonly FigureScene[] = [];
 
@@ -84,7 +84,7 @@ export function buildFigureScenes(
   const index = indexNeighbors(items, context);
   return items.map((item) => {
     const area = expandRectangle(item.rectangle, LABEL_REACH);
-    const neighbors = item.body.hasRoomForLabels()
+    const neighbors = item.body.canFitLabels()
       ? index
           .findItems(area, MAX_NEIGHBOR_COUNT)
           .filter((neighbor) => neighbor !== item)
@@ -142,8 +142,8 @@ function getScene(
   if (previousScene && areListsEqual(entry.dependencies ?? [], dependencies, Object.is)) {
     return previousScene;
   }
-  const { markNodes, labelNodes, labels, labelBoxes } = body.hasRoomForLabels()
-    ? buildFigureLabels(body, getSurroundings(neighbors), context)
+  const { markNodes, labelNodes, labels, labelBoxes } = body.canFitLabels()
+    ? buildFigureLabels(body, getNeighborObstacles(neighbors), context)
     : NO_LABELS;
   // Unmoved labels keep their identity, so that a change does not spread through the drawing.
   const isUnmoved = previousScene && areListsEqual(previousScene.labelBoxes, labelBoxes, isSameBox);
@@ -158,7 +158,7 @@ function getScene(
   return entry.scene;
 }
 
-function getSurroundings(neighbors: readonly Neighbor[]): Surroundings {
+function getNeighborObstacles(neighbors: readonly Neighbor[]): NeighborObstacles {
   let lines: readonly LineObstacle[] = [];
   let labels: readonly Rectangle[] = [];
   for (const { body, labelBoxes } of neighbors) {

@@ -143,7 +143,7 @@ export function buildWarningBadge(center: Point, { scheme }: SceneContext): Scen
   ];
 }
 
-/** A pill above `touch`, or beside it where there is no room above. */
+/** A rounded label above `touch`, or beside it when it does not fit above. */
 export function buildReadout(content: MathNode, touch: Point, context: SceneContext): SceneNode[] {
   const { viewport, scheme, measureText } = context;
   const label = typesetLabel(content, 'sansMedium', READOUT_FONT_SIZE, measureText);

@@ -7,7 +7,7 @@ import { createAnnotationAnchor } from './labels/annotation-anchors';
 import { projectAnnotation, projectOwnLines } from './labels/annotation-geometry';
 import { buildAnnotationNodes } from './labels/annotation-nodes';
 import type { LabelFrame } from './labels/label-frame';
-import { buildLabelNodes, placeLabels } from './labels/label-layout';
+import { buildLabelNodes, positionLabels } from './labels/label-layout';
 import { createLineObstacles, doesCrossAnyLine } from './labels/obstacles';
 import { typesetMeasurement } from './labels/value-labels';
 import { buildOutlineNodes, projectContour, projectSegment } from './outline';
@@ -33,7 +33,7 @@ export function buildHighlight(
   const frame = { figure: scene.figure, context };
   const color = PALETTES[context.scheme].overlay;
   return buildEmphasis(frame, key, color).concat(
-    raiseCrossedLabels(scene, frame, key),
+    redrawCrossedLabels(scene, frame, key),
     buildMissingLabel(scene, frame, key, color),
   );
 }
@@ -44,7 +44,7 @@ export function buildEmphasis(frame: LabelFrame, key: string, color: string): Sc
   const { strokeColor, strokeWidth } = figure.shape.style;
   if (key === 'area') {
     const fill = { color: resolveColor(strokeColor, context.scheme), opacity: AREA_OPACITY };
-    return traceFigure(frame, { fill });
+    return buildContourNodes(frame, { fill });
   }
   const clip = getClipRectangle(context);
   const glow = { color, width: strokeWidth + GLOW_WIDTH, opacity: GLOW_OPACITY };
@@ -70,7 +70,7 @@ function projectUnannotatedLength({ figure, context }: LabelFrame, key: string):
 }
 
 /** Draws again, on an opaque backing, the labels that the highlighted line runs through. */
-function raiseCrossedLabels(scene: FigureScene, frame: LabelFrame, key: string): SceneNode[] {
+function redrawCrossedLabels(scene: FigureScene, frame: LabelFrame, key: string): SceneNode[] {
   const contours = findAnnotations(frame.figure, key).flatMap((annotation) =>
     projectOwnLines(annotation, frame),
   );
@@ -89,8 +89,8 @@ function buildMissingLabel(
 ): SceneNode[] {
   const { figure, context } = frame;
   const [annotation] = findAnnotations(figure, key);
-  const isLabelled = scene.labelBoxes.some((box) => box.key === key);
-  if (!annotation || isLabelled) return [];
+  const isLabeled = scene.labelBoxes.some((box) => box.key === key);
+  if (!annotation || isLabeled) return [];
   const label = typesetMeasurement(annotation, frame);
   if (!label) return [];
   const anchor = createAnnotationAnchor(annotation, frame, true, []);
@@ -101,11 +101,14 @@ function buildMissingLabel(
     strips: getAxisStrips(context),
   };
   const request = { key, label, color, anchor, fallback: 'coverLines' } as const;
-  return buildLabelNodes(placeLabels([request], obstacles, context), context);
+  return buildLabelNodes(positionLabels([request], obstacles, context), context);
 }
 
 /** Draws the figure's contours in another `style`. */
-export function traceFigure({ figure, context }: LabelFrame, style: OutlineStyle): SceneNode[] {
+export function buildContourNodes(
+  { figure, context }: LabelFrame,
+  style: OutlineStyle,
+): SceneNode[] {
   const contours = figure.contours.map((contour) => projectContour(context.viewport, contour));
   return buildOutlineNodes(contours, style, getClipRectangle(context));
 }

@@ -68,7 +68,7 @@ test('a handle out of view is not drawn', () => {
   ).toEqual([]);
 });
 
-test('handles that would overlap on a polygon of 1,000 vertices are thinned out', () => {
+test('handles that would overlap on a polygon of 1,000 vertices are decimated', () => {
   const handles = Array.from(
     { length: 1000 },
     (_, index) => ({ kind: 'vertex', position: { x: index / 100 - 5, y: 0 } }) as const,
@@ -84,7 +84,7 @@ describe.each<[string, Point]>([
   const readout = { position, content: createText('(12.5, 100)') };
   const points = getPathPoints(buildInteractionScene({ readout }, CONTEXT));
 
-  test('is clear of the finger', () => {
+  test('is clear of the touch point', () => {
     const touch = projectPoint(CONTEXT.viewport, position);
     expect(Math.min(...points.map((point) => getDistance(point, touch)))).toBeGreaterThan(40);
   });

@@ -13,7 +13,7 @@ import {
   buildWarningBadge,
 } from './handle-nodes';
 import type { InteractionHandle } from './handle-nodes';
-import { GLOW_OPACITY, GLOW_WIDTH, buildHighlight, traceFigure } from './highlight';
+import { GLOW_OPACITY, GLOW_WIDTH, buildHighlight, buildContourNodes } from './highlight';
 import { createDashedStroke, createDotNode } from './marks';
 import { buildOutlineNodes, projectSegment } from './outline';
 import { PALETTES } from './palette';
@@ -33,7 +33,7 @@ export interface Interaction {
   readonly selectedEdge?: Segment | null;
   readonly handles?: readonly InteractionHandle[];
   readonly snapPoint?: Point | null;
-  /** Coordinates or an angle, shown clear of the finger at `position`. */
+  /** Coordinates or an angle, offset from the touch at `position`. */
   readonly readout?: { readonly position: Point; readonly content: MathNode } | null;
   /** Where polygons cross themselves. */
   readonly warningPoints?: readonly Point[];
@@ -54,7 +54,7 @@ interface PickedPart {
 
 /** Keeps the handles and badges whose centres are just out of view. */
 const MARKER_MARGIN = 24;
-const MAX_UNTHINNED_MARKER_COUNT = 64;
+const MAX_UNDECIMATED_MARKER_COUNT = 64;
 const MIN_MARKER_SPACING = 18;
 
 /** The layer above the figures. Exports and thumbnails never contain it. */
@@ -78,11 +78,15 @@ export function buildInteractionScene(
     buildSelection(interaction, context),
     buildDrawPreview(drawPoints, context),
     buildMarker(snapPoint, (center) => buildSnapIndicator(center, context)),
-    thinOut(interaction.pickablePoints ?? [], (point) => point, context).flatMap((point) =>
+    decimateMarkers(interaction.pickablePoints ?? [], (point) => point, context).flatMap((point) =>
       buildMarker(point, (center) => buildPickablePoint(center, context)),
     ),
-    thinOut(handles, ({ position, isActive }) => (isActive ? null : position), context).flatMap(
-      (handle) => buildMarker(handle.position, (center) => buildHandle(handle, center, context)),
+    decimateMarkers(
+      handles,
+      ({ position, isActive }) => (isActive ? null : position),
+      context,
+    ).flatMap((handle) =>
+      buildMarker(handle.position, (center) => buildHandle(handle, center, context)),
     ),
     buildPointPair(pickedPoints, interaction.labelBoxes ?? [], context),
     (interaction.warningPoints ?? []).flatMap((point) =>
@@ -95,12 +99,12 @@ export function buildInteractionScene(
 }
 
 /** Of very many markers, those that do not overlap the one before. One without a position stays. */
-function thinOut<Marker>(
+function decimateMarkers<Marker>(
   markers: readonly Marker[],
   getPosition: (marker: Marker) => Point | null,
   { viewport }: SceneContext,
 ): readonly Marker[] {
-  if (markers.length <= MAX_UNTHINNED_MARKER_COUNT) return markers;
+  if (markers.length <= MAX_UNDECIMATED_MARKER_COUNT) return markers;
   let previousPosition: Point | null = null;
   return markers.filter((marker) => {
     const position = getPosition(marker);
@@ -120,7 +124,7 @@ function buildSelection(interaction: Interaction, context: SceneContext): SceneN
   const { strokeColor, strokeWidth } = figure.shape.style;
   const color = resolveColor(strokeColor, context.scheme);
   const glow = { color, width: strokeWidth + GLOW_WIDTH, opacity: GLOW_OPACITY };
-  const nodes = traceFigure({ figure, context }, { stroke: glow });
+  const nodes = buildContourNodes({ figure, context }, { stroke: glow });
   const [vertex] = figure.vertices;
   if (vertex && figure.contours.length === 0) {
     const dot = createDotNode(
@@ -155,11 +159,11 @@ function buildPickedPart({ figure, operation }: PickedPart, context: SceneContex
   const color = operation === 'subtract' ? palette.overlay : palette.accent;
   const frame = { figure, context };
   const glow = { color, width: strokeWidth + GLOW_WIDTH, opacity: GLOW_OPACITY };
-  const nodes = traceFigure(frame, { stroke: glow });
+  const nodes = buildContourNodes(frame, { stroke: glow });
   if (operation !== 'subtract') return nodes;
   const width = strokeWidth + 0.5;
   return nodes.concat(
-    traceFigure(frame, { stroke: { color: palette.canvasBackground, width } }),
-    traceFigure(frame, { stroke: createDashedStroke(color, width, [2, 2.5]) }),
+    buildContourNodes(frame, { stroke: { color: palette.canvasBackground, width } }),
+    buildContourNodes(frame, { stroke: createDashedStroke(color, width, [2, 2.5]) }),
   );
 }

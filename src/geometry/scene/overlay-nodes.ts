@@ -47,7 +47,7 @@ const DASH_PATTERNS: Partial<Record<OverlayKey, readonly number[]>> = {
 };
 
 /** Points by which an infinite line is drawn past the figure and its marked centres. */
-const LINE_OVERSHOOT = 22;
+const LINE_EXTENSION_LENGTH = 22;
 
 const CURVE_SAMPLE_COUNT = 32;
 const CROSSING_TOLERANCE = 1e-6;
@@ -96,7 +96,7 @@ function projectOverlay(
   const lines = overlay.lines.map((line) =>
     projectSegment(
       viewport,
-      trimLine(line, overlay, figure, LINE_OVERSHOOT / viewport.pointsPerUnit),
+      trimLine(line, overlay, figure, LINE_EXTENSION_LENGTH / viewport.pointsPerUnit),
     ),
   );
   const segments = overlay.segments.map((segment) => projectSegment(viewport, segment));
@@ -108,7 +108,7 @@ function trimLine(
   line: Line,
   overlay: OverlayGeometry,
   figure: Figure,
-  overshoot: number,
+  extensionLength: number,
 ): Segment {
   const distances = figure.contours
     .flatMap(({ edges }) => edges.flatMap((edge) => findCrossings(line, toFloatEdge(edge))))
@@ -118,8 +118,8 @@ function trimLine(
     )
     .map((point) => getDotProduct(subtractPoints(point, line.point), line.direction));
   return {
-    start: movePoint(line.point, line.direction, Math.min(...distances) - overshoot),
-    end: movePoint(line.point, line.direction, Math.max(...distances) + overshoot),
+    start: movePoint(line.point, line.direction, Math.min(...distances) - extensionLength),
+    end: movePoint(line.point, line.direction, Math.max(...distances) + extensionLength),
   };
 }
 

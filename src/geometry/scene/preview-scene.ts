@@ -9,7 +9,7 @@ import { createAnnotationAnchor } from './labels/annotation-anchors';
 import { includeAnnotations, projectOwnLines } from './labels/annotation-geometry';
 import { buildAnnotationNodes } from './labels/annotation-nodes';
 import type { LabelFrame } from './labels/label-frame';
-import { buildLabelNodes, placeLabels } from './labels/label-layout';
+import { buildLabelNodes, positionLabels } from './labels/label-layout';
 import type { LabelRequest } from './labels/label-layout';
 import { SERIF_SCALE, typesetLabel } from './labels/label-text';
 import { requestVertexNames } from './labels/name-labels';
@@ -33,8 +33,8 @@ export interface PreviewOptions {
   readonly isMuted: boolean;
 }
 
-const LABELLED_PADDING: Size = { width: 40, height: 29 };
-const UNLABELLED_PADDING: Size = { width: 40, height: 16 };
+const LABELED_PADDING: Size = { width: 40, height: 29 };
+const UNLABELED_PADDING: Size = { width: 40, height: 16 };
 const FONT_SIZE = 13.5;
 const LINE_WIDTH = 2;
 const DIMENSION_LINE_WIDTH = 1.25;
@@ -45,7 +45,7 @@ export function buildPreviewScene(figure: Figure, options: PreviewOptions): Scen
   const annotations = selectAnnotations(figure, options);
   // Every annotation counts, so that the figure stays still as the focus moves between fields.
   const bounds = includeAnnotations(figure.bounds, figure.annotations);
-  const padding = figure.vertices.length > 0 ? LABELLED_PADDING : UNLABELLED_PADDING;
+  const padding = figure.vertices.length > 0 ? LABELED_PADDING : UNLABELED_PADDING;
   const viewport = createFittedViewport(bounds, size, padding);
   const context = createPictureContext(viewport, scheme, options.measureText);
   const frame = { figure: restyleFigure(figure, options.isMuted), context };
@@ -92,7 +92,7 @@ function buildSymbolLabels(
       anchor: createAnnotationAnchor(annotation, frame, true, annotations),
       fallback: 'coverLines',
     }));
-  const requests = symbolRequests.concat(body.hasRoomForLabels() ? requestVertexNames(frame) : []);
+  const requests = symbolRequests.concat(body.canFitLabels() ? requestVertexNames(frame) : []);
   const ownLines = annotations.flatMap((annotation) => projectOwnLines(annotation, frame));
   const obstacles = {
     outline: body.getOutlineObstacles(),
@@ -100,7 +100,7 @@ function buildSymbolLabels(
     labels: [],
     strips: [],
   };
-  return buildLabelNodes(placeLabels(requests, obstacles, context), context);
+  return buildLabelNodes(positionLabels(requests, obstacles, context), context);
 }
 
 /** The annotations of the form's fields that are prominent, filled in, focused or invalid. */

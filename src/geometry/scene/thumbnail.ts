@@ -34,7 +34,7 @@ export function buildThumbnailScene(
   const regionPartIds = getRegionPartIds(figures);
   const figureNodes = figures.flatMap((figure) => {
     const body = buildFigureBody(figure, context, regionPartIds.has(figure.shape.id));
-    return body ? body.interiorNodes.concat(body.outlineNodes).map(thinLine) : [];
+    return body ? body.interiorNodes.concat(body.outlineNodes).map(scaleStrokeWidth) : [];
   });
   const step = getGridStep(cellSize, viewport.pointsPerUnit);
   return {
@@ -55,7 +55,7 @@ function createOriginViewport(size: Size, pointsPerUnit: number): Viewport {
   return { ...size, center: { x: 0, y: 0 }, pointsPerUnit };
 }
 
-function thinLine(node: SceneNode): SceneNode {
+function scaleStrokeWidth(node: SceneNode): SceneNode {
   if (node.kind !== 'path' || !node.stroke) return node;
   return { ...node, stroke: { ...node.stroke, width: THUMBNAIL_LINE_SCALE * node.stroke.width } };
 }

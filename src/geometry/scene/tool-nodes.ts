@@ -21,7 +21,7 @@ import {
   restrictAnchor,
 } from './labels/anchors';
 import type { LabelAnchor } from './labels/anchors';
-import { buildLabelNodes, placeLabels } from './labels/label-layout';
+import { buildLabelNodes, positionLabels } from './labels/label-layout';
 import type { LabelRequest } from './labels/label-layout';
 import { createValueContent, typesetLabel } from './labels/label-text';
 import { createLineObstacles } from './labels/obstacles';
@@ -40,9 +40,9 @@ const FONT_SIZE = DEFAULT_STYLE.annotationSize;
 const LABEL_GAP = 7;
 /** Only the latest edges of a long polyline show their lengths. */
 const MAX_LENGTH_LABEL_COUNT = 24;
-const MIN_LABELLED_LENGTH = 12;
+const MIN_LABELED_LENGTH = 12;
 
-/** The polygon being tapped out, with its edge lengths. The first point is the one that closes it. */
+/** The polygon of the Draw tool, with its edge lengths. The first point is the one that closes it. */
 export function buildDrawPreview(points: readonly RealPoint[], context: SceneContext): SceneNode[] {
   const positions = points.map((point) => projectRealPoint(context.viewport, point));
   const [first] = positions;
@@ -76,7 +76,7 @@ export function buildDrawPreview(points: readonly RealPoint[], context: SceneCon
   return nodes.concat(buildToolLabels(requests, [polyline], [], context));
 }
 
-/** The latest edge first, since it matters most. */
+/** The latest edge comes first, so its label has priority. */
 function requestEdgeLengths(points: readonly RealPoint[], context: SceneContext): LabelRequest[] {
   const { viewport, displayOptions, measureText } = context;
   const middle = points
@@ -88,7 +88,7 @@ function requestEdgeLengths(points: readonly RealPoint[], context: SceneContext)
     if (!previousPoint) return;
     const start = projectRealPoint(viewport, previousPoint);
     const end = projectRealPoint(viewport, point);
-    if (getDistance(start, end) < MIN_LABELLED_LENGTH) return;
+    if (getDistance(start, end) < MIN_LABELED_LENGTH) return;
     const content = createValueContent(
       getRealDistance(previousPoint, point),
       'length',
@@ -172,7 +172,7 @@ function buildToolLabels(
   const outline = createLineObstacles(contours, getClipRectangle(context));
   const strips = getAxisStrips(context);
   return buildLabelNodes(
-    placeLabels(requests, { outline, labels, lines: [], strips }, context),
+    positionLabels(requests, { outline, labels, lines: [], strips }, context),
     context,
   );
 }

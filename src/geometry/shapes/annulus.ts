@@ -5,7 +5,7 @@ import { defineFormula, defineUnusualFormula } from '../formulas/formula';
 import type { GetValue, ShapeParameters } from '../formulas/shape-parameters';
 import { SHORT_PERIMETER } from './failure-messages';
 import { getDraggedRadius } from './handle-values';
-import { placeDimension } from './outline';
+import { locateDimension } from './outline';
 import type { Outline } from './outline';
 import { AREA, defineLength, markPrimary, PERIMETER } from './quantities';
 import { defineSolvedShape } from './solved-shape';
@@ -70,10 +70,10 @@ function buildOutline(getValue: GetValue): Outline {
     contours: [outerRadius, innerRadius].map((radius) => createCircleContour(REAL_ORIGIN, radius)),
     vertexPositions: [],
     getCenter: () => REAL_ORIGIN,
-    getPlacements: () => [
-      placeDimension('outerRadius', REAL_ORIGIN, outerEnd),
-      placeDimension('innerRadius', REAL_ORIGIN, innerEnd),
-      placeDimension(
+    getAnnotationLocations: () => [
+      locateDimension('outerRadius', REAL_ORIGIN, outerEnd),
+      locateDimension('innerRadius', REAL_ORIGIN, innerEnd),
+      locateDimension(
         'width',
         { x: Real.ZERO, y: innerRadius.negate() },
         { x: Real.ZERO, y: outerRadius.negate() },

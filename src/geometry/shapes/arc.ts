@@ -6,7 +6,7 @@ import { defineFormula } from '../formulas/formula';
 import type { GetValue, ShapeParameters } from '../formulas/shape-parameters';
 import { createAngleRange } from '../formulas/value-ranges';
 import { getDraggedAngle, getDraggedRadius } from './handle-values';
-import { placeAngle, placeArc, placeDimension, placeHeight, placeSide } from './outline';
+import { locateAngle, locateArc, locateDimension, locateHeight, locateSide } from './outline';
 import type { Outline } from './outline';
 import { defineAngle, defineLength, markPrimary } from './quantities';
 import type { HandleDrag } from './shape-definition';
@@ -93,12 +93,12 @@ export function buildArcOutline(
     // An arc or a segment is first posed with its end on the left, where A belongs.
     vertexPositions: sideKey === 'radius' ? [start, end] : [end, start],
     getCenter: () => REAL_ORIGIN,
-    getPlacements: () => [
-      (sideKey === 'radius' ? placeSide : placeDimension)('radius', REAL_ORIGIN, start),
-      (sideKey === 'chord' ? placeSide : placeDimension)('chord', end, start),
-      placeAngle('angle', REAL_ORIGIN, start, end),
-      placeArc('arcLength', arc),
-      placeHeight(
+    getAnnotationLocations: () => [
+      (sideKey === 'radius' ? locateSide : locateDimension)('radius', REAL_ORIGIN, start),
+      (sideKey === 'chord' ? locateSide : locateDimension)('chord', end, start),
+      locateAngle('angle', REAL_ORIGIN, start, end),
+      locateArc('arcLength', arc),
+      locateHeight(
         'sagitta',
         getRealPolarPoint(REAL_ORIGIN, radius, sweepDegrees.divide(Real.TWO)),
         getRealMidpoint(start, end),

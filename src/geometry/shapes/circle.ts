@@ -4,7 +4,7 @@ import { getRealPolarPoint, REAL_ORIGIN } from '../figures/real-vector';
 import { defineFormula } from '../formulas/formula';
 import type { GetValue, ShapeParameters } from '../formulas/shape-parameters';
 import { getDraggedRadius } from './handle-values';
-import { placeArc, placeDimension } from './outline';
+import { locateArc, locateDimension } from './outline';
 import type { Outline } from './outline';
 import { AREA, defineLength, markPrimary } from './quantities';
 import { defineSolvedShape } from './solved-shape';
@@ -14,7 +14,7 @@ const CIRCUMFERENCE_FORMULA = 'Use the circumference formula';
 const FROM_CIRCUMFERENCE = 'Rearrange the circumference formula';
 /** The diameter is drawn clear of the horizontal radius. */
 const DIAMETER_DEGREES = Real.fromInteger(120);
-/** The circumference's label is halfway round, above the circle, where a narrow screen has room. */
+/** The circumference's label is halfway round, above the circle, where it fits on a narrow screen. */
 const CIRCUMFERENCE_START_DEGREES = Real.fromInteger(270);
 
 const parameters: ShapeParameters = {
@@ -63,14 +63,14 @@ function buildOutline(getValue: GetValue): Outline {
     contours: [createCircleContour(REAL_ORIGIN, radius)],
     vertexPositions: [],
     getCenter: () => REAL_ORIGIN,
-    getPlacements: () => [
-      placeDimension('radius', REAL_ORIGIN, radiusEnd),
-      placeDimension(
+    getAnnotationLocations: () => [
+      locateDimension('radius', REAL_ORIGIN, radiusEnd),
+      locateDimension(
         'diameter',
         getRealPolarPoint(REAL_ORIGIN, radius.negate(), DIAMETER_DEGREES),
         getRealPolarPoint(REAL_ORIGIN, radius, DIAMETER_DEGREES),
       ),
-      placeArc(
+      locateArc(
         'circumference',
         createArcEdge(REAL_ORIGIN, radius, CIRCUMFERENCE_START_DEGREES, Real.fromInteger(360)),
       ),

@@ -8,7 +8,7 @@ import type { DisplayOptions } from '../model/display-options';
 import { createNumber, createOperator, createRow, createText } from '../notation/math-builders';
 import type { MathNode } from '../notation/math-node';
 import { getDraggedLength } from './handle-values';
-import { placeDimension } from './outline';
+import { locateDimension } from './outline';
 import type { Outline } from './outline';
 import { AREA, defineLength, markPrimary, PERIMETER } from './quantities';
 import { defineSolvedShape } from './solved-shape';
@@ -151,10 +151,10 @@ function buildOutline(getValue: GetValue): Outline {
     ],
     vertexPositions: [],
     getCenter: () => REAL_ORIGIN,
-    getPlacements: () => [
-      placeDimension('semiAxisA', REAL_ORIGIN, endX),
-      placeDimension('semiAxisB', REAL_ORIGIN, endY),
-      ...(focusOffset.isZero() ? [] : [placeDimension('focalDistance', REAL_ORIGIN, focus)]),
+    getAnnotationLocations: () => [
+      locateDimension('semiAxisA', REAL_ORIGIN, endX),
+      locateDimension('semiAxisB', REAL_ORIGIN, endY),
+      ...(focusOffset.isZero() ? [] : [locateDimension('focalDistance', REAL_ORIGIN, focus)]),
     ],
     getHandles: () => [
       { key: 'semiAxisA', kind: 'radius', position: endX },

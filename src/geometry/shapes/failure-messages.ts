@@ -1,9 +1,9 @@
 /** Reasons, shared by several shape types, that no figure has the givens. */
 export const AREA_TOO_LARGE = {
   failureMessage: 'The area is too large for the other values',
-  blamedSymbol: 'Area',
+  causeSymbol: 'Area',
 };
 export const SHORT_PERIMETER = {
   failureMessage: 'The perimeter is too short for the other values',
-  blamedSymbol: 'P',
+  causeSymbol: 'P',
 };

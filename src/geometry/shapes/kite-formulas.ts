@@ -18,7 +18,7 @@ import {
   SIDE_FROM_COSINES,
 } from './step-titles';
 
-/** Turns the kite end for end. */
+/** Swaps the two ends of the axis. */
 const SWAP_ENDS = { a: 'b', b: 'a', A: 'C', C: 'A', x: 'y', y: 'x' };
 
 const HALF_ANGLE = 'The axis halves the angle and the other diagonal';

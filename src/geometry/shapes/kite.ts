@@ -3,7 +3,7 @@ import { REAL_ORIGIN } from '../figures/real-vector';
 import type { GetValue, ShapeParameters } from '../formulas/shape-parameters';
 import { createAngleRange } from '../formulas/value-ranges';
 import { KITE_FORMULAS } from './kite-formulas';
-import { createPolygonOutline, placeDimension } from './outline';
+import { createPolygonOutline, locateDimension } from './outline';
 import type { Outline } from './outline';
 import { AREA, defineAngle, defineLength, markPrimary, PERIMETER } from './quantities';
 import { defineSolvedShape } from './solved-shape';
@@ -75,8 +75,8 @@ function buildOutline(getValue: GetValue): Outline {
     sideKeys: ['sideA', 'sideB'],
     angleKeys: ['angleA', 'angleB', 'angleC'],
     getDimensions: () => [
-      placeDimension('diagonalP', REAL_ORIGIN, pointC),
-      placeDimension('diagonalQ', pointB, pointD),
+      locateDimension('diagonalP', REAL_ORIGIN, pointC),
+      locateDimension('diagonalQ', pointB, pointD),
     ],
   });
 }

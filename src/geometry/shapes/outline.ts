@@ -7,14 +7,14 @@ import { getPolygonCentroid } from '../polygons/polygon-ring';
 type WithoutLabel<Member> = Member extends unknown ? Omit<Member, 'symbol' | 'isPrimary'> : never;
 
 /** Where a quantity lies on the figure. */
-export type Placement = WithoutLabel<Annotation>;
+export type AnnotationLocation = WithoutLabel<Annotation>;
 
 /** A solved shape in local coordinates. The functions run when their part is first needed. */
 export interface Outline {
   readonly contours: readonly Contour[];
   readonly vertexPositions: readonly RealPoint[];
   readonly getCenter: () => RealPoint;
-  readonly getPlacements: () => readonly Placement[];
+  readonly getAnnotationLocations: () => readonly AnnotationLocation[];
   readonly getHandles: () => readonly Handle[];
 }
 
@@ -26,23 +26,23 @@ interface PolygonOutlineOptions {
   /** The quantity of the angle at each point, where it has one. */
   readonly angleKeys: readonly (string | null)[];
   /** Heights, diagonals and radii. */
-  readonly getDimensions: () => readonly Placement[];
+  readonly getDimensions: () => readonly AnnotationLocation[];
   /** The default is the centroid. */
   readonly center?: RealPoint;
 }
 
-/** A side or angle without a quantity is placed too, for its equal-side tick or right-angle mark. */
+/** A side or angle without a quantity is located too, for its equal-side tick or right-angle mark. */
 export function createPolygonOutline(options: PolygonOutlineOptions): Outline {
   const { points, sideKeys, angleKeys, getDimensions, center } = options;
-  const placeSides = (): Placement[] =>
+  const locateSides = (): AnnotationLocation[] =>
     points.map((start, index) => {
       const name = getDefaultVertexName(index) + getDefaultVertexName((index + 1) % points.length);
-      return placeSide(sideKeys[index] ?? `side${name}`, start, getCyclicItem(points, index + 1));
+      return locateSide(sideKeys[index] ?? `side${name}`, start, getCyclicItem(points, index + 1));
     });
-  const placeAngles = (): Placement[] =>
+  const locateAngles = (): AnnotationLocation[] =>
     points.map((vertex, index) => {
       const key = angleKeys[index] ?? `angle${getDefaultVertexName(index)}`;
-      return placeAngle(
+      return locateAngle(
         key,
         vertex,
         getCyclicItem(points, index + 1),
@@ -53,39 +53,39 @@ export function createPolygonOutline(options: PolygonOutlineOptions): Outline {
     contours: [createPolygonContour(points)],
     vertexPositions: points,
     getCenter: () => center ?? getPolygonCentroid(points),
-    getPlacements: () => [...placeSides(), ...placeAngles(), ...getDimensions()],
+    getAnnotationLocations: () => [...locateSides(), ...locateAngles(), ...getDimensions()],
     getHandles: () =>
       points.map((position, index) => ({ key: `vertex:${index}`, kind: 'vertex', position })),
   };
 }
 
-export function placeSide(key: string, start: RealPoint, end: RealPoint): Placement {
+export function locateSide(key: string, start: RealPoint, end: RealPoint): AnnotationLocation {
   return { kind: 'side', key, start, end };
 }
 
-export function placeDimension(key: string, start: RealPoint, end: RealPoint): Placement {
+export function locateDimension(key: string, start: RealPoint, end: RealPoint): AnnotationLocation {
   return { kind: 'dimension', key, start, end };
 }
 
 /** `foot` lies on the line through the two points of `base`. */
-export function placeHeight(
+export function locateHeight(
   key: string,
   apex: RealPoint,
   foot: RealPoint,
   base: readonly [RealPoint, RealPoint],
-): Placement {
+): AnnotationLocation {
   return { kind: 'dimension', key, start: apex, end: foot, base: createLineEdge(...base) };
 }
 
-export function placeAngle(
+export function locateAngle(
   key: string,
   vertex: RealPoint,
   from: RealPoint,
   to: RealPoint,
-): Placement {
+): AnnotationLocation {
   return { kind: 'angle', key, vertex, from, to };
 }
 
-export function placeArc(key: string, arc: ArcEdge): Placement {
+export function locateArc(key: string, arc: ArcEdge): AnnotationLocation {
   return { kind: 'arc', key, arc };
 }

@@ -1,7 +1,7 @@
 import { Real } from '../exact/real';
 import { REAL_ORIGIN } from '../figures/real-vector';
 import type { GetValue, ShapeParameters } from '../formulas/shape-parameters';
-import { createPolygonOutline, placeDimension, placeHeight } from './outline';
+import { createPolygonOutline, locateDimension, locateHeight } from './outline';
 import type { Outline } from './outline';
 import { PARALLELOGRAM_FORMULAS } from './parallelogram-formulas';
 import { AREA, defineAngle, defineLength, markPrimary, PERIMETER } from './quantities';
@@ -75,9 +75,9 @@ export function buildParallelogramOutline(
     sideKeys,
     angleKeys: ['angle', 'angleB'],
     getDimensions: () => [
-      placeHeight('height', apex, { x: apex.x, y: Real.ZERO }, [pointA, pointB]),
-      placeDimension('diagonalP', pointA, pointC),
-      placeDimension('diagonalQ', pointB, pointD),
+      locateHeight('height', apex, { x: apex.x, y: Real.ZERO }, [pointA, pointB]),
+      locateDimension('diagonalP', pointA, pointC),
+      locateDimension('diagonalQ', pointB, pointD),
     ],
   });
 }

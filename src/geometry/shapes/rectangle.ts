@@ -3,7 +3,7 @@ import { REAL_ORIGIN } from '../figures/real-vector';
 import { addRenamedCopies, defineFormula, defineUnusualFormula } from '../formulas/formula';
 import type { ShapeParameters } from '../formulas/shape-parameters';
 import { AREA_TOO_LARGE, SHORT_PERIMETER } from './failure-messages';
-import { createPolygonOutline, placeDimension } from './outline';
+import { createPolygonOutline, locateDimension } from './outline';
 import type { Outline } from './outline';
 import { AREA, defineLength, markPrimary, PERIMETER } from './quantities';
 import { defineSolvedShape } from './solved-shape';
@@ -76,6 +76,6 @@ export function buildRectangleOutline(
     points: [REAL_ORIGIN, { x: width, y: Real.ZERO }, farCorner, { x: Real.ZERO, y: height }],
     sideKeys,
     angleKeys: [],
-    getDimensions: () => [placeDimension('diagonal', REAL_ORIGIN, farCorner)],
+    getDimensions: () => [locateDimension('diagonal', REAL_ORIGIN, farCorner)],
   });
 }

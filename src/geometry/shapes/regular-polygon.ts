@@ -4,7 +4,7 @@ import { getRealPolarPoint, REAL_ORIGIN } from '../figures/real-vector';
 import { defineFormula, defineUnusualFormula } from '../formulas/formula';
 import type { GetValue, Quantity, ShapeParameters } from '../formulas/shape-parameters';
 import { POSITIVE_RANGE } from '../formulas/value-ranges';
-import { createPolygonOutline, placeAngle, placeDimension, placeHeight } from './outline';
+import { createPolygonOutline, locateAngle, locateDimension, locateHeight } from './outline';
 import type { Outline } from './outline';
 import { AREA, defineAngle, defineLength, markPrimary, PERIMETER } from './quantities';
 import { defineSolvedShape } from './solved-shape';
@@ -118,9 +118,9 @@ function buildOutline(getValue: GetValue): Outline {
     sideKeys: ['side'],
     angleKeys: ['interiorAngle'],
     getDimensions: () => [
-      placeHeight('apothem', REAL_ORIGIN, { x: Real.ZERO, y: bottomY }, [pointA, pointB]),
-      placeDimension('circumradius', REAL_ORIGIN, pointC),
-      placeAngle('exteriorAngle', pointB, { x: getValue('s'), y: bottomY }, pointC),
+      locateHeight('apothem', REAL_ORIGIN, { x: Real.ZERO, y: bottomY }, [pointA, pointB]),
+      locateDimension('circumradius', REAL_ORIGIN, pointC),
+      locateAngle('exteriorAngle', pointB, { x: getValue('s'), y: bottomY }, pointC),
     ],
   });
 }

@@ -11,7 +11,7 @@ import type { Variables } from '../formulas/variable';
 import { toStoredValue } from '../input/stored-value';
 import type { Shape, StoredValue } from '../model/shape';
 import { createText } from '../notation/math-builders';
-import type { Outline, Placement } from './outline';
+import type { Outline, AnnotationLocation } from './outline';
 import type { HandleDrag, ShapeDefinition } from './shape-definition';
 
 interface SolvedShapeOptions {
@@ -53,8 +53,8 @@ function buildGeometry(options: SolvedShapeOptions, shape: Shape): ShapeGeometry
   const getHandles = createLazy(outline.getHandles);
   const getAnnotations = createLazy(() =>
     outline
-      .getPlacements()
-      .map((placement) => createAnnotation(options, solvedInput.problem.getSymbolNode, placement)),
+      .getAnnotationLocations()
+      .map((location) => createAnnotation(options, solvedInput.problem.getSymbolNode, location)),
   );
   return {
     contours: outline.contours,
@@ -93,13 +93,13 @@ function getDeterminedVariables(solvedInput: SolvedInput, solutionIndex: number)
 export function createAnnotation(
   { parameters, labeledKeys }: Pick<SolvedShapeOptions, 'parameters' | 'labeledKeys'>,
   getSymbolNode: Problem['getSymbolNode'],
-  placement: Placement,
+  location: AnnotationLocation,
 ): Annotation {
-  const quantity = parameters.quantities.find(({ key }) => key === placement.key);
+  const quantity = parameters.quantities.find(({ key }) => key === location.key);
   return {
-    ...placement,
+    ...location,
     symbol: quantity ? getSymbolNode(quantity.symbol) : createText(''),
-    isPrimary: labeledKeys.includes(placement.key),
+    isPrimary: labeledKeys.includes(location.key),
   };
 }
 

@@ -1,7 +1,7 @@
 import { Real } from '../exact/real';
 import { REAL_ORIGIN } from '../figures/real-vector';
 import type { GetValue, ShapeParameters } from '../formulas/shape-parameters';
-import { createPolygonOutline, placeHeight } from './outline';
+import { createPolygonOutline, locateHeight } from './outline';
 import type { Outline } from './outline';
 import { AREA, defineAngle, defineLength, markPrimary, PERIMETER } from './quantities';
 import { defineSolvedShape } from './solved-shape';
@@ -100,7 +100,7 @@ function buildOutline(getValue: GetValue): Outline {
     sideKeys: ['baseA', 'legD', 'baseB', 'legC'],
     angleKeys: ['angleA', 'angleB', 'angleC', 'angleD'],
     getDimensions: () => [
-      placeHeight('height', apex, { x: apex.x, y: Real.ZERO }, [REAL_ORIGIN, pointB]),
+      locateHeight('height', apex, { x: apex.x, y: Real.ZERO }, [REAL_ORIGIN, pointB]),
     ],
   });
 }

@@ -6,13 +6,13 @@ import {
   projectOntoRealLine,
   scaleRealPoint,
 } from '../figures/real-vector';
-import { placeDimension, placeHeight } from './outline';
-import type { Placement } from './outline';
+import { locateDimension, locateHeight } from './outline';
+import type { AnnotationLocation } from './outline';
 
 export type TrianglePoints = readonly [RealPoint, RealPoint, RealPoint];
 
-/** Places the three heights, the inradius and the circumradius. */
-export function placeTriangleDimensions(points: TrianglePoints): Placement[] {
+/** Locates the three heights, the inradius and the circumradius. */
+export function locateTriangleDimensions(points: TrianglePoints): AnnotationLocation[] {
   const [pointA, pointB, pointC] = points;
   const squares = [
     getRealSquaredDistance(pointB, pointC),
@@ -29,21 +29,21 @@ export function placeTriangleDimensions(points: TrianglePoints): Placement[] {
     squares.map((square) => square.multiply(squareSum.subtract(square.multiply(Real.TWO)))),
   );
   return [
-    placePerpendicular('altitudeA', pointA, pointB, pointC),
-    placePerpendicular('altitudeB', pointB, pointC, pointA),
-    placePerpendicular('altitudeC', pointC, pointA, pointB),
-    placePerpendicular('inradius', incenter, pointA, pointB),
-    placeDimension('circumradius', circumcenter, pointC),
+    locatePerpendicular('altitudeA', pointA, pointB, pointC),
+    locatePerpendicular('altitudeB', pointB, pointC, pointA),
+    locatePerpendicular('altitudeC', pointC, pointA, pointB),
+    locatePerpendicular('inradius', incenter, pointA, pointB),
+    locateDimension('circumradius', circumcenter, pointC),
   ];
 }
 
-function placePerpendicular(
+function locatePerpendicular(
   key: string,
   apex: RealPoint,
   start: RealPoint,
   end: RealPoint,
-): Placement {
-  return placeHeight(key, apex, projectOntoRealLine(apex, start, end), [start, end]);
+): AnnotationLocation {
+  return locateHeight(key, apex, projectOntoRealLine(apex, start, end), [start, end]);
 }
 
 function getBarycenter(points: TrianglePoints, weights: readonly Real[]): RealPoint {

@@ -15,7 +15,7 @@ import { createPolygonOutline } from './outline';
 import type { Outline } from './outline';
 import { AREA, defineAngle, defineLength, markPrimary, PERIMETER } from './quantities';
 import { createAnnotation, defineSolvedShape } from './solved-shape';
-import { placeTriangleDimensions } from './triangle-dimensions';
+import { locateTriangleDimensions } from './triangle-dimensions';
 import type { TrianglePoints } from './triangle-dimensions';
 import { TRIANGLE_CONSTRAINTS, TRIANGLE_FORMULAS } from './triangle-formulas';
 import { TRIANGLE_VARIANTS } from './triangle-variants';
@@ -107,8 +107,8 @@ export function annotateTriangleDimensions(
   vertexNames: readonly string[] | null,
 ): Annotation[] {
   const getSymbolNode = createSymbolFormatter(parameters, vertexNames);
-  return placeTriangleDimensions(points).map((placement) =>
-    createAnnotation({ parameters, labeledKeys: [] }, getSymbolNode, placement),
+  return locateTriangleDimensions(points).map((location) =>
+    createAnnotation({ parameters, labeledKeys: [] }, getSymbolNode, location),
   );
 }
 
@@ -148,6 +148,6 @@ function buildOutline(getValue: GetValue): Outline {
     points,
     sideKeys: ['sideC', 'sideA', 'sideB'],
     angleKeys: ANGLE_KEYS,
-    getDimensions: () => placeTriangleDimensions(points),
+    getDimensions: () => locateTriangleDimensions(points),
   });
 }

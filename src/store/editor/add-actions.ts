@@ -1,4 +1,4 @@
-import { centerShapeAt } from '../../geometry/editing/placement';
+import { centerShapeAt } from '../../geometry/editing/shape-centering';
 import type { ShapeFields } from '../../geometry/editing/setups';
 import { translateShape } from '../../geometry/editing/shape-transforms';
 import { getGridPoint } from '../../geometry/editing/snapping';
@@ -8,7 +8,7 @@ import { subtractRealPoints } from '../../geometry/figures/real-vector';
 import { resolveFigure } from '../../geometry/figures/resolve-figures';
 import { getLength } from '../../geometry/figures/vector';
 import { IDENTITY_TRANSFORM, createShape, type Shape } from '../../geometry/model/shape';
-import { getPartRefusal } from '../../geometry/regions/region-support';
+import { getPartRejectionReason } from '../../geometry/regions/region-support';
 import { getRectangleCenter } from '../../geometry/scene/rectangle';
 import { toWorldPoint } from '../../geometry/scene/viewport';
 import { addRegionPart, getFirstPart } from './combine-actions';
@@ -40,7 +40,7 @@ export function addShape(store: EditorStore, fields: ShapeFields): EditOutcome {
   if (message !== null) return refuseEdit(store, message);
   resetViewForFirstShape(store, resolveFigure(shape).bounds);
   const state = store.getState();
-  const isPart = state.panel === 'combine' && getPartRefusal(resolveFigure(shape)) === null;
+  const isPart = state.panel === 'combine' && getPartRejectionReason(resolveFigure(shape)) === null;
   const positionedShape = positionShape(state, shape, isPart ? getFirstPart(state) : null);
   const outcome = isPart
     ? addRegionPart(store, resolveFigure(positionedShape), [positionedShape])

@@ -7,7 +7,7 @@ import {
   type RegionPart,
   type Shape,
 } from '../../geometry/model/shape';
-import { getPartRefusal } from '../../geometry/regions/region-support';
+import { getPartRejectionReason } from '../../geometry/regions/region-support';
 import { createSelection, type EditorState } from './editor-state';
 import type { EditorStore } from './editor-store';
 import { APPLIED, commitEdit, refuseEdit, refuseMissingShape, type EditOutcome } from './history';
@@ -49,7 +49,7 @@ export function addRegionPart(
   const parts = getCombineParts(state);
   const base = getFirstPart(state);
   if (base === null) return refuseMissingShape(store);
-  const refusal = getPartRefusal(figure) ?? getPartRefusal(base);
+  const refusal = getPartRejectionReason(figure) ?? getPartRejectionReason(base);
   if (refusal !== null) return refuseEdit(store, refusal);
   return commitParts(store, appendPart(parts, base, figure), newShapes);
 }

@@ -43,7 +43,7 @@ const MIN_CONTENT_SIZE = 280;
 const MAX_CONTENT_SIZE = 2000;
 const MARGIN = 24;
 const MIN_CAPTION_WIDTH = 360;
-/** Room for labels, moved ones included, while the extent of the content is measured. */
+/** The overscan for labels, moved ones included, while the extent of the content is measured. */
 const MEASUREMENT_OVERSCAN = 4000;
 
 /** The picture to export: in the light theme, and without selection or handles. */
@@ -133,7 +133,7 @@ function listExtents({ body, labelBoxes }: FigureScene): Rectangle[] {
   return [...labelBoxes, ...body.getOverlayObstacles()];
 }
 
-/** A region stands for its parts, whose own results would only be noise. */
+/** The selected figure, or else every figure that is not a region's part. */
 function selectCaptionFigures(
   figures: readonly Figure[],
   selectedShapeId: string | null,

@@ -36,7 +36,7 @@ export interface ScreenAngle {
 }
 
 const POINT_ROTATIONS = [0, 30, -30, 60, -60, 95, -95, 135, -135, 180];
-/** A label that has no room around its point moves out this far. */
+/** Points added to the gap for the second ring of candidates around a point. */
 const OUTER_RING_GAP = 7;
 const LINE_FRACTIONS = [0.5, 0.6, 0.4, 0.7, 0.3, 0.8, 0.2];
 const ANGLE_GAP = 4;

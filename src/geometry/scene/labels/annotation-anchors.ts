@@ -32,7 +32,7 @@ const MIN_DISTANCE_RATIO = 1.7;
 
 /**
  * Where the label of `annotation` can go. With `isImportant`, it may sit outside an angle that is
- * too narrow for it. `drawnAnnotations` is read when the label is placed.
+ * too narrow for it. `drawnAnnotations` is read when the label is positioned.
  */
 export function createAnnotationAnchor(
   annotation: Annotation,
@@ -71,7 +71,7 @@ function createSideAnchor(annotation: LengthAnnotation, frame: LabelFrame): Labe
   );
 }
 
-/** Beside the line and away from the other dimensions if it can be, and on the line at worst. */
+/** Beside the line and away from the other dimensions if it can be, and otherwise on the line. */
 function createDimensionAnchor(
   annotation: LengthAnnotation,
   frame: LabelFrame,
@@ -97,10 +97,10 @@ function createDimensionAnchor(
   const sideAnchor = createSegmentAnchor(start, end, getUpwardNormal(direction), DIMENSION_GAP);
   const endAnchor = createPointAnchor(end, direction, getLabelGap(frame));
   const onLineAnchor = createOnLineAnchor(start, end);
-  // On a polygon, the room past the end of a line belongs to the name of a vertex.
-  const lastResorts =
+  // On a polygon, the position past the end of a line belongs to the name of a vertex.
+  const fallbackAnchors =
     frame.figure.vertices.length === 0 ? [endAnchor, onLineAnchor] : [onLineAnchor];
-  return [restrictAnchor(sideAnchor, isUnambiguous), sideAnchor, ...lastResorts].reduce(
+  return [restrictAnchor(sideAnchor, isUnambiguous), sideAnchor, ...fallbackAnchors].reduce(
     combineAnchors,
   );
 }

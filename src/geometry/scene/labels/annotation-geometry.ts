@@ -48,7 +48,7 @@ export function projectAngle(
   const shorterArmLength = Math.min(getDistance(vertex, from), getDistance(vertex, to));
   const maxSize = MAX_MARK_FRACTION * shorterArmLength;
   const { strokeWidth } = figure.shape.style;
-  // A narrow angle needs a larger arc to be seen, and a wide one looks heavy unless it is smaller.
+  // The radius grows for a narrow angle and shrinks for a wide one, to even out the arc lengths.
   const radiusScale = Math.min(1.6, Math.max(0.7, sweep ** -0.4));
   const arcRadius = Math.min(maxSize, (ANGLE_ARC_RADIUS + strokeWidth) * radiusScale);
   return {

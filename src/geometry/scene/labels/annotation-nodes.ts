@@ -55,7 +55,7 @@ export function buildAnnotationNodes(
   );
 }
 
-/** An inradius means nothing without its circle. */
+/** The incircle, when the annotation is an inradius. */
 function buildIncircle(
   { key, start, end }: LengthAnnotation,
   context: SceneContext,

@@ -22,7 +22,7 @@ export interface EqualityMarks {
   readonly labelBoxes: readonly LabelBox[];
 }
 
-/** In points. Smaller marks, or ticks on shorter sides, would be blots. */
+/** In points. Smaller marks, or ticks on shorter sides, would be illegible. */
 const MIN_RIGHT_ANGLE_SIZE = 4;
 const MIN_TICKED_LENGTH = 20;
 /** On a polygon with more vertices, ticks would make the outline look like a dial. */

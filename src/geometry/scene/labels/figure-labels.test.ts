@@ -184,7 +184,7 @@ describe('visibility', () => {
   });
 });
 
-describe('placement', () => {
+describe('positioning', () => {
   test('an offset moves a label from its automatic position', () => {
     const findBox = (figure: Figure): LabelBox | undefined =>
       getLabelBoxes(figure).find(({ key }) => key === 'sideA');
@@ -209,7 +209,7 @@ describe('placement', () => {
     ).toBe('4°');
   });
 
-  test('a diagonal with no room beside it does not displace a vertex name', () => {
+  test('a diagonal label with no free position does not displace a vertex name', () => {
     const kite = createSolvedFigure('kite', { sideA: '2.8', sideB: '4.5', diagonalP: '6' });
     const displayOptions = { ...DEFAULT_DISPLAY_OPTIONS, unit: 'cm' } as const;
     const viewport = { ...CONTEXT.viewport, pointsPerUnit: 29 };
@@ -241,7 +241,7 @@ describe('placement', () => {
     fc.assert(property, { seed: 1, numRuns: 200 });
   });
 
-  test('a polygon of 1,000 vertices is too crowded to label', () => {
+  test('a polygon of 1,000 vertices has no labels', () => {
     expect(getLabels(createPolygonFigure(createRingCoordinates(1000, 10)))).toEqual({});
   });
 

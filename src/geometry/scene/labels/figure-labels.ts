@@ -8,8 +8,8 @@ import type { LabelBox, Rectangle, SceneNode } from '../scene-node';
 import { projectOwnLines } from './annotation-geometry';
 import { buildAnnotationNodes } from './annotation-nodes';
 import { buildEqualityMarks } from './equality-marks';
-import { LABEL_REACH, buildLabelNodes, placeLabels } from './label-layout';
-import type { PlacedLabel } from './label-layout';
+import { LABEL_REACH, buildLabelNodes, positionLabels } from './label-layout';
+import type { PositionedLabel } from './label-layout';
 import { requestCenterNames, requestExampleNote, requestVertexNames } from './name-labels';
 import { createLineObstacles } from './obstacles';
 import type { LineObstacle } from './obstacles';
@@ -19,12 +19,12 @@ export interface FigureLabels {
   /** Dimension lines and marks, which go under the outline. */
   readonly markNodes: readonly SceneNode[];
   readonly labelNodes: readonly SceneNode[];
-  readonly labels: readonly PlacedLabel[];
+  readonly labels: readonly PositionedLabel[];
   readonly labelBoxes: readonly LabelBox[];
 }
 
 /** The lines and labels of nearby figures. */
-export interface Surroundings {
+export interface NeighborObstacles {
   readonly lines: readonly LineObstacle[];
   readonly labels: readonly Rectangle[];
 }
@@ -36,10 +36,10 @@ export const NO_LABELS: FigureLabels = {
   labelBoxes: [],
 };
 
-/** Labels a figure. Where room is short, givens and names are kept, and derived angles go first. */
+/** Labels a figure. Where labels collide, givens and names are kept, and derived angles are dropped first. */
 export function buildFigureLabels(
   body: FigureBody,
-  surroundings: Surroundings,
+  neighborObstacles: NeighborObstacles,
   context: SceneContext,
 ): FigureLabels {
   const { figure } = body;
@@ -59,12 +59,12 @@ export function buildFigureLabels(
   );
   const obstacles = {
     outline: body.getOutlineObstacles(),
-    labels: surroundings.labels.concat(marks.labelBoxes),
-    lines: surroundings.lines.concat(body.getOverlayObstacles(), dimensionLines),
+    labels: neighborObstacles.labels.concat(marks.labelBoxes),
+    lines: neighborObstacles.lines.concat(body.getOverlayObstacles(), dimensionLines),
     strips: getAxisStrips(context),
   };
-  const placedLabels = placeLabels(requests, obstacles, context);
-  const labelBoxes = placedLabels.map(
+  const positionedLabels = positionLabels(requests, obstacles, context);
+  const labelBoxes = positionedLabels.map(
     ({ request, rectangle: { left, top, right, bottom } }): LabelBox => ({
       left,
       top,
@@ -84,8 +84,8 @@ export function buildFigureLabels(
       marks.nodes,
       dimensions.flatMap((annotation) => buildAnnotationNodes(annotation, frame, stroke)),
     ),
-    labelNodes: buildLabelNodes(placedLabels, context),
-    labels: placedLabels,
+    labelNodes: buildLabelNodes(positionedLabels, context),
+    labels: positionedLabels,
     labelBoxes: labelBoxes.concat(marks.labelBoxes),
   };
 }

@@ -31,7 +31,7 @@ export interface LabelRequest {
   readonly arcStroke?: Stroke;
 }
 
-export interface PlacedLabel {
+export interface PositionedLabel {
   readonly request: LabelRequest;
   readonly rectangle: Rectangle;
   readonly coversLine: boolean;
@@ -48,33 +48,33 @@ const LEADER_WIDTH = 0.75;
 /** Nearly opaque, so that an axis number below a label does not show through its digits. */
 const BACKING_OPACITY = 0.96;
 
-/** Places `requests` in order, so a label is dropped only in favour of more important ones. */
-export function placeLabels(
+/** Positions `requests` in order, so a label is dropped only in favour of more important ones. */
+export function positionLabels(
   requests: readonly LabelRequest[],
   obstacles: Obstacles,
   context: SceneContext,
-): PlacedLabel[] {
+): PositionedLabel[] {
   const visibleArea = expandRectangle(getClipRectangle(context), LABEL_REACH);
   const occupied = obstacles.labels.slice();
-  const placedLabels: PlacedLabel[] = [];
+  const positionedLabels: PositionedLabel[] = [];
   for (const request of requests) {
     const { anchor, offset } = request;
     const position = offset ? addPoints(anchor.position, offset) : anchor.position;
     if (!isPointInRectangle(position, visibleArea)) continue;
-    const placedLabel = placeLabel(request, obstacles, occupied);
-    if (!placedLabel) continue;
-    placedLabels.push(placedLabel);
-    occupied.push(placedLabel.rectangle);
+    const positionedLabel = positionLabel(request, obstacles, occupied);
+    if (!positionedLabel) continue;
+    positionedLabels.push(positionedLabel);
+    occupied.push(positionedLabel.rectangle);
   }
-  return placedLabels;
+  return positionedLabels;
 }
 
 /** Takes the first free candidate, or else applies the request's fallback. */
-function placeLabel(
+function positionLabel(
   request: LabelRequest,
   obstacles: Obstacles,
   occupied: readonly Rectangle[],
-): PlacedLabel | null {
+): PositionedLabel | null {
   const { anchor, label, fallback, offset } = request;
   let firstCenter: Point | null = null;
   let coveringCenter: Point | null = null;
@@ -86,24 +86,28 @@ function placeLabel(
     if (doesCrossAnyLine(area, obstacles.outline)) continue;
     if (doesOverlapAny(createCenteredRectangle(center, label, LABEL_CLEARANCE), occupied)) continue;
     if (!doesCoverLine(area, obstacles)) {
-      if (offset) return createPlacedLabel(request, center, obstacles);
+      if (offset) return createPositionedLabel(request, center, obstacles);
       return { request, rectangle: createCenteredRectangle(center, label), coversLine: false };
     }
     coveringCenter ??= center;
   }
   if (fallback === 'show' || offset) {
-    return createPlacedLabel(request, coveringCenter ?? firstCenter ?? anchor.position, obstacles);
+    return createPositionedLabel(
+      request,
+      coveringCenter ?? firstCenter ?? anchor.position,
+      obstacles,
+    );
   }
   return coveringCenter && fallback === 'coverLines'
-    ? createPlacedLabel(request, coveringCenter, obstacles)
+    ? createPositionedLabel(request, coveringCenter, obstacles)
     : null;
 }
 
-function createPlacedLabel(
+function createPositionedLabel(
   request: LabelRequest,
   center: Point,
   obstacles: Obstacles,
-): PlacedLabel {
+): PositionedLabel {
   const { label, offset } = request;
   const rectangle = createCenteredRectangle(offset ? addPoints(center, offset) : center, label);
   return { request, rectangle, coversLine: doesCoverLine(rectangle, obstacles) };
@@ -114,17 +118,17 @@ function doesCoverLine(rectangle: Rectangle, { lines, strips }: Obstacles): bool
 }
 
 export function buildLabelNodes(
-  placedLabels: readonly PlacedLabel[],
+  positionedLabels: readonly PositionedLabel[],
   context: SceneContext,
 ): SceneNode[] {
   const nodes: SceneNode[] = [];
-  for (const placedLabel of placedLabels) {
-    const { request, rectangle, coversLine } = placedLabel;
+  for (const positionedLabel of positionedLabels) {
+    const { request, rectangle, coversLine } = positionedLabel;
     const { anchor, arcStroke } = request;
     if (anchor.arc && arcStroke)
       nodes.push({ kind: 'path', commands: createArcCommands(anchor.arc), stroke: arcStroke });
     if (request.offset && getLength(request.offset) > MIN_LEADER_OFFSET) {
-      nodes.push(createLeaderNode(placedLabel, context));
+      nodes.push(createLeaderNode(positionedLabel, context));
     }
     if (coversLine) {
       const commands = createRoundedRectangleCommands(expandRectangle(rectangle, 2), 3);
@@ -142,7 +146,10 @@ export function buildLabelNodes(
   return nodes;
 }
 
-function createLeaderNode({ request, rectangle }: PlacedLabel, context: SceneContext): SceneNode {
+function createLeaderNode(
+  { request, rectangle }: PositionedLabel,
+  context: SceneContext,
+): SceneNode {
   const start = request.anchor.position;
   const center = getRectangleCenter(rectangle);
   const [entryFraction = 0] =

@@ -89,8 +89,8 @@ export function createTypedContent(text: string): MathNode {
   if (!hasVariable || hasWord) return createText(text);
   return createRow(
     ...tokens.map((token, index) => {
-      const isMetres = token === 'm' && /\d $/.test(tokens[index - 1] ?? '');
-      return isVariable(token) && !isMetres ? createSymbol(token) : createText(token);
+      const isMeterUnit = token === 'm' && /\d $/.test(tokens[index - 1] ?? '');
+      return isVariable(token) && !isMeterUnit ? createSymbol(token) : createText(token);
     }),
   );
 }

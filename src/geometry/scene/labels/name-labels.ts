@@ -61,7 +61,7 @@ export function requestVertexNames(frame: LabelFrame): LabelRequest[] {
         position,
         direction,
         gap,
-        (turned) => !isInward(frame, position, turned),
+        (rotatedDirection) => !isInward(frame, position, rotatedDirection),
       ),
       color,
       fontSize: SERIF_SCALE * annotationSize,
@@ -135,7 +135,7 @@ export function requestExampleNote({ figure, context }: LabelFrame): LabelReques
   ];
 }
 
-interface Name {
+interface NameLabel {
   readonly key: string;
   readonly content: MathNode;
   readonly anchor: LabelAnchor;
@@ -143,7 +143,7 @@ interface Name {
   readonly fontSize: number;
 }
 
-function requestName({ figure, context }: LabelFrame, name: Name): LabelRequest | null {
+function requestName({ figure, context }: LabelFrame, name: NameLabel): LabelRequest | null {
   const { key, anchor, color, fontSize } = name;
   const override = figure.shape.labelOverrides[key];
   if (override?.isHidden) return null;

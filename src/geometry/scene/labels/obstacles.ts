@@ -24,7 +24,7 @@ export interface Obstacles {
   /** A label never covers the figure's outline or another label. */
   readonly outline: readonly LineObstacle[];
   readonly labels: readonly Rectangle[];
-  /** An important label with no other room may cover overlays, other figures and the axes. */
+  /** An important label with no free position may cover overlays, other figures and the axes. */
   readonly lines: readonly LineObstacle[];
   readonly strips: readonly Rectangle[];
 }

@@ -55,27 +55,27 @@ export function requestValueLabels(frame: LabelFrame): ValueLabels {
   const lengthRequests: LabelRequest[] = [];
   const angleRequests: LabelRequest[] = [];
   const dimensions: Annotation[] = [];
-  const labelledKeys = new Set<string>();
+  const labeledKeys = new Set<string>();
   for (const annotation of figure.annotations) {
     const { key } = annotation;
     const override = figure.shape.labelOverrides[key];
     const isGiven = labelVisibility !== 'none' && key in figure.shape.givens;
     const isAnswer =
-      labelVisibility === 'answers' && annotation.isPrimary && hasRoomForLabel(annotation, frame);
+      labelVisibility === 'answers' && annotation.isPrimary && canFitLabel(annotation, frame);
     const isImportant = isGiven || isAnswer || override?.text !== undefined;
     const isShown =
       isImportant ||
       ((labelVisibility === 'all' || labelVisibility === 'answers') &&
         annotation.isPrimary &&
-        (override !== undefined || hasRoomForLabel(annotation, frame)));
-    if (!isShown || override?.isHidden || labelledKeys.has(key)) continue;
+        (override !== undefined || canFitLabel(annotation, frame)));
+    if (!isShown || override?.isHidden || labeledKeys.has(key)) continue;
     const label =
       override?.text === undefined
         ? typesetValue(annotation, frame)
         : (typesetAnswer(override.text, annotation, frame) ??
           typesetTypedText(override.text, frame));
     if (!label) continue;
-    labelledKeys.add(key);
+    labeledKeys.add(key);
     if (hasOwnLines(annotation, figure)) dimensions.push(annotation);
     const request = createRequest(annotation, label, frame, isImportant, dimensions);
     if (isImportant) importantRequests.push(request);
@@ -89,7 +89,7 @@ export function requestValueLabels(frame: LabelFrame): ValueLabels {
  * False where a derived value could not fit or would not clearly belong to one line, which spares
  * measuring it: in an angle with short arms, among many short sides, or where sides cross.
  */
-function hasRoomForLabel(annotation: Annotation, frame: LabelFrame): boolean {
+function canFitLabel(annotation: Annotation, frame: LabelFrame): boolean {
   const { figure } = frame;
   const isSimple = figure.vertices.length <= MAX_SIMPLE_VERTEX_COUNT;
   if (annotation.kind === 'angle') {
@@ -122,7 +122,7 @@ function isLongEnough(
   return length >= minLengthEm * figure.shape.style.annotationSize;
 }
 
-/** Null for an unknown value, and for a right angle, whose mark says it all. */
+/** Null for an unknown value, and for a right angle, which has a mark instead. */
 function typesetValue(annotation: Annotation, frame: LabelFrame): LabelText | null {
   return isMarkedRightAngle(annotation, frame.figure)
     ? null
