@@ -4,11 +4,9 @@ import Ellipsis from 'lucide-react-native/icons/ellipsis';
 import Redo2 from 'lucide-react-native/icons/redo-2';
 import Share from 'lucide-react-native/icons/share';
 import Undo2 from 'lucide-react-native/icons/undo-2';
-import { useState } from 'react';
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-
 import { removeLastDrawPoint } from '../../store/editor/draw-actions';
 import type { HistoryEntry } from '../../store/editor/editor-state';
 import { redo, undo } from '../../store/editor/history';
@@ -19,8 +17,7 @@ import { IconButton } from '../ui/icon-button';
 import { createThemedStyles } from '../ui/theme';
 import { MAX_BAR_FONT_SCALE, SPACING } from '../ui/tokens';
 import { Touchable } from '../ui/touchable';
-import { DrawingMenu } from './drawing-menu';
-import type { MenuPage } from './drawing-menu';
+import { EditorMenu, type MenuPage } from './editor-menu';
 import { useOpenSheetRoute } from './use-open-sheet-route';
 
 export function EditorHeader(): ReactElement {
@@ -74,7 +71,7 @@ export function EditorHeader(): ReactElement {
         <IconButton icon={Share} label="Export" onPress={() => openSheetRoute('export')} />
         <IconButton icon={Ellipsis} label="More" onPress={() => setMenuPage('actions')} />
       </View>
-      {menuPage && <DrawingMenu page={menuPage} onPageChange={setMenuPage} />}
+      {menuPage && <EditorMenu page={menuPage} onPageChange={setMenuPage} />}
     </View>
   );
 }

@@ -1,12 +1,11 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-
 import type { FormError } from '../../store/forms/field-value';
 import { FieldError } from '../ui/field-error';
 import { SPACING } from '../ui/tokens';
 import { useRevealedRef } from './form-scroll-view';
-import { MathField, useMathForm } from './math-field';
-import type { MathFieldState } from './math-field';
+import { MathField } from './math-field';
+import { useMathForm, type MathFieldState } from './math-form-context';
 import { useFormLayout } from './use-form-layout';
 
 const MAX_THREE_COLUMN_LABEL_LENGTH = 13;

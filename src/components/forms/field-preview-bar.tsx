@@ -1,12 +1,11 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-
 import { getFieldPreview } from '../../store/forms/field-preview';
 import { useDisplayOptions } from '../canvas/editor-context';
 import { WrappingMathView } from '../math/wrapping-math-view';
 import { AppText } from '../ui/app-text';
 import { MAX_BAR_FONT_SCALE, MIN_TOUCH_SIZE, SPACING } from '../ui/tokens';
-import type { MathFieldState } from './math-field';
+import type { MathFieldState } from './math-form-context';
 
 /** The line above the keys that typesets the focused field as it was read. */
 export function FieldPreviewBar({ field }: { readonly field: MathFieldState }): ReactElement {

@@ -1,29 +1,19 @@
-import { useRef, useState } from 'react';
-import type { ReactElement, ReactNode } from 'react';
-import { View } from 'react-native';
+import { useRef, useState, type ReactElement, type ReactNode } from 'react';
+import { View, StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-
 import type { EditOutcome } from '../../store/editor/history';
 import { dismissNotice } from '../../store/editor/selection-actions';
-import { applyTextCommand, clampSelection } from '../../store/forms/text-editing';
-import type { TextCommand, TextSelection } from '../../store/forms/text-editing';
+import type { TextSelection } from '../../store/forms/text-editing';
 import { useEditorStore } from '../canvas/editor-context';
-import { useServices } from '../shell/app-context';
 import { Banner } from '../ui/banner';
 import { Button } from '../ui/button';
 import { ConfirmDialog } from '../ui/confirm-dialog';
 import { SheetFrame } from '../ui/sheet';
-import { createThemedStyles } from '../ui/theme';
-import { MAX_CONTENT_WIDTH, RADII, SPACING } from '../ui/tokens';
-import { FieldPreviewBar } from './field-preview-bar';
-import { MathFormContext, useMathForm } from './math-field';
-import type { MathFieldState } from './math-field';
-import { MathKeypad } from './math-keypad';
+import { SPACING } from '../ui/tokens';
+import { KeypadArea } from './keypad-area';
+import { MathFormContext, type MathFieldState } from './math-form-context';
 import type { FieldFocus } from './use-field-focus';
 import { useFormLayout } from './use-form-layout';
-
-/** Five keys of the minimum touch size, with their gaps and padding. */
-const MIN_KEYPAD_WIDTH = 256;
 
 /** The state and handlers that a form's hook provides. */
 export interface KeypadFormProps {
@@ -51,7 +41,7 @@ interface KeypadSheetProps extends KeypadFormProps {
 /** A modal form of math fields, with its submit button and the keypad below or beside it. */
 export function KeypadSheet(props: KeypadSheetProps): ReactElement {
   const { title, isFullSize = false, focus, focusedField, onSubmit, onClose } = props;
-  const styles = useStyles();
+
   const store = useEditorStore();
   const { isCompact, isKeypadBeside } = useFormLayout();
   const { bottom } = useSafeAreaInsets();
@@ -126,55 +116,9 @@ export function KeypadSheet(props: KeypadSheetProps): ReactElement {
   );
 }
 
-interface KeypadAreaProps {
-  readonly field: MathFieldState;
-  readonly nextLabel: string;
-  readonly onPasteError: () => void;
-}
-
-function KeypadArea({ field, nextLabel, onPasteError }: KeypadAreaProps): ReactElement {
-  const { focus, changeText, moveToNextField } = useMathForm();
-  const styles = useStyles();
-  const { clipboard } = useServices();
-  const { isKeypadBeside } = useFormLayout();
-  const paddingBottom = Math.max(useSafeAreaInsets().bottom, SPACING.sm);
-
-  function runCommand(command: TextCommand): void {
-    const selection = clampSelection(field.text, focus.selections[field.name]);
-    const result = applyTextCommand({ text: field.text, selection }, command);
-    if (result.text === field.text) focus.moveFocus(field.name, result.selection);
-    else changeText(field.name, result.text, result.selection);
-  }
-  function pasteText(): void {
-    clipboard.readText().then((text) => runCommand({ kind: 'insert', text }), onPasteError);
-  }
-  return (
-    <View style={[styles.keypadArea, isKeypadBeside && styles.keypadColumn, { paddingBottom }]}>
-      <View style={styles.keypadContent}>
-        <FieldPreviewBar field={field} />
-        <MathKeypad
-          fieldName={field.name}
-          dimension={field.dimension}
-          nextLabel={nextLabel}
-          onCommand={runCommand}
-          onPaste={pasteText}
-          onNext={moveToNextField}
-        />
-      </View>
-    </View>
-  );
-}
-
-const useStyles = createThemedStyles((colors) => ({
+const styles = StyleSheet.create({
   body: { flexGrow: 1, flexShrink: 1 },
   columns: { flexDirection: 'row' },
 
   footerItem: { marginHorizontal: SPACING.screen, marginTop: SPACING.xs, marginBottom: SPACING.sm },
-  keypadArea: { alignItems: 'center', backgroundColor: colors.surfaceMuted },
-  keypadColumn: {
-    width: '42%',
-    minWidth: MIN_KEYPAD_WIDTH,
-    borderTopLeftRadius: RADII.card,
-  },
-  keypadContent: { flexGrow: 1, width: '100%', maxWidth: MAX_CONTENT_WIDTH },
-}));
+});

@@ -1,42 +1,16 @@
-import { createContext, use, useEffect, useRef } from 'react';
-import type { ComponentRef, ReactElement } from 'react';
+import { useEffect, useRef, type ComponentRef, type ReactElement } from 'react';
 import { Pressable, TextInput, View } from 'react-native';
-
 import { formatTextAsSpeech } from '../../geometry/notation/speech';
 import { formatImpliedValue } from '../../store/forms/field-preview';
-import type { FieldContent } from '../../store/forms/field-preview';
 import { clampSelection } from '../../store/forms/text-editing';
-import type { TextSelection } from '../../store/forms/text-editing';
 import { useDisplayOptions } from '../canvas/editor-context';
 import { AppText } from '../ui/app-text';
 import { FONT_FAMILIES } from '../ui/fonts';
 import { createThemedStyles, useColors } from '../ui/theme';
 import { MAX_FONT_SCALE, RADII, SPACING } from '../ui/tokens';
-import type { FieldFocus } from './use-field-focus';
+import { useMathForm, type MathFieldState } from './math-form-context';
 
 const EN_SPACE = '\u2002';
-
-export interface MathFieldState extends FieldContent {
-  /** Unique within the form. */
-  readonly name: string;
-  /** The accessible name, and the visible one unless `shortLabel` is set. */
-  readonly label: string;
-}
-
-export interface MathForm {
-  readonly focus: FieldFocus;
-  /** `selection` is null when the input itself made the change and moved its caret. */
-  readonly changeText: (name: string, text: string, selection: TextSelection | null) => void;
-  readonly moveToNextField: () => void;
-}
-
-export const MathFormContext = createContext<MathForm | null>(null);
-
-export function useMathForm(): MathForm {
-  const form = use(MathFormContext);
-  if (form === null) throw new Error('useMathForm requires a KeypadSheet ancestor.');
-  return form;
-}
 
 interface MathFieldProps {
   readonly field: MathFieldState;

@@ -1,12 +1,15 @@
 import { useForm, useWatch } from 'react-hook-form';
-
 import { parseStoredValue } from '../../geometry/input/stored-value';
 import { createTypedValue } from '../../store/forms/field-value';
-import { evaluateValueForm } from '../../store/forms/value-form';
-import type { FieldValues, ValueField, ValueFormEvaluation } from '../../store/forms/value-form';
+import {
+  evaluateValueForm,
+  type FieldValues,
+  type ValueField,
+  type ValueFormEvaluation,
+} from '../../store/forms/value-form';
 import { useDisplayOptions } from '../canvas/editor-context';
 import type { KeypadFormProps } from './keypad-sheet';
-import type { MathFieldState } from './math-field';
+import type { MathFieldState } from './math-form-context';
 import { focusNextField, useFieldFocus } from './use-field-focus';
 
 interface ValueForm extends ValueFormEvaluation {

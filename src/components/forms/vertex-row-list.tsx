@@ -15,7 +15,8 @@ import { FONT_FAMILIES } from '../ui/fonts';
 import { IconButton } from '../ui/icon-button';
 import { SPACING } from '../ui/tokens';
 import { useFontScale } from '../ui/use-font-scale';
-import { MathField, useMathForm, type MathFieldState } from './math-field';
+import { MathField } from './math-field';
+import { useMathForm, type MathFieldState } from './math-form-context';
 import { getRevealOffset } from './reveal-offset';
 
 const LINE_HEIGHT = 28;

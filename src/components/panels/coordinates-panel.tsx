@@ -27,6 +27,8 @@ import { PanelBody, ToolPanel } from './tool-panel';
 const SLOT_LABELS = ['From', 'To'] as const;
 const ORDINALS = ['first', 'second'] as const;
 
+type PickSheet = 'list' | 'keypad';
+
 export function CoordinatesPanel(): ReactElement {
   const store = useEditorStore();
   const options = useDisplayOptions();
@@ -35,7 +37,7 @@ export function CoordinatesPanel(): ReactElement {
   const activeIndex = useEditor((state) => state.activePickIndex);
   const activePick = useEditor((state) => state.coordinatePicks[state.activePickIndex]);
   const isEmpty = useEditor(isDrawingEmpty);
-  const [openSheet, setOpenSheet] = useState<'list' | 'keypad' | null>(null);
+  const [openSheet, setOpenSheet] = useState<PickSheet | null>(null);
   const rows = useMemo(
     () => from && to && getPointPairRows(from.position, to.position, options),
     [from, to, options],
@@ -80,28 +82,7 @@ export function CoordinatesPanel(): ReactElement {
             <NumberFormatControl isStretched />
           </>
         ) : (
-          <PanelMessage
-            icon={Crosshair}
-            title={`${isEmpty ? 'Type' : 'Tap'} the ${ORDINALS[activeIndex]} point`}
-            message="Two points give their distance, midpoint, slope and line."
-          >
-            <ButtonRow>
-              {!isEmpty && (
-                <Button
-                  label="From a list"
-                  variant="secondary"
-                  isCompact
-                  onPress={() => setOpenSheet('list')}
-                />
-              )}
-              <Button
-                label="Type it"
-                variant="secondary"
-                isCompact
-                onPress={() => setOpenSheet('keypad')}
-              />
-            </ButtonRow>
-          </PanelMessage>
+          <PickPrompt index={activeIndex} onOpenSheet={setOpenSheet} />
         )}
       </PanelBody>
       {openSheet === 'list' && (
@@ -124,6 +105,39 @@ export function CoordinatesPanel(): ReactElement {
         />
       )}
     </ToolPanel>
+  );
+}
+
+interface PickPromptProps {
+  readonly index: PickIndex;
+  readonly onOpenSheet: (sheet: PickSheet) => void;
+}
+
+function PickPrompt({ index, onOpenSheet }: PickPromptProps): ReactElement {
+  const isEmpty = useEditor(isDrawingEmpty);
+  return (
+    <PanelMessage
+      icon={Crosshair}
+      title={`${isEmpty ? 'Type' : 'Tap'} the ${ORDINALS[index]} point`}
+      message="Two points give their distance, midpoint, slope and line."
+    >
+      <ButtonRow>
+        {!isEmpty && (
+          <Button
+            label="From a list"
+            variant="secondary"
+            isCompact
+            onPress={() => onOpenSheet('list')}
+          />
+        )}
+        <Button
+          label="Type it"
+          variant="secondary"
+          isCompact
+          onPress={() => onOpenSheet('keypad')}
+        />
+      </ButtonRow>
+    </PanelMessage>
   );
 }
 

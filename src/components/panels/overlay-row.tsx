@@ -1,9 +1,8 @@
-import Check from 'lucide-react-native/icons/check';
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import ChevronUp from 'lucide-react-native/icons/chevron-up';
 import Plus from 'lucide-react-native/icons/plus';
 import { useState, type ReactElement } from 'react';
-import { View } from 'react-native';
+import { View, StyleSheet } from 'react-native';
 import { getAvailableSetups } from '../../geometry/editing/setups';
 import type { Figure } from '../../geometry/figures/figure';
 import type { OverlayKey } from '../../geometry/model/shape';
@@ -15,13 +14,10 @@ import {
 import { toggleOverlay, setOverlayVertex } from '../../store/editor/overlay-actions';
 import { addCircleOf } from '../../store/editor/setup-actions';
 import { useEditorStore } from '../canvas/editor-context';
-import { AppText } from '../ui/app-text';
+import { Checkbox } from '../ui/checkbox';
 import { Chip } from '../ui/chip';
-import { Icon } from '../ui/icon';
 import { TextButton } from '../ui/text-button';
-import { createThemedStyles } from '../ui/theme';
 import { SPACING } from '../ui/tokens';
-import { Touchable } from '../ui/touchable';
 
 interface OverlayRowProps {
   readonly figure: Figure;
@@ -30,7 +26,6 @@ interface OverlayRowProps {
 
 /** One overlay's checkbox, with its note or the reason that it is unavailable, and its options. */
 export function OverlayRow({ figure, overlayKey }: OverlayRowProps): ReactElement {
-  const styles = useStyles();
   const store = useEditorStore();
   const [isTargetListOpen, setIsTargetListOpen] = useState(false);
   const availability = getOverlayAvailability(figure, overlayKey);
@@ -49,31 +44,14 @@ export function OverlayRow({ figure, overlayKey }: OverlayRowProps): ReactElemen
   return (
     <View>
       <View style={styles.row}>
-        <Touchable
-          role="checkbox"
+        <Checkbox
           label={label}
-          accessibilityHint={note ?? undefined}
-          aria-checked={isChecked}
-          disabled={!isAvailable}
+          note={note}
+          isChecked={isChecked}
+          isDisabled={!isAvailable}
           onPress={() => toggleOverlay(store, overlayKey)}
-          style={[styles.row, styles.checkbox]}
-        >
-          <View
-            style={[styles.box, isChecked && styles.checkedBox, !isAvailable && styles.disabledBox]}
-          >
-            {isChecked && <Icon icon={Check} color="onAccent" size={18} />}
-          </View>
-          <View style={styles.text}>
-            <AppText variant="bodyMedium" color={isAvailable ? 'text' : 'axis'} style={styles.line}>
-              {label}
-            </AppText>
-            {note !== null && (
-              <AppText variant="caption" color="textMuted" style={styles.line}>
-                {note}
-              </AppText>
-            )}
-          </View>
-        </Touchable>
+        />
+
         {targets.length > 0 && (
           <TextButton
             style={styles.option}
@@ -110,34 +88,14 @@ export function OverlayRow({ figure, overlayKey }: OverlayRowProps): ReactElemen
   );
 }
 
-const useStyles = createThemedStyles((colors) => ({
+const styles = StyleSheet.create({
   option: { justifyContent: 'flex-end', maxWidth: '45%' },
   row: { flexDirection: 'row', alignItems: 'center', gap: SPACING.md },
-  checkbox: { flex: 1, paddingVertical: SPACING.xs },
-  box: {
-    alignItems: 'center',
-    justifyContent: 'center',
-    width: 24,
-    height: 24,
-    borderRadius: 7,
-    borderWidth: 1.5,
-    borderColor: colors.axis,
-  },
-  checkedBox: { borderColor: colors.accent, backgroundColor: colors.accent },
-  disabledBox: { borderColor: colors.border, backgroundColor: colors.surfaceMuted },
-  text: {
-    flex: 1,
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    alignItems: 'center',
-    justifyContent: 'space-between',
-    columnGap: SPACING.md,
-  },
-  line: { flexShrink: 1 },
+
   targets: {
     flexDirection: 'row',
     flexWrap: 'wrap',
     columnGap: SPACING.xs,
     paddingBottom: SPACING.xs,
   },
-}));
+});

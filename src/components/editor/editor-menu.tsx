@@ -6,14 +6,13 @@ import Pi from 'lucide-react-native/icons/pi';
 import Ruler from 'lucide-react-native/icons/ruler';
 import Shapes from 'lucide-react-native/icons/shapes';
 import type { ReactElement } from 'react';
-
 import { renameDrawing } from '../../store/editor/drawing-actions';
 import { clearShapes } from '../../store/editor/shape-actions';
 import { useEditor, useEditorStore } from '../canvas/editor-context';
+import { RenameDrawingDialog } from '../gallery/rename-drawing-dialog';
 import { BACKGROUND_LABELS, UNIT_LABELS } from '../settings/option-labels';
 import { ActionMenu } from '../ui/action-menu';
 import { ConfirmDialog } from '../ui/confirm-dialog';
-import { RenameDrawingDialog } from '../gallery/rename-drawing-dialog';
 import {
   LABEL_VISIBILITY_CHOICES,
   LabelVisibilitySheet,
@@ -27,14 +26,14 @@ import { UnitSheet } from './unit-sheet';
 export type MenuPage =
   'actions' | 'rename' | 'paper' | 'unit' | 'piValue' | 'labelVisibility' | 'shapes' | 'clear';
 
-interface DrawingMenuProps {
+interface EditorMenuProps {
   readonly page: MenuPage;
   /** Null closes the menu. */
   readonly onPageChange: (page: MenuPage | null) => void;
 }
 
 /** The header's menu, and the sheet or dialog that each of its rows opens. */
-export function DrawingMenu({ page, onPageChange }: DrawingMenuProps): ReactElement {
+export function EditorMenu({ page, onPageChange }: EditorMenuProps): ReactElement {
   const store = useEditorStore();
   const title = useEditor((state) => state.drawing.title);
   const closeMenu = (): void => onPageChange(null);
@@ -72,7 +71,7 @@ export function DrawingMenu({ page, onPageChange }: DrawingMenuProps): ReactElem
   }
 }
 
-function MenuActions({ onPageChange }: Pick<DrawingMenuProps, 'onPageChange'>): ReactElement {
+function MenuActions({ onPageChange }: Pick<EditorMenuProps, 'onPageChange'>): ReactElement {
   const drawing = useEditor((state) => state.drawing);
   const rows = [
     { page: 'shapes', label: 'Shapes', icon: Shapes, valueText: String(drawing.shapes.length) },
