@@ -1,5 +1,3 @@
-import { readFile } from 'node:fs/promises';
-
 import { expect, test } from '@playwright/test';
 import type { Page } from '@playwright/test';
 import type { PNG } from 'pngjs';
@@ -12,6 +10,7 @@ import { getRecordKey } from '../src/store/persistence/drawing-repository';
 import { createTransform, parseStoredPoints } from '../test/geometry/figure-fixtures';
 import { decodePng } from '../test/painting/png-pixels';
 import { createTestDrawing } from '../test/store/stored-drawings';
+import { downloadExport } from './support/export-download';
 
 const COORDINATES: Partial<Record<ShapeType, string>> = {
   polygon: '0,0 6,0 6,2 3,2 3,5 0,5',
@@ -69,12 +68,6 @@ async function openExportSheet(page: Page, drawing: Drawing): Promise<void> {
   );
   await page.goto(`/drawing/${drawing.id}`);
   await page.getByRole('button', { name: 'Export' }).tap();
-}
-
-async function downloadExport(page: Page): Promise<Buffer> {
-  const download = page.waitForEvent('download');
-  await page.getByRole('button', { name: 'Share', exact: true }).tap();
-  return readFile(await (await download).path());
 }
 
 /** Shows `svg` as an image, where it can load nothing but its own content. */

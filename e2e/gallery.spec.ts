@@ -1,5 +1,8 @@
 import { expect, test } from '@playwright/test';
 
+import { waitUntilSettled } from './support/steps';
+import { Touchscreen } from './support/touch';
+
 test('a backup restores the drawings after they are all deleted', async ({ page }) => {
   await page.goto('/?samples');
   await page.getByRole('button', { name: 'Settings' }).tap();
@@ -17,6 +20,17 @@ test('a backup restores the drawings after they are all deleted', async ({ page 
 
   await expect(page.getByText('Added 8 drawings.')).toBeVisible();
   await expect(page.getByText('Homework 4.2')).toBeVisible();
+});
+
+test('a long press on a drawing leaves its menu open', async ({ page }) => {
+  await page.goto('/?samples');
+  await expect(page.getByRole('button', { name: /^Actions for/ }).first()).toBeVisible();
+  const touchscreen = await Touchscreen.attach(page);
+  await touchscreen.press({ x: 100, y: 160 });
+  await expect(page.getByRole('button', { name: 'Duplicate' })).toBeVisible();
+  await touchscreen.release();
+  await waitUntilSettled(page);
+  await expect(page.getByRole('button', { name: 'Duplicate' })).toBeVisible();
 });
 
 test('the chosen theme is there after a reload', async ({ page }) => {

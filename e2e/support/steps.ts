@@ -24,6 +24,22 @@ export function fillFields(values: Readonly<Record<string, string>>): Step {
   };
 }
 
+const KEY_NAMES: Readonly<Record<string, string>> = {
+  '-': 'Minus',
+  '.': 'Decimal point',
+  '/': 'Fraction bar',
+  '√': 'Square root',
+  π: 'Pi',
+  ' ': 'Next',
+};
+
+/** Taps the keypad's key for each character of `text`. A space is the Next key. */
+export function pressKeys(text: string): Step {
+  return async (page) => {
+    for (const character of text) await tapControl(KEY_NAMES[character] ?? character)(page);
+  };
+}
+
 export function waitForText(text: Name): Step {
   return (page) => page.getByText(text).last().waitFor();
 }

@@ -31,8 +31,14 @@ describe('Overlays', () => {
   const openOverlays = (): Promise<ReadSavedShapes> =>
     openPanelFor('Overlays', 'Right triangle', [RIGHT_TRIANGLE]);
 
-  test('offers the Shapes list when nothing is selected', async () => {
+  test('applies to the only shape when nothing is selected', async () => {
     await renderDrawing({ shapes: [RIGHT_TRIANGLE] });
+    await pressControl('Overlays');
+    expect(screen.getAllByRole('checkbox')).toHaveLength(8);
+  });
+
+  test('offers the Shapes list when none of several shapes is selected', async () => {
+    await renderDrawing({ shapes: [RIGHT_TRIANGLE, SMALL_CIRCLE] });
     await pressControl('Overlays');
     await pressControl('Choose from a list');
     await pressControl(/^Right triangle/, 'radio');
