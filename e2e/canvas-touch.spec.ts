@@ -1,5 +1,4 @@
 import { expect, test } from '@playwright/test';
-
 import { CanvasPage } from './support/canvas-page';
 
 let canvas: CanvasPage;
@@ -19,7 +18,7 @@ test('the area follows a dragged vertex before it is released', async () => {
   await expect(canvas.getButton('Area, 3')).toBeVisible();
 });
 
-test('one Undo takes back a whole drag', async () => {
+test('one Undo reverts a whole drag', async () => {
   await canvas.touchscreen.drag(canvas.toTouchPoint(4, 0), canvas.toTouchPoint(2, 0));
   await expect(canvas.getButton('Area, 3')).toBeVisible();
   await canvas.getButton('Undo').tap();
@@ -35,7 +34,7 @@ test('a second finger cancels a drag', async () => {
   await expect(canvas.getButton('Area, 6')).toBeVisible();
 });
 
-test('one finger on empty paper pans the view', async () => {
+test('one finger on the empty canvas pans the view', async () => {
   await canvas.touchscreen.drag(canvas.toTouchPoint(-2, 5), canvas.toTouchPoint(-5, 5));
   await expect.poll(async () => (await canvas.readStoredDrawing()).view.panX).toBeGreaterThan(2.5);
 });

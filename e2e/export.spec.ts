@@ -1,11 +1,15 @@
-import { expect, test } from '@playwright/test';
-import type { Page } from '@playwright/test';
+import { expect, test, type Page } from '@playwright/test';
 import type { PNG } from 'pngjs';
-
 import { createExampleShape } from '../src/geometry/formulas/example-shape';
 import type { Drawing } from '../src/geometry/model/drawing';
-import { DEFAULT_STYLE, OVERLAY_KEYS, SHAPE_TYPES, createShape } from '../src/geometry/model/shape';
-import type { Shape, ShapeType } from '../src/geometry/model/shape';
+import {
+  DEFAULT_STYLE,
+  OVERLAY_KEYS,
+  SHAPE_TYPES,
+  createShape,
+  type Shape,
+  type ShapeType,
+} from '../src/geometry/model/shape';
 import { getRecordKey } from '../src/store/persistence/drawing-repository';
 import { createTransform, parseStoredPoints } from '../test/geometry/figure-fixtures';
 import { decodePng } from '../test/painting/png-pixels';
@@ -97,7 +101,7 @@ function findDifferentTiles(first: PNG, second: PNG): string[] {
 }
 
 for (const background of ['cartesian', 'dot'] as const) {
-  test(`the SVG of every shape kind on ${background} paper matches the PNG`, async ({
+  test(`the SVG of every shape kind on a ${background} background matches the PNG`, async ({
     page,
     browser,
   }) => {

@@ -1,5 +1,4 @@
 import { expect, test } from '@playwright/test';
-
 import { waitUntilSettled } from './support/steps';
 import { Touchscreen } from './support/touch';
 
@@ -33,7 +32,7 @@ test('a long press on a drawing leaves its menu open', async ({ page }) => {
   await expect(page.getByRole('button', { name: 'Duplicate' })).toBeVisible();
 });
 
-test('the chosen theme is there after a reload', async ({ page }) => {
+test('the chosen theme persists after a reload', async ({ page }) => {
   await page.goto('/settings');
   await page.getByRole('radio', { name: 'Dark' }).tap();
   await expect(page.getByRole('radio', { name: 'Dark' })).toBeChecked();

@@ -5,8 +5,8 @@ import {
   tapControl,
   waitForText,
   waitUntilSettled,
+  type Step,
 } from '../../e2e/support/steps';
-import type { Step } from '../../e2e/support/steps';
 
 interface Scenario {
   readonly url: string;
@@ -104,7 +104,7 @@ export const SCENARIOS: Readonly<Record<string, Scenario>> = {
     url: '/drawing/sample-homework?samples&denyPhotos',
     states: {
       actions: ['More'],
-      paper: [tapControl(/^Paper/)],
+      background: [tapControl(/^Paper/)],
       'unit-change': ['Close', 'More', tapControl(/^Unit/), chooseOption('Millimetres')],
       clear: ['Close', 'More', 'Clear'],
       export: ['Cancel', 'Export'],

@@ -7,7 +7,7 @@ type RunRequest = <Result>(
   createRequest: (store: IDBObjectStore) => IDBRequest<Result> | undefined,
 ) => Promise<Result>;
 
-/** Opens a database with one object store. IndexedDB has room for far more than localStorage. */
+/** Opens a database with one object store. IndexedDB has a far larger quota than localStorage. */
 async function openDatabase(name: string): Promise<RunRequest> {
   const database = await new Promise<IDBDatabase>((resolve, reject) => {
     const request = indexedDB.open(name);

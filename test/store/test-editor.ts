@@ -1,16 +1,13 @@
 import type { Figure } from '../../src/geometry/figures/figure';
 import { toStoredPoint } from '../../src/geometry/figures/real-vector';
 import type { Drawing } from '../../src/geometry/model/drawing';
-import { createShape } from '../../src/geometry/model/shape';
-import type { Shape, ShapeType } from '../../src/geometry/model/shape';
+import { createShape, type Shape, type ShapeType } from '../../src/geometry/model/shape';
 import type { LabelBox } from '../../src/geometry/scene/scene-node';
-import { toScreenPoint } from '../../src/geometry/scene/viewport';
-import type { ScreenPoint } from '../../src/geometry/scene/viewport';
+import { toScreenPoint, type ScreenPoint } from '../../src/geometry/scene/viewport';
 import { buildLiveScenes } from '../../src/store/editor/canvas-scenes';
 import { beginDrag, endDrag, updateDrag } from '../../src/store/editor/drag-actions';
 import type { EditorState } from '../../src/store/editor/editor-state';
-import { createEditorStore } from '../../src/store/editor/editor-store';
-import type { EditorStore } from '../../src/store/editor/editor-store';
+import { createEditorStore, type EditorStore } from '../../src/store/editor/editor-store';
 import { selectShape } from '../../src/store/editor/selection-actions';
 import { getDisplayedViewport, getSelectedFigure } from '../../src/store/editor/selectors';
 import { tapCanvas } from '../../src/store/editor/tap-actions';
@@ -40,7 +37,7 @@ export function createGivenShape(
   return createShape({ id: type, type, givens, transform: createTransform(x, y) });
 }
 
-/** An editor store on Cartesian paper, with a finger that is placed in world coordinates. */
+/** An editor store on a Cartesian background, with touches in world coordinates. */
 export class TestEditor {
   readonly store: EditorStore;
   readonly triggerHaptic = jest.fn();

@@ -1,11 +1,10 @@
-import { Skia } from '@shopify/react-native-skia';
 import type { SkPicture } from '@shopify/react-native-skia';
 import type { Shape } from '../../geometry/model/shape';
 import type { FigureScene } from '../../geometry/scene/figure-scenes';
-import { getClipRectangle } from '../../geometry/scene/scene-context';
-import type { SceneContext } from '../../geometry/scene/scene-context';
+import { getClipRectangle, type SceneContext } from '../../geometry/scene/scene-context';
 import type { SceneNode } from '../../geometry/scene/scene-node';
 import { areSameScenes } from '../../store/editor/canvas-scenes';
+import { recordCanvas } from '../../store/services/skia/record-canvas';
 import type { ScenePainter } from '../../store/services/skia/scene-painter';
 
 /** An edit records again only the chunks whose shapes it changed. */
@@ -19,14 +18,14 @@ interface Chunk {
 }
 
 export interface StaticContent {
-  readonly paperNodes: readonly SceneNode[];
+  readonly backgroundNodes: readonly SceneNode[];
   readonly scenes: readonly FigureScene[];
   /** All shapes of the drawing. Their order assigns each scene to a chunk. */
   readonly shapes: readonly Shape[];
   readonly markerNodes: readonly SceneNode[];
 }
 
-/** Records the static layer from pictures of a few shapes each, which it keeps while they last. */
+/** Records the static layer from pictures of a few shapes each, which it caches until they change. */
 export class ChunkRecorder {
   private chunks = new Map<number, Chunk>();
 
@@ -35,15 +34,11 @@ export class ChunkRecorder {
   /** The caller disposes of the picture. It holds its own references to the chunks. */
   recordPicture(content: StaticContent, context: SceneContext): SkPicture {
     this.updateChunks(content, context);
-    const { left, top, right, bottom } = getClipRectangle(context);
-    const recorder = Skia.PictureRecorder();
-    const canvas = recorder.beginRecording(Skia.XYWHRect(left, top, right - left, bottom - top));
-    this.painter.drawScene(canvas, content.paperNodes);
-    this.chunks.forEach(({ picture }) => canvas.drawPicture(picture));
-    this.painter.drawScene(canvas, content.markerNodes);
-    const picture = recorder.finishRecordingAsPicture();
-    recorder.dispose();
-    return picture;
+    return recordCanvas(getClipRectangle(context), (canvas) => {
+      this.painter.drawScene(canvas, content.backgroundNodes);
+      this.chunks.forEach(({ picture }) => canvas.drawPicture(picture));
+      this.painter.drawScene(canvas, content.markerNodes);
+    });
   }
 
   disposeChunks(): void {
@@ -71,7 +66,7 @@ export class ChunkRecorder {
   }
 }
 
-/** Chunks go by position in `shapes`, so that selecting a shape changes its own chunk only. */
+/** A chunk is chosen by the index in `shapes`, so that selecting a shape changes its own chunk only. */
 function splitIntoChunks({ scenes, shapes }: StaticContent): Map<number, FigureScene[]> {
   const indexesById = new Map(shapes.map(({ id }, index) => [id, index]));
   const chunks = new Map<number, FigureScene[]>();

@@ -1,21 +1,20 @@
 import type { SkPicture } from '@shopify/react-native-skia';
 import { act, screen } from '@testing-library/react-native';
 import { createGestureController } from 'react-native-gesture-handler/jest-utils';
-
+import { FakeServices } from '../../../test/fakes/fake-services';
+import { createTestPainter } from '../../../test/painting/test-painter';
 import { emitGesture, pressCanvasAt, tapCanvasAt } from '../../../test/screens/canvas-gestures';
 import { RIGHT_TRIANGLE } from '../../../test/screens/canvas-screen';
-import { FakeServices } from '../../../test/fakes/fake-services';
 import { advanceTime, readSavedDrawing, renderDrawing } from '../../../test/screens/render-app';
-import { createTestPainter } from '../../../test/painting/test-painter';
 
 const DRAWING = { shapes: [RIGHT_TRIANGLE] };
 
-test('tells a screen reader how many shapes it holds', async () => {
+test('has the shape count in its accessible name', async () => {
   await renderDrawing(DRAWING);
   expect(screen.getByLabelText('Canvas with 1 shape')).toBeOnTheScreen();
 });
 
-test('one finger on empty paper pans the view', async () => {
+test('one finger on the empty canvas pans the view', async () => {
   const { services } = await renderDrawing(DRAWING);
   const finger = await pressCanvasAt([-4, -4]);
   await finger.moveTo([-2, -5]);
@@ -67,19 +66,19 @@ async function renderTrackedDrawing(): Promise<{
 
 test('records the selection again when the app resumes', async () => {
   const { services, livePictures } = await renderTrackedDrawing();
-  const restingCount = livePictures.size;
+  const initialCount = livePictures.size;
   await act(() => services.setAppState(true));
-  expect(livePictures.size).toBe(restingCount + 1);
+  expect(livePictures.size).toBe(initialCount + 1);
 });
 
 test('disposes of the picture of every finished drag frame', async () => {
   const { livePictures } = await renderTrackedDrawing();
-  const restingCount = livePictures.size;
+  const initialCount = livePictures.size;
 
   const finger = await pressCanvasAt([4, 0]);
   for (const y of [1, 2, 3]) await finger.moveTo([5, y]);
   await finger.release();
   await advanceTime(2000);
-  expect(restingCount).toBeGreaterThan(0);
-  expect(livePictures.size).toBe(restingCount);
+  expect(initialCount).toBeGreaterThan(0);
+  expect(livePictures.size).toBe(initialCount);
 });

@@ -54,7 +54,7 @@ interface CanvasLayersProps {
   readonly labelBoxesRef: RefObject<readonly LabelBox[]>;
 }
 
-/** Apart from `DrawingCanvas`, so that recording again does not rebuild a gesture in progress. */
+/** Separate from `DrawingCanvas`, so that recording again does not rebuild a gesture in progress. */
 function CanvasLayers({ camera, labelBoxesRef }: CanvasLayersProps): ReactElement {
   const context = useSceneContext();
   return (

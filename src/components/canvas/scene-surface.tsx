@@ -1,22 +1,24 @@
-import { Canvas, Group, Picture } from '@shopify/react-native-skia';
-import type { SkPicture, Transforms3d } from '@shopify/react-native-skia';
-import { memo, useEffect, useLayoutEffect, useState } from 'react';
-import type { ReactElement } from 'react';
+import {
+  Canvas,
+  Group,
+  Picture,
+  type SkPicture,
+  type Transforms3d,
+} from '@shopify/react-native-skia';
+import { memo, useEffect, useLayoutEffect, useState, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
-import { useDerivedValue, useSharedValue } from 'react-native-reanimated';
-import type { SharedValue } from 'react-native-reanimated';
-import { getCameraTransform, toCamera } from '../../geometry/editing/camera';
-import type { Camera } from '../../geometry/editing/camera';
+import { useDerivedValue, useSharedValue, type SharedValue } from 'react-native-reanimated';
+import { getCameraTransform, toCamera, type Camera } from '../../geometry/editing/camera';
 import { memoizeByIdentity } from '../../geometry/figures/memoize';
 import type { Viewport } from '../../geometry/scene/viewport';
 import type { ScenePainter } from '../../store/services/skia/scene-painter';
 import { usePainter, useServices } from '../shell/app-context';
 
 /** The UI thread may still draw a replaced picture within this many milliseconds. */
-const PICTURE_DISPOSAL_DELAY = 1000;
+const PICTURE_DISPOSAL_DELAY_MS = 1000;
 const NO_TRANSFORM: Transforms3d = [];
 
-/** A picture travels with its viewport, so that it never shows under another picture's transform. */
+/** A picture is stored with its viewport, so that it is never drawn under another picture's transform. */
 interface Recording {
   readonly picture: SkPicture;
   /** Null for the empty recording, which need not follow the camera. */
@@ -47,7 +49,7 @@ export function SceneSurface({ camera, viewport, recordPicture }: SceneSurfacePr
     const picture = recordPicture();
     recording.set(picture ? { picture, viewport } : emptyRecording);
     return () => {
-      setTimeout(() => picture?.dispose(), PICTURE_DISPOSAL_DELAY);
+      setTimeout(() => picture?.dispose(), PICTURE_DISPOSAL_DELAY_MS);
     };
   }, [recording, emptyRecording, recordPicture, viewport, resumeCount]);
   return <RecordingCanvas camera={camera} recording={recording} />;

@@ -1,9 +1,8 @@
-import { useCallback, useEffect, useMemo } from 'react';
-import type { ReactElement } from 'react';
+import { useCallback, useEffect, useMemo, type ReactElement } from 'react';
 import type { SharedValue } from 'react-native-reanimated';
 import type { Camera } from '../../geometry/editing/camera';
-import { buildInteractionScene } from '../../geometry/scene/interaction';
 import { buildBackgroundScene } from '../../geometry/scene/background';
+import { buildInteractionScene } from '../../geometry/scene/interaction';
 import type { SceneContext } from '../../geometry/scene/scene-context';
 import { getFigureMarkers } from '../../store/editor/canvas-interaction';
 import { getStaticScenes } from '../../store/editor/canvas-scenes';
@@ -11,30 +10,30 @@ import { usePainter } from '../shell/app-context';
 import { ChunkRecorder } from './chunk-recorder';
 import { useEditor, useEditorStore } from './editor-context';
 import { SceneSurface } from './scene-surface';
-import { usePaperOptions } from './use-scene-context';
+import { useBackgroundOptions } from './use-scene-context';
 
 export interface LayerProps {
   readonly camera: SharedValue<Camera>;
   readonly context: SceneContext;
 }
 
-/** The paper and the shapes that are not being edited. A drag frame does not repaint it. */
+/** The background and the shapes that are not being edited. A drag frame does not repaint it. */
 export function StaticLayer({ camera, context }: LayerProps): ReactElement {
   const painter = usePainter();
   const store = useEditorStore();
   const scenes = useEditor((state) => getStaticScenes(state, context));
-  const paper = usePaperOptions();
+  const backgroundOptions = useBackgroundOptions();
   const isPicking = useEditor((state) => state.panel === 'coordinates');
   const recorder = useMemo(() => new ChunkRecorder(painter), [painter]);
   useEffect(() => () => recorder.disposeChunks(), [recorder]);
   const recordPicture = useCallback(() => {
     const content = {
-      paperNodes: buildBackgroundScene(context, paper),
+      backgroundNodes: buildBackgroundScene(context, backgroundOptions),
       scenes,
       shapes: store.getState().drawing.shapes,
       markerNodes: buildInteractionScene(getFigureMarkers(scenes, isPicking), context),
     };
     return recorder.recordPicture(content, context);
-  }, [recorder, store, context, paper, scenes, isPicking]);
+  }, [recorder, store, context, backgroundOptions, scenes, isPicking]);
   return <SceneSurface camera={camera} viewport={context.viewport} recordPicture={recordPicture} />;
 }

@@ -1,13 +1,12 @@
 import { useCallback, useEffect, useRef } from 'react';
-import { useSharedValue, withTiming } from 'react-native-reanimated';
-import type { SharedValue } from 'react-native-reanimated';
+import { useSharedValue, withTiming, type SharedValue } from 'react-native-reanimated';
 import { shallow } from 'zustand/vanilla/shallow';
-import { getOverscanUsage, toCamera } from '../../geometry/editing/camera';
-import type { Camera } from '../../geometry/editing/camera';
+import { getOverscanUsage, toCamera, type Camera } from '../../geometry/editing/camera';
 import { toView } from '../../geometry/editing/view-fitting';
 import type { View } from '../../geometry/model/drawing';
 import { getDisplayedView, getDisplayedViewport } from '../../store/editor/selectors';
 import { previewView, setView } from '../../store/editor/view-actions';
+import { ANIMATION_DURATION_MS } from '../ui/tokens';
 import { useEditorStore } from './editor-context';
 
 export interface CameraControl {
@@ -15,8 +14,6 @@ export interface CameraControl {
   /** Passes the camera to the store, which records the scene again. `isFinal` also stores it. */
   readonly reportCamera: (isFinal: boolean) => void;
 }
-
-const VIEW_ANIMATION_DURATION = 200;
 
 /** The view on the UI thread. It follows the store, except for changes that came from itself. */
 export function useCamera(): CameraControl {
@@ -36,7 +33,7 @@ export function useCamera(): CameraControl {
       const target = toCamera(getDisplayedViewport(state));
       // The animation shows the target's recording, so it must start inside that recording.
       const canAnimate = getOverscanUsage(target, camera.get(), state.canvasSize) <= 1;
-      camera.set(canAnimate ? withTiming(target, { duration: VIEW_ANIMATION_DURATION }) : target);
+      camera.set(canAnimate ? withTiming(target, { duration: ANIMATION_DURATION_MS }) : target);
     });
   }, [store, camera]);
 
@@ -48,7 +45,8 @@ export function useCamera(): CameraControl {
       const cameraView = toView({ center: { x, y }, pointsPerUnit }, state.drawing.baseScale);
       const view = shallow(cameraView, displayedView) ? displayedView : cameraView;
       reportedView.current = view;
-      (isFinal ? setView : previewView)(store, view);
+      if (isFinal) setView(store, view);
+      else previewView(store, view);
     },
     [store, camera],
   );

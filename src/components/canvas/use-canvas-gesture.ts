@@ -5,12 +5,16 @@ import {
   usePinchGesture,
   useSimultaneousGestures,
   useTapGesture,
+  type ComposedGesture,
 } from 'react-native-gesture-handler';
-import type { ComposedGesture } from 'react-native-gesture-handler';
 import { useSharedValue } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
-import { isRecordingStale, panCamera, zoomCamera } from '../../geometry/editing/camera';
-import type { Camera } from '../../geometry/editing/camera';
+import {
+  isRecordingStale,
+  panCamera,
+  zoomCamera,
+  type Camera,
+} from '../../geometry/editing/camera';
 import type { LabelBox } from '../../geometry/scene/scene-node';
 import type { ScreenPoint } from '../../geometry/scene/viewport';
 import {
@@ -26,8 +30,8 @@ import type { CameraControl } from './use-camera';
 
 /** A finger that travels fewer points than this is a tap. */
 const TOUCH_SLOP = 7;
-/** A careful tap on a small target takes longer than the default allows. */
-const MAX_TAP_DURATION = 2000;
+/** A slow tap on a small target exceeds the default maximum. */
+const MAX_TAP_DURATION_MS = 2000;
 const ORIGIN: ScreenPoint = { screenX: 0, screenY: 0 };
 
 function toScreenPoint({ x, y }: { readonly x: number; readonly y: number }): ScreenPoint {
@@ -41,7 +45,7 @@ function toScreenPoint({ x, y }: { readonly x: number; readonly y: number }): Sc
  */
 export function useCanvasGesture(
   { camera, reportCamera }: CameraControl,
-  labelBoxes: RefObject<readonly LabelBox[]>,
+  labelBoxesRef: RefObject<readonly LabelBox[]>,
 ): ComposedGesture {
   const store = useEditorStore();
   const size = useEditor((state) => state.canvasSize);
@@ -55,11 +59,11 @@ export function useCanvasGesture(
   const recordedCamera = useSharedValue<Camera | null>(null);
 
   const classifyTouch = (point: ScreenPoint): void => {
-    if (!hasDragTarget(store.getState(), point, labelBoxes.current)) isPanning.set(true);
+    if (!hasDragTarget(store.getState(), point, labelBoxesRef.current)) isPanning.set(true);
   };
-  const handleTap = (point: ScreenPoint): void => tapCanvas(store, point, labelBoxes.current);
+  const handleTap = (point: ScreenPoint): void => tapCanvas(store, point, labelBoxesRef.current);
   const startDrag = (point: ScreenPoint): void => {
-    if (beginDrag(store, point, labelBoxes.current)) updateDrag(store, latestPoint.get());
+    if (beginDrag(store, point, labelBoxesRef.current)) updateDrag(store, latestPoint.get());
   };
   // Reading the latest point lets a busy thread skip the frames that it has missed.
   const moveDrag = (): void => updateDrag(store, latestPoint.get());
@@ -87,7 +91,7 @@ export function useCanvasGesture(
   const tap = useTapGesture({
     testID: 'canvas-tap',
     maxDistance: TOUCH_SLOP,
-    maxDuration: MAX_TAP_DURATION,
+    maxDuration: MAX_TAP_DURATION_MS,
     onActivate: (event) => {
       'worklet';
       if (!isMultiTouch.get()) scheduleOnRN(handleTap, toScreenPoint(event));

@@ -1,8 +1,11 @@
 import { useMemo } from 'react';
 import { getOverscan } from '../../geometry/editing/camera';
 import { memoizeByIdentity } from '../../geometry/figures/memoize';
-import { hasCoordinateGrid, hasNumberedAxes } from '../../geometry/scene/background';
-import type { BackgroundOptions } from '../../geometry/scene/background';
+import {
+  hasCoordinateGrid,
+  hasNumberedAxes,
+  type BackgroundOptions,
+} from '../../geometry/scene/background';
 import type { SceneContext } from '../../geometry/scene/scene-context';
 import { createViewport } from '../../geometry/scene/viewport';
 import { getDisplayedView } from '../../store/editor/selectors';
@@ -12,7 +15,7 @@ import { useDisplayOptions, useEditor } from './editor-context';
 
 const hasGridOverlay = memoizeByIdentity(hasCoordinateGrid);
 
-export function usePaperOptions(): BackgroundOptions {
+export function useBackgroundOptions(): BackgroundOptions {
   const background = useEditor((state) => state.drawing.background);
   const baseScale = useEditor((state) => state.drawing.baseScale);
   const hasGrid = useEditor((state) => hasGridOverlay(state.drawing.shapes));
@@ -30,17 +33,17 @@ export function useSceneContext(): SceneContext {
   const view = useEditor(getDisplayedView);
   const size = useEditor((state) => state.canvasSize);
   const labelVisibility = useEditor((state) => state.drawing.labelVisibility);
-  const paper = usePaperOptions();
+  const backgroundOptions = useBackgroundOptions();
   return useMemo(
     () => ({
-      viewport: createViewport(view, paper.baseScale, size),
+      viewport: createViewport(view, backgroundOptions.baseScale, size),
       overscan: getOverscan(size),
       scheme,
       measureText,
       displayOptions,
       labelVisibility,
-      hasNumberedAxes: hasNumberedAxes(paper),
+      hasNumberedAxes: hasNumberedAxes(backgroundOptions),
     }),
-    [view, paper, size, scheme, measureText, displayOptions, labelVisibility],
+    [view, backgroundOptions, size, scheme, measureText, displayOptions, labelVisibility],
   );
 }

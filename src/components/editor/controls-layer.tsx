@@ -22,7 +22,7 @@ const MIN_HINT_WINDOW_HEIGHT = 480;
 export function ControlsLayer(dockProps: PanelDockProps): ReactElement {
   const isWide = useIsWideLayout();
   const safeArea = useSafeAreaInsets();
-  const hasRoomForHints = useWindowDimensions().height >= MIN_HINT_WINDOW_HEIGHT;
+  const canShowHints = useWindowDimensions().height >= MIN_HINT_WINDOW_HEIGHT;
   const handleVisibleAreaLayout = useVisibleAreaLayout();
   const isToolOpen = useEditor(isToolPanelOpen);
   const hasSelection = useEditor(hasSelectedShape);
@@ -41,7 +41,7 @@ export function ControlsLayer(dockProps: PanelDockProps): ReactElement {
         <ViewControls />
         <View style={styles.messages}>
           <SaveErrorBanner />
-          {isIdle && !isEmpty && hasRoomForHints && !hasSaveError && <GestureHint />}
+          {isIdle && !isEmpty && canShowHints && !hasSaveError && <GestureHint />}
         </View>
         <View testID="visible-area" onLayout={handleVisibleAreaLayout} style={styles.fill}>
           {isIdle && isEmpty && <EmptyCanvasCard />}

@@ -1,14 +1,16 @@
 import type { ReactElement } from 'react';
-
-import { LABEL_VISIBILITIES, PI_VALUES } from '../../geometry/model/drawing';
-import type { LabelVisibility, PiValue } from '../../geometry/model/drawing';
+import {
+  LABEL_VISIBILITIES,
+  PI_VALUES,
+  type LabelVisibility,
+  type PiValue,
+} from '../../geometry/model/drawing';
 import { setBackground, setLabelVisibility, setPiValue } from '../../store/editor/drawing-actions';
 import { useEditor, useEditorStore } from '../canvas/editor-context';
-import { PaperPicker } from '../settings/paper-picker';
+import { BackgroundPicker } from '../options/background-picker';
+import { ChoiceSheet, type Choice } from '../ui/choice-sheet';
 import { Portal } from '../ui/portal';
 import { Sheet } from '../ui/sheet';
-import { ChoiceSheet } from './choice-sheet';
-import type { Choice } from './choice-sheet';
 
 export const PI_CHOICES: Readonly<Record<PiValue, Choice>> = {
   pi: { label: 'π', description: 'Exact answers, such as 16π' },
@@ -27,13 +29,13 @@ interface OptionSheetProps {
   readonly onClose: () => void;
 }
 
-export function PaperSheet({ onClose }: OptionSheetProps): ReactElement {
+export function BackgroundSheet({ onClose }: OptionSheetProps): ReactElement {
   const store = useEditorStore();
   const background = useEditor((state) => state.drawing.background);
   return (
     <Portal>
       <Sheet title="Paper" onClose={onClose}>
-        <PaperPicker
+        <BackgroundPicker
           value={background}
           onChange={(value) => {
             onClose();

@@ -10,13 +10,13 @@ import { renameDrawing } from '../../store/editor/drawing-actions';
 import { clearShapes } from '../../store/editor/shape-actions';
 import { useEditor, useEditorStore } from '../canvas/editor-context';
 import { RenameDrawingDialog } from '../gallery/rename-drawing-dialog';
-import { BACKGROUND_LABELS, UNIT_LABELS } from '../settings/option-labels';
+import { BACKGROUND_LABELS, UNIT_LABELS } from '../options/option-labels';
 import { ActionMenu } from '../ui/action-menu';
 import { ConfirmDialog } from '../ui/confirm-dialog';
 import {
   LABEL_VISIBILITY_CHOICES,
   LabelVisibilitySheet,
-  PaperSheet,
+  BackgroundSheet,
   PI_CHOICES,
   PiValueSheet,
 } from './drawing-option-sheets';
@@ -24,7 +24,7 @@ import { ShapesSheet } from './shapes-sheet';
 import { UnitSheet } from './unit-sheet';
 
 export type MenuPage =
-  'actions' | 'rename' | 'paper' | 'unit' | 'piValue' | 'labelVisibility' | 'shapes' | 'clear';
+  'actions' | 'rename' | 'background' | 'unit' | 'piValue' | 'labelVisibility' | 'shapes' | 'clear';
 
 interface EditorMenuProps {
   readonly page: MenuPage;
@@ -48,8 +48,8 @@ export function EditorMenu({ page, onPageChange }: EditorMenuProps): ReactElemen
           onClose={closeMenu}
         />
       );
-    case 'paper':
-      return <PaperSheet onClose={closeMenu} />;
+    case 'background':
+      return <BackgroundSheet onClose={closeMenu} />;
     case 'unit':
       return <UnitSheet onClose={closeMenu} />;
     case 'piValue':
@@ -76,7 +76,7 @@ function MenuActions({ onPageChange }: Pick<EditorMenuProps, 'onPageChange'>): R
   const rows = [
     { page: 'shapes', label: 'Shapes', icon: Shapes, valueText: String(drawing.shapes.length) },
     {
-      page: 'paper',
+      page: 'background',
       label: 'Paper',
       icon: Grid3x3,
       valueText: BACKGROUND_LABELS[drawing.background],

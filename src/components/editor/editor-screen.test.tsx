@@ -1,6 +1,5 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { BackHandler, Platform } from 'react-native';
-
 import { pressCanvasAt, tapCanvasAt } from '../../../test/screens/canvas-gestures';
 import {
   pressMenuRow,
@@ -11,8 +10,12 @@ import {
   submitValues,
 } from '../../../test/screens/canvas-screen';
 import { pressControl } from '../../../test/screens/press-control';
-import { advanceTime, readSavedDrawing, renderDrawing } from '../../../test/screens/render-app';
-import type { RenderedApp } from '../../../test/screens/render-app';
+import {
+  advanceTime,
+  readSavedDrawing,
+  renderDrawing,
+  type RenderedApp,
+} from '../../../test/screens/render-app';
 import type { Shape } from '../../geometry/model/shape';
 import * as touchableModule from '../ui/touchable';
 
@@ -32,7 +35,7 @@ describe('header', () => {
     expect((await readSavedDrawing(services)).title).toBe('Homework 5');
   });
 
-  test('changes the paper', async () => {
+  test('changes the background', async () => {
     const { services } = await renderDrawing();
     await pressMenuRow('Paper');
     await pressControl('Isometric', 'radio');
@@ -261,7 +264,7 @@ describe('hints', () => {
     expect(screen.queryByRole('button', { name: 'Dismiss tip' })).toBeNull();
   });
 
-  test('a hint that was dismissed earlier gives way to the next', async () => {
+  test('a hint that was dismissed earlier is replaced by the next', async () => {
     const preferences = { dismissedHints: ['selectShape'] };
     await renderDrawing({ shapes: [RIGHT_TRIANGLE] }, { preferences });
     expect(screen.getByText(/^Pinch to zoom/)).toBeOnTheScreen();
@@ -283,14 +286,14 @@ describe('layout', () => {
     expect(screen.queryByRole('button', { name: 'Overlays' })).toBeNull();
   });
 
-  test('a panel leaves the toolbar in reach on a tablet', async () => {
+  test('a panel leaves the toolbar visible on a tablet', async () => {
     await renderDrawing({}, { windowSize: { width: 820, height: 1180 } });
     await pressControl('Style');
     await pressControl('Coordinates');
     expect(screen.getByRole('heading', { name: 'Coordinates' })).toBeOnTheScreen();
   });
 
-  test('the view zooms out while a panel leaves the figure little room', async () => {
+  test('the view zooms out while a panel covers most of the canvas', async () => {
     await renderDrawing({ shapes: [RIGHT_TRIANGLE] });
     await selectShapeByTitle('Right triangle');
     const layout = { x: 0, y: 60, width: 390, height: 120 };

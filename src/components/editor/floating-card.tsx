@@ -1,11 +1,9 @@
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
-import type { ViewProps } from 'react-native';
-
+import { View, type ViewProps } from 'react-native';
 import { createThemedStyles } from '../ui/theme';
 import { RADII, SHADOWS } from '../ui/tokens';
 
-/** The surface of a control that floats over the paper. */
+/** The surface of a control that floats over the canvas. */
 export function FloatingCard({ style, ...viewProps }: ViewProps): ReactElement {
   return <View style={[useStyles().card, style]} {...viewProps} />;
 }

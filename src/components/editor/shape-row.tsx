@@ -1,5 +1,4 @@
 import type { ReactElement } from 'react';
-
 import type { Figure } from '../../geometry/figures/figure';
 import { getFigureTitle } from '../../geometry/figures/figure-title';
 import { getSummaryRows } from '../../geometry/results/result-rows';
@@ -21,7 +20,7 @@ interface ShapeRowProps {
   readonly onPress: () => void;
 }
 
-/** A shape in a list. Its colour and first result tell it from shapes with the same title. */
+/** A shape in a list. Its colour and first result distinguish it from shapes with the same title. */
 export function ShapeRow({ figure, refusal = null, ...rowProps }: ShapeRowProps): ReactElement {
   const [summaryRow] = getSummaryRows(figure, useDisplayOptions());
   const title = getFigureTitle(figure);

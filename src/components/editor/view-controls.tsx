@@ -41,9 +41,9 @@ export function ViewControls(): ReactElement {
   const isEmpty = useEditor(isDrawingEmpty);
   const [width, handleLayout] = useLayoutWidth(MIN_PADDED_WIDTH);
   const scaledWidth = width / useFontScale(MAX_BAR_FONT_SCALE);
-  const hasRoomForZoom = width >= MIN_ZOOM_WIDTH || !hasModes;
+  const isZoomVisible = width >= MIN_ZOOM_WIDTH || !hasModes;
   return (
-    <View onLayout={handleLayout} style={[styles.row, !hasRoomForZoom && styles.narrowRow]}>
+    <View onLayout={handleLayout} style={[styles.row, !isZoomVisible && styles.narrowRow]}>
       {hasModes && (
         <SegmentedControl
           label="Mode"
@@ -65,7 +65,7 @@ export function ViewControls(): ReactElement {
           isDisabled={isEmpty}
           onPress={() => fitView(store)}
         />
-        {hasRoomForZoom && <ZoomButton />}
+        {isZoomVisible && <ZoomButton />}
       </FloatingCard>
     </View>
   );

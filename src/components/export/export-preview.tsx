@@ -1,9 +1,7 @@
 import { fromByteArray } from 'base64-js';
 import { Image } from 'expo-image';
-import { useMemo } from 'react';
-import type { ReactElement } from 'react';
+import { useMemo, type ReactElement } from 'react';
 import { PixelRatio, View, useWindowDimensions } from 'react-native';
-
 import { addCheckerboard } from '../../geometry/scene/export/checkerboard';
 import type { Scene } from '../../geometry/scene/scene-node';
 import { usePainter } from '../shell/app-context';
@@ -23,9 +21,9 @@ const MAX_HEIGHT = 320;
 export function ExportPreview({ scene, isTransparent }: ExportPreviewProps): ReactElement {
   const styles = useStyles();
   const painter = usePainter();
-  const window = useWindowDimensions();
-  const height = Math.min(MAX_HEIGHT, Math.max(MIN_HEIGHT, HEIGHT_RATIO * window.height));
-  const width = Math.min(window.width, MAX_CONTENT_WIDTH) - 2 * SPACING.screen;
+  const windowSize = useWindowDimensions();
+  const height = Math.min(MAX_HEIGHT, Math.max(MIN_HEIGHT, HEIGHT_RATIO * windowSize.height));
+  const width = Math.min(windowSize.width, MAX_CONTENT_WIDTH) - 2 * SPACING.screen;
   const scale = Math.min(
     (width - 2 * SPACING.sm) / scene.width,
     (height - 2 * SPACING.sm) / scene.height,

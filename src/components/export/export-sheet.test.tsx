@@ -1,12 +1,11 @@
 import { screen } from '@testing-library/react-native';
-
-import { runExport } from '../../../test/screens/export-sheet';
 import { FakeServices } from '../../../test/fakes/fake-services';
 import { createSolvedFigure } from '../../../test/geometry/figure-fixtures';
 import { decodePng, getPixelColor } from '../../../test/painting/png-pixels';
+import { createTestPainter } from '../../../test/painting/test-painter';
+import { runExport } from '../../../test/screens/export-sheet';
 import { pressControl } from '../../../test/screens/press-control';
 import { advanceTime, renderDrawing } from '../../../test/screens/render-app';
-import { createTestPainter } from '../../../test/painting/test-painter';
 import type { Drawing } from '../../geometry/model/drawing';
 import { PALETTES } from '../../geometry/scene/palette';
 import { PROGRESS_DELAY_MS } from './use-export';
@@ -45,7 +44,7 @@ test('an export is light when the app is dark', async () => {
   );
 });
 
-test('a transparent export has no paper', async () => {
+test('a transparent export has no background', async () => {
   const { sharing } = await openExportSheet();
 
   await pressControl('Transparent', 'radio');

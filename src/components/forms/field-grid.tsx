@@ -38,7 +38,7 @@ function getColumnCount(fields: readonly MathFieldState[]): number {
 function FieldRow({ fields, errors }: FieldGridProps): ReactElement {
   const { focus } = useMathForm();
   const rowErrors = errors.filter((error) =>
-    fields.some(({ name }) => name === getAnchorName(error, focus.name)),
+    fields.some(({ name }) => name === getErrorFieldName(error, focus.name)),
   );
   const focusedField = fields.find(({ name }) => name === focus.name);
   const rowRef = useRevealedRef(focusedField ? `${focusedField.name} ${focusedField.text}` : null);
@@ -61,7 +61,7 @@ function FieldRow({ fields, errors }: FieldGridProps): ReactElement {
 }
 
 /** An error shows under the focused field if that is at fault, or if it names no field. */
-function getAnchorName({ fieldNames }: FormError, focusedName: string): string {
+function getErrorFieldName({ fieldNames }: FormError, focusedName: string): string {
   return fieldNames.includes(focusedName)
     ? focusedName
     : (fieldNames[fieldNames.length - 1] ?? focusedName);

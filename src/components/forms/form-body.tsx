@@ -1,12 +1,11 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-
 import { SPACING } from '../ui/tokens';
 import { FormScrollView } from './form-scroll-view';
 import { useFormLayout } from './use-form-layout';
 
 interface FormBodyProps {
-  /** Stays above the scrolling fields where the screen has room, and otherwise scrolls with them. */
+  /** Stays above the scrolling fields in the regular layout, and scrolls with them in the compact one. */
   readonly preview: ReactNode;
   readonly children: ReactNode;
 }

@@ -18,7 +18,7 @@ type ViewInstance = ComponentRef<typeof View>;
 
 const RevealContext = createContext<((view: ViewInstance) => void) | null>(null);
 
-/** The scrolling part of a form. It keeps the view of `useRevealedRef` in sight. */
+/** The scrolling part of a form. It keeps the view of `useRevealedRef` visible. */
 export function FormScrollView({ children }: { readonly children: ReactNode }): ReactElement {
   const scrollViewRef = useRef<ComponentRef<typeof ScrollView>>(null);
   const contentRef = useRef<ViewInstance>(null);
@@ -53,7 +53,7 @@ export function FormScrollView({ children }: { readonly children: ReactNode }): 
   );
 }
 
-/** Scrolls the view with the returned ref into sight whenever `trigger` changes to a string. */
+/** Scrolls the view with the returned ref into view whenever `trigger` changes to a string. */
 export function useRevealedRef(trigger: string | null): RefObject<ViewInstance | null> {
   const revealView = use(RevealContext);
   const viewRef = useRef<ViewInstance>(null);

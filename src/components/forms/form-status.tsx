@@ -3,7 +3,6 @@ import CircleCheck from 'lucide-react-native/icons/circle-check';
 import Info from 'lucide-react-native/icons/info';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import type { ReactElement } from 'react';
-
 import { StatusLine } from '../ui/status-line';
 
 const TONES = {
@@ -18,7 +17,7 @@ export interface FormStatusProps {
   readonly text: string;
 }
 
-/** The line under a form's preview that says what the typed values amount to. */
+/** The line under a form's preview that says whether the typed values give a figure. */
 export function FormStatus({ tone, text }: FormStatusProps): ReactElement {
   return <StatusLine {...TONES[tone]} text={text} />;
 }

@@ -1,5 +1,4 @@
 import { fireEvent, screen } from '@testing-library/react-native';
-
 import { FakeServices } from '../../../test/fakes/fake-services';
 import {
   fillField,
@@ -13,10 +12,9 @@ import { advanceTime, readSavedDrawing, renderDrawing } from '../../../test/scre
 import type { Point } from '../../geometry/figures/figure';
 import { toPoint } from '../../geometry/figures/real-vector';
 import { resolveFigures } from '../../geometry/figures/resolve-figures';
-import { MAX_SHAPE_COUNT } from '../../geometry/model/limits';
 import type { Drawing } from '../../geometry/model/drawing';
-import { createShape } from '../../geometry/model/shape';
-import type { Shape } from '../../geometry/model/shape';
+import { MAX_SHAPE_COUNT } from '../../geometry/model/limits';
+import { createShape, type Shape } from '../../geometry/model/shape';
 import { SELECTION_ECHO_DURATION_MS } from './use-field-focus';
 
 async function renderForm(tileName: string, fields: Partial<Drawing> = {}): Promise<FakeServices> {
@@ -108,7 +106,7 @@ describe('parameter sheet', () => {
     expect(getField('Angle A')).toHaveProp('accessibilityHint', 'Works out as 48.190°');
   });
 
-  test('places a shape from a quantity behind "more"', async () => {
+  test('adds a shape from a quantity behind "more"', async () => {
     const services = await renderForm('Circle');
     await pressControl('Circumference and area');
     await fillField('Area', '36π');
@@ -116,7 +114,7 @@ describe('parameter sheet', () => {
     expect(await readSavedShapes(services)).toMatchObject([{ givens: { area: '36π' } }]);
   });
 
-  test('places the chosen one of two solutions', async () => {
+  test('adds the chosen one of two solutions', async () => {
     const services = await renderForm('Triangle');
     await fillFields({ 'Side a': '5', 'Side b': '8', 'Angle A': '30' });
     await pressControl(/^Solution 2/, 'radio');
@@ -136,7 +134,7 @@ describe('parameter sheet', () => {
     expect(getPlaceButton()).toBeDisabled();
   });
 
-  test('reopens a placed shape with its values as typed', async () => {
+  test('reopens an added shape with its values as typed', async () => {
     await renderForm('Circle');
     await pressKeys('1 3/4');
     await pressControl('Place');

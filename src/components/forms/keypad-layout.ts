@@ -5,12 +5,11 @@ import ClipboardPaste from 'lucide-react-native/icons/clipboard-paste';
 import Delete from 'lucide-react-native/icons/delete';
 import Ellipsis from 'lucide-react-native/icons/ellipsis';
 import Radical from 'lucide-react-native/icons/radical';
-
 import type { DecimalSeparator } from '../../geometry/model/display-options';
 import type { Unit } from '../../geometry/model/drawing';
 import type { Dimension } from '../../geometry/results/measurement';
 import type { TextCommand } from '../../store/forms/text-editing';
-import { UNIT_LABELS } from '../settings/option-labels';
+import { UNIT_LABELS } from '../options/option-labels';
 
 export type KeyAction = TextCommand | { readonly kind: 'next' | 'paste' | 'switchPage' };
 

@@ -41,7 +41,6 @@ interface KeypadSheetProps extends KeypadFormProps {
 /** A modal form of math fields, with its submit button and the keypad below or beside it. */
 export function KeypadSheet(props: KeypadSheetProps): ReactElement {
   const { title, isFullSize = false, focus, focusedField, onSubmit, onClose } = props;
-
   const store = useEditorStore();
   const { isCompact, isKeypadBeside } = useFormLayout();
   const { bottom } = useSafeAreaInsets();

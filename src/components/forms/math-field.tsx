@@ -15,7 +15,7 @@ const EN_SPACE = '\u2002';
 interface MathFieldProps {
   readonly field: MathFieldState;
   readonly isInvalid: boolean;
-  /** A one-letter label beside the text, in place of `field.label` above it. */
+  /** A one-letter label beside the text, instead of `field.label` above it. */
   readonly shortLabel?: string;
 }
 

@@ -1,6 +1,5 @@
 import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
-
 import { createThemedStyles } from '../ui/theme';
 import { RADII } from '../ui/tokens';
 
@@ -9,7 +8,7 @@ interface PreviewCardProps {
   readonly children: ReactNode;
 }
 
-/** The paper and border around a form's figure. */
+/** The background and border around a form's figure. */
 export function PreviewCard({ isSelected = false, children }: PreviewCardProps): ReactElement {
   const styles = useStyles();
   return (

@@ -16,7 +16,7 @@ interface ShapeFormSheetProps {
   readonly onClose: () => void;
 }
 
-/** Opens the form that suits a new or placed shape. */
+/** Opens the form that matches the type of a new or existing shape. */
 export function ShapeFormSheet({ type, shapeId, onClose }: ShapeFormSheetProps): ReactElement {
   const store = useEditorStore();
   const isNew = shapeId === undefined;

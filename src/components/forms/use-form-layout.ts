@@ -22,11 +22,13 @@ export function useFormLayout(): FormLayout {
   const height = windowHeight - top - bottom;
   const isShort = height < MIN_REGULAR_HEIGHT;
   const hasLargeText = fontScale > MAX_REGULAR_FONT_SCALE;
-  const spareHeight = Math.min(height - CONTROLS_HEIGHT, MAX_PREVIEW_HEIGHT);
+  const availableHeight = Math.min(height - CONTROLS_HEIGHT, MAX_PREVIEW_HEIGHT);
   return {
     isCompact: isShort || hasLargeText,
     isKeypadBeside: isShort && width > windowHeight,
-    previewHeight: hasLargeText ? MIN_PREVIEW_HEIGHT : Math.max(spareHeight, MIN_PREVIEW_HEIGHT),
+    previewHeight: hasLargeText
+      ? MIN_PREVIEW_HEIGHT
+      : Math.max(availableHeight, MIN_PREVIEW_HEIGHT),
     maxColumnCount: hasLargeText ? 2 : 3,
   };
 }

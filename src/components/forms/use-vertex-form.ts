@@ -49,7 +49,6 @@ export function useVertexForm(type: VertexShapeType, editedShape: Shape | null):
   const { control, setValue, formState } = useForm({ defaultValues });
   const rows = useWatch({ control, name: 'rows' });
   const focus = useFieldFocus(formatFieldName({ index: 0, axis: 'x' }));
-
   const context = useMemo(
     () => ({ type, options, readCoordinate: createCoordinateReader(options) }),
     [type, options],

@@ -37,7 +37,6 @@ interface VertexSheetProps {
 /** The form of a polygon, line segment or point: its coordinates. */
 export function VertexSheet({ type, editedShape, onClose }: VertexSheetProps): ReactElement {
   const store = useEditorStore();
-
   const { isCompact, previewHeight } = useFormLayout();
   const form = useVertexForm(type, editedShape);
   const { evaluation, sheetProps } = form;
@@ -46,6 +45,7 @@ export function VertexSheet({ type, editedShape, onClose }: VertexSheetProps): R
   // A long list takes longer to draw than a keystroke may, so the preview follows it.
   const previewGeometry = useDeferredValue(evaluation.geometry);
   const figure = useMemo(() => createPreviewFigure(previewGeometry), [previewGeometry]);
+
   function submitShape(): EditOutcome | undefined {
     if (editedShape === null) return addShape(store, { type, ...evaluation.geometry });
     // Saving the world coordinates of an unchanged, rotated shape would make them approximate.
@@ -63,7 +63,6 @@ export function VertexSheet({ type, editedShape, onClose }: VertexSheetProps): R
       isFullSize
       submitLabel={editedShape ? 'Save' : 'Place'}
       onSubmit={evaluation.blockingMessage === null ? submitShape : null}
-
       onClose={onClose}
     >
       <PinnedHeader>

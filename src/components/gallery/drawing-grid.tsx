@@ -63,7 +63,7 @@ export function DrawingGrid({ entries, onOpenMenu }: DrawingGridProps): ReactEle
   );
 }
 
-/** Two columns on a phone, more on a wide screen, and fewer where large text needs the room. */
+/** Two columns on a phone, more on a wide screen, and fewer at a large font scale. */
 function getColumnCount(gridWidth: number, fontScale: number): number {
   const maxCount = Math.floor((gridWidth + COLUMN_GAP) / (MIN_CARD_WIDTH * fontScale + COLUMN_GAP));
   const preferredCount = Math.max(2, Math.round(gridWidth / (PREFERRED_CARD_WIDTH + COLUMN_GAP)));

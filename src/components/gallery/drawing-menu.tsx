@@ -3,7 +3,6 @@ import Pencil from 'lucide-react-native/icons/pencil';
 import Share from 'lucide-react-native/icons/share';
 import Trash from 'lucide-react-native/icons/trash';
 import type { ReactElement } from 'react';
-
 import { createDrawingFile } from '../../store/library/backup';
 import {
   deleteDrawing,
@@ -36,7 +35,7 @@ export function DrawingMenu({ state, onChange, onError }: DrawingMenuProps): Rea
   const { id, title } = entry;
   const closeMenu = (): void => onChange(null);
 
-  function reportFailure(verb: string, action: Promise<void>): void {
+  function catchFailure(verb: string, action: Promise<void>): void {
     action.catch(() => onError(`Couldn’t ${verb} “${title}”. Try again.`));
   }
 
@@ -48,7 +47,7 @@ export function DrawingMenu({ state, onChange, onError }: DrawingMenuProps): Rea
     return (
       <RenameDrawingDialog
         title={title}
-        onSubmit={(text) => reportFailure('rename', renameDrawing(library, id, text))}
+        onSubmit={(text) => catchFailure('rename', renameDrawing(library, id, text))}
         onClose={closeMenu}
       />
     );
@@ -59,7 +58,7 @@ export function DrawingMenu({ state, onChange, onError }: DrawingMenuProps): Rea
         title="Delete this drawing?"
         message={`“${title}” will be removed from this device. This can’t be undone.`}
         confirmLabel="Delete drawing"
-        onConfirm={() => reportFailure('delete', deleteDrawing(library, id))}
+        onConfirm={() => catchFailure('delete', deleteDrawing(library, id))}
         onClose={closeMenu}
       />
     );
@@ -73,13 +72,13 @@ export function DrawingMenu({ state, onChange, onError }: DrawingMenuProps): Rea
         {
           label: 'Duplicate',
           icon: Copy,
-          onPress: () => reportFailure('duplicate', duplicateDrawing(library, id)),
+          onPress: () => catchFailure('duplicate', duplicateDrawing(library, id)),
         },
         {
           label: 'Share file',
           description: 'An editable copy that opens in Apothem',
           icon: Share,
-          onPress: () => reportFailure('share', shareDrawing()),
+          onPress: () => catchFailure('share', shareDrawing()),
         },
         {
           label: 'Delete',

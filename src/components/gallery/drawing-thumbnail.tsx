@@ -2,7 +2,6 @@ import { Image } from 'expo-image';
 import { useIsFocused } from 'expo-router';
 import { useEffect, useState, type ReactElement } from 'react';
 import { View } from 'react-native';
-
 import { loadThumbnailUri } from '../../store/library/thumbnails';
 import type { IndexEntry } from '../../store/persistence/drawing-index';
 import { useLibrary, usePainter } from '../shell/app-context';
@@ -11,7 +10,7 @@ import { RADII } from '../ui/tokens';
 
 const ASPECT_RATIO = 172 / 152;
 
-/** Blank paper until the image is ready, or when it cannot be made. */
+/** Blank until the image is ready, or when it cannot be made. */
 export function DrawingThumbnail({ entry }: { readonly entry: IndexEntry }): ReactElement {
   const styles = useStyles();
   const uri = useThumbnailUri(entry);

@@ -1,5 +1,4 @@
 import { fireEvent, screen } from '@testing-library/react-native';
-
 import { createPickedFile } from '../../../test/fakes/fake-files';
 import { FakeServices } from '../../../test/fakes/fake-services';
 import { doublePressControl, pressControl } from '../../../test/screens/press-control';
@@ -171,7 +170,7 @@ describe('opening a file', () => {
 });
 
 describe('New drawing', () => {
-  test('uses the next default title and the preferred paper and unit', async () => {
+  test('uses the next default title and the preferred background and unit', async () => {
     const app = await renderApp({
       drawings: [{ ...WASHER, title: 'Untitled 6' }],
       preferences: { defaultBackground: 'dot', defaultUnit: 'cm' },

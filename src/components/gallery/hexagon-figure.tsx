@@ -1,7 +1,6 @@
 import type { ReactElement } from 'react';
 import { useWindowDimensions } from 'react-native';
 import Svg, { Circle, Path, Polygon, Text } from 'react-native-svg';
-
 import { getPolarPoint } from '../../geometry/figures/vector';
 import { FILL_OPACITY } from '../../geometry/scene/colors';
 import { FONT_FAMILIES } from '../ui/fonts';
@@ -10,7 +9,7 @@ import { useColors } from '../ui/theme';
 const MAX_SIZE = 224;
 /** The share of the window's height that the figure may take. */
 const MAX_HEIGHT_RATIO = 0.28;
-/** In a window too short for this size, the message and its buttons take the room. */
+/** In a window too short for this size, the figure is omitted. */
 const MIN_SIZE = 116;
 const RADIUS = 100;
 const APOTHEM = (RADIUS * Math.sqrt(3)) / 2;

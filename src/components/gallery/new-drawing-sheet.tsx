@@ -1,11 +1,10 @@
 import { router } from 'expo-router';
 import { useState, type ReactElement } from 'react';
 import { View } from 'react-native';
-
 import type { FormShapeType } from '../../store/forms/shape-choices';
 import { addDrawing, getTitles } from '../../store/library/library-actions';
 import { createDefaultTitle, getTitleError, normalizeTitle } from '../../store/persistence/title';
-import { PaperPicker } from '../settings/paper-picker';
+import { BackgroundPicker } from '../options/background-picker';
 import { useLibrary, usePreferences } from '../shell/app-context';
 import { Button } from '../ui/button';
 import { SectionTitle } from '../ui/list';
@@ -67,7 +66,7 @@ function NewDrawingForm({ onClose }: NewDrawingSheetProps): ReactElement {
       />
       <View>
         <SectionTitle>Paper</SectionTitle>
-        <PaperPicker value={background} onChange={setBackground} />
+        <BackgroundPicker value={background} onChange={setBackground} />
       </View>
       <View>
         <SectionTitle>Start with</SectionTitle>

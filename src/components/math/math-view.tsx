@@ -1,8 +1,6 @@
-import { useMemo } from 'react';
-import type { ReactElement } from 'react';
+import { useMemo, type ReactElement } from 'react';
 import { View } from 'react-native';
 import Svg, { G, Polyline, Text } from 'react-native-svg';
-
 import { layoutMathLines } from '../../geometry/notation/line-breaking';
 import { appendUnit } from '../../geometry/notation/math-builders';
 import type { MathNode } from '../../geometry/notation/math-node';
@@ -10,11 +8,10 @@ import { formatMathAsSpeech } from '../../geometry/notation/speech';
 import type { FontKey } from '../../geometry/scene/text-metrics';
 import { usePainter } from '../shell/app-context';
 import { FONT_FAMILIES } from '../ui/fonts';
-import { useColors } from '../ui/theme';
-import type { ColorName } from '../ui/theme';
+import { useColors, type ColorName } from '../ui/theme';
 import { useFontScale } from '../ui/use-font-scale';
 
-/** Room for italic overhang and antialiasing, which the advance widths exclude. */
+/** Padding for italic overhang and antialiasing, which the advance widths exclude. */
 const PADDING = 2;
 /** SVG collapses leading and trailing spaces, but not no-break spaces. */
 const NO_BREAK_SPACE = '\u00A0';

@@ -6,7 +6,7 @@ import { getActiveStyle } from '../../store/editor/selectors';
 import { previewStyle, setStyle } from '../../store/editor/style-actions';
 import {
   COLOR_LABELS,
-  createColorPatch,
+  createColorChanges,
   getStyleColor,
   parseHexColor,
   type ColorKey,
@@ -36,9 +36,9 @@ export function ColorPage({ colorKey, onClose }: ColorPageProps): ReactElement {
   const [isTyping, setIsTyping] = useState(false);
   useBackAction(onClose);
 
-  function createPatch(hexText: string): Partial<ShapeStyle> {
+  function createChanges(hexText: string): Partial<ShapeStyle> {
     const color = parseHexColor(hexText);
-    return color === null ? {} : createColorPatch(committedStyle, colorKey, color);
+    return color === null ? {} : createColorChanges(committedStyle, colorKey, color);
   }
 
   return (
@@ -50,8 +50,8 @@ export function ColorPage({ colorKey, onClose }: ColorPageProps): ReactElement {
           thumbSize={THUMB_SIZE}
           sliderThickness={MIN_TOUCH_SIZE}
           boundedThumb
-          onChangeJS={({ hex }) => previewStyle(store, createPatch(hex))}
-          onCompleteJS={({ hex }) => setStyle(store, createPatch(hex))}
+          onChangeJS={({ hex }) => previewStyle(store, createChanges(hex))}
+          onCompleteJS={({ hex }) => setStyle(store, createChanges(hex))}
           style={styles.picker}
         >
           <Panel1 accessibilityLabel="Saturation and brightness" style={styles.shadePanel} />
@@ -67,7 +67,7 @@ export function ColorPage({ colorKey, onClose }: ColorPageProps): ReactElement {
           validateText={(text) =>
             parseHexColor(text) === null ? 'Enter a hex code such as #1E90FF' : null
           }
-          onSubmit={(text) => setStyle(store, createPatch(text))}
+          onSubmit={(text) => setStyle(store, createChanges(text))}
           onClose={() => setIsTyping(false)}
         />
       )}

@@ -14,7 +14,7 @@ import { SPACING } from '../ui/tokens';
 import { PartListSheet, SemicircleSheet } from './combine-sheets';
 import type { PartFigure } from './use-part-figures';
 
-/** The ways to bring in the next part. */
+/** The controls that add the next part. */
 export function CombineSetups({ parts }: { readonly parts: readonly PartFigure[] }): ReactElement {
   const store = useEditorStore();
   const openSheetRoute = useOpenSheetRoute();

@@ -13,7 +13,7 @@ import type { PickIndex } from '../../store/editor/editor-state';
 import { isDrawingEmpty } from '../../store/editor/selectors';
 import { useDisplayOptions, useEditor, useEditorStore } from '../canvas/editor-context';
 import { PointSheet } from '../forms/value-sheet';
-import { NumberFormatControl } from '../results/number-format-control';
+import { NumberFormatControl } from '../options/number-format-control';
 import { ResultRowList } from '../results/result-row-list';
 import { Button } from '../ui/button';
 import { ButtonRow } from '../ui/button-row';

@@ -1,5 +1,4 @@
 import { fireEvent, screen } from '@testing-library/react-native';
-
 import { tapCanvasAt } from '../../../test/screens/canvas-gestures';
 import {
   RIGHT_TRIANGLE,
@@ -10,8 +9,7 @@ import {
 } from '../../../test/screens/canvas-screen';
 import { pressControl } from '../../../test/screens/press-control';
 import { readSavedDrawing, renderDrawing } from '../../../test/screens/render-app';
-import { createShape } from '../../geometry/model/shape';
-import type { Shape } from '../../geometry/model/shape';
+import { createShape, type Shape } from '../../geometry/model/shape';
 
 type ReadSavedShapes = () => Promise<readonly Shape[]>;
 
@@ -176,7 +174,7 @@ describe('Draw', () => {
     expect(screen.getByLabelText('Area, 12')).toBeOnTheScreen();
   });
 
-  test.each(['Undo last point', 'Undo'])('%s takes back the last point', async (name) => {
+  test.each(['Undo last point', 'Undo'])('%s removes the last point', async (name) => {
     await drawFourPoints();
     await pressControl(name);
     await pressControl('Finish shape');

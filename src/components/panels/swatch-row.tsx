@@ -6,7 +6,7 @@ import { getActiveStyle } from '../../store/editor/selectors';
 import { setStyle } from '../../store/editor/style-actions';
 import {
   COLOR_LABELS,
-  createColorPatch,
+  createColorChanges,
   getStyleColor,
   type ColorKey,
 } from '../../store/editor/style-colors';
@@ -41,7 +41,7 @@ export function SwatchRow({ colorKey, onOpenCustomColor }: SwatchRowProps): Reac
   );
 
   function selectColor(color: string): void {
-    setStyle(store, createColorPatch(getActiveStyle(store.getState()), colorKey, color));
+    setStyle(store, createColorChanges(getActiveStyle(store.getState()), colorKey, color));
   }
 
   return (

@@ -1,6 +1,5 @@
 import type { ReactElement, ReactNode } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
-
 import { closePanel } from '../../store/editor/selection-actions';
 import { useEditorStore } from '../canvas/editor-context';
 import { Panel } from '../ui/panel';
@@ -25,12 +24,12 @@ export function ToolPanel({
   children,
 }: ToolPanelProps): ReactElement {
   const store = useEditorStore();
-  const close = onClose ?? ((): void => closePanel(store));
+  const handleClose = onClose ?? ((): void => closePanel(store));
   return (
     <Panel
-      onDragDown={close}
+      onDragDown={handleClose}
       header={
-        <TitleBar title={title} hasDoneButton={hasDoneButton} onClose={close}>
+        <TitleBar title={title} hasDoneButton={hasDoneButton} onClose={handleClose}>
           {headerControls}
         </TitleBar>
       }

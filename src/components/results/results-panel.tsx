@@ -1,13 +1,12 @@
 import Pencil from 'lucide-react-native/icons/pencil';
-import { useCallback, useEffect } from 'react';
-import type { ReactElement } from 'react';
+import { useCallback, useEffect, type ReactElement } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
-
 import { getFigureTitle } from '../../geometry/figures/figure-title';
 import type { EditorState } from '../../store/editor/editor-state';
 import { setHighlightedKey } from '../../store/editor/selection-actions';
 import { getSelectedFigure } from '../../store/editor/selectors';
 import { useEditor, useEditorStore } from '../canvas/editor-context';
+import { NumberFormatControl } from '../options/number-format-control';
 import { AppText } from '../ui/app-text';
 import { Icon } from '../ui/icon';
 import { Panel } from '../ui/panel';
@@ -16,7 +15,6 @@ import { Touchable } from '../ui/touchable';
 import { useFontScale } from '../ui/use-font-scale';
 import { useIsWideLayout } from '../ui/use-is-wide-layout';
 import { useLayoutWidth } from '../ui/use-layout-width';
-import { NumberFormatControl } from './number-format-control';
 import { ResultsList } from './results-list';
 import { ResultsSummary } from './results-summary';
 import { ResultsToolbar } from './results-toolbar';
@@ -26,7 +24,7 @@ const MAX_LARGE_TITLE_LENGTH = 14;
 
 /** A narrower header has a smaller title and a denser format control. */
 const MIN_REGULAR_WIDTH = 360;
-/** Fits the longest word of a title. With less room, the format control moves below the title. */
+/** Fits the longest word of a title. Below this width, the format control moves below the title. */
 const MIN_TITLE_WIDTH = 124;
 
 interface ResultsPanelProps {

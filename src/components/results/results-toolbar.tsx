@@ -7,13 +7,13 @@ import { formatWorkedSolution } from '../../geometry/results/result-text';
 import { showNotice } from '../../store/editor/selection-actions';
 import { getSelectedFigure } from '../../store/editor/selectors';
 import { useDisplayOptions, useEditorStore } from '../canvas/editor-context';
+import { PrecisionStepper } from '../options/precision-stepper';
 import { useServices } from '../shell/app-context';
 import { ActionMenu } from '../ui/action-menu';
 import { AppText } from '../ui/app-text';
 import { IconButton } from '../ui/icon-button';
 import { createThemedStyles } from '../ui/theme';
 import { MAX_BAR_FONT_SCALE, SPACING } from '../ui/tokens';
-import { PrecisionStepper } from './precision-stepper';
 
 interface ResultsToolbarProps {
   /** Absent where the panel cannot collapse. */
@@ -23,7 +23,6 @@ interface ResultsToolbarProps {
 /** The controls below the expanded results: precision, the worked solution and collapse. */
 export function ResultsToolbar({ onCollapse }: ResultsToolbarProps): ReactElement {
   const styles = useStyles();
-
   const [isMenuOpen, setIsMenuOpen] = useState(false);
   return (
     <View style={styles.toolbar}>

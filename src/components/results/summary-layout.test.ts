@@ -4,7 +4,7 @@ test('two short results get equal cells', () => {
   expect(splitWidth(280, 40, 120)).toEqual([140, 140]);
 });
 
-test('a long result takes the width that a short one can spare', () => {
+test('a long result takes the width that a short one leaves free', () => {
   expect(splitWidth(280, 40, 180)).toEqual([100, 180]);
 });
 

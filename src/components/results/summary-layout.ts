@@ -23,7 +23,7 @@ export function measureCell(row: ResultRow, measureText: MeasureText): number {
   return Math.max(valueBox.width, detailWidth) + 8;
 }
 
-/** Halves `totalWidth`, unless one cell requires more and the other can spare it. */
+/** Halves `totalWidth`, unless one cell requires more and the other requires less. */
 export function splitWidth(
   totalWidth: number,
   firstWidth: number,

@@ -1,18 +1,20 @@
 import { useState, type ReactElement } from 'react';
 import type { Preferences } from '../../store/preferences/preferences';
+import { BackgroundPicker } from '../options/background-picker';
+import { BACKGROUND_LABELS } from '../options/option-labels';
+import { UnitPicker } from '../options/unit-picker';
 import { usePreferences, useUpdatePreferences } from '../shell/app-context';
 import { ActionRow, ListSection } from '../ui/list';
 import { Portal } from '../ui/portal';
 import { Sheet } from '../ui/sheet';
 import { ToggleRow } from '../ui/toggle';
-import { BACKGROUND_LABELS } from './option-labels';
-import { PaperPicker } from './paper-picker';
-import { UnitPicker } from './unit-picker';
+
+const PICKER_TITLES = { background: 'Paper for new drawings', unit: 'Unit for new drawings' };
 
 export function NewDrawingSection(): ReactElement {
   const { defaultBackground, defaultUnit, snap } = usePreferences((preferences) => preferences);
   const updatePreferences = useUpdatePreferences();
-  const [openPicker, setOpenPicker] = useState<'Paper' | 'Unit' | null>(null);
+  const [openPicker, setOpenPicker] = useState<keyof typeof PICKER_TITLES | null>(null);
 
   function chooseOption(changes: Partial<Preferences>): void {
     updatePreferences(changes);
@@ -25,12 +27,12 @@ export function NewDrawingSection(): ReactElement {
         <ActionRow
           label="Paper"
           valueText={BACKGROUND_LABELS[defaultBackground]}
-          onPress={() => setOpenPicker('Paper')}
+          onPress={() => setOpenPicker('background')}
         />
         <ActionRow
           label="Unit"
           valueText={defaultUnit === 'none' ? 'None' : defaultUnit}
-          onPress={() => setOpenPicker('Unit')}
+          onPress={() => setOpenPicker('unit')}
         />
         <ToggleRow
           label="Snap"
@@ -40,9 +42,9 @@ export function NewDrawingSection(): ReactElement {
       </ListSection>
       {openPicker !== null && (
         <Portal>
-          <Sheet title={`${openPicker} for new drawings`} onClose={() => setOpenPicker(null)}>
-            {openPicker === 'Paper' ? (
-              <PaperPicker
+          <Sheet title={PICKER_TITLES[openPicker]} onClose={() => setOpenPicker(null)}>
+            {openPicker === 'background' ? (
+              <BackgroundPicker
                 value={defaultBackground}
                 onChange={(background) => chooseOption({ defaultBackground: background })}
               />

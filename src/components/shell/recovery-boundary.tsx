@@ -1,6 +1,5 @@
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import { Component, type ReactNode } from 'react';
-
 import { Button } from '../ui/button';
 import { Icon } from '../ui/icon';
 import { StatusMessage } from './status-message';
@@ -8,7 +7,7 @@ import { StatusMessage } from './status-message';
 interface RecoveryBoundaryProps {
   readonly children: ReactNode;
   readonly onError?: () => void;
-  /** A further way out, shown below "Try again". */
+  /** A button that leaves the screen, shown below "Try again". */
   readonly exitButton?: ReactNode;
 }
 

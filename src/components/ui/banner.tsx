@@ -14,7 +14,7 @@ import { Touchable } from './touchable';
 import { useAnnouncement } from './use-announcement';
 import { useFontScale } from './use-font-scale';
 
-/** With less room than this for the message, the action moves below it. */
+/** When the message would be narrower, the action moves below it. */
 const MIN_MESSAGE_WIDTH = 100;
 
 const TONES = {

@@ -1,7 +1,6 @@
 import X from 'lucide-react-native/icons/x';
 import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
-
 import { AppText } from './app-text';
 import { Button } from './button';
 import { IconButton } from './icon-button';
@@ -15,7 +14,7 @@ export function Grabber(): ReactElement {
 interface TitleBarProps {
   readonly title: string;
   readonly onClose: () => void;
-  /** Shows "Done" in place of the cross, where a cross would suggest that changes are discarded. */
+  /** Shows "Done" instead of the cross, where a cross would suggest that changes are discarded. */
   readonly hasDoneButton?: boolean;
   /** Controls between the title and the close button. */
   readonly children?: ReactNode;

@@ -4,7 +4,7 @@ export const MIN_TOUCH_SIZE = 44;
 export const ANIMATION_DURATION_MS = 200;
 /** The largest system font scale that text follows. */
 export const MAX_FONT_SCALE = 2;
-/** The largest scale of icons, and of the bars around the canvas, which must leave it room. */
+/** The largest scale of icons, and of the bars around the canvas, which would otherwise cover it. */
 export const MAX_BAR_FONT_SCALE = 1.3;
 /** The widest column of text and controls on a tablet. */
 export const MAX_CONTENT_WIDTH = 560;

@@ -1,5 +1,5 @@
-import { centerShapeAt } from '../../geometry/editing/shape-centering';
 import type { ShapeFields } from '../../geometry/editing/setups';
+import { centerShapeAt } from '../../geometry/editing/shape-centering';
 import { translateShape } from '../../geometry/editing/shape-transforms';
 import { getGridPoint } from '../../geometry/editing/snapping';
 import { getAnchor } from '../../geometry/editing/typed-transform';
@@ -27,7 +27,7 @@ import { getRevealingView, resetViewForFirstShape, revealSelection } from './vie
 /** A duplicate appears this many points right of and below its original. */
 const DUPLICATE_OFFSET = 32;
 
-/** On Cartesian paper, a shape is centred on an origin that is within this many points of the view's centre. */
+/** With axes, a new shape is centred on the origin if that is this close to the view's centre. */
 const ORIGIN_SNAP_DISTANCE = 80;
 
 /**
@@ -82,7 +82,7 @@ function centerInView(state: EditorState, shape: Shape): Shape {
   const viewCenter = toWorldPoint(viewport, { screenX: x, screenY: y });
   const isNearOrigin = getLength(viewCenter) * viewport.pointsPerUnit <= ORIGIN_SNAP_DISTANCE;
   const center = background === 'cartesian' && isNearOrigin ? { x: 0, y: 0 } : viewCenter;
-  // A shape that changes the base scale lands on the coarser of the two grids.
+  // A shape that changes the base scale snaps to the coarser of the two grids.
   const nextBaseScale =
     getRevealingView(state, resolveFigure(shape).bounds)?.baseScale ?? baseScale;
   return centerShapeAt(shape, center, background, Math.max(baseScale, nextBaseScale));

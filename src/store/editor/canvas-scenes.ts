@@ -1,6 +1,5 @@
 import type { Figure } from '../../geometry/figures/figure';
-import { buildFigureScenes } from '../../geometry/scene/figure-scenes';
-import type { FigureScene } from '../../geometry/scene/figure-scenes';
+import { buildFigureScenes, type FigureScene } from '../../geometry/scene/figure-scenes';
 import type { SceneContext } from '../../geometry/scene/scene-context';
 import type { EditorState } from './editor-state';
 import { getDraftFigures, getFigureById, getFigures, getSelectedFigure } from './selectors';
@@ -31,7 +30,7 @@ export function buildLiveScenes(state: EditorState, context: SceneContext): read
   return buildFigureScenes(figures, context, staticScenes);
 }
 
-/** A live region takes its parts along, because its shading lies under their labels. */
+/** The parts of a live region are live too, because its shading lies under their labels. */
 function getRequiredIds(state: EditorState): string[] {
   return getDraftFigures(state)
     .concat(getSelectedFigure(state) ?? [])

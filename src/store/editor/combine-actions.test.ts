@@ -130,7 +130,7 @@ describe('a region', () => {
     expect(editor.results.area).toBe('64 − π');
   });
 
-  test('goes with its last part', () => {
+  test('is deleted with its last part', () => {
     const editor = createPlate();
     for (const id of ['circle', 'square']) deleteShape(editor.store, id);
     expect(editor.shapes).toEqual([]);

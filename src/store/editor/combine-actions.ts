@@ -19,7 +19,7 @@ const getShapeParts = memoizeByIdentity((shape: Shape): readonly RegionPart[] =>
   shape.parts.length > 0 ? shape.parts : [{ shapeId: shape.id, operation: 'add' }],
 );
 
-/** The parts of the selected region. Any other selected shape is the first part of one to come. */
+/** The parts of the selected region. Any other selected shape is the first part of a new one. */
 export function getCombineParts(state: EditorState): readonly RegionPart[] {
   const figure = getCommittedFigure(state);
   return figure ? getShapeParts(figure.shape) : NO_PARTS;

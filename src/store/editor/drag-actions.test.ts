@@ -95,11 +95,14 @@ describe('a vertex drag', () => {
 });
 
 describe('snapping', () => {
-  test.each(['cartesian', 'grid', 'dot'] as const)('is half a cell on %s paper', (background) => {
-    const editor = new TestEditor([TRIANGLE], { background });
-    editor.drag([4, 0], [5.4, -0.6]);
-    expect(editor.vertexText).toBe('0,0 5.5,-0.5 0,3');
-  });
+  test.each(['cartesian', 'grid', 'dot'] as const)(
+    'is half a cell on a %s background',
+    (background) => {
+      const editor = new TestEditor([TRIANGLE], { background });
+      editor.drag([4, 0], [5.4, -0.6]);
+      expect(editor.vertexText).toBe('0,0 5.5,-0.5 0,3');
+    },
+  );
 
   test('follows the base scale exactly', () => {
     const editor = new TestEditor([createFreePolygon('pin', '0,0 0.02,0 0,0.02')], {
@@ -109,7 +112,7 @@ describe('snapping', () => {
     expect(editor.vertexText).toBe('0,0 0.0225,0 0,0.02');
   });
 
-  test('is the exact lattice on isometric paper', () => {
+  test('is the exact lattice on an isometric background', () => {
     const editor = new TestEditor([TRIANGLE], { background: 'isometric' });
     editor.drag([4, 0], [2.7, 1.4]);
     expect(editor.vertexText).toBe('0,0 3√3/2,1.5 0,3');
@@ -143,7 +146,7 @@ describe('snapping', () => {
     expect(editor.vertexText).toBe('0,0 5.43,0.12 0,3');
   });
 
-  test('gives one haptic for each new snap point', () => {
+  test('triggers one haptic for each new snap point', () => {
     const editor = new TestEditor([TRIANGLE]);
     editor.hold([4, 0], [4.1, 0]);
     for (const x of [4.4, 4.5, 4.6, 5]) editor.moveTo([x, 0]);
@@ -176,7 +179,7 @@ describe('a shape drag', () => {
     expect(editor.figure.shape.transform.position).toEqual({ x: '4/3', y: '1' });
   });
 
-  test('does not begin on empty paper', () => {
+  test('does not begin on the empty canvas', () => {
     const editor = new TestEditor([TRIANGLE]);
     expect(beginDrag(editor.store, editor.toScreenPoint([-4, -4]))).toBe(false);
   });

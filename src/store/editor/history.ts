@@ -33,7 +33,7 @@ export function commitEdit(
   const message = findExceededLimit(drawing, state.drawing);
   if (message !== null) return refuseEdit(store, message);
   store.setState({
-    ...getSelectionReset(state, drawing),
+    ...getFallbackSelection(state, drawing),
     ...NO_DRAFT,
     drawing,
     undoStack: [...state.undoStack, { label, content: previousContent }].slice(-MAX_HISTORY_LENGTH),
@@ -43,7 +43,7 @@ export function commitEdit(
   return APPLIED;
 }
 
-/** Commits `editedShapes` in place of the shapes with the same ids. */
+/** Replaces the shapes that have the ids of `editedShapes`. */
 export function commitShapes(
   store: EditorStore,
   label: string,
@@ -95,7 +95,7 @@ function restoreEntry(store: EditorStore, sourceName: StackName, targetName: Sta
   if (entry === undefined) return;
   const inverseEntry: HistoryEntry = { label: entry.label, content: getContent(state.drawing) };
   store.setState({
-    ...getSelectionReset(state, entry.content),
+    ...getFallbackSelection(state, entry.content),
     ...NO_DRAFT,
     selectedElement: null,
     drawing: { ...state.drawing, ...entry.content },
@@ -111,7 +111,7 @@ function restoreEntry(store: EditorStore, sourceName: StackName, targetName: Sta
  * Clears the selection when `content` no longer has the selected shape. The Combine panel returns to
  * its region's first part instead, so that a wrong pick can be undone.
  */
-function getSelectionReset(state: EditorState, content: DrawingContent): Partial<EditorState> {
+function getFallbackSelection(state: EditorState, content: DrawingContent): Partial<EditorState> {
   if (state.selectedShapeId === null) return {};
   if (content.shapes.some(({ id }) => id === state.selectedShapeId)) return {};
   if (state.panel !== 'combine') return createSelection(null);

@@ -14,8 +14,7 @@ import { parseStoredPoint, toPoint } from '../../geometry/figures/real-vector';
 import { getDistance, getDistanceToSegment } from '../../geometry/figures/vector';
 import { expandRectangle, isPointInRectangle } from '../../geometry/scene/rectangle';
 import type { LabelBox } from '../../geometry/scene/scene-node';
-import { toWorldPoint } from '../../geometry/scene/viewport';
-import type { ScreenPoint } from '../../geometry/scene/viewport';
+import { toWorldPoint, type ScreenPoint } from '../../geometry/scene/viewport';
 import type { EditorState, ShapeElement } from './editor-state';
 import { getDisplayedViewport, getFigures, getSelectedFigure, getVisibleArea } from './selectors';
 import { listElementActions } from './vertex-actions';
@@ -59,7 +58,7 @@ export function createPointer(
   };
 }
 
-/** True when the touch is within a handle's reach of the world `position`. */
+/** True when the touch is within `HANDLE_HIT_RADIUS` of the world `position`. */
 export function isPointerNear({ point, pointsPerUnit }: Pointer, position: Point): boolean {
   return getDistance(point, position) * pointsPerUnit <= HANDLE_HIT_RADIUS;
 }
@@ -88,7 +87,7 @@ export function findDragTarget(state: EditorState, pointer: Pointer): DragTarget
   }
   const figure = figures.find((candidate) => candidate === selectedFigure) ?? figures[0];
   if (figure === undefined) return null;
-  // The other handles of an unselected shape are hidden, but its vertices are plain to see.
+  // The other handles of an unselected shape are hidden, but its vertices are visible.
   const handle = findHandle(figure, pointer, OUTLINE_HIT_DISTANCE);
   return handle?.kind === 'vertex' ? { kind: 'handle', figure, handle } : { kind: 'shape', figure };
 }

@@ -1,7 +1,6 @@
 import * as fc from 'fast-check';
-
-import { applyRandomEdit, randomEditArbitrary } from '../../../test/store/random-edits';
 import { createTestContext } from '../../../test/geometry/scene-fixtures';
+import { applyRandomEdit, randomEditArbitrary } from '../../../test/store/random-edits';
 import { TestEditor } from '../../../test/store/test-editor';
 import type { Drawing } from '../../geometry/model/drawing';
 import { parseDrawing } from '../persistence/drawing-schema';
@@ -59,7 +58,7 @@ describe.each(runs.map((edits, index) => ({ edits, index })))('random run $index
     expect(parseDrawing(JSON.parse(JSON.stringify(drawing)))).toEqual({ status: 'valid', drawing });
   });
 
-  test('is retraced by undo and then redo', () => {
+  test('is restored at each step by undo and then redo', () => {
     const expectedContents = drawings.slice(-1 - editor.state.undoStack.length).map(getContent);
     for (const expectedContent of expectedContents.slice(0, -1).reverse()) {
       undo(editor.store);

@@ -49,7 +49,7 @@ describe('addShape', () => {
     ['750', 200],
     ['0.01', 0.005],
     ['1000000', 500_000],
-  ])('a circle of radius %s is shown well at base scale %d', (radius, baseScale) => {
+  ])('a circle of radius %s fits the canvas at base scale %d', (radius, baseScale) => {
     const editor = new TestEditor();
     addCircle(editor, radius);
     expect(editor.state.drawing.baseScale).toBe(baseScale);

@@ -1,5 +1,5 @@
 import { DEFAULT_STYLE } from '../../geometry/model/shape';
-import { createColorPatch, parseHexColor } from './style-colors';
+import { createColorChanges, parseHexColor } from './style-colors';
 
 test.each([
   ['#1e90ff', '#1E90FF'],
@@ -12,14 +12,14 @@ test.each([
 });
 
 test('a fill that matches the line follows the line colour', () => {
-  expect(createColorPatch(DEFAULT_STYLE, 'strokeColor', '#0F766E')).toEqual({
+  expect(createColorChanges(DEFAULT_STYLE, 'strokeColor', '#0F766E')).toEqual({
     strokeColor: '#0F766E',
     fillColor: '#0F766E',
   });
 });
 
 test.each(['#BE185D', null])('the fill %j does not follow the line colour', (fillColor) => {
-  expect(createColorPatch({ ...DEFAULT_STYLE, fillColor }, 'strokeColor', '#0F766E')).toEqual({
+  expect(createColorChanges({ ...DEFAULT_STYLE, fillColor }, 'strokeColor', '#0F766E')).toEqual({
     strokeColor: '#0F766E',
   });
 });

@@ -15,7 +15,7 @@ export function getStyleColor(style: ShapeStyle, colorKey: ColorKey): string {
 }
 
 /** The changes that set one colour. A fill that matches the line keeps matching it. */
-export function createColorPatch(
+export function createColorChanges(
   style: ShapeStyle,
   colorKey: ColorKey,
   color: string,

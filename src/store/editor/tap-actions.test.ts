@@ -33,7 +33,7 @@ describe('selection', () => {
     expect(editor.state.selectedShapeId).toBe('arc');
   });
 
-  test('a tap on empty paper clears the selection', () => {
+  test('a tap on the empty canvas clears the selection', () => {
     const editor = new TestEditor([TRIANGLE]);
     editor.tap([-4, -4]);
     expect(editor.state.selectedShapeId).toBeNull();
@@ -71,7 +71,7 @@ describe('selection', () => {
     expect(editor.state.selectedElement).toEqual({ kind: 'label', key: 'sideC' });
   });
 
-  test('a second tap on an edge goes on to the shape under it', () => {
+  test('a second tap on an edge selects the shape under it', () => {
     const editor = new TestEditor([TRIANGLE, { ...TRIANGLE, id: 'copy' }]);
     editor.tap([0, 2], [0, 2]);
     expect(editor.state.selectedShapeId).toBe('copy');
@@ -110,7 +110,7 @@ describe('Draw', () => {
     expect(editor.state.drawPoints[1]).toEqual({ x: '3', y: '2' });
   });
 
-  test('the last vertex can be taken back', () => {
+  test('the last vertex can be removed', () => {
     const editor = createEditor('draw');
     editor.tap([0, 0], [2, 0]);
     removeLastDrawPoint(editor.store);

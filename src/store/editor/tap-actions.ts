@@ -83,7 +83,7 @@ function pickPart(store: EditorStore, { point, pointsPerUnit }: Pointer): void {
   if (shapeId !== undefined) toggleRegionPart(store, shapeId);
 }
 
-/** Returns false when the tap should go on to select a shape, as a second tap on an element does. */
+/** Returns false when the tap should instead select a shape, as a second tap on an element does. */
 function pickElement(store: EditorStore, pointer: Pointer): boolean {
   const state = store.getState();
   const figure = getSelectedFigure(state);
@@ -104,7 +104,7 @@ function pickShape(store: EditorStore, { point, pointsPerUnit }: Pointer): void 
   );
   const selectedIndex = hitIds.findIndex((id) => id === state.selectedShapeId);
   const nextId = hitIds[selectedIndex + 1] ?? hitIds[0];
-  // With an element selected, a tap on empty paper deselects only that element.
+  // With an element selected, a tap on the empty canvas deselects only that element.
   const fallbackId = state.selectedElement ? state.selectedShapeId : null;
   selectShape(store, nextId ?? fallbackId);
 }

@@ -24,7 +24,11 @@ test.each<[string, TypedTransform, string]>([
   ['rotate', { kind: 'rotate', degrees: '90', center: ORIGIN }, '-1,1 -1,4 -4,1'],
   ['rotate about the centroid', { kind: 'rotate', degrees: '-180', center: null }, '3,3 0,3 3,0'],
   ['reflect in x = 0', { kind: 'reflect', axis: { kind: 'vertical', x: '0' } }, '-1,1 -4,1 -1,4'],
-  ['reflect in place', { kind: 'reflect', axis: { kind: 'horizontal', y: null } }, '1,3 4,3 1,0'],
+  [
+    'reflect through the centroid',
+    { kind: 'reflect', axis: { kind: 'horizontal', y: null } },
+    '1,3 4,3 1,0',
+  ],
   ['reflect in y = 2x', reflectThroughOrigin('1', '2'), '0.2,1.4 -1.6,3.8 2.6,3.2'],
   ['scale', { kind: 'scale', factor: '2', center: ORIGIN }, '2,2 8,2 2,8'],
   ['scale by −1/2', { kind: 'scale', factor: '-1/2', center: ORIGIN }, '-0.5,-0.5 -2,-0.5 -0.5,-2'],

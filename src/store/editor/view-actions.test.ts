@@ -124,7 +124,7 @@ describe('the view shift', () => {
     expect(getScreenBounds(editor).right).toBeCloseTo(196);
   });
 
-  test('leaves room for labels at the uncovered edge', () => {
+  test('leaves a margin for labels at the uncovered edge', () => {
     const editor = new TestEditor([CIRCLE]);
     setCoveredInsets(editor.store, { ...NO_INSETS, right: 160 });
     expect(getScreenBounds(editor).left).toBeCloseTo(44);

@@ -37,7 +37,7 @@ export interface FormError {
   readonly fieldNames: readonly string[];
 }
 
-/** "0", "0.0" and "3/0" are on their way to values such as 0.05 and 3/0.5. */
+/** "0", "0.0" and "3/0" are prefixes of values such as 0.05 and 3/0.5. */
 const TRAILING_ZERO_PATTERN = /(^|[^\d.,])0[.,]?0*$/;
 const TRAILING_LETTERS_PATTERN = /[a-z]+$/i;
 const INPUT_WORDS = ['sqrt', 'pi', 'rad', 'deg', ...UNITS.filter((unit) => unit !== 'none')];

@@ -73,7 +73,7 @@ async function storeDrawings(
   return { status: 'imported', addedIds: [...additions.keys()], existingIds };
 }
 
-/** Reading the record also makes the repository aware of it, even when `load` has failed. */
+/** Reading the record also adds it to the repository's entries, even when `load` has failed. */
 async function hasIdenticalDrawing(library: Library, drawing: Drawing): Promise<boolean> {
   if (library.unsavedDrawings.has(drawing.id)) return false;
   const result = await library.repository.read(drawing.id);

@@ -91,7 +91,7 @@ describe('loading', () => {
 
 describe.each([
   { name: 'truncated', reason: 'corrupt', text: JSON.stringify(OLDER).slice(0, 200) },
-  { name: 'misfiled', reason: 'corrupt', text: JSON.stringify(NEWER) },
+  { name: 'mismatched', reason: 'corrupt', text: JSON.stringify(NEWER) },
   { name: 'newer', reason: 'unknownVersion', text: '{"schemaVersion":2}' },
 ])('a $name record', ({ reason, text }) => {
   const key = getRecordKey(OLDER.id);

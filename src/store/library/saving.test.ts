@@ -1,5 +1,4 @@
 import { createStore } from 'zustand/vanilla';
-
 import type { FakeStorage } from '../../../test/fakes/fake-storage';
 import { launchLibrary, relaunchLibrary, waitUntilIdle } from '../../../test/store/launch-library';
 import { createTestDrawing, getStoredDrawing } from '../../../test/store/stored-drawings';
@@ -54,7 +53,7 @@ describe('overlapping writes', () => {
     expect(library.unsavedDrawings.get(DRAWING.id)?.title).toBe('Latest');
   });
 
-  test('a write in progress does not revive a deleted drawing', async () => {
+  test('a write in progress does not restore a deleted drawing', async () => {
     const { library, storage } = await launchLibrary([DRAWING]);
     const blockedWrite = blockRecordWrite(storage);
     stageDrawing(library, EDITED);
@@ -68,7 +67,7 @@ describe('overlapping writes', () => {
     expect(storage.items.has(RECORD_KEY)).toBe(false);
   });
 
-  test('a pending save does not revive a deleted drawing', async () => {
+  test('a pending save does not restore a deleted drawing', async () => {
     const { library, storage } = await launchLibrary([DRAWING]);
     stageDrawing(library, EDITED);
 
@@ -78,7 +77,7 @@ describe('overlapping writes', () => {
     expect(storage.items.has(RECORD_KEY)).toBe(false);
   });
 
-  test('an edit after the deletion does not revive the drawing', async () => {
+  test('an edit after the deletion does not restore the drawing', async () => {
     const { library, storage } = await launchLibrary([DRAWING]);
     await deleteDrawing(library, DRAWING.id);
 

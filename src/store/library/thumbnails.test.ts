@@ -44,7 +44,7 @@ test('a missing thumbnail is rendered again', async () => {
   expect(thumbnails.files.size).toBe(1);
 });
 
-test('the dark theme has its own file, on dark paper', async () => {
+test('the dark theme has its own file, with a dark background', async () => {
   const { library } = await launchLibrary([DRAWING]);
   const lightUri = await loadUri(library);
 

@@ -1,8 +1,8 @@
 import type { ColorScheme } from '../../geometry/scene/palette';
 import { buildThumbnailScene } from '../../geometry/scene/thumbnail';
+import { getSchemeFileName, removeThumbnail } from '../persistence/thumbnail-files';
 import type { ScenePainter } from '../services/skia/scene-painter';
 import { requireDrawing, type Library } from './library';
-import { getSchemeFileName, removeThumbnail } from '../persistence/thumbnail-files';
 
 /** Pixels per point: sharp on a 3× screen. */
 const THUMBNAIL_SCALE = 3;
@@ -29,7 +29,7 @@ export async function loadThumbnailUri(
   const existingUri = await thumbnails.findUri(fileName);
   if (existingUri !== null) return existingUri;
 
-  // One rendering at a time lets touches and deletions in between.
+  // Rendering one at a time lets touch events and deletions run in between.
   return library.enqueueThumbnail(async () => {
     if (signal.aborted) return null;
     const drawing = await requireDrawing(library, id);

@@ -2,7 +2,7 @@ import { FakeStorage } from '../../../test/fakes/fake-storage';
 import { DEFAULT_PREFERENCES } from './preferences';
 import { loadPreferencesStore, PREFERENCES_KEY } from './preferences-store';
 
-test('a change is there after a relaunch', async () => {
+test('a change persists after a relaunch', async () => {
   const storage = new FakeStorage();
   (await loadPreferencesStore(storage)).setState({ precision: 5 });
   await new Promise(setImmediate);

@@ -1,16 +1,15 @@
 import { Skia } from '@shopify/react-native-skia';
 import type { PNG } from 'pngjs';
-
 import { createPolygonFigure, createSolvedFigure } from '../../../../test/geometry/figure-fixtures';
-import { countPixels, decodePng, getPixelColor } from '../../../../test/painting/png-pixels';
 import { buildTestExportScene } from '../../../../test/geometry/scene-fixtures';
+import { countPixels, decodePng, getPixelColor } from '../../../../test/painting/png-pixels';
 import { createTestPainter } from '../../../../test/painting/test-painter';
-import { getShapeParameters } from '../../../geometry/shapes/definitions';
 import type { Drawing } from '../../../geometry/model/drawing';
 import { DEFAULT_STYLE, SHAPE_TYPES } from '../../../geometry/model/shape';
 import type { ExportLayout } from '../../../geometry/scene/export/export-scene';
 import { PALETTES } from '../../../geometry/scene/palette';
 import type { FontKey } from '../../../geometry/scene/text-metrics';
+import { getShapeParameters } from '../../../geometry/shapes/definitions';
 
 const painter = createTestPainter();
 const { canvasBackground } = PALETTES.light;
@@ -73,7 +72,7 @@ test('the hole of an annulus is not filled', () => {
   expect(getPixelColor(renderDrawing({ shapes }), 195, 300)).toBe(canvasBackground);
 });
 
-test('dot paper has a dot at each lattice point and none between', () => {
+test('the dot background has a dot at each lattice point and none between', () => {
   const image = renderDrawing({ background: 'dot' });
   expect(getPixelColor(image, 195 + 64, 300 + 32)).not.toBe(canvasBackground);
   expect(getPixelColor(image, 195 + 48, 300 + 32)).toBe(canvasBackground);

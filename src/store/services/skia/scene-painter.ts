@@ -1,10 +1,16 @@
-import { ClipOp, ImageFormat, Skia } from '@shopify/react-native-skia';
-import type { SkCanvas, SkImage, SkPicture } from '@shopify/react-native-skia';
-
+import {
+  ClipOp,
+  ImageFormat,
+  Skia,
+  type SkCanvas,
+  type SkImage,
+  type SkPicture,
+} from '@shopify/react-native-skia';
 import type { Rectangle, Scene, SceneNode } from '../../../geometry/scene/scene-node';
 import type { FontFiles, MeasureText } from '../../../geometry/scene/text-metrics';
 import { getPixelSize } from '../../../geometry/scene/viewport';
 import { createPathPainter } from './path-painter';
+import { recordCanvas } from './record-canvas';
 import { createTextPainter } from './text-painter';
 
 /** Paints scenes with Skia, for the screen, thumbnails and exports. */
@@ -30,13 +36,7 @@ export function createScenePainter(fontFiles: FontFiles): ScenePainter {
   }
 
   function recordPicture(nodes: readonly SceneNode[], bounds: Rectangle): SkPicture {
-    const { left, top, right, bottom } = bounds;
-    const recorder = Skia.PictureRecorder();
-    const canvas = recorder.beginRecording(Skia.XYWHRect(left, top, right - left, bottom - top));
-    drawScene(canvas, nodes);
-    const picture = recorder.finishRecordingAsPicture();
-    recorder.dispose();
-    return picture;
+    return recordCanvas(bounds, (canvas) => drawScene(canvas, nodes));
   }
 
   function renderPng(scene: Scene, scale: number): Uint8Array {

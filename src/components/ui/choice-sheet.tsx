@@ -1,10 +1,9 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
-
-import { ChoiceRow } from '../ui/choice-row';
-import { List } from '../ui/list';
-import { Portal } from '../ui/portal';
-import { Sheet } from '../ui/sheet';
+import { ChoiceRow } from './choice-row';
+import { List } from './list';
+import { Portal } from './portal';
+import { Sheet } from './sheet';
 
 export interface Choice {
   readonly label: string;

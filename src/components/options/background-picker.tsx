@@ -1,8 +1,7 @@
 import type { ReactElement } from 'react';
 import { useWindowDimensions, View } from 'react-native';
-
 import { BACKGROUNDS, type Background } from '../../geometry/model/drawing';
-import { PaperSwatch } from '../scene/paper-swatch';
+import { BackgroundSwatch } from '../scene/background-swatch';
 import { AppText } from '../ui/app-text';
 import { createThemedStyles } from '../ui/theme';
 import { RADII, SPACING } from '../ui/tokens';
@@ -15,12 +14,12 @@ const TILE_HEIGHT = 64;
 /** Above this font scale, five labels no longer fit in one row. */
 const MAX_SINGLE_ROW_FONT_SCALE = 1.1;
 
-interface PaperPickerProps {
+interface BackgroundPickerProps {
   readonly value: Background;
   readonly onChange: (background: Background) => void;
 }
 
-export function PaperPicker({ value, onChange }: PaperPickerProps): ReactElement {
+export function BackgroundPicker({ value, onChange }: BackgroundPickerProps): ReactElement {
   const styles = useStyles();
   const isSingleRow = useWindowDimensions().fontScale <= MAX_SINGLE_ROW_FONT_SCALE;
   return (
@@ -37,7 +36,7 @@ export function PaperPicker({ value, onChange }: PaperPickerProps): ReactElement
             style={[styles.option, { width: isSingleRow ? '20%' : '50%' }]}
           >
             <View style={[styles.tile, isSelected && styles.selectedTile]}>
-              <PaperSwatch background={background} size={SWATCH_SIZE} />
+              <BackgroundSwatch background={background} size={SWATCH_SIZE} />
             </View>
             <AppText variant="small" color={isSelected ? 'accent' : 'text'} style={styles.label}>
               {BACKGROUND_LABELS[background]}

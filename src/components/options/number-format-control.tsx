@@ -1,9 +1,7 @@
 import type { ReactElement } from 'react';
-
 import type { NumberFormat } from '../../geometry/model/display-options';
 import { usePreferences, useUpdatePreferences } from '../shell/app-context';
-import { SegmentedControl } from '../ui/segmented-control';
-import type { Option } from '../ui/segmented-control';
+import { SegmentedControl, type Option } from '../ui/segmented-control';
 
 const OPTIONS: readonly Option<NumberFormat>[] = [
   { value: 'decimal', label: 'Decimal' },

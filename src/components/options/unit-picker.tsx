@@ -1,7 +1,6 @@
 import Check from 'lucide-react-native/icons/check';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-
 import { UNITS, type Unit } from '../../geometry/model/drawing';
 import { AppText } from '../ui/app-text';
 import { Icon } from '../ui/icon';
