@@ -1,4 +1,5 @@
 import type { ReactElement } from 'react';
+import type { DecimalSeparator } from '../../geometry/model/display-options';
 import {
   LABEL_VISIBILITIES,
   PI_VALUES,
@@ -8,15 +9,11 @@ import {
 import { setBackground, setLabelVisibility, setPiValue } from '../../store/editor/drawing-actions';
 import { useEditor, useEditorStore } from '../canvas/editor-context';
 import { BackgroundPicker } from '../options/background-picker';
+import { formatPiValue } from '../options/option-labels';
+import { useServices } from '../shell/app-context';
 import { ChoiceSheet, type Choice } from '../ui/choice-sheet';
 import { Portal } from '../ui/portal';
 import { Sheet } from '../ui/sheet';
-
-export const PI_CHOICES: Readonly<Record<PiValue, Choice>> = {
-  pi: { label: 'π', description: 'Exact answers, such as 16π' },
-  '3.14': { label: '3.14', description: 'In lengths and areas. The figure stays exact.' },
-  '22/7': { label: '22/7', description: 'In lengths and areas. The figure stays exact.' },
-};
 
 export const LABEL_VISIBILITY_CHOICES: Readonly<Record<LabelVisibility, Choice>> = {
   all: { label: 'All', description: 'Every side and angle that fits' },
@@ -24,6 +21,15 @@ export const LABEL_VISIBILITY_CHOICES: Readonly<Record<LabelVisibility, Choice>>
   answers: { label: 'Answers', description: 'Every value, and what x is, for an answer key' },
   none: { label: 'None', description: 'The bare figure' },
 };
+
+function getPiChoices(separator: DecimalSeparator): Record<PiValue, Choice> {
+  const description = 'In lengths and areas. The figure stays exact.';
+  return {
+    pi: { label: formatPiValue('pi', separator), description: 'Exact answers, such as 16π' },
+    '3.14': { label: formatPiValue('3.14', separator), description },
+    '22/7': { label: formatPiValue('22/7', separator), description },
+  };
+}
 
 interface OptionSheetProps {
   readonly onClose: () => void;
@@ -48,12 +54,13 @@ export function BackgroundSheet({ onClose }: OptionSheetProps): ReactElement {
 }
 
 export function PiValueSheet({ onClose }: OptionSheetProps): ReactElement {
+  const { decimalSeparator } = useServices();
   const store = useEditorStore();
   return (
     <ChoiceSheet
       title="Use π as"
       values={PI_VALUES}
-      choices={PI_CHOICES}
+      choices={getPiChoices(decimalSeparator)}
       selectedValue={useEditor((state) => state.drawing.piValue)}
       onSelect={(value) => setPiValue(store, value)}
       onClose={onClose}

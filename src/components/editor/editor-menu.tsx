@@ -10,14 +10,14 @@ import { renameDrawing } from '../../store/editor/drawing-actions';
 import { clearShapes } from '../../store/editor/shape-actions';
 import { useEditor, useEditorStore } from '../canvas/editor-context';
 import { RenameDrawingDialog } from '../gallery/rename-drawing-dialog';
-import { BACKGROUND_LABELS, UNIT_LABELS } from '../options/option-labels';
+import { BACKGROUND_LABELS, UNIT_LABELS, formatPiValue } from '../options/option-labels';
+import { useServices } from '../shell/app-context';
 import { ActionMenu } from '../ui/action-menu';
 import { ConfirmDialog } from '../ui/confirm-dialog';
 import {
   LABEL_VISIBILITY_CHOICES,
   LabelVisibilitySheet,
   BackgroundSheet,
-  PI_CHOICES,
   PiValueSheet,
 } from './drawing-option-sheets';
 import { ShapesSheet } from './shapes-sheet';
@@ -73,6 +73,7 @@ export function EditorMenu({ page, onPageChange }: EditorMenuProps): ReactElemen
 
 function MenuActions({ onPageChange }: Pick<EditorMenuProps, 'onPageChange'>): ReactElement {
   const drawing = useEditor((state) => state.drawing);
+  const { decimalSeparator } = useServices();
   const rows = [
     { page: 'shapes', label: 'Shapes', icon: Shapes, valueText: String(drawing.shapes.length) },
     {
@@ -82,7 +83,12 @@ function MenuActions({ onPageChange }: Pick<EditorMenuProps, 'onPageChange'>): R
       valueText: BACKGROUND_LABELS[drawing.background],
     },
     { page: 'unit', label: 'Unit', icon: Ruler, valueText: UNIT_LABELS[drawing.unit] },
-    { page: 'piValue', label: 'Use π as', icon: Pi, valueText: PI_CHOICES[drawing.piValue].label },
+    {
+      page: 'piValue',
+      label: 'Use π as',
+      icon: Pi,
+      valueText: formatPiValue(drawing.piValue, decimalSeparator),
+    },
     {
       page: 'labelVisibility',
       label: 'Values on the figure',

@@ -1,5 +1,6 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { BackHandler, Platform } from 'react-native';
+import { FakeServices } from '../../../test/fakes/fake-services';
 import { pressCanvasAt, tapCanvasAt } from '../../../test/screens/canvas-gestures';
 import {
   pressMenuRow,
@@ -48,6 +49,14 @@ describe('header', () => {
     await pressControl(/^3\.14/, 'radio');
     await selectShapeByTitle('Circle');
     expect(screen.getByLabelText(/^Area, 3\.14,/)).toBeOnTheScreen();
+  });
+
+  test('writes the values of π with the decimal separator of the region', async () => {
+    const services = new FakeServices();
+    services.decimalSeparator = ',';
+    await renderDrawing({ piValue: '3.14' }, { services });
+    await pressMenuRow('Use π as, 3,14');
+    expect(screen.getByRole('radio', { name: /^3,14/ })).toBeChecked();
   });
 
   test('stores which values the figure shows', async () => {

@@ -1,4 +1,5 @@
-import type { Background, Unit } from '../../geometry/model/drawing';
+import type { DecimalSeparator } from '../../geometry/model/display-options';
+import type { Background, Unit, PiValue } from '../../geometry/model/drawing';
 
 export const BACKGROUND_LABELS: Readonly<Record<Background, string>> = {
   plain: 'Plain',
@@ -18,3 +19,7 @@ export const UNIT_LABELS: Readonly<Record<Unit, string>> = {
   ft: 'Feet',
   yd: 'Yards',
 };
+
+export function formatPiValue(piValue: PiValue, separator: DecimalSeparator): string {
+  return piValue === 'pi' ? 'π' : piValue.replace('.', separator);
+}

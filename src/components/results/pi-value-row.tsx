@@ -1,15 +1,14 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
-
-import type { PiValue } from '../../geometry/model/drawing';
+import { PI_VALUES } from '../../geometry/model/drawing';
 import { setPiValue } from '../../store/editor/drawing-actions';
 import type { EditorState } from '../../store/editor/editor-state';
 import { getSelectedFigure } from '../../store/editor/selectors';
 import { useEditor, useEditorStore } from '../canvas/editor-context';
+import { formatPiValue } from '../options/option-labels';
 import { useServices } from '../shell/app-context';
 import { ControlRow, Divider } from '../ui/list';
 import { SegmentedControl } from '../ui/segmented-control';
-import type { Option } from '../ui/segmented-control';
 
 /** Shows when the selected figure is curved, or when π is being substituted. */
 export function PiValueRow(): ReactElement | null {
@@ -18,11 +17,10 @@ export function PiValueRow(): ReactElement | null {
   const piValue = useEditor((state) => state.drawing.piValue);
   const isCurved = useEditor(isSelectionCurved);
   if (!isCurved && piValue === 'pi') return null;
-  const options: readonly Option<PiValue>[] = [
-    { value: 'pi', label: 'π' },
-    { value: '3.14', label: `3${decimalSeparator}14` },
-    { value: '22/7', label: '22/7' },
-  ];
+  const options = PI_VALUES.map((value) => ({
+    value,
+    label: formatPiValue(value, decimalSeparator),
+  }));
   return (
     <View>
       <Divider />
