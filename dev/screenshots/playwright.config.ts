@@ -13,10 +13,10 @@ export default defineConfig({
   outputDir: '../../test-results',
   fullyParallel: true,
   use: { ...baseConfig.use, actionTimeout: baseConfig.expect?.timeout },
-  projects: Object.entries(DEVICES).flatMap(([deviceName, device]) =>
+  projects: Object.keys(DEVICES).flatMap((deviceName) =>
     COLOR_SCHEMES.map((colorScheme) => ({
       name: `${deviceName}-${colorScheme}`,
-      metadata: { device },
+      metadata: { deviceName },
       use: { colorScheme },
     })),
   ),

@@ -1,6 +1,8 @@
+import type { DeviceName } from '../../e2e/support/devices';
 import {
   chooseOption,
   fillFields,
+  pickFile,
   tapCanvas,
   tapControl,
   waitForText,
@@ -10,6 +12,8 @@ import {
 
 interface Scenario {
   readonly url: string;
+  /** The devices on which a control covers a point of the canvas that a step taps. */
+  readonly skippedDevices?: readonly DeviceName[];
   /** The steps that lead to each state from the one before it. A string taps that button. */
   readonly states: Readonly<Record<string, readonly (Step | string)[]>>;
 }
@@ -59,6 +63,13 @@ export const SCENARIOS: Readonly<Record<string, Scenario>> = {
       'overlays-without-shape': ['Overlays'],
       draw: ['Close', 'Draw', tapCanvas(-112, -96), tapCanvas(-48, -96), tapCanvas(-48, -32)],
       'typed-point': ['Type the next point'],
+    },
+  },
+  example: {
+    url: '/',
+    states: {
+      'invalid-file': [pickFile('Open a file', 'Not a drawing')],
+      results: ['Open a worked example', waitForText('Fraction')],
     },
   },
   gallery: {
@@ -169,6 +180,19 @@ export const SCENARIOS: Readonly<Record<string, Scenario>> = {
         fillFields({ 'Radius r': '9', 'Angle θ': '50' }),
         'Place',
       ],
+    },
+  },
+  outline: {
+    url: '/drawing/sample-desk?samples',
+    skippedDevices: ['short-landscape'],
+    states: {
+      vertex: [
+        ...selectShape(/agon/),
+        'Reset view',
+        tapCanvas(-128, -96),
+        waitForText('Delete vertex'),
+      ],
+      edge: [tapCanvas(-80, -96), waitForText('Insert vertex')],
     },
   },
   editing: {

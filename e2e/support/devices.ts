@@ -1,6 +1,6 @@
 import type { Page } from '@playwright/test';
 
-export interface Device {
+interface Device {
   readonly viewport: { readonly width: number; readonly height: number };
   readonly insets: Readonly<Record<'top' | 'right' | 'bottom' | 'left', number>>;
   readonly fontScale: number;
@@ -24,6 +24,11 @@ export const DEVICES = {
     insets: { top: 0, right: 47, bottom: 21, left: 47 },
     fontScale: 1,
   },
+  'short-landscape': {
+    viewport: { width: 568, height: 320 },
+    insets: { top: 0, right: 0, bottom: 0, left: 0 },
+    fontScale: 1,
+  },
   tablet: {
     viewport: { width: 820, height: 1180 },
     insets: { top: 24, right: 0, bottom: 20, left: 0 },
@@ -31,6 +36,8 @@ export const DEVICES = {
   },
   'large-text': { ...PHONE, fontScale: 2 },
 } as const satisfies Record<string, Device>;
+
+export type DeviceName = keyof typeof DEVICES;
 
 /** Opens `url` with the size, safe-area insets and font scale of `device`. */
 export async function openOnDevice(page: Page, device: Device, url: string): Promise<void> {

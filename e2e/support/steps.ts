@@ -40,6 +40,18 @@ export function pressKeys(text: string): Step {
   };
 }
 
+/** Taps the button `name` and picks a file that contains `text`. */
+export function pickFile(name: Name, text: string): Step {
+  return async (page) => {
+    const [chooser] = await Promise.all([page.waitForEvent('filechooser'), tapControl(name)(page)]);
+    await chooser.setFiles({
+      name: 'file.json',
+      mimeType: 'application/json',
+      buffer: Buffer.from(text),
+    });
+  };
+}
+
 export function waitForText(text: Name): Step {
   return (page) => page.getByText(text).last().waitFor();
 }

@@ -12,7 +12,7 @@ import { useLayoutWidth } from '../ui/use-layout-width';
 import { FloatingCard } from './floating-card';
 
 /** Six actions lose padding below the first width, and their captions below the second. */
-const MIN_PADDED_WIDTH = 332;
+const MIN_PADDED_WIDTH = 344;
 const MIN_CAPTIONED_WIDTH = 296;
 
 export interface BarAction {
@@ -38,7 +38,12 @@ export function ActionBar({ label, actions }: ActionBarProps): ReactElement {
   return (
     <View onLayout={handleLayout} style={[styles.area, isDragging && styles.hidden]}>
       <FloatingCard role="toolbar" aria-label={label} style={styles.card}>
-        <ScrollView horizontal bounces={false} style={styles.scroll}>
+        <ScrollView
+          horizontal
+          bounces={false}
+          style={styles.scroll}
+          contentContainerStyle={!isNarrow && styles.padded}
+        >
           {actions.map((action) => (
             <Touchable
               key={action.label}
@@ -76,6 +81,7 @@ const styles = StyleSheet.create({
   hidden: { opacity: 0, pointerEvents: 'none' },
   card: { flexShrink: 1 },
   scroll: { flexGrow: 0 },
+  padded: { paddingHorizontal: SPACING.xs },
   action: { alignItems: 'center', gap: 2, paddingHorizontal: 6, paddingVertical: 6 },
   narrowAction: { paddingHorizontal: 3 },
 });

@@ -279,6 +279,13 @@ describe('hints', () => {
     expect(screen.getByText(/^Pinch to zoom/)).toBeOnTheScreen();
   });
 
+  test('a change of zoom dismisses the pinch hint', async () => {
+    const preferences = { dismissedHints: ['selectShape'] };
+    await renderDrawing({ shapes: [RIGHT_TRIANGLE] }, { preferences });
+    await pressControl('Fit');
+    expect(screen.queryByText(/^Pinch to zoom/)).toBeNull();
+  });
+
   test('performing the gesture dismisses its hint', async () => {
     await renderDrawing({ shapes: [RIGHT_TRIANGLE] });
     await selectShapeByTitle('Right triangle');

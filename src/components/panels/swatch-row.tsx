@@ -51,7 +51,10 @@ export function SwatchRow({ colorKey, onOpenCustomColor }: SwatchRowProps): Reac
           {COLOR_LABELS[colorKey]}
         </AppText>
       )}
-      <View onLayout={handleLayout} style={[styles.row, isWrapped && { columnGap: wrappedGap }]}>
+      <View
+        onLayout={handleLayout}
+        style={[styles.row, isWrapped && [styles.wrappedRow, { columnGap: wrappedGap }]]}
+      >
         {SWATCHES.map(({ name, color }) => (
           <SwatchButton
             key={color}
@@ -138,6 +141,7 @@ const styles = StyleSheet.create({
     borderWidth: 2,
     borderRadius: MIN_TOUCH_SIZE / 2,
   },
+  wrappedRow: { paddingHorizontal: SPACING.xs },
   emptyCell: { width: MIN_TOUCH_SIZE },
   swatch: { width: SWATCH_SIZE, height: SWATCH_SIZE, borderRadius: SWATCH_SIZE / 2 },
 });

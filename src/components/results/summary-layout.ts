@@ -10,7 +10,7 @@ export const DETAIL_FONT_SIZE = 13;
 /** Fits a label and a short value. */
 const MIN_CELL_WIDTH = 76;
 /** Fits a warning in three lines. */
-const WARNING_WIDTH = 140;
+const WARNING_WIDTH = 164;
 
 /** The width that shows the result of `row` without line breaks, at the default font scale. */
 export function measureCell(row: ResultRow, measureText: MeasureText): number {

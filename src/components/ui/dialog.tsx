@@ -42,6 +42,8 @@ const useStyles = createThemedStyles((colors) => ({
     maxWidth: MAX_DIALOG_WIDTH,
     marginBottom: SPACING.sm,
     borderRadius: RADII.sheet,
+    borderWidth: 1,
+    borderColor: colors.surfaceEdge,
     backgroundColor: colors.surface,
   },
   content: { gap: SPACING.md, padding: SPACING.screen },

@@ -1,6 +1,6 @@
 import { useState } from 'react';
 import type { ReactElement, ReactNode } from 'react';
-import { ScrollView, View } from 'react-native';
+import { ScrollView, useWindowDimensions, View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
 import Animated from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -43,10 +43,19 @@ export function SheetFrame({
   children,
 }: SheetFrameProps): ReactElement {
   const styles = useStyles();
+  const { width, height } = useWindowDimensions();
+  const isShortLandscape = width > height && height < MAX_FULL_HEIGHT;
   const { gesture, translationStyle } = useVerticalDrag(onClose);
   return (
     <Backdrop alignment="flex-end" onClose={onClose}>
-      <Animated.View style={[styles.sheet, isFullSize && styles.fullSize, translationStyle]}>
+      <Animated.View
+        style={[
+          styles.sheet,
+          isFullSize && styles.fullSize,
+          isFullSize && isShortLandscape && styles.fullWidth,
+          translationStyle,
+        ]}
+      >
         <GestureDetector gesture={gesture}>
           <View collapsable={false}>
             <Grabber />
@@ -104,7 +113,8 @@ const useStyles = createThemedStyles((colors) => ({
     borderTopRightRadius: RADII.sheet,
     backgroundColor: colors.surface,
   },
-  fullSize: { flex: 1, maxWidth: MAX_FULL_WIDTH, maxHeight: MAX_FULL_HEIGHT },
+  fullSize: { flex: 1, maxHeight: MAX_FULL_HEIGHT },
+  fullWidth: { maxWidth: MAX_FULL_WIDTH },
   scroll: { flexGrow: 0 },
   content: { gap: SPACING.lg, paddingHorizontal: SPACING.screen, paddingBottom: SPACING.sm },
   footer: {

@@ -16,6 +16,8 @@ const THEME_COLORS = {
     /** A function key, or the track of a switch or slider. */
     track: '#DEDED7',
     thumb: '#FFFFFF',
+    /** The outline of a dialog, which a scrim alone does not set off in the dark theme. */
+    surfaceEdge: PALETTES.light.surface,
     scrim: 'rgba(15, 17, 22, 0.38)',
   },
   dark: {
@@ -24,6 +26,7 @@ const THEME_COLORS = {
     raised: '#3D4250',
     track: '#343946',
     thumb: '#FFFFFF',
+    surfaceEdge: PALETTES.dark.border,
     scrim: 'rgba(0, 0, 0, 0.6)',
   },
 } as const;

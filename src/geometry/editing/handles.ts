@@ -36,8 +36,8 @@ export function getRotationHandle(
   const candidates = [
     { x, y: top },
     // Level with the top, the handle is clear of the labels at the middle of the sides.
-    { x: right, y: rectangle.top },
-    { x: left, y: rectangle.top },
+    { x: right - cornerInset / 2, y: rectangle.top },
+    { x: left + cornerInset / 2, y: rectangle.top },
     { x: right, y },
     { x: left, y },
     { x, y: bottom },

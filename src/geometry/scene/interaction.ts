@@ -135,9 +135,13 @@ function buildSelection(interaction: Interaction, context: SceneContext): SceneN
     nodes.push({ ...dot, fill: { color, opacity: GLOW_OPACITY } });
   }
   if (selectedEdge) {
-    const stroke = { color: palette.overlay, width: strokeWidth + 1.5 };
+    const line = { color: palette.overlay, width: strokeWidth + 1.5 };
+    // The band marks the edge where the line's colour is close to the shape's.
+    const band = { ...line, width: strokeWidth + 3 * GLOW_WIDTH, opacity: GLOW_OPACITY };
     const contours = [projectSegment(context.viewport, selectedEdge)];
-    nodes.push(...buildOutlineNodes(contours, { stroke }, getClipRectangle(context)));
+    for (const stroke of [band, line]) {
+      nodes.push(...buildOutlineNodes(contours, { stroke }, getClipRectangle(context)));
+    }
   }
   if (highlightedKey) nodes.push(...buildHighlight(scene, highlightedKey, context));
   const labelBox = scene.labelBoxes.find(({ key }) => key === selectedLabelKey);
