@@ -1,3 +1,4 @@
+import { isFullCircle } from '../figures/edges';
 import type { Figure, Handle, Point } from '../figures/figure';
 import {
   expandRectangle,
@@ -50,7 +51,5 @@ export function getRotationHandle(
 
 /** True for a point, a circle and an annulus. */
 function isRotationInvariant({ contours }: Figure): boolean {
-  return contours.every(({ edges }) =>
-    edges.every((edge) => edge.kind === 'arc' && Math.abs(edge.sweepDegrees.float) === 360),
-  );
+  return contours.every(({ edges }) => edges.every(isFullCircle));
 }

@@ -1,5 +1,5 @@
 import { Real } from '../exact/real';
-import { arctan2Degrees } from '../exact/trigonometry';
+import { STRAIGHT_ANGLE, arctan2Degrees } from '../exact/trigonometry';
 import type { RealPoint } from '../figures/figure';
 import {
   addRealPoints,
@@ -16,8 +16,6 @@ import { parseStoredValue, toStoredValue } from '../input/stored-value';
 import { IDENTITY_TRANSFORM } from '../model/shape';
 import type { Shape, ShapeTransform, StoredValue } from '../model/shape';
 import { scaleGivens } from '../shapes/scale-givens';
-
-const HALF_TURN = Real.fromInteger(180);
 
 export function translateShape(shape: Shape, offset: RealPoint): Shape {
   return updateTransform(shape, {
@@ -68,12 +66,12 @@ export function scaleShape(shape: Shape, factor: Real, center: RealPoint): Shape
   const vertices = shape.vertices.map((vertex) =>
     toStoredPoint(scaleRealPoint(parseStoredPoint(vertex), magnitude)),
   );
-  const halfTurns = factor.getSign() < 0 ? HALF_TURN : Real.ZERO;
+  const addedRotation = factor.getSign() < 0 ? STRAIGHT_ANGLE : Real.ZERO;
   return updateTransform(
     { ...scaleGivens(shape, magnitude), vertices },
     {
       position: toStoredPoint(addRealPoints(center, offset)),
-      rotation: toStoredRotation(getRotation(shape).add(halfTurns)),
+      rotation: toStoredRotation(getRotation(shape).add(addedRotation)),
     },
   );
 }

@@ -1,6 +1,6 @@
-// How the operands' errors carry into a result. The rounding of the result itself is not included.
+import { RADIANS_PER_DEGREE } from './angle-units';
 
-export const RADIANS_PER_DEGREE = Math.PI / 180;
+// How the operands' errors carry into a result. The rounding of the result itself is not included.
 
 export function getProductError(a: number, errorA: number, b: number, errorB: number): number {
   return Math.abs(a) * errorB + Math.abs(b) * errorA + errorA * errorB;

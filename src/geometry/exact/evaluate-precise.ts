@@ -1,10 +1,5 @@
-import {
-  RADIANS_PER_DEGREE,
-  getDirectionError,
-  getProductError,
-  getQuotientError,
-  getRootError,
-} from './error-bounds';
+import { RADIANS_PER_DEGREE } from './angle-units';
+import { getDirectionError, getProductError, getQuotientError, getRootError } from './error-bounds';
 import { getExactAsRational } from './exact';
 import { evaluateBottomUp, type Expression, type PreciseValue } from './expression';
 import {

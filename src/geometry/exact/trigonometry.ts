@@ -1,9 +1,11 @@
-import { RADIANS_PER_DEGREE, getDirectionError } from './error-bounds';
+import { RADIANS_PER_DEGREE } from './angle-units';
+import { getDirectionError } from './error-bounds';
 import { Real, getRoundingError } from './real';
 import { reduceSineArgument } from './special-angles';
 
-const RIGHT_ANGLE = Real.fromInteger(90);
-const STRAIGHT_ANGLE = Real.fromInteger(180);
+export const RIGHT_ANGLE = Real.fromInteger(90);
+export const STRAIGHT_ANGLE = Real.fromInteger(180);
+export const FULL_ANGLE = Real.fromInteger(360);
 /** Covers the library function and the conversion between degrees and radians. */
 const ROUNDING_COUNT = 4;
 

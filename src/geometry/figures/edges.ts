@@ -1,4 +1,5 @@
 import { Real } from '../exact/real';
+import { FULL_ANGLE, STRAIGHT_ANGLE } from '../exact/trigonometry';
 import { getCyclicItem } from './cyclic-list';
 import type { ArcEdge, Contour, Edge, LineEdge, RealPoint } from './figure';
 import { getRealPolarPoint } from './real-vector';
@@ -25,9 +26,9 @@ export function createArcEdge(
 
 export function createCircleContour(center: RealPoint, radius: Real): Contour {
   const start = { x: center.x.add(radius), y: center.y };
-  const sweepDegrees = Real.fromInteger(360);
+
   return {
-    edges: [{ kind: 'arc', start, end: start, center, radius, sweepDegrees }],
+    edges: [{ kind: 'arc', start, end: start, center, radius, sweepDegrees: FULL_ANGLE }],
     isClosed: true,
   };
 }
@@ -53,4 +54,12 @@ export function reverseEdge(edge: Edge): Edge {
     case 'ellipse':
       return edge;
   }
+}
+
+export function isFullCircle(edge: Edge): boolean {
+  return edge.kind === 'arc' && Math.abs(edge.sweepDegrees.float) === 360;
+}
+
+export function isSemicircle(edge: Edge): boolean {
+  return edge.kind === 'arc' && edge.sweepDegrees.abs().equals(STRAIGHT_ANGLE);
 }

@@ -1,7 +1,7 @@
+import { RADIANS_PER_DEGREE } from '../exact/angle-units';
 import type { Edge, Point } from './figure';
 import { toPoint } from './real-vector';
 import {
-  RADIANS_PER_DEGREE,
   addPoints,
   getDirectionDegrees,
   getDistance,

@@ -1,5 +1,5 @@
 import { Real } from '../exact/real';
-import { cosDegrees, sinDegrees } from '../exact/trigonometry';
+import { RIGHT_ANGLE, cosDegrees, sinDegrees } from '../exact/trigonometry';
 import { parseStoredValue } from '../input/stored-value';
 import type { ShapeTransform } from '../model/shape';
 import type { ArcEdge, Edge, LineEdge, RealPoint } from './figure';
@@ -30,7 +30,7 @@ export function isIdentityTransform(transform: ShapeTransform): boolean {
 
 /** The number of right angles in `degrees`, or null when it is not a whole number. */
 export function countQuarterTurns(degrees: Real): number | null {
-  return degrees.divide(Real.fromInteger(90)).toInteger();
+  return degrees.divide(RIGHT_ANGLE).toInteger();
 }
 
 export function toWorldPoint(transform: ShapeTransform, localPoint: RealPoint): RealPoint {

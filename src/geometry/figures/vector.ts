@@ -1,6 +1,5 @@
+import { RADIANS_PER_DEGREE } from '../exact/angle-units';
 import type { Point } from './figure';
-
-export const RADIANS_PER_DEGREE = Math.PI / 180;
 
 export function addPoints(a: Point, b: Point): Point {
   return { x: a.x + b.x, y: a.y + b.y };

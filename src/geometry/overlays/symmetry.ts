@@ -1,4 +1,5 @@
 import { getCyclicItem } from '../figures/cyclic-list';
+import { isFullCircle } from '../figures/edges';
 import type { Figure, Point, ShapeGeometry } from '../figures/figure';
 import { getEdgePoint, toFloatEdge } from '../figures/float-edge';
 import { memoizeByIdentity } from '../figures/memoize';
@@ -68,7 +69,7 @@ function findCurveSymmetry({ contours, isExample }: Figure): Symmetry {
       isInfinite: !isExample && curve.semiAxisX.equals(curve.semiAxisY),
     };
   }
-  if (Math.abs(curve.sweepDegrees.float) === 360) {
+  if (isFullCircle(curve)) {
     return { axes: createPerpendicularAxes(center, 0), isInfinite: true };
   }
   return { axes: [createLine(center, getEdgePoint(toFloatEdge(curve), 0.5))], isInfinite: false };

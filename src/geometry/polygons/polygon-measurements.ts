@@ -1,5 +1,5 @@
 import { Real } from '../exact/real';
-import { arctan2Degrees } from '../exact/trigonometry';
+import { FULL_ANGLE, arctan2Degrees } from '../exact/trigonometry';
 import { getCyclicItem } from '../figures/cyclic-list';
 import type { Vertex } from '../figures/figure';
 import { createLazy, memoizeByIndex } from '../figures/memoize';
@@ -86,7 +86,7 @@ function measureInteriorAngle(
     getRealCrossProduct(incoming.vector, outgoing.vector).abs(),
     getRealDotProduct(incoming.vector, outgoing.vector).negate(),
   );
-  const value = isReflex ? Real.fromInteger(360).subtract(degrees) : degrees;
+  const value = isReflex ? FULL_ANGLE.subtract(degrees) : degrees;
   return deferDerivation(value, () => ({
     ...deriveInteriorAngle(incoming, outgoing, isReflex),
     value,

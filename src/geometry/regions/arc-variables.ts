@@ -36,13 +36,6 @@ export function groupArcs(arcs: readonly ArcEdge[], isGroupedBySide: boolean): A
   return groups;
 }
 
-export function isSemicircle({ sweepDegrees }: ArcEdge): boolean {
-  return (
-    Math.abs(Math.abs(sweepDegrees.float) - 180) < MAX_SWEEP_DIFFERENCE &&
-    sweepDegrees.abs().toInteger() === 180
-  );
-}
-
 export function createRadiusVariable({ radius }: ArcEdge): Variable {
   return createGivenVariable(createSymbol('r'), 'length', radius);
 }

@@ -1,5 +1,5 @@
 import type { Real } from '../exact/real';
-import { arctan2Degrees } from '../exact/trigonometry';
+import { FULL_ANGLE, arctan2Degrees } from '../exact/trigonometry';
 import { getCyclicItem } from '../figures/cyclic-list';
 import { createLineEdge } from '../figures/edges';
 import type { ArcEdge } from '../figures/figure';
@@ -11,7 +11,7 @@ import {
 } from '../figures/real-vector';
 import type { Fragment } from './fragments';
 import { appendToGroup, type Junction, type JunctionSet } from './junctions';
-import { FULL_TURN, getSweepSign, type Curve } from './part-outline';
+import { getSweepSign, type Curve } from './part-outline';
 
 /** A fragment of the region's boundary, with the region on its left. */
 export interface DirectedFragment extends Fragment {
@@ -93,7 +93,7 @@ function createCurve(first: DirectedFragment, last: DirectedFragment): Curve {
 }
 
 function getCentralAngle(arc: ArcEdge, first: DirectedFragment, last: DirectedFragment): Real {
-  if (first.start === last.end) return FULL_TURN;
+  if (first.start === last.end) return FULL_ANGLE;
   const [from, to] = first.direction > 0 ? [first.start, last.end] : [last.end, first.start];
   if (from === first.source.start && to === first.source.end) return arc.sweepDegrees.abs();
   const fromRadius = subtractRealPoints(from.position, arc.center);
@@ -101,5 +101,5 @@ function getCentralAngle(arc: ArcEdge, first: DirectedFragment, last: DirectedFr
   const crossProduct = getRealCrossProduct(fromRadius, toRadius);
   const sine = getSweepSign(arc) > 0 ? crossProduct : crossProduct.negate();
   const angle = arctan2Degrees(sine, getRealDotProduct(fromRadius, toRadius));
-  return (angle.float || sine.float) < 0 ? angle.add(FULL_TURN) : angle;
+  return (angle.float || sine.float) < 0 ? angle.add(FULL_ANGLE) : angle;
 }

@@ -1,3 +1,4 @@
+import { RADIANS_PER_DEGREE } from '../exact/angle-units';
 import { expandBounds } from '../figures/bounds';
 import { getCyclicItem } from '../figures/cyclic-list';
 import type { Bounds, Point, RealPoint } from '../figures/figure';
@@ -12,7 +13,6 @@ import {
   toPoint,
 } from '../figures/real-vector';
 import {
-  RADIANS_PER_DEGREE,
   getDirectionDegrees,
   getDistance,
   getLength,

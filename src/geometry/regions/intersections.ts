@@ -1,4 +1,5 @@
 import { Real } from '../exact/real';
+import { isFullCircle } from '../figures/edges';
 import type { ArcEdge, LineEdge, RealPoint } from '../figures/figure';
 import { memoizeByIdentity } from '../figures/memoize';
 import {
@@ -59,10 +60,6 @@ function isWithinCurve(point: RealPoint, curve: Curve, junctions: JunctionSet): 
     );
   }
   return isFullCircle(curve) || getOrientation(start, point, end) === getSweepSign(curve);
-}
-
-export function isFullCircle(arc: ArcEdge): boolean {
-  return Math.abs(arc.sweepDegrees.float) === 360;
 }
 
 function intersectLines(a: LineEdge, b: LineEdge): RealPoint[] {

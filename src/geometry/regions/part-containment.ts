@@ -1,11 +1,11 @@
 import type { Real } from '../exact/real';
+import { isFullCircle } from '../figures/edges';
 import type { ArcEdge, RealPoint } from '../figures/figure';
 import {
   getRealCrossProduct,
   getRealSquaredDistance,
   subtractRealPoints,
 } from '../figures/real-vector';
-import { isFullCircle } from './intersections';
 import { getSweepSign, type Curve, type PartOutline } from './part-outline';
 
 /**

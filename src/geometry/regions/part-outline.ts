@@ -40,8 +40,6 @@ export interface PartOutline {
   readonly bounds: Bounds;
 }
 
-export const FULL_TURN = Real.fromInteger(360);
-
 /** `figure` must have no `getPartRejectionReason`. */
 export const getPartOutline = memoizeByIdentity(({ contours, bounds }: Figure): PartOutline => {
   const firstEdge = contours[0]?.edges[0];

@@ -1,8 +1,9 @@
 import type { Real } from '../exact/real';
+import { FULL_ANGLE } from '../exact/trigonometry';
 import type { ArcEdge, LineEdge, RealPoint } from '../figures/figure';
 import { getOrientation, getRealDistance } from '../figures/real-vector';
 import type { Region } from './combine-parts';
-import { FULL_TURN, getPartOutline, getSweepSign, listArcs, listSides } from './part-outline';
+import { getPartOutline, getSweepSign, listArcs, listSides } from './part-outline';
 
 /**
  * A boundary of concentric arcs and of sides along their radii, as that of a ring sector. It is
@@ -27,7 +28,7 @@ export function findRadialBoundary({ loops, parts }: Region): RadialBoundary | n
   const partCurves = parts.flatMap(({ figure }) => getPartOutline(figure).loops.flat());
   const partAngles = listArcs(partCurves.map(({ curve }) => curve))
     .filter((arc) => isCenteredAt(arc, center))
-    .flatMap(({ sweepDegrees }) => [sweepDegrees.abs(), FULL_TURN.subtract(sweepDegrees.abs())]);
+    .flatMap(({ sweepDegrees }) => [sweepDegrees.abs(), FULL_ANGLE.subtract(sweepDegrees.abs())]);
   return {
     arcs: arcs.map((arc) => substitutePartAngle(arc, partAngles)),
     sideLengths: sides.map((side) => getRadialLength(side, center, arcs)),

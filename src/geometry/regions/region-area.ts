@@ -1,4 +1,5 @@
 import { getCyclicItem } from '../figures/cyclic-list';
+import { isFullCircle, isSemicircle } from '../figures/edges';
 import type { ArcEdge, RealPoint, Vertex } from '../figures/figure';
 import { memoizeByIdentity } from '../figures/memoize';
 import { getRealDotProduct, subtractRealPoints } from '../figures/real-vector';
@@ -8,16 +9,9 @@ import { createSymbol, createText } from '../notation/math-builders';
 import { getMeasuredEdges } from '../polygons/measured-edge';
 import { deriveShoelaceArea } from '../polygons/polygon-formulas';
 import type { KnownResult } from '../results/measurement';
-import {
-  deriveLength,
-  getArcInputs,
-  groupArcs,
-  isSemicircle,
-  type ArcGroup,
-} from './arc-variables';
+import { deriveLength, getArcInputs, groupArcs, type ArcGroup } from './arc-variables';
 import { isRegionEmpty, type Region } from './combine-parts';
 import { findCornerSectors } from './corner-sectors';
-import { isFullCircle } from './intersections';
 import { findRadialBoundary } from './radial-region';
 import { getPolygonWinding, getSweepSign, listArcs, type Curve } from './part-outline';
 import {

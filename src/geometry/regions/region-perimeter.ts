@@ -1,3 +1,4 @@
+import { isFullCircle } from '../figures/edges';
 import type { LineEdge } from '../figures/figure';
 import { getRealDistance } from '../figures/real-vector';
 import { createSum } from '../formulas/expression';
@@ -14,7 +15,6 @@ import {
 } from './arc-variables';
 import { isRegionEmpty, type Region } from './combine-parts';
 import { findCornerSectors } from './corner-sectors';
-import { isFullCircle } from './intersections';
 import { listArcs, listSides } from './part-outline';
 import { findRadialBoundary } from './radial-region';
 import {

@@ -1,5 +1,6 @@
 import { Real } from '../exact/real';
 import { getCyclicItem } from '../figures/cyclic-list';
+import { isSemicircle } from '../figures/edges';
 import type { Figure } from '../figures/figure';
 import { createConstant, createSum, type Expression } from '../formulas/expression';
 import { createKnownResult } from '../formulas/known-result';
@@ -97,10 +98,7 @@ function getPartName({ shape, localGeometry, contours }: Figure): string {
   if (shape.label !== null) return shape.label;
   const corners = getCorners(localGeometry);
   if (corners.length > 0) return classifyPolygon(corners).toLowerCase();
-  const isSemicircle = contours[0]?.edges.some(
-    (edge) => edge.kind === 'arc' && Math.abs(edge.sweepDegrees.float) === 180,
-  );
-  return isSemicircle ? 'semicircle' : shape.type;
+  return contours[0]?.edges.some(isSemicircle) ? 'semicircle' : shape.type;
 }
 
 /** Derives "square − circle". Each summand is a step whose own derivation can be expanded. */

@@ -1,5 +1,5 @@
 import { Real } from '../exact/real';
-import { cosDegrees, sinDegrees } from '../exact/trigonometry';
+import { RIGHT_ANGLE, cosDegrees, sinDegrees } from '../exact/trigonometry';
 import type { Figure } from '../figures/figure';
 import { getDefaultVertexName, getVertexName } from '../figures/vertex-names';
 import type { DisplayOptions } from '../model/display-options';
@@ -9,7 +9,6 @@ import { getAngleKey } from '../polygons/polygon-measurements';
 import { getMeasurementsByKey } from './measurement-index';
 import { createRelation, formatExactOrDecimal } from './value-format';
 
-const RIGHT_ANGLE_DEGREES = Real.fromInteger(90);
 const TRIANGLE_INDEXES = [0, 1, 2];
 
 /** The sine, cosine and tangent, when `key` is that of an acute angle of a right triangle. */
@@ -21,7 +20,7 @@ export function getTrigonometryNotes(
   const index = TRIANGLE_INDEXES.findIndex((candidate) => getAngleKey(candidate) === key);
   if (index < 0 || figure.localGeometry.vertices.length !== 3) return [];
   const rightIndex = TRIANGLE_INDEXES.findIndex((candidate) =>
-    findValue(figure, getAngleKey(candidate))?.equals(RIGHT_ANGLE_DEGREES),
+    findValue(figure, getAngleKey(candidate))?.equals(RIGHT_ANGLE),
   );
   const angle = findValue(figure, key);
   if (rightIndex < 0 || rightIndex === index || angle === null) return [];

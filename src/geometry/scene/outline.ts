@@ -1,9 +1,10 @@
+import { RADIANS_PER_DEGREE } from '../exact/angle-units';
 import type { Contour, Edge, Point } from '../figures/figure';
-import { RADIANS_PER_DEGREE, rotateVector } from '../figures/vector';
+import { rotateVector } from '../figures/vector';
 import type { Segment } from '../overlays/overlay';
 import { clipPolygon, clipPolyline } from './clipping';
 import {
-  FULL_TURN,
+  FULL_TURN_RADIANS,
   appendArc,
   createCircularArc,
   createPolygonCommands,
@@ -73,7 +74,7 @@ export function projectArc(viewport: Viewport, edge: Exclude<Edge, { kind: 'line
     xAxis: rotateVector({ x: edge.semiAxisX.float * pointsPerUnit, y: 0 }, rotationDegrees),
     yAxis: rotateVector({ x: 0, y: edge.semiAxisY.float * pointsPerUnit }, rotationDegrees),
     startRadians: 0,
-    sweepRadians: FULL_TURN,
+    sweepRadians: FULL_TURN_RADIANS,
   };
 }
 

@@ -11,7 +11,7 @@ export interface ScreenArc {
   readonly sweepRadians: number;
 }
 
-export const FULL_TURN = 2 * Math.PI;
+export const FULL_TURN_RADIANS = 2 * Math.PI;
 /** A cubic curve is within 3·10⁻⁴ radii of a quarter circle, and 5·10⁻⁶ of an eighth. */
 const MAX_QUARTER_CURVE_RADIUS = 60;
 /** The distance in radii from an end of a quarter circle to its control point. */
@@ -22,7 +22,7 @@ export function createCircularArc(
   center: Point,
   radius: number,
   startRadians = 0,
-  sweepRadians = FULL_TURN,
+  sweepRadians = FULL_TURN_RADIANS,
 ): ScreenArc {
   const xAxis = { x: radius, y: 0 };
   return { center, xAxis, yAxis: { x: 0, y: radius }, startRadians, sweepRadians };

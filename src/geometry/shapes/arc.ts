@@ -1,4 +1,5 @@
 import { Real } from '../exact/real';
+import { RIGHT_ANGLE } from '../exact/trigonometry';
 import { createArcEdge } from '../figures/edges';
 import type { ArcEdge, Contour } from '../figures/figure';
 import { getRealMidpoint, getRealPolarPoint, REAL_ORIGIN } from '../figures/real-vector';
@@ -15,7 +16,6 @@ import { defineSolvedShape } from './solved-shape';
 const FROM_ARC_LENGTH = 'Rearrange the arc length formula';
 const HALF_CHORD = 'Use the right triangle on half the chord';
 const HALF_CHORD_PYTHAGORAS = 'Use Pythagoras’ theorem on half the chord';
-const RIGHT_ANGLE = Real.fromInteger(90);
 
 /** A sector and a segment extend these parameters. */
 export const ARC_PARAMETERS: ShapeParameters = {

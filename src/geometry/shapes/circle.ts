@@ -1,4 +1,5 @@
 import { Real } from '../exact/real';
+import { FULL_ANGLE } from '../exact/trigonometry';
 import { createArcEdge, createCircleContour } from '../figures/edges';
 import { getRealPolarPoint, REAL_ORIGIN } from '../figures/real-vector';
 import { defineFormula } from '../formulas/formula';
@@ -72,7 +73,7 @@ function buildOutline(getValue: GetValue): Outline {
       ),
       locateArc(
         'circumference',
-        createArcEdge(REAL_ORIGIN, radius, CIRCUMFERENCE_START_DEGREES, Real.fromInteger(360)),
+        createArcEdge(REAL_ORIGIN, radius, CIRCUMFERENCE_START_DEGREES, FULL_ANGLE),
       ),
     ],
     getHandles: () => [{ key: 'radius', kind: 'radius', position: radiusEnd }],

@@ -3,7 +3,7 @@ import { roundToStoredValue } from '../input/stored-value';
 import { MAX_LENGTH } from '../model/limits';
 import type { HandleDrag } from './shape-definition';
 
-const FULL_TURN = 360;
+const FULL_TURN_DEGREES = 360;
 /** Absorbs the rounding of a bound that is a multiple of the step. */
 const STEP_TOLERANCE = 1e-9;
 /** A step such as 0.25 has digits beyond its first significant one. */
@@ -25,7 +25,7 @@ export function getDraggedLength(length: number, drag: HandleDrag): string | nul
 /** The pointer's direction from the centre, strictly between 0° and 360°. */
 export function getDraggedAngle(drag: HandleDrag): string | null {
   const degrees = normalizeDegrees(getDirectionDegrees(drag.position));
-  return roundBetween(degrees, drag.angleStep, 0, FULL_TURN);
+  return roundBetween(degrees, drag.angleStep, 0, FULL_TURN_DEGREES);
 }
 
 /** Returns null when no multiple of `step` lies strictly between `minimum` and `maximum`. */

@@ -6,6 +6,7 @@ import {
   getKnownValues,
   SHAPE_KINDS,
 } from '../../../test/geometry/solver-fixtures';
+import { RADIANS_PER_DEGREE } from '../exact/angle-units';
 import { getCyclicItem } from '../figures/cyclic-list';
 import type { Annotation, Contour, Figure, Point } from '../figures/figure';
 import { sampleEdge, toFloatEdge } from '../figures/float-edge';
@@ -16,7 +17,6 @@ import {
   getDirectionDegrees,
   getDistance,
   normalizeDegrees,
-  RADIANS_PER_DEGREE,
   subtractPoints,
 } from '../figures/vector';
 import { applyInitialPose, createExampleShape } from '../formulas/example-shape';

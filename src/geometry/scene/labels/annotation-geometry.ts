@@ -11,7 +11,7 @@ import {
 import { RIGHT_ANGLE_SIZE } from '../marks';
 import { createArcContour, createSegmentContour, projectArc } from '../outline';
 import type { ScreenContour } from '../outline';
-import { FULL_TURN, createCircularArc } from '../path-commands';
+import { FULL_TURN_RADIANS, createCircularArc } from '../path-commands';
 import { projectRealPoint } from '../scene-context';
 import type { ScreenAngle } from './anchors';
 import type { LabelFrame } from './label-frame';
@@ -44,7 +44,7 @@ export function projectAngle(
   const secondDirection = normalizeVector(subtractPoints(to, vertex));
   const startRadians = Math.atan2(firstDirection.y, firstDirection.x);
   const endRadians = Math.atan2(secondDirection.y, secondDirection.x);
-  const sweep = (startRadians - endRadians + FULL_TURN) % FULL_TURN;
+  const sweep = (startRadians - endRadians + FULL_TURN_RADIANS) % FULL_TURN_RADIANS;
   const shorterArmLength = Math.min(getDistance(vertex, from), getDistance(vertex, to));
   const maxSize = MAX_MARK_FRACTION * shorterArmLength;
   const { strokeWidth } = figure.shape.style;

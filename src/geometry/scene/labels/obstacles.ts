@@ -2,7 +2,7 @@ import type { Point } from '../../figures/figure';
 import { getLength } from '../../figures/vector';
 import { flattenContour, isArc } from '../outline';
 import type { ScreenContour } from '../outline';
-import { FULL_TURN } from '../path-commands';
+import { FULL_TURN_RADIANS } from '../path-commands';
 import { createCenteredRectangle, doRectanglesIntersect } from '../rectangle';
 import type { Rectangle } from '../scene-node';
 
@@ -68,7 +68,7 @@ function createSegment(start: Point, end: Point): Segment {
 
 function findCircle({ steps }: ScreenContour): Circle | null {
   const arc = steps[0];
-  if (!arc || !isArc(arc) || Math.abs(arc.sweepRadians) < FULL_TURN) return null;
+  if (!arc || !isArc(arc) || Math.abs(arc.sweepRadians) < FULL_TURN_RADIANS) return null;
   const radius = getLength(arc.xAxis);
   if (radius !== getLength(arc.yAxis)) return null;
   const size = { width: 2 * radius, height: 2 * radius };
