@@ -1,6 +1,7 @@
 import type { Figure, RealPoint } from '../figures/figure';
 import { getFigureTitle } from '../figures/figure-title';
 import { memoizeByIdentity } from '../figures/memoize';
+import { getVertexKey } from '../figures/vertex-names';
 import { getEnabledCenters, getTriangleCenters, isTriangle } from '../overlays/figure-triangle';
 import { toRealPoint } from '../overlays/triangle-centers';
 import { getPolygonRing } from '../polygons/polygon-outline';
@@ -35,7 +36,7 @@ export const getPickablePoints = memoizeByIdentity((figure: Figure): readonly Pi
   });
   const vertexRole = getVertexRole(figure);
   const points = figure.vertices.map(({ name, position }, index) =>
-    createPoint(`vertex:${index}`, name, vertexRole, position),
+    createPoint(getVertexKey(index), name, vertexRole, position),
   );
   const center = getCenterNames(figure);
   if (center && figure.center) {

@@ -1,14 +1,14 @@
 import type { Figure } from '../figures/figure';
 import { isExactPoint, parseStoredPoint, toStoredPoint } from '../figures/real-vector';
 import { toWorldPoint } from '../figures/transform';
-import { IDENTITY_TRANSFORM } from '../model/shape';
+import { IDENTITY_TRANSFORM, isRegion } from '../model/shape';
 import type { Shape, StoredPoint } from '../model/shape';
 import { remapLabelOverrides } from './label-remapping';
 
 /** True for a polygon of any kind, a line segment or a point. A region's corners are derived. */
 export function hasOwnVertices(figure: Figure): boolean {
   return (
-    figure.shape.parts.length === 0 &&
+    !isRegion(figure.shape) &&
     figure.contours.every(({ edges }) => edges.every((edge) => edge.kind === 'line'))
   );
 }

@@ -4,6 +4,7 @@ import type { Figure, Point, RealPoint } from '../figures/figure';
 import { getDistanceToEdge, toFloatEdge } from '../figures/float-edge';
 import { toPoint } from '../figures/real-vector';
 import { getDistance } from '../figures/vector';
+import { isRegion } from '../model/shape';
 
 /** Half of a 44 pt touch target. */
 export const HANDLE_HIT_RADIUS = 22;
@@ -32,7 +33,7 @@ export function findFiguresAt(
     const isOnOutline = isOutlineHit(figure, point, pointsPerUnit);
     if (!isOnOutline && !isPointInsideContours(point, figure.contours)) return;
     const partRank = isOnOutline ? 1 : 2;
-    const rank = figure.shape.parts.length > 0 ? 0 : partRank;
+    const rank = isRegion(figure.shape) ? 0 : partRank;
     hits.push({
       figure,
       index,

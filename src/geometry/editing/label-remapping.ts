@@ -1,5 +1,6 @@
 import type { Annotation, Figure, RealPoint } from '../figures/figure';
 import { resolveFigure } from '../figures/resolve-figures';
+import { getVertexKey } from '../figures/vertex-names';
 import type { LabelOverride, Shape } from '../model/shape';
 
 /**
@@ -27,7 +28,7 @@ function listLabelLocations({ annotations, vertices }: Figure): [location: strin
     ]),
     ...vertices.map(({ position }, index): [string, string] => [
       formatPosition(position),
-      `vertex:${index}`,
+      getVertexKey(index),
     ]),
   ];
 }

@@ -1,6 +1,7 @@
 import type { Figure, Handle, Point, RealPoint } from '../figures/figure';
 import { areRealPointsEqual, subtractRealPoints, toPoint } from '../figures/real-vector';
 import { addPoints, getDistance, subtractPoints } from '../figures/vector';
+import { parseVertexKey } from '../figures/vertex-names';
 import { createDragFunction } from './drag-frame';
 import type { DragFunction } from './drag-frame';
 import { prepareVertexMove } from './free-vertices';
@@ -24,7 +25,8 @@ export function createVertexDrag(
   start: Point,
   context: SnapContext,
 ): DragFunction {
-  const index = Number(handle.key.slice('vertex:'.length));
+  const index = parseVertexKey(handle.key);
+  if (index === null) throw new RangeError(`handle.key "${handle.key}" is not a vertex key.`);
   const freeShape = prepareVertexMove(figure);
   const grabOffset = subtractPoints(toPoint(handle.position), start);
   return createDragFunction(

@@ -9,6 +9,7 @@ import {
   toStoredPoint,
 } from '../figures/real-vector';
 import { getCrossProduct } from '../figures/vector';
+import { getVertexKey } from '../figures/vertex-names';
 import { toStoredValue } from '../input/stored-value';
 import { IDENTITY_TRANSFORM } from '../model/shape';
 import type { Shape } from '../model/shape';
@@ -22,8 +23,8 @@ export type ShapeFields = Pick<Shape, 'type'> & Partial<Shape>;
 /** The edge's vertices have names already, and a semicircle's angle needs no label. */
 const SEMICIRCLE_LABEL_OVERRIDES: Shape['labelOverrides'] = {
   angle: { isHidden: true },
-  'vertex:0': { isHidden: true },
-  'vertex:1': { isHidden: true },
+  [getVertexKey(0)]: { isHidden: true },
+  [getVertexKey(1)]: { isHidden: true },
 };
 
 /** The straight sides in vertex order: edge `index` starts at vertex `index`. */

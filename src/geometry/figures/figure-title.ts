@@ -1,3 +1,4 @@
+import { isRegion } from '../model/shape';
 import { classifyPolygon } from '../polygons/classification';
 import { getCorners, getPolygonRing } from '../polygons/polygon-outline';
 import { getShapeDefinition } from '../shapes/definitions';
@@ -12,7 +13,7 @@ export function getFigureTitle(figure: Figure): string {
 /** An example figure keeps the name of its kind, because its proportions are assumed. */
 export function getFigureClassification({ shape, localGeometry, isExample }: Figure): string {
   if (shape.type === 'sector' && shape.givens.angle === '180') return 'Semicircle';
-  const name = isExample || shape.parts.length > 0 ? null : classifyOutline(localGeometry);
+  const name = isExample || isRegion(shape) ? null : classifyOutline(localGeometry);
   return name ?? getShapeDefinition(shape.type).title;
 }
 

@@ -2,6 +2,7 @@ import type { Shape } from '../model/shape';
 import { memoizeByIndex } from './memoize';
 
 const LETTERS = 'ABCDEFGHIJKLMNOPQRSTUVWXYZ';
+const VERTEX_KEY_PREFIX = 'vertex:';
 
 /** A to Z, then A1 to Z1, A2 and so on. */
 export const getDefaultVertexName = memoizeByIndex((index): string => {
@@ -11,4 +12,14 @@ export const getDefaultVertexName = memoizeByIndex((index): string => {
 
 export function getVertexName(shape: Pick<Shape, 'vertexNames'>, index: number): string {
   return shape.vertexNames?.[index] ?? getDefaultVertexName(index);
+}
+
+/** The key of a vertex's handle and of its label. */
+export function getVertexKey(index: number): string {
+  return `${VERTEX_KEY_PREFIX}${index}`;
+}
+
+/** The index in a key from `getVertexKey`, or null for any other key. */
+export function parseVertexKey(key: string): number | null {
+  return key.startsWith(VERTEX_KEY_PREFIX) ? Number(key.slice(VERTEX_KEY_PREFIX.length)) : null;
 }

@@ -149,3 +149,7 @@ export function createShape(fields: Pick<Shape, 'id' | 'type'> & Partial<Shape>)
     ...fields,
   };
 }
+
+export function isRegion(shape: Shape): boolean {
+  return shape.type === 'region';
+}

@@ -1,5 +1,6 @@
 import { getCyclicItem } from '../figures/cyclic-list';
 import type { Figure } from '../figures/figure';
+import { isRegion } from '../model/shape';
 import type { OverlayKey } from '../model/shape';
 import { getPolygonRing } from '../polygons/polygon-outline';
 import { getShapeDefinition } from '../shapes/definitions';
@@ -23,7 +24,7 @@ const AVAILABLE: OverlayAvailability = { isAvailable: true, note: null };
 
 export function getOverlayAvailability(figure: Figure, key: OverlayKey): OverlayAvailability {
   if (key === 'grid') return AVAILABLE;
-  if (figure.shape.parts.length > 0) return createUnavailability('Not for combined shapes');
+  if (isRegion(figure.shape)) return createUnavailability('Not for combined shapes');
   const ring = getPolygonRing(figure.localGeometry);
   if (ring?.kind === 'collinear') return createUnavailability('The vertices are in a line');
   if (isTriangleLineKey(key))

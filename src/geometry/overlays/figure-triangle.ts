@@ -2,6 +2,7 @@ import { getCyclicItem } from '../figures/cyclic-list';
 import type { Figure, Point, Vertex } from '../figures/figure';
 import { memoizeByIdentity } from '../figures/memoize';
 import { toPoint } from '../figures/real-vector';
+import { isRegion } from '../model/shape';
 import type { OverlayKey } from '../model/shape';
 import { getCorners } from '../polygons/polygon-outline';
 import type { Corner } from '../polygons/polygon-outline';
@@ -26,7 +27,7 @@ export interface EnabledCenter {
 
 /** The corners of a simple polygon in local coordinates; none for a region or any other figure. */
 export function getFigureCorners(figure: Figure): readonly Corner[] {
-  return figure.shape.parts.length > 0 ? [] : getCorners(figure.localGeometry);
+  return isRegion(figure.shape) ? [] : getCorners(figure.localGeometry);
 }
 
 /** The corners of a simple polygon as named vertices in world coordinates. */

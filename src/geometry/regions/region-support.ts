@@ -1,5 +1,6 @@
 import type { Figure } from '../figures/figure';
 import { MAX_REGION_PART_COUNT } from '../model/limits';
+import { isRegion } from '../model/shape';
 import { getPolygonRing } from '../polygons/polygon-outline';
 import { combineParts, isRegionEmpty, type Region, type UnsupportedRegion } from './combine-parts';
 import type { ResolvedPart } from './part-outline';
@@ -9,7 +10,7 @@ export type RegionStatus = { readonly kind: 'ready' | 'empty' } | UnsupportedReg
 /** Why `figure` cannot be a part of any region, or null when it can. */
 export function getPartRejectionReason(figure: Figure): string | null {
   const { shape, contours, isExample, localGeometry } = figure;
-  if (shape.parts.length > 0) return 'A region can’t be a part of another region';
+  if (isRegion(shape)) return 'A region can’t be a part of another region';
   if (contours.length === 0 || contours.some(({ isClosed }) => !isClosed)) {
     return 'Only closed shapes can be combined';
   }

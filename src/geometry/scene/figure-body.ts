@@ -1,7 +1,9 @@
 import { getPointsBounds, mergeBounds } from '../figures/bounds';
+import { isFullCircle } from '../figures/edges';
 import type { Bounds, Figure } from '../figures/figure';
 import { createLazy } from '../figures/memoize';
 import { toPoint } from '../figures/real-vector';
+import { isRegion } from '../model/shape';
 import { getOverlayBounds } from '../overlays/overlay-geometry';
 import { FILL_OPACITY, resolveColor } from './colors';
 import { LABEL_REACH } from './labels/label-layout';
@@ -69,7 +71,7 @@ export function buildFigureBody(
   const fillNodes: SceneNode[] = fill ? buildOutlineNodes(closedContours, { fill }, clip) : [];
   const getOutlineObstacles = createLazy(() => createLineObstacles(contours, labelArea));
   const isPoint = contours.length === 0 && figure.vertices.length === 1;
-  const isHole = isRegionPart && figure.shape.type === 'circle';
+  const isHole = isRegionPart && isCircle(figure);
   return {
     figure,
     rectangle,
@@ -83,6 +85,10 @@ export function buildFigureBody(
     getOutlineObstacles,
     getOverlayObstacles: createLazy(() => createLineObstacles(overlays.contours, labelArea)),
   };
+}
+
+function isCircle({ contours }: Figure): boolean {
+  return contours.length === 1 && contours.every(({ edges }) => edges.every(isFullCircle));
 }
 
 /** The centre of an arc or segment lies outside its outline, and its radius is drawn from there. */
@@ -103,7 +109,7 @@ function getMaxLabelOffset({ shape }: Figure): number {
 function getFill({ shape }: Figure, { scheme }: SceneContext): Fill | undefined {
   const { fillColor } = shape.style;
   if (fillColor === null) return undefined;
-  const opacity = shape.type === 'region' ? REGION_FILL_OPACITY : FILL_OPACITY;
+  const opacity = isRegion(shape) ? REGION_FILL_OPACITY : FILL_OPACITY;
   return { color: resolveColor(fillColor, scheme), opacity };
 }
 
@@ -113,10 +119,10 @@ function buildStrokeNodes(
   rectangle: Rectangle,
   context: SceneContext,
 ): SceneNode[] {
-  const { type, style } = figure.shape;
+  const { style } = figure.shape;
   const { strokeWidth: width } = style;
   // A region's outline runs along its parts, which draw it in their own styles.
-  if (type === 'region') return [];
+  if (isRegion(figure.shape)) return [];
   const color = resolveColor(style.strokeColor, context.scheme);
   const clip = getClipRectangle(context);
   const size = Math.max(rectangle.right - rectangle.left, rectangle.bottom - rectangle.top);

@@ -1,5 +1,6 @@
 import type { Figure } from '../figures/figure';
 import { memoizeByIdentity } from '../figures/memoize';
+import { isRegion } from '../model/shape';
 import { buildFigureBody } from './figure-body';
 import type { FigureBody } from './figure-body';
 import { NO_LABELS, buildFigureLabels } from './labels/figure-labels';
@@ -101,7 +102,7 @@ function indexNeighbors(
   neighbors: readonly Neighbor[],
   context: SceneContext,
 ): SpatialIndex<Neighbor> {
-  const obstructing = neighbors.filter(({ body }) => body.figure.shape.type !== 'region');
+  const obstructing = neighbors.filter(({ body }) => !isRegion(body.figure.shape));
   return new SpatialIndex(getClipRectangle(context), obstructing);
 }
 
@@ -111,8 +112,8 @@ function createNeighbor(body: FigureBody, labelBoxes: readonly LabelBox[]): Neig
 
 /** A region's shading lies under the outlines and labels of its parts. */
 export function sortRegionsFirst(figures: readonly Figure[]): Figure[] {
-  const isRegion = ({ shape }: Figure): boolean => shape.type === 'region';
-  return figures.filter(isRegion).concat(figures.filter((figure) => !isRegion(figure)));
+  const regions = figures.filter(({ shape }) => isRegion(shape));
+  return regions.concat(figures.filter(({ shape }) => !isRegion(shape)));
 }
 
 export function getRegionPartIds(figures: readonly Figure[]): Set<string> {

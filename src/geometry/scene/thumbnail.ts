@@ -1,6 +1,7 @@
 import { mergeAllBounds } from '../figures/bounds';
 import { resolveFigures } from '../figures/resolve-figures';
 import type { Background, Drawing } from '../model/drawing';
+import { isRegion } from '../model/shape';
 import { getOverlayBounds } from '../overlays/overlay-geometry';
 import { buildFigureBody } from './figure-body';
 import { getRegionPartIds, sortRegionsFirst } from './figure-scenes';
@@ -23,7 +24,7 @@ export function buildThumbnailScene(
   scheme: ColorScheme = 'light',
 ): Scene {
   const figures = sortRegionsFirst(resolveFigures(drawing.shapes));
-  const drawnFigures = figures.filter(({ shape }) => shape.type !== 'region');
+  const drawnFigures = figures.filter(({ shape }) => !isRegion(shape));
   const bounds = mergeAllBounds(drawnFigures.map(getOverlayBounds));
   const viewport = bounds
     ? createFittedViewport(bounds, THUMBNAIL_SIZE, THUMBNAIL_PADDING)

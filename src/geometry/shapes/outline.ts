@@ -1,7 +1,7 @@
 import { getCyclicItem } from '../figures/cyclic-list';
 import { createLineEdge, createPolygonContour } from '../figures/edges';
 import type { Annotation, ArcEdge, Contour, Handle, RealPoint } from '../figures/figure';
-import { getDefaultVertexName } from '../figures/vertex-names';
+import { getDefaultVertexName, getVertexKey } from '../figures/vertex-names';
 import { getPolygonCentroid } from '../polygons/polygon-ring';
 
 type WithoutLabel<Member> = Member extends unknown ? Omit<Member, 'symbol' | 'isPrimary'> : never;
@@ -55,7 +55,7 @@ export function createPolygonOutline(options: PolygonOutlineOptions): Outline {
     getCenter: () => center ?? getPolygonCentroid(points),
     getAnnotationLocations: () => [...locateSides(), ...locateAngles(), ...getDimensions()],
     getHandles: () =>
-      points.map((position, index) => ({ key: `vertex:${index}`, kind: 'vertex', position })),
+      points.map((position, index) => ({ key: getVertexKey(index), kind: 'vertex', position })),
   };
 }
 

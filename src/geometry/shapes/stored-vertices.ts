@@ -1,6 +1,6 @@
 import type { Handle, Vertex } from '../figures/figure';
 import { parseStoredPoint } from '../figures/real-vector';
-import { getVertexName } from '../figures/vertex-names';
+import { getVertexKey, getVertexName } from '../figures/vertex-names';
 import type { Shape, StoredPoint } from '../model/shape';
 
 const parsedVertices = new WeakMap<StoredPoint, Vertex>();
@@ -23,7 +23,7 @@ export function parseVertices(shape: Shape): Vertex[] {
 
 export function createVertexHandles(vertices: readonly Vertex[]): Handle[] {
   return vertices.map(({ position }, index) => ({
-    key: `vertex:${index}`,
+    key: getVertexKey(index),
     kind: 'vertex',
     position,
   }));

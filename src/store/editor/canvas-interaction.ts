@@ -5,6 +5,7 @@ import { getSides } from '../../geometry/editing/setups';
 import type { Figure, RealPoint } from '../../geometry/figures/figure';
 import { parseStoredPoint, toPoint } from '../../geometry/figures/real-vector';
 import { getDistance } from '../../geometry/figures/vector';
+import { getVertexKey } from '../../geometry/figures/vertex-names';
 import type { DisplayOptions } from '../../geometry/model/display-options';
 import { formatLabelValue, formatPoint } from '../../geometry/results/value-format';
 import type { FigureScene } from '../../geometry/scene/figure-scenes';
@@ -75,7 +76,8 @@ function getSelectionInteraction(
 /** A handle that would cover the previous one is not drawn, though it can still be grabbed. */
 function getShapeHandles(state: EditorState, figure: Figure): InteractionHandle[] {
   const { dragFeedback, selectedElement } = state;
-  const selectedKey = selectedElement?.kind === 'vertex' ? `vertex:${selectedElement.index}` : null;
+  const selectedKey =
+    selectedElement?.kind === 'vertex' ? getVertexKey(selectedElement.index) : null;
   const activeKey =
     dragFeedback && 'handleKey' in dragFeedback ? dragFeedback.handleKey : selectedKey;
   const minDistance = MIN_HANDLE_SPACING / getDisplayedViewport(state).pointsPerUnit;

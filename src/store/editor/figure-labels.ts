@@ -1,7 +1,6 @@
 import type { Figure } from '../../geometry/figures/figure';
+import { getVertexKey, parseVertexKey } from '../../geometry/figures/vertex-names';
 import { findMeasurement, getFigureMeasurements } from '../../geometry/results/figure-measurements';
-
-const VERTEX_KEY_PREFIX = 'vertex:';
 
 /** A label that a figure can show. */
 export interface FigureLabel {
@@ -13,10 +12,11 @@ export interface FigureLabel {
 }
 
 export function describeLabel(figure: Figure, key: string): FigureLabel {
-  if (!key.startsWith(VERTEX_KEY_PREFIX)) {
+  const vertexIndex = parseVertexKey(key);
+  if (vertexIndex === null) {
     return { key, title: findMeasurement(figure, key)?.label ?? 'Label', vertexIndex: null };
   }
-  const vertexIndex = Number(key.slice(VERTEX_KEY_PREFIX.length));
+
   return { key, title: `Vertex ${figure.vertices[vertexIndex]?.name ?? ''}`, vertexIndex };
 }
 
@@ -31,7 +31,7 @@ export function getLabelKeys(figure: Figure): readonly string[] {
   const measurementKeys = getFigureMeasurements(figure)
     .map(({ key }) => key)
     .filter((key) => annotationKeys.has(key));
-  const vertexKeys = figure.vertices.map((_, index) => `${VERTEX_KEY_PREFIX}${index}`);
+  const vertexKeys = figure.vertices.map((_, index) => getVertexKey(index));
   return [...measurementKeys, ...vertexKeys];
 }
 

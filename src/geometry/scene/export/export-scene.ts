@@ -3,6 +3,7 @@ import type { Bounds, Figure } from '../../figures/figure';
 import { resolveFigures } from '../../figures/resolve-figures';
 import type { DisplayOptions } from '../../model/display-options';
 import type { Drawing } from '../../model/drawing';
+import { isRegion } from '../../model/shape';
 import { getOverlayBounds } from '../../overlays/overlay-geometry';
 import { buildScene } from '../build-scene';
 import { buildFigureScenes, getRegionPartIds } from '../figure-scenes';
@@ -89,7 +90,7 @@ function getContentViewport(
   context: SceneContext,
   minWidth: number,
 ): Viewport {
-  const drawnFigures = figures.filter(({ shape }) => shape.type !== 'region');
+  const drawnFigures = figures.filter(({ shape }) => !isRegion(shape));
   const bounds = mergeAllBounds(
     drawnFigures.map((figure) =>
       includeAnnotations(

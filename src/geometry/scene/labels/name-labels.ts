@@ -10,6 +10,7 @@ import {
   scalePoint,
   subtractPoints,
 } from '../../figures/vector';
+import { getVertexKey } from '../../figures/vertex-names';
 import { createText } from '../../notation/math-builders';
 import type { MathNode } from '../../notation/math-node';
 import { getOverlayGeometry } from '../../overlays/overlay-geometry';
@@ -55,7 +56,7 @@ export function requestVertexNames(frame: LabelFrame): LabelRequest[] {
       return;
     const direction = getOutwardDirection(frame, previous, position, next);
     const request = requestName(frame, {
-      key: `vertex:${index}`,
+      key: getVertexKey(index),
       content: createNameContent(vertex.name),
       anchor: createPointAnchor(
         position,
