@@ -60,7 +60,7 @@ function createMixedNumber(whole: number, numerator: number, denominator: number
   return whole === 0 ? fraction : createRow(createNumber(String(whole)), createText(' '), fraction);
 }
 
-function formatAsDecimal(value: Real, options: DecimalOptions): FormattedValue {
+export function formatAsDecimal(value: Real, options: DecimalOptions): FormattedValue {
   const { text, isRounded } = formatDecimal(value, options);
   return { node: createNumber(text), isRounded };
 }

@@ -12,6 +12,7 @@ import {
   PI_NODE,
 } from '../notation/math-builders';
 import type { MathNode } from '../notation/math-node';
+import { parenthesizeNegative, parenthesizeSum } from '../notation/parentheses';
 import type { Constant, Expression, FunctionName, Sum } from './expression';
 
 type FormatConstant = (constant: Constant) => MathNode;
@@ -45,7 +46,7 @@ export function createExpressionNode(
 
 /** Parenthesizes a sum or a negative value. */
 function createOperandNode(node: MathNode): MathNode {
-  return isSum(node) || isNegative(node) ? createParentheses(node) : node;
+  return parenthesizeNegative(parenthesizeSum(node));
 }
 
 function createSumNode({ isSubtracted }: Sum, terms: readonly MathNode[]): MathNode {
@@ -104,16 +105,4 @@ function createCallNode(name: FunctionName, argument: MathNode): MathNode {
     default:
       return createFunctionCall(name, argument);
   }
-}
-
-function isSum(node: MathNode): boolean {
-  return (
-    node.kind === 'row' &&
-    node.children.some((child) => child.kind === 'operator' && child.symbol !== '·')
-  );
-}
-
-function isNegative(node: MathNode): boolean {
-  const firstNode = node.kind === 'row' ? node.children[0] : node;
-  return firstNode?.kind === 'mark' && firstNode.symbol === '−';
 }

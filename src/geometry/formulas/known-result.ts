@@ -3,9 +3,10 @@ import { formatStoredValue } from '../input/stored-value';
 import { getUnitText } from '../input/units';
 import type { DisplayOptions } from '../model/display-options';
 import { createRow, createText } from '../notation/math-builders';
+import { parenthesizeOperation } from '../notation/parentheses';
 import { formatMathAsSpeech } from '../notation/speech';
 import type { KnownResult, Step } from '../results/measurement';
-import { formatPi, parenthesizeSum } from '../results/value-format';
+import { formatPi } from '../results/value-format';
 import { createChain } from './equation-chain';
 import type { ChainLink } from './equation-chain';
 import { createFormulaSteps } from './formula-steps';
@@ -119,13 +120,13 @@ function createConversionStep(
   if (input.status !== 'valid' || !input.value.equals(variable.value)) return null;
 
   const unitText = getUnitText(unit, dimension);
-  const appendUnit = (link: ChainLink): ChainLink =>
+  const addUnitToLink = (link: ChainLink): ChainLink =>
     unitText ? { ...link, node: createRow(link.node, createText(` ${unitText}`)) } : link;
   const conversionLinks: ChainLink[] = input.conversion
     ? [
         {
           relation: '=',
-          node: formatAngleNode(parenthesizeSum(input.conversion), dimension === 'angle'),
+          node: formatAngleNode(parenthesizeOperation(input.conversion), dimension === 'angle'),
         },
       ]
     : [];
@@ -133,7 +134,7 @@ function createConversionStep(
     title: `Convert to ${dimension === 'angle' ? 'degrees' : formatMathAsSpeech(createText(unitText))}`,
     equation: createChain(variable.symbol, [
       { relation: '=', node: input.notation },
-      ...[...conversionLinks, ...createOwnValueLinks(variable, context)].map(appendUnit),
+      ...[...conversionLinks, ...createOwnValueLinks(variable, context)].map(addUnitToLink),
     ]),
   };
 }

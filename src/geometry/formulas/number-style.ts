@@ -3,8 +3,9 @@ import { getPiReal } from '../exact/substitute-pi';
 import { formatDecimal } from '../format/decimal';
 import { createExactNode, createLiteralNode } from '../format/exact-form';
 import type { DisplayOptions } from '../model/display-options';
-import { createNumber, createParentheses, isAtom } from '../notation/math-builders';
+import { createNumber, createParentheses } from '../notation/math-builders';
 import type { MathNode } from '../notation/math-node';
+import { getChildren, isAtom } from '../notation/node-queries';
 import { formatMathAsText } from '../notation/plain-text';
 import { appendDegreeSign } from '../results/value-format';
 import type { Constant } from './expression';
@@ -85,8 +86,7 @@ export function formatAngleNode(node: MathNode, isAngle: boolean): MathNode {
 
 /** True for digits with an optional sign. */
 function isDecimal(node: MathNode): boolean {
-  const parts = node.kind === 'row' ? node.children : [node];
-  return parts.every((part) => part.kind === 'number' || part.kind === 'mark');
+  return getChildren(node).every(({ kind }) => kind === 'number' || kind === 'mark');
 }
 
 function hasDecimalPlaces(value: Real): boolean {

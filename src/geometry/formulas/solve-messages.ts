@@ -1,4 +1,5 @@
 import type { Real } from '../exact/real';
+import { capitalizeText } from '../format/capitalization';
 import { formatDecimal } from '../format/decimal';
 import { createLiteralNode } from '../format/exact-form';
 import type { DecimalSeparator } from '../model/display-options';
@@ -28,7 +29,7 @@ export interface MessageContext {
 export function describeSolved(context: MessageContext, figureCount: number): string {
   const { noun, describeGivens } = context.problem.system.parameters;
   if (figureCount > 1) {
-    return `${capitalize(formatCount(figureCount))} ${noun}s fit these values. Pick one.`;
+    return `${capitalizeText(formatCount(figureCount))} ${noun}s fit these values. Pick one.`;
   }
   const quantities = context.givens.map(({ quantity }) => quantity);
   const names = quantities.map((quantity) => getQuantityName(context, quantity));
@@ -137,8 +138,4 @@ function joinWords(words: readonly string[], conjunction: string): string {
 
 function formatCount(count: number): string {
   return COUNT_WORDS[count] ?? String(count);
-}
-
-function capitalize(text: string): string {
-  return text.charAt(0).toUpperCase() + text.slice(1);
 }

@@ -13,6 +13,7 @@ import {
   createText,
 } from '../notation/math-builders';
 import type { MathNode } from '../notation/math-node';
+import { parenthesizeNegative, parenthesizeSum, removeParentheses } from '../notation/parentheses';
 import { InputError } from './input-error';
 import { parseDecimalLiteral } from './number-literal';
 import type { NumberToken, Token, UnitToken } from './tokens';
@@ -49,7 +50,11 @@ export class ExpressionParser {
       const term = this.parseTerm();
       sum = {
         value: operator === '+' ? sum.value.add(term.value) : sum.value.subtract(term.value),
-        notation: createRow(sum.notation, createOperator(operator), delimitSign(term.notation)),
+        notation: createRow(
+          sum.notation,
+          createOperator(operator),
+          parenthesizeNegative(term.notation),
+        ),
       };
     }
   }
@@ -112,7 +117,10 @@ export class ExpressionParser {
     if (this.acceptToken('+')) return this.parseFactor();
     if (this.acceptToken('−')) {
       const { value, notation } = this.parseFactor();
-      return { value: value.negate(), notation: createRow(MINUS_SIGN_NODE, delimitSign(notation)) };
+      return {
+        value: value.negate(),
+        notation: createRow(MINUS_SIGN_NODE, parenthesizeNegative(notation)),
+      };
     }
     if (this.acceptToken('√')) {
       const { value, notation } = this.parseFactor();
@@ -203,11 +211,11 @@ function isNumeric(token: Token | undefined): boolean {
 }
 
 function multiplyOperands(a: Operand, b: Operand, hasDot: boolean): Operand {
-  const left = delimitSum(a.notation);
+  const left = parenthesizeSum(a.notation);
   return {
     value: a.value.multiply(b.value),
     notation: hasDot
-      ? createRow(left, createOperator('·'), delimitSign(b.notation))
+      ? createRow(left, createOperator('·'), parenthesizeNegative(b.notation))
       : createRow(left, b.notation),
   };
 }
@@ -218,22 +226,4 @@ function divideOperands(a: Operand, b: Operand): Operand {
     value: a.value.divide(b.value),
     notation: createFraction(removeParentheses(a.notation), removeParentheses(b.notation)),
   };
-}
-
-function removeParentheses(node: MathNode): MathNode {
-  return node.kind === 'parentheses' ? node.content : node;
-}
-
-/** Parenthesizes a node that starts with a minus sign, so that it can follow an operator. */
-export function delimitSign(node: MathNode): MathNode {
-  const isNegated = node.kind === 'row' && node.children[0] === MINUS_SIGN_NODE;
-  return isNegated ? createParentheses(node) : node;
-}
-
-/** Parenthesizes a sum, so that it can be a factor. */
-export function delimitSum(node: MathNode): MathNode {
-  const isSum =
-    node.kind === 'row' &&
-    node.children.some((child) => child.kind === 'operator' && child.symbol !== '·');
-  return isSum ? createParentheses(node) : node;
 }

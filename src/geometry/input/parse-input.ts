@@ -11,15 +11,10 @@ import {
   createText,
 } from '../notation/math-builders';
 import type { MathNode } from '../notation/math-node';
+import { parenthesizeNegative, parenthesizeSum } from '../notation/parentheses';
 import { formatMathAsText } from '../notation/plain-text';
 import type { Dimension } from '../results/measurement';
-import {
-  ExpressionParser,
-  delimitSign,
-  delimitSum,
-  isInteger,
-  type Operand,
-} from './expression-parser';
+import { ExpressionParser, isInteger, type Operand } from './expression-parser';
 import { InputError, catchInputError, type InvalidInput } from './input-error';
 import { joinTokens, splitIntoTokens, type Token } from './tokens';
 import { findLengthUnit, resolveTypedUnit, type TypedUnit } from './typed-units';
@@ -93,7 +88,7 @@ function parseTokens(tokens: readonly Token[], context: InputContext): ValidInpu
     status: 'valid',
     value,
     storedValue: joinTokens(numericTokens),
-    notation: unit ? createRow(delimitSum(notation), unit.notation) : notation,
+    notation: unit ? createRow(parenthesizeSum(notation), unit.notation) : notation,
     convertedInput: null,
     conversion: null,
   };
@@ -177,7 +172,7 @@ function acceptComponentOperator(parser: ExpressionParser): Component['operator'
 function createComponentsNode(components: readonly Component[]): MathNode {
   return createRow(
     ...components.flatMap(({ notation, unit, operator }, index) => {
-      const nodes = [delimitSum(notation), unit.notation];
+      const nodes = [parenthesizeSum(notation), unit.notation];
       if (index === 0) return nodes;
       return [operator === null ? createText(' ') : createOperator(operator), ...nodes];
     }),
@@ -191,9 +186,11 @@ function createConversionNode(
   return createRow(
     ...components.flatMap(({ value, notation, unit, isSubtracted }, index) => {
       const literal = createLiteralNode(value, separator);
-      const amount = literal ? delimitSum(literal) : createParentheses(notation);
+      const amount = literal ? parenthesizeSum(literal) : createParentheses(notation);
       const nodes =
-        index === 0 ? [amount] : [createOperator(isSubtracted ? '−' : '+'), delimitSign(amount)];
+        index === 0
+          ? [amount]
+          : [createOperator(isSubtracted ? '−' : '+'), parenthesizeNegative(amount)];
       const factor = unit.factor.equals(Real.ONE)
         ? null
         : createLiteralNode(unit.factor, separator);

@@ -2,8 +2,10 @@ import { layoutMath } from './layout';
 import type { MathStyle } from './layout';
 import { mergeBoxes } from './math-box';
 import type { MathBox, PositionedBox } from './math-box';
-import { createOperator, createParentheses, createText, isAtom } from './math-builders';
+import { createOperator, createParentheses, createText } from './math-builders';
 import type { MathNode } from './math-node';
+import { getChildren, isAdditiveOperator, isAtom } from './node-queries';
+import { parenthesizeCompound } from './parentheses';
 
 const LINE_GAP_EM = 0.4;
 /** Continuation lines align with the first relation while it is within this share of the width. */
@@ -83,7 +85,7 @@ function splitToFit(nodes: NodeList, canFit: FitTest): NodeList[] {
   if (canFit(nodes)) return [nodes];
   const items = splitBefore(nodes, (_node, previousNode) => previousNode?.kind === 'separator');
   if (items.length > 1) return items.flatMap((item) => splitToFit(item, canFit));
-  const terms = splitBefore(nodes, isAdditive);
+  const terms = splitBefore(nodes, isAdditiveOperator);
   if (terms.length > 1) return terms.flatMap((term) => splitToFit(term, canFit));
   if (canFit(nodes, true)) return [nodes];
   const factors = splitBefore(nodes, isOperator);
@@ -127,7 +129,11 @@ function toInlineNodes(node: MathNode): NodeList | null {
     case 'square':
       return [node.base, createText('²')];
     case 'fraction':
-      return [toOperand(node.numerator), createText(' / '), toOperand(node.denominator)];
+      return [
+        parenthesizeCompound(node.numerator),
+        createText(' / '),
+        parenthesizeCompound(node.denominator),
+      ];
     case 'emphasis':
       return (
         toInlineNodes(node.content)?.map((content) =>
@@ -137,10 +143,6 @@ function toInlineNodes(node: MathNode): NodeList | null {
     default:
       return null;
   }
-}
-
-function toOperand(node: MathNode): MathNode {
-  return isAtom(node) ? node : createParentheses(node);
 }
 
 function splitBefore(
@@ -156,18 +158,10 @@ function splitBefore(
   return parts;
 }
 
-function getChildren(node: MathNode): NodeList {
-  return node.kind === 'row' ? node.children : [node];
-}
-
 function isOperator(node: MathNode): boolean {
   return node.kind === 'operator';
 }
 
 function isRelation(node: MathNode): boolean {
   return node.kind === 'operator' && (node.symbol === '=' || node.symbol === '≈');
-}
-
-function isAdditive(node: MathNode): boolean {
-  return node.kind === 'operator' && node.symbol !== '·';
 }

@@ -1,4 +1,5 @@
 import type { MathNode, OperatorSymbol } from './math-node';
+import { isAtom } from './node-queries';
 
 export const PI_NODE: MathNode = { kind: 'symbol', name: 'π' };
 export const MINUS_SIGN_NODE: MathNode = { kind: 'mark', symbol: '−' };
@@ -78,20 +79,4 @@ export function createFunctionCall(name: string, argument: MathNode): MathNode {
 export function createCoordinates(x: MathNode, y: MathNode, decimalSeparator: string): MathNode {
   const symbol = decimalSeparator === ',' ? ';' : ',';
   return createParentheses(createRow(x, { kind: 'separator', symbol }, y));
-}
-
-/** True for a node that needs no parentheses as an operand. */
-export function isAtom(node: MathNode): boolean {
-  switch (node.kind) {
-    case 'number':
-    case 'symbol':
-    case 'text':
-    case 'parentheses':
-    case 'absolute':
-      return true;
-    case 'emphasis':
-      return isAtom(node.content);
-    default:
-      return false;
-  }
 }

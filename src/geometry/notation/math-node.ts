@@ -24,4 +24,4 @@ export type MathNode =
   /** Drawn in the accent colour: the final value of a derivation. */
   | { readonly kind: 'emphasis'; readonly content: MathNode };
 
-export type OperatorSymbol = '+' | '−' | '·' | '=' | '≈' | '<' | '>';
+export type OperatorSymbol = '+' | '−' | '·' | '=' | '≈';

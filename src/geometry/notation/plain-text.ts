@@ -1,5 +1,6 @@
-import { DEGREE_SIGN_NODE, isAtom } from './math-builders';
+import { DEGREE_SIGN_NODE } from './math-builders';
 import type { MathNode } from './math-node';
+import { getChildren, isAdditiveOperator, isAtom } from './node-queries';
 
 /** Prints `node` on one line, adding the parentheses that stacked notation leaves implicit. */
 export function formatMathAsText(node: MathNode): string {
@@ -55,9 +56,8 @@ function isFactor(node: MathNode | undefined): boolean {
 }
 
 function formatNumerator(node: MathNode): string {
-  const parts = node.kind === 'row' ? node.children : [node];
-  const needsParentheses = parts.some(
-    (part) => part.kind === 'fraction' || (part.kind === 'operator' && part.symbol !== '·'),
+  const needsParentheses = getChildren(node).some(
+    (child) => child.kind === 'fraction' || isAdditiveOperator(child),
   );
   return formatOperand(node, !needsParentheses);
 }

@@ -1,5 +1,5 @@
-import { isAtom } from './math-builders';
 import type { MathNode, OperatorSymbol } from './math-node';
+import { hasOperator, isAtom } from './node-queries';
 
 const OPERATOR_WORDS: Record<OperatorSymbol, string> = {
   '+': 'plus',
@@ -7,8 +7,6 @@ const OPERATOR_WORDS: Record<OperatorSymbol, string> = {
   '·': 'times',
   '=': 'equals',
   '≈': 'approximately',
-  '<': 'is less than',
-  '>': 'is greater than',
 };
 
 const SYMBOL_WORDS = new Map([
@@ -98,10 +96,6 @@ function speakFraction(numerator: MathNode, denominator: MathNode): string {
   const quotient = `${speakNode(numerator)} over ${speakNode(denominator)}`;
   const isCompound = hasOperator(numerator) || !isAtom(denominator);
   return isCompound ? `fraction ${quotient}, end fraction` : quotient;
-}
-
-function hasOperator(node: MathNode): boolean {
-  return node.kind === 'row' && node.children.some((child) => child.kind === 'operator');
 }
 
 function speakSymbol(name: string): string {

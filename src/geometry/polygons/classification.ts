@@ -1,6 +1,7 @@
 import type { Real } from '../exact/real';
 import { getCyclicItem } from '../figures/cyclic-list';
 import { getRealCrossProduct } from '../figures/real-vector';
+import { capitalizeText } from '../format/capitalization';
 import { getEqualityClasses } from './equality-classes';
 import {
   compareToRightAngle,
@@ -28,7 +29,7 @@ export function classifyPolygon(corners: readonly Corner[]): string {
   const name = POLYGON_NAMES.get(corners.length) ?? `${corners.length}-gon`;
   if (corners.some(({ isReflex }) => isReflex)) return `Concave ${name}`;
   if (corners.length === 4) return classifyConvexQuadrilateral(corners);
-  return isRegular(corners) ? `Regular ${name}` : name.charAt(0).toUpperCase() + name.slice(1);
+  return isRegular(corners) ? `Regular ${name}` : capitalizeText(name);
 }
 
 function isRegular(corners: readonly Corner[]): boolean {

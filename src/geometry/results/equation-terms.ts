@@ -6,7 +6,7 @@ import {
   createRow,
 } from '../notation/math-builders';
 import type { MathNode } from '../notation/math-node';
-import { parenthesizeSum } from './value-format';
+import { parenthesizeOperation } from '../notation/parentheses';
 import type { ValueFormatter } from './value-format';
 
 /** `coefficient` times `variable`, without a written coefficient of ±1. */
@@ -17,7 +17,7 @@ export function createLinearTerm(
 ): MathNode {
   if (coefficient.equals(Real.ONE)) return variable;
   if (coefficient.negate().equals(Real.ONE)) return createRow(MINUS_SIGN_NODE, variable);
-  const node = parenthesizeSum(formatValue(coefficient));
+  const node = parenthesizeOperation(formatValue(coefficient));
   return createRow(endsInRoot(node) ? createParentheses(node) : node, variable);
 }
 
@@ -31,7 +31,7 @@ export function appendSignedTerm(
   if (sign === 0) return expression;
   return sign > 0
     ? createRow(expression, createOperator('+'), formatValue(term))
-    : createRow(expression, createOperator('−'), parenthesizeSum(formatValue(term.negate())));
+    : createRow(expression, createOperator('−'), parenthesizeOperation(formatValue(term.negate())));
 }
 
 /** In plain text, a factor directly after a root reads as part of the radicand. */

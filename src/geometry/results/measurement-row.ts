@@ -1,7 +1,12 @@
 import type { Real } from '../exact/real';
 import { createLazy } from '../figures/memoize';
 import { createExactNode, createLiteralNode } from '../format/exact-form';
-import { createRadiansNode, createSixteenthsNode, formatFraction } from '../format/fraction';
+import {
+  createRadiansNode,
+  createSixteenthsNode,
+  formatAsDecimal,
+  formatFraction,
+} from '../format/fraction';
 import type { FormattedValue } from '../format/fraction';
 import { getUnitText } from '../input/units';
 import type { DisplayOptions } from '../model/display-options';
@@ -11,13 +16,7 @@ import { formatMathAsText } from '../notation/plain-text';
 import { SELF_INTERSECTION_REASON } from '../polygons/polygon-measurements';
 import type { Dimension, KnownResult, Measurement } from './measurement';
 import type { ReasonDisplay, ResultRow, ValueDisplay } from './result-row';
-import {
-  appendDegreeSign,
-  createRelation,
-  formatAsDecimal,
-  formatPi,
-  markRounding,
-} from './value-format';
+import { appendDegreeSign, createRelation, formatPi, markRounding } from './value-format';
 
 interface Forms {
   readonly primary: FormattedValue;

@@ -13,7 +13,7 @@ const INDENT = '  ';
 export function formatRowValueAsText(row: ResultRow): string {
   const display = row.getDisplay();
   if (display.kind === 'reason') return display.reason;
-  return appendUnit(formatMathAsText(display.primary), display);
+  return appendUnitText(formatMathAsText(display.primary), display);
 }
 
 /** The label and both number forms, exact first, as in "Area = 6√3 ≈ 10.392 cm²". */
@@ -21,7 +21,7 @@ export function formatRowAsText(row: ResultRow): string {
   const display = row.getDisplay();
   if (display.kind === 'reason') return `${row.label}: ${display.reason}`;
   if (!display.chain) return `${row.label}: ${formatRowValueAsText(row)}`;
-  return appendUnit(`${row.label} ${formatMathAsText(display.chain)}`, display);
+  return appendUnitText(`${row.label} ${formatMathAsText(display.chain)}`, display);
 }
 
 /** The title, the givens, and every result with its steps. A step is written out only once. */
@@ -61,6 +61,6 @@ function formatSteps(steps: readonly Step[], writtenEquations: Set<string>): str
   });
 }
 
-function appendUnit(text: string, { unitText }: ValueDisplay): string {
+function appendUnitText(text: string, { unitText }: ValueDisplay): string {
   return unitText === '' ? text : `${text} ${unitText}`;
 }

@@ -1,29 +1,23 @@
 import type { Real } from '../exact/real';
 import type { RealPoint } from '../figures/figure';
-import { formatDecimal } from '../format/decimal';
 import { createExactNode } from '../format/exact-form';
+import { formatAsDecimal } from '../format/fraction';
 import type { FormattedValue } from '../format/fraction';
 import type { DisplayOptions } from '../model/display-options';
 import {
   DEGREE_SIGN_NODE,
   createCoordinates,
-  createNumber,
   createOperator,
-  createParentheses,
   createRow,
 } from '../notation/math-builders';
 import type { MathNode } from '../notation/math-node';
+import { parenthesizeOperation } from '../notation/parentheses';
 import type { Dimension } from './measurement';
 
 export type ValueFormatter = (value: Real) => MathNode;
 
 const LABEL_PRECISION = 2;
 const ANGLE_LABEL_PRECISION = 1;
-
-export function formatAsDecimal(value: Real, options: DisplayOptions): FormattedValue {
-  const { text, isRounded } = formatDecimal(value, options);
-  return { node: createNumber(text), isRounded };
-}
 
 /** The selected number format, with a decimal in place of an approximate fraction. */
 export function formatExactOrDecimal(value: Real, options: DisplayOptions): FormattedValue {
@@ -54,12 +48,7 @@ export function formatLabelValue(
 
 /** Returns `node` as it is unless `dimension` is an angle. */
 export function appendDegreeSign(node: MathNode, dimension: Dimension): MathNode {
-  return dimension === 'angle' ? createRow(parenthesizeSum(node), DEGREE_SIGN_NODE) : node;
-}
-
-export function parenthesizeSum(node: MathNode): MathNode {
-  const isSum = node.kind === 'row' && node.children.some(({ kind }) => kind === 'operator');
-  return isSum ? createParentheses(node) : node;
+  return dimension === 'angle' ? createRow(parenthesizeOperation(node), DEGREE_SIGN_NODE) : node;
 }
 
 /** Puts "≈" before a rounded value. */
