@@ -1,3 +1,4 @@
+import { getPowerOfTen } from '../exact/integer';
 import { Real } from '../exact/real';
 import type { Point, RealPoint } from '../figures/figure';
 import { toPoint } from '../figures/real-vector';
@@ -71,19 +72,19 @@ function roundToStep(value: number, step: Real): Real {
 
 /** The power of ten nearest to one screen point, in world units. */
 function getDecimalStep(pointsPerUnit: number): Real {
-  return getPowerOfTen(Math.round(Math.log10(0.5 / pointsPerUnit)));
+  return getRealPowerOfTen(Math.round(Math.log10(0.5 / pointsPerUnit)));
 }
 
 /** `baseScale` is 1, 2 or 5 times a power of ten, which a float may not hold exactly. */
 function toExactStep(baseScale: number): Real {
   const exponent = Math.floor(Math.log10(baseScale * 1.5));
-  const power = getPowerOfTen(exponent);
+  const power = getRealPowerOfTen(exponent);
   return roundToStep(baseScale, power);
 }
 
-function getPowerOfTen(exponent: number): Real {
-  const power = BigInt(`1${'0'.repeat(Math.abs(exponent))}`);
-  return exponent < 0 ? Real.fromRatio(BigInt(1), power) : Real.fromRatio(power, BigInt(1));
+function getRealPowerOfTen(exponent: number): Real {
+  const power = Real.fromInteger(getPowerOfTen(Math.abs(exponent)));
+  return exponent < 0 ? Real.ONE.divide(power) : power;
 }
 
 /** Lattice columns are √3/2 cells apart, and every other one is offset by half a cell. */

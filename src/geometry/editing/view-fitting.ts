@@ -1,4 +1,5 @@
 import { getBoundsCenter } from '../figures/bounds';
+import { clampNumber } from '../figures/clamp';
 import type { Bounds } from '../figures/figure';
 import type { View } from '../model/drawing';
 import { MAX_ZOOM, MIN_ZOOM } from '../model/limits';
@@ -23,7 +24,7 @@ const MAX_REQUIRED_ZOOM = 3 * MAX_ZOOM;
 const MIN_BASE_SCALE = 1e-9;
 
 export function clampZoom(zoom: number): number {
-  return Math.min(MAX_ZOOM, Math.max(MIN_ZOOM, zoom));
+  return clampNumber(zoom, MIN_ZOOM, MAX_ZOOM);
 }
 
 export function toView(

@@ -8,6 +8,7 @@ import type {
   LengthAnnotation,
   ShapeGeometry,
 } from './figure';
+import { appendToGroup } from './groups';
 import { memoizeByIdentity } from './memoize';
 import { getCosineSign, getOrientation, getRealSquaredDistance, toPoint } from './real-vector';
 import { getDistance } from './vector';
@@ -74,11 +75,7 @@ function getTickCounts(annotations: readonly Annotation[]): Map<string, number> 
     .filter(({ squaredLength }) => !squaredLength.isZero());
   const classes = getEqualityClasses(sides.map(({ squaredLength }) => squaredLength));
   const keysByClass = new Map<number | undefined, string[]>();
-  sides.forEach(({ key }, index) => {
-    const keys = keysByClass.get(classes[index]);
-    if (keys) keys.push(key);
-    else keysByClass.set(classes[index], [key]);
-  });
+  sides.forEach(({ key }, index) => appendToGroup(keysByClass, classes[index], key));
   const groups = Array.from(keysByClass.values()).filter((keys) => keys.length > 1);
   const tickCounts = new Map<string, number>();
   groups.slice(0, MAX_TICK_COUNT).forEach((keys, groupIndex) => {

@@ -2,15 +2,7 @@
 export function memoizeByIdentity<Key extends object, Value>(
   compute: (key: Key) => Value,
 ): (key: Key) => Value {
-  const values = new WeakMap<Key, Value>();
-  return (key) => {
-    let value = values.get(key);
-    if (value === undefined) {
-      value = compute(key);
-      values.set(key, value);
-    }
-    return value;
-  };
+  return memoizeInCache(new WeakMap<Key, Value>(), compute);
 }
 
 /** Defers `compute` to the first call and caches its value. */
@@ -26,4 +18,23 @@ export function createLazy<Value>(compute: () => Value): () => Value {
 export function memoizeByIndex<Value>(compute: (index: number) => Value): (index: number) => Value {
   const values: Value[] = [];
   return (index) => (values[index] ??= compute(index));
+}
+
+/** Caches `compute` for each text, without eviction. The texts must come from a fixed set. */
+export function memoizeByText<Value>(compute: (text: string) => Value): (text: string) => Value {
+  return memoizeInCache(new Map<string, Value>(), compute);
+}
+
+function memoizeInCache<Key, Value>(
+  cache: { get(key: Key): Value | undefined; set(key: Key, value: Value): unknown },
+  compute: (key: Key) => Value,
+): (key: Key) => Value {
+  return (key) => {
+    let value = cache.get(key);
+    if (value === undefined) {
+      value = compute(key);
+      cache.set(key, value);
+    }
+    return value;
+  };
 }

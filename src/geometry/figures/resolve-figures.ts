@@ -2,6 +2,7 @@ import { IDENTITY_TRANSFORM } from '../model/shape';
 import type { Shape } from '../model/shape';
 import type { Figure } from './figure';
 import { getLocalGeometry } from './geometry-cache';
+import { appendToGroup } from './groups';
 import { memoizeByIdentity } from './memoize';
 import { WorldFigure } from './world-figure';
 
@@ -20,9 +21,7 @@ const getShapeIndex = memoizeByIdentity((shapes: readonly Shape[]): ShapeIndex =
   const dependentsById = new Map<string, Shape[]>();
   shapes.forEach((shape) => {
     shapesById.set(shape.id, shape);
-    shape.parts.forEach(({ shapeId }) => {
-      dependentsById.set(shapeId, [...(dependentsById.get(shapeId) ?? []), shape]);
-    });
+    shape.parts.forEach(({ shapeId }) => appendToGroup(dependentsById, shapeId, shape));
   });
   return { shapesById, dependentsById };
 });

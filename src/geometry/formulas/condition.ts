@@ -1,3 +1,4 @@
+import { memoizeByText } from '../figures/memoize';
 import { evaluateExpression, listNames } from './expression';
 import type { Expression, Inputs } from './expression';
 import { parseFormula } from './parse-formula';
@@ -19,21 +20,15 @@ export interface Condition {
   readonly symbols: readonly string[];
 }
 
-const parsedConditions = new Map<string, Condition>();
-
 /** Parses two expressions joined by one of `= ≠ < ≤ > ≥`. Equal texts give the same object. */
-export function parseCondition(text: string): Condition {
-  const parsedCondition = parsedConditions.get(text);
-  if (parsedCondition) return parsedCondition;
+export const parseCondition = memoizeByText((text): Condition => {
   const [leftText = '', relation = '', rightText = ''] = text.split(/ ([=≠<≤>≥]) /);
   const signs = SIGNS_BY_RELATION[relation];
   if (!signs) throw new Error(`The condition "${text}" has no relation`);
   const left = parseFormula(leftText);
   const right = parseFormula(rightText);
-  const condition = { left, right, signs, symbols: listNames([left, right]) };
-  parsedConditions.set(text, condition);
-  return condition;
-}
+  return { left, right, signs, symbols: listNames([left, right]) };
+});
 
 export function isConditionMet({ left, right, signs }: Condition, inputs: Inputs): boolean {
   const leftValue = evaluateExpression(left, inputs);

@@ -1,24 +1,18 @@
 import { Real } from '../exact/real';
+import { memoizeByText } from '../figures/memoize';
 import { bindNames, createConstant, createSum, FUNCTIONS } from './expression';
 import type { Expression, FunctionName, Inputs } from './expression';
 
 const TOKEN_PATTERN = /(?:arc)?(?:sin|cos|tan)|Area|\d+°?|Δ?[A-Za-zθαβ](?:_(?:\d+|[A-Za-z]))?|\S/g;
 const OPERAND_START_PATTERN = /^[\dA-Za-zθαβΔπ√(]/;
 
-const parsedFormulas = new Map<string, Expression>();
-
 /**
  * Parses textbook notation such as `√(s(s − a)(s − b)(s − c))`. A name is `Area` or one letter with
  * an optional subscript (`h_a`). Juxtaposition binds tighter than `/`, and `/` tighter than `·`.
  */
-export function parseFormula(formula: string): Expression {
-  let expression = parsedFormulas.get(formula);
-  if (!expression) {
-    expression = new FormulaParser(formula).parse();
-    parsedFormulas.set(formula, expression);
-  }
-  return expression;
-}
+export const parseFormula = memoizeByText((formula): Expression =>
+  new FormulaParser(formula).parse(),
+);
 
 /** Parses `formula` and replaces each of its names with the entry of `inputs`. */
 export function createExpression(formula: string, inputs: Inputs): Expression {

@@ -1,4 +1,5 @@
 import type { Real } from '../exact/real';
+import { clampNumber } from '../figures/clamp';
 import { capitalizeText } from '../format/capitalization';
 import { formatDecimal } from '../format/decimal';
 import { createLiteralNode } from '../format/exact-form';
@@ -122,7 +123,7 @@ function formatDecimalValue(
 function getDistinguishingPrecision(implied: Real, given: Real): number {
   const difference = Math.abs(implied.subtract(given).toNumber());
   const precision = Math.ceil(-Math.log10(difference));
-  return Math.min(MAX_CONFLICT_PRECISION, Math.max(DEFAULT_PRECISION, precision));
+  return clampNumber(precision, DEFAULT_PRECISION, MAX_CONFLICT_PRECISION);
 }
 
 /** The label as it reads within a sentence. */

@@ -1,3 +1,4 @@
+import { memoizeByText } from '../figures/memoize';
 import { getDefaultVertexName } from '../figures/vertex-names';
 import { createSymbol, createText } from '../notation/math-builders';
 import type { MathNode } from '../notation/math-node';
@@ -6,8 +7,6 @@ import type { Quantity, ShapeParameters } from './shape-parameters';
 type VertexNames = readonly string[] | null | undefined;
 
 const MAX_NAMED_ANGLE_COUNT = 4;
-
-const defaultSymbolNodes = new Map<string, MathNode>();
 
 /** Returns a function that typesets a symbol such as `h_a`, renamed for `vertexNames`. */
 export function createSymbolFormatter(
@@ -30,14 +29,7 @@ export function getQuantityLabel(
   return quantity.label.replace(/\S+$/, (word) => names[word] ?? word);
 }
 
-export function getDefaultSymbolNode(symbol: string): MathNode {
-  let node = defaultSymbolNodes.get(symbol);
-  if (!node) {
-    node = createSymbolNode(symbol, {});
-    defaultSymbolNodes.set(symbol, node);
-  }
-  return node;
-}
+export const getDefaultSymbolNode = memoizeByText((symbol) => createSymbolNode(symbol, {}));
 
 function createSymbolNode(symbol: string, names: Readonly<Record<string, string>>): MathNode {
   if (symbol === 'Area') return createText(symbol);

@@ -1,6 +1,7 @@
 import { doBoundsIntersect, expandBounds, isPointInBounds } from '../figures/bounds';
 import { getCyclicItem } from '../figures/cyclic-list';
 import type { Edge, EllipseEdge } from '../figures/figure';
+import { appendToGroup } from '../figures/groups';
 import { toPoint } from '../figures/real-vector';
 import { getEllipseRelation, isEllipseInsidePart, listEdgeLoops } from './ellipse-relation';
 import {
@@ -9,7 +10,7 @@ import {
   type CutFragment,
   type Fragment,
 } from './fragments';
-import { JunctionSet, appendToGroup } from './junctions';
+import { JunctionSet } from './junctions';
 import { isPointInsideLoops } from './part-containment';
 import { getSweepSign, type PartOutline } from './part-outline';
 

@@ -3,6 +3,7 @@ import { FULL_ANGLE, arctan2Degrees } from '../exact/trigonometry';
 import { getCyclicItem } from '../figures/cyclic-list';
 import { createLineEdge } from '../figures/edges';
 import type { ArcEdge } from '../figures/figure';
+import { appendToGroup } from '../figures/groups';
 import {
   getOrientation,
   getRealCrossProduct,
@@ -10,7 +11,7 @@ import {
   subtractRealPoints,
 } from '../figures/real-vector';
 import type { Fragment } from './fragments';
-import { appendToGroup, type Junction, type JunctionSet } from './junctions';
+import { type Junction, type JunctionSet } from './junctions';
 import { getSweepSign, type Curve } from './part-outline';
 
 /** A fragment of the region's boundary, with the region on its left. */

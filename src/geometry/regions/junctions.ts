@@ -1,6 +1,7 @@
 import type { Real } from '../exact/real';
 import { mergeBounds } from '../figures/bounds';
 import type { ArcEdge, Bounds, RealPoint } from '../figures/figure';
+import { appendToGroup } from '../figures/groups';
 
 /** A point at which boundary curves end or meet. Equal points share one junction. */
 export interface Junction {
@@ -69,12 +70,6 @@ export class JunctionSet {
     appendToGroup(this.columns, Math.floor(position.x.float / this.columnWidth), junction);
     return junction;
   }
-}
-
-export function appendToGroup<Key, Item>(groups: Map<Key, Item[]>, key: Key, item: Item): void {
-  const group = groups.get(key);
-  if (group === undefined) groups.set(key, [item]);
-  else group.push(item);
 }
 
 function getSize({ minX, minY, maxX, maxY }: Bounds): number {

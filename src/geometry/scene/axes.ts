@@ -1,3 +1,4 @@
+import { clampNumber } from '../figures/clamp';
 import { listGridLines, roundUpToPreferredNumber } from './grid-steps';
 import type { GridStep } from './grid-steps';
 import { PALETTES } from './palette';
@@ -39,7 +40,7 @@ export function buildAxisNumbers(context: SceneContext, gridStep: GridStep): Tex
   const { viewport } = context;
   const origin = projectPoint(viewport, { x: 0, y: 0 });
   const stepSize = getNumberStep(context, gridStep);
-  const rowBaseline = clamp(
+  const rowBaseline = clampNumber(
     origin.y + NUMBER_GAP + DIGIT_HEIGHT,
     NUMBER_GAP + DIGIT_HEIGHT,
     viewport.height - NUMBER_GAP,
@@ -59,7 +60,11 @@ export function buildAxisNumbers(context: SceneContext, gridStep: GridStep): Tex
     if (overlapsRow || (index === 0 && isOriginInView)) continue;
     const text = formatAxisNumber(context, index, stepSize);
     const width = context.measureText(text, 'sans', FONT_SIZE);
-    const x = clamp(origin.x - NUMBER_GAP - width, NUMBER_GAP, viewport.width - NUMBER_GAP - width);
+    const x = clampNumber(
+      origin.x - NUMBER_GAP - width,
+      NUMBER_GAP,
+      viewport.width - NUMBER_GAP - width,
+    );
     nodes.push(createNumberNode(context, text, x, index === 0 ? position - NUMBER_GAP : y));
   }
   return nodes;
@@ -78,7 +83,7 @@ function getNumberStep(context: SceneContext, { size }: GridStep): number {
 
 function formatAxisNumber(context: SceneContext, index: number, stepSize: number): string {
   // A step has at most two significant digits, as in 0.25.
-  const decimalCount = clamp(1 - Math.floor(Math.log10(stepSize)), 0, 100);
+  const decimalCount = clampNumber(1 - Math.floor(Math.log10(stepSize)), 0, 100);
   const [integerDigits = '', fractionDigits = ''] = Math.abs(index * stepSize)
     .toFixed(decimalCount)
     .split('.');
@@ -90,8 +95,4 @@ function formatAxisNumber(context: SceneContext, index: number, stepSize: number
 function createNumberNode(context: SceneContext, text: string, x: number, y: number): TextNode {
   const color = PALETTES[context.scheme].textMuted;
   return { kind: 'text', text, x, y, font: 'sans', fontSize: FONT_SIZE, color };
-}
-
-function clamp(value: number, min: number, max: number): number {
-  return Math.min(Math.max(value, min), max);
 }

@@ -1,3 +1,4 @@
+import { clampNumber } from '../figures/clamp';
 import { getDirectionDegrees, getLength, normalizeDegrees } from '../figures/vector';
 import { roundToStoredValue } from '../input/stored-value';
 import { MAX_LENGTH } from '../model/limits';
@@ -38,7 +39,7 @@ function roundBetween(
   const minMultiple = Math.floor(minimum / step + STEP_TOLERANCE) + 1;
   const maxMultiple = Math.ceil(maximum / step - STEP_TOLERANCE) - 1;
   if (minMultiple > maxMultiple) return null;
-  const multiple = Math.min(maxMultiple, Math.max(minMultiple, Math.round(value / step)));
+  const multiple = clampNumber(Math.round(value / step), minMultiple, maxMultiple);
   const decimalCount = Math.max(0, STEP_DIGIT_COUNT - Math.floor(Math.log10(step)));
   return roundToStoredValue(multiple * step, decimalCount);
 }

@@ -1,4 +1,5 @@
 import { mergeAllBounds } from '../../figures/bounds';
+import { clampNumber } from '../../figures/clamp';
 import type { Bounds, Figure } from '../../figures/figure';
 import { resolveFigures } from '../../figures/resolve-figures';
 import type { DisplayOptions } from '../../model/display-options';
@@ -120,7 +121,7 @@ function getContentViewport(
 
 function getBoundsViewport(bounds: Bounds, pointsPerUnit: number): Viewport {
   const longSide = pointsPerUnit * Math.max(bounds.maxX - bounds.minX, bounds.maxY - bounds.minY);
-  const size = Math.min(MAX_CONTENT_SIZE, Math.max(MIN_CONTENT_SIZE, longSide));
+  const size = clampNumber(longSide, MIN_CONTENT_SIZE, MAX_CONTENT_SIZE);
   const viewport = createFittedViewport(
     bounds,
     { width: size, height: size },

@@ -1,4 +1,5 @@
 import { getPointsBounds, mergeBounds } from '../../figures/bounds';
+import { clampNumber } from '../../figures/clamp';
 import type { AngleAnnotation, Annotation, Bounds, Figure, RealPoint } from '../../figures/figure';
 import { getFigureMarks } from '../../figures/marks';
 import { toPoint } from '../../figures/real-vector';
@@ -17,6 +18,9 @@ import type { ScreenAngle } from './anchors';
 import type { LabelFrame } from './label-frame';
 
 const ANGLE_ARC_RADIUS = 18;
+const ARC_SCALE_EXPONENT = -0.4;
+const MIN_ARC_SCALE = 0.7;
+const MAX_ARC_SCALE = 1.6;
 /** An angle's mark reaches at most this share of its shorter arm. */
 const MAX_MARK_FRACTION = 0.3;
 
@@ -49,7 +53,7 @@ export function projectAngle(
   const maxSize = MAX_MARK_FRACTION * shorterArmLength;
   const { strokeWidth } = figure.shape.style;
   // The radius grows for a narrow angle and shrinks for a wide one, to even out the arc lengths.
-  const radiusScale = Math.min(1.6, Math.max(0.7, sweep ** -0.4));
+  const radiusScale = clampNumber(sweep ** ARC_SCALE_EXPONENT, MIN_ARC_SCALE, MAX_ARC_SCALE);
   const arcRadius = Math.min(maxSize, (ANGLE_ARC_RADIUS + strokeWidth) * radiusScale);
   return {
     vertex,
