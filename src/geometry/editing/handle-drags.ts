@@ -1,6 +1,6 @@
 import { Real } from '../exact/real';
 import type { Figure, Handle, Point } from '../figures/figure';
-import { toPoint } from '../figures/real-vector';
+import { toApproximatePoint, toPoint } from '../figures/real-vector';
 import { toLocalPoint } from '../figures/transform';
 import {
   addPoints,
@@ -34,11 +34,8 @@ export function createCurveHandleDrag(
   const lengthStep = getLengthStep(context).float;
   const angleStep = context.index ? SNAPPED_ANGLE_STEP : UNSNAPPED_ANGLE_STEP;
   const getShape = (pointer: Point): Shape => {
-    const { x, y } = addPoints(pointer, grabOffset);
-    const localPoint = toLocalPoint(shape.transform, {
-      x: Real.fromFloat(x),
-      y: Real.fromFloat(y),
-    });
+    const worldPoint = toApproximatePoint(addPoints(pointer, grabOffset));
+    const localPoint = toLocalPoint(shape.transform, worldPoint);
     const drag = { position: toPoint(localPoint), lengthStep, angleStep };
     return moveHandle?.(shape, handle.key, drag) ?? shape;
   };

@@ -6,8 +6,8 @@ import {
   isPointInRectangle,
   projectBounds,
 } from '../scene/rectangle';
+import { unprojectPoint } from '../scene/scene-context';
 import type { Rectangle } from '../scene/scene-node';
-import { toWorldPoint } from '../scene/viewport';
 import type { Viewport } from '../scene/viewport';
 import { HANDLE_HIT_RADIUS } from './hit-testing';
 
@@ -46,7 +46,7 @@ export function getRotationHandle(
   ];
   const allowed = expandRectangle(visible, -HANDLE_HIT_RADIUS / 2);
   const position = candidates.find((candidate) => isPointInRectangle(candidate, allowed));
-  return position ? toWorldPoint(viewport, { screenX: position.x, screenY: position.y }) : null;
+  return position ? unprojectPoint(viewport, position) : null;
 }
 
 /** True for a point, a circle and an annulus. */

@@ -1,7 +1,12 @@
 import { Real } from '../exact/real';
 import { getBoundsCenter } from '../figures/bounds';
 import type { Figure, RealPoint } from '../figures/figure';
-import { areRealPointsEqual, parseStoredPoint, subtractRealPoints } from '../figures/real-vector';
+import {
+  areRealPointsEqual,
+  parseStoredPoint,
+  subtractRealPoints,
+  toApproximatePoint,
+} from '../figures/real-vector';
 import { parseStoredValue } from '../input/stored-value';
 import type { Shape, StoredPoint, StoredValue } from '../model/shape';
 import { reflectShape, rotateShape, scaleShape, translateShape } from './shape-transforms';
@@ -22,10 +27,11 @@ export type TypedTransform =
 
 /** The point that stands for the figure's position: its centre, else its first vertex. */
 export function getAnchor(figure: Figure): RealPoint {
-  const anchor = figure.center ?? figure.vertices[0]?.position;
-  if (anchor) return anchor;
-  const { x, y } = getBoundsCenter(figure.bounds);
-  return { x: Real.fromFloat(x), y: Real.fromFloat(y) };
+  return (
+    figure.center ??
+    figure.vertices[0]?.position ??
+    toApproximatePoint(getBoundsCenter(figure.bounds))
+  );
 }
 
 /** The message for a transform that would collapse the figure or has no axis, else null. */

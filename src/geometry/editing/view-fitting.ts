@@ -1,4 +1,4 @@
-import { getBoundsCenter } from '../figures/bounds';
+import { getBoundsCenter, getBoundsSize } from '../figures/bounds';
 import { clampNumber } from '../figures/clamp';
 import type { Bounds } from '../figures/figure';
 import type { View } from '../model/drawing';
@@ -78,7 +78,7 @@ export function revealBounds(
 
 /** False for a single point, which no zoom enlarges. */
 export function isUnderOneCell(bounds: Bounds, { pointsPerUnit }: Viewport): boolean {
-  const extent = Math.max(bounds.maxX - bounds.minX, bounds.maxY - bounds.minY);
+  const extent = getBoundsSize(bounds);
   return extent > 0 && Math.round(extent * pointsPerUnit) < CELL_SIZE;
 }
 

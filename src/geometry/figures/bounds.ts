@@ -80,3 +80,13 @@ export function isPointInBounds({ x, y }: Point, bounds: Bounds): boolean {
 export function getBoundsCenter(bounds: Bounds): Point {
   return { x: (bounds.minX + bounds.maxX) / 2, y: (bounds.minY + bounds.maxY) / 2 };
 }
+
+/** The longer of the width and the height. */
+export function getBoundsSize({ minX, minY, maxX, maxY }: Bounds): number {
+  return Math.max(maxX - minX, maxY - minY);
+}
+
+/** The greatest absolute value of a coordinate within the bounds. */
+export function getBoundsMagnitude({ minX, minY, maxX, maxY }: Bounds): number {
+  return Math.max(-minX, -minY, maxX, maxY);
+}

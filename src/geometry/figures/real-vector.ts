@@ -13,6 +13,10 @@ export function toPoint(point: RealPoint): Point {
   return { x: point.x.float, y: point.y.float };
 }
 
+export function toApproximatePoint({ x, y }: Point): RealPoint {
+  return { x: Real.fromFloat(x), y: Real.fromFloat(y) };
+}
+
 export function parseStoredPoint(point: StoredPoint): RealPoint {
   return { x: parseStoredValue(point.x), y: parseStoredValue(point.y) };
 }
@@ -106,4 +110,8 @@ export function areRealPointsEqual(a: RealPoint, b: RealPoint): boolean {
 
 export function isExactPoint({ x, y }: StoredPoint): boolean {
   return typeof x === 'string' && typeof y === 'string';
+}
+
+export function getRealUnitDirection(from: RealPoint, to: RealPoint): RealPoint {
+  return scaleRealPoint(subtractRealPoints(to, from), Real.ONE.divide(getRealDistance(from, to)));
 }

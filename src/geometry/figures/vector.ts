@@ -55,6 +55,11 @@ export function normalizeVector(vector: Point): Point {
   return length === 0 ? vector : { x: vector.x / length, y: vector.y / length };
 }
 
+/** The unit vector from `start` towards `end`, or the zero vector when they are equal. */
+export function getUnitDirection(start: Point, end: Point): Point {
+  return normalizeVector(subtractPoints(end, start));
+}
+
 /** `vector` rotated by 90° counterclockwise. */
 export function getPerpendicular(vector: Point): Point {
   return { x: -vector.y, y: vector.x };

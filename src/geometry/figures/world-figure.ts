@@ -1,4 +1,3 @@
-import { Real } from '../exact/real';
 import type { Shape, ShapeTransform } from '../model/shape';
 import type { Measurement } from '../results/measurement';
 import { getExtremePoints, getPointsBounds } from './bounds';
@@ -14,7 +13,7 @@ import type {
   Vertex,
 } from './figure';
 import { toFloatEdge } from './float-edge';
-import { toPoint } from './real-vector';
+import { toApproximatePoint, toPoint } from './real-vector';
 import {
   isIdentityTransform,
   toWorldArc,
@@ -85,8 +84,7 @@ export class WorldFigure implements Figure {
   get selfIntersection(): Point | null {
     const point = this.localGeometry.selfIntersection;
     if (point === null) return null;
-    const localPoint = { x: Real.fromFloat(point.x), y: Real.fromFloat(point.y) };
-    return toPoint(toWorldPoint(this.transform, localPoint));
+    return toPoint(toWorldPoint(this.transform, toApproximatePoint(point)));
   }
 
   get bounds(): Bounds {

@@ -7,6 +7,7 @@ import {
   areRealPointsEqual,
   getRealCrossProduct,
   getRealDistance,
+  getRealUnitDirection,
   scaleRealPoint,
   subtractRealPoints,
   toPoint,
@@ -55,7 +56,7 @@ export const findIncircle = memoizeByIdentity((figure: Figure): RealCircle | nul
   const center =
     points.length === 3 ? toRealPoint(getTriangleCenters(figure).I()) : intersectBisectors(points);
   const start = getCyclicItem(points, 0);
-  const direction = getUnitVector(start, getCyclicItem(points, 1));
+  const direction = getRealUnitDirection(start, getCyclicItem(points, 1));
   const radius = getRealCrossProduct(direction, subtractRealPoints(center, start)).abs();
   const floatCenter = toPoint(center);
   const isTangential =
@@ -118,8 +119,8 @@ function intersectBisectors(points: readonly RealPoint[]): RealPoint {
   const getBisector = (index: number): RealPoint => {
     const corner = getCyclicItem(points, index);
     return addRealPoints(
-      getUnitVector(corner, getCyclicItem(points, index - 1)),
-      getUnitVector(corner, getCyclicItem(points, index + 1)),
+      getRealUnitDirection(corner, getCyclicItem(points, index - 1)),
+      getRealUnitDirection(corner, getCyclicItem(points, index + 1)),
     );
   };
   const start = getCyclicItem(points, 0);
@@ -127,8 +128,4 @@ function intersectBisectors(points: readonly RealPoint[]): RealPoint {
   const side = subtractRealPoints(getCyclicItem(points, 1), start);
   const parameter = getRealCrossProduct(side, second).divide(getRealCrossProduct(first, second));
   return addRealPoints(start, scaleRealPoint(first, parameter));
-}
-
-function getUnitVector(from: RealPoint, to: RealPoint): RealPoint {
-  return scaleRealPoint(subtractRealPoints(to, from), Real.ONE.divide(getRealDistance(from, to)));
 }

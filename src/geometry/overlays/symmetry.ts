@@ -4,13 +4,7 @@ import type { Figure, Point, ShapeGeometry } from '../figures/figure';
 import { getEdgePoint, toFloatEdge } from '../figures/float-edge';
 import { memoizeByIdentity } from '../figures/memoize';
 import { toPoint } from '../figures/real-vector';
-import {
-  getMidpoint,
-  getPerpendicular,
-  normalizeVector,
-  rotateVector,
-  subtractPoints,
-} from '../figures/vector';
+import { getMidpoint, getPerpendicular, getUnitDirection, rotateVector } from '../figures/vector';
 import { getEqualityClasses } from '../polygons/equality-classes';
 import { getCornerDotProduct, getCorners, getSideClasses } from '../polygons/polygon-outline';
 import { getCornerPoints } from './figure-triangle';
@@ -76,7 +70,7 @@ function findCurveSymmetry({ contours, isExample }: Figure): Symmetry {
 }
 
 function createLine(start: Point, end: Point): Line {
-  return { point: getMidpoint(start, end), direction: normalizeVector(subtractPoints(end, start)) };
+  return { point: getMidpoint(start, end), direction: getUnitDirection(start, end) };
 }
 
 function createPerpendicularAxes(point: Point, rotationDegrees: number): Line[] {

@@ -4,10 +4,9 @@ import {
   getDistance,
   getMidpoint,
   getProjectionParameter,
+  getUnitDirection,
   interpolatePoints,
-  normalizeVector,
   projectOntoLine,
-  subtractPoints,
 } from '../figures/vector';
 import { getDefaultVertexName } from '../figures/vertex-names';
 import { compareToRightAngle } from '../polygons/polygon-outline';
@@ -116,9 +115,7 @@ function getApexAndBase(figure: Figure, cornerIndex: number): ApexAndBase {
 /** The mark opens towards the farther end of the base and towards the apex. */
 function createRightAngleMark(vertex: Point, { apex, start, end }: ApexAndBase): RightAngleMark {
   const isEndFarther = getProjectionParameter(vertex, start, end) <= 0.5 + 1e-9;
-  const firstDirection = normalizeVector(
-    isEndFarther ? subtractPoints(end, start) : subtractPoints(start, end),
-  );
-  const secondDirection = normalizeVector(subtractPoints(apex, projectOntoLine(apex, start, end)));
+  const firstDirection = isEndFarther ? getUnitDirection(start, end) : getUnitDirection(end, start);
+  const secondDirection = getUnitDirection(projectOntoLine(apex, start, end), apex);
   return { vertex, firstDirection, secondDirection };
 }

@@ -1,4 +1,4 @@
-import { getPointsBounds } from '../figures/bounds';
+import { getBoundsMagnitude, getPointsBounds } from '../figures/bounds';
 import type { Point, RealPoint } from '../figures/figure';
 import { getOrientation } from '../figures/real-vector';
 import { sortByMergingRuns } from './merge-sort';
@@ -33,8 +33,9 @@ export interface SweepRing {
 
 export function createSweepRing(points: readonly RealPoint[]): SweepRing {
   const vertices = linkVertices(points);
-  const { minX, minY, maxX, maxY } = getPointsBounds(vertices);
-  const differenceError = 2 * getMaxCoordinateError(points, Math.max(-minX, -minY, maxX, maxY));
+  const bounds = getPointsBounds(vertices);
+  const { minX, minY, maxX, maxY } = bounds;
+  const differenceError = 2 * getMaxCoordinateError(points, getBoundsMagnitude(bounds));
   const productError = 4 * differenceError * (maxX - minX + maxY - minY + differenceError);
 
   const compareVertices = (a: SweepVertex, b: SweepVertex): number => {

@@ -1,5 +1,5 @@
 import type { Real } from '../exact/real';
-import { mergeBounds } from '../figures/bounds';
+import { getBoundsMagnitude, getBoundsSize, mergeBounds } from '../figures/bounds';
 import type { ArcEdge, Bounds, RealPoint } from '../figures/figure';
 import { appendToGroup } from '../figures/groups';
 
@@ -13,6 +13,9 @@ export interface Junction {
 
 /** Relative to the smallest part, the distance within which approximate points are equal. */
 const APPROXIMATE_TOLERANCE = 1e-9;
+/** The terms of `floatMargin`, relative to the region's size and to its distance from the origin. */
+const SIZE_MARGIN = 1e-6;
+const MAGNITUDE_MARGIN = 1e-12;
 const COLUMN_COUNT = 256;
 
 export class JunctionSet {
@@ -25,10 +28,10 @@ export class JunctionSet {
 
   constructor(partBounds: readonly Bounds[]) {
     const bounds = partBounds.reduce(mergeBounds);
-    const magnitude = Math.max(-bounds.minX, -bounds.minY, bounds.maxX, bounds.maxY);
-    this.floatMargin = getSize(bounds) * 1e-6 + magnitude * 1e-12;
-    this.tolerance = Math.min(...partBounds.map(getSize)) * APPROXIMATE_TOLERANCE;
-    this.columnWidth = getSize(bounds) / COLUMN_COUNT + this.floatMargin;
+    this.floatMargin =
+      getBoundsSize(bounds) * SIZE_MARGIN + getBoundsMagnitude(bounds) * MAGNITUDE_MARGIN;
+    this.tolerance = Math.min(...partBounds.map(getBoundsSize)) * APPROXIMATE_TOLERANCE;
+    this.columnWidth = getBoundsSize(bounds) / COLUMN_COUNT + this.floatMargin;
   }
 
   /** Returns the junction at `position`, which is created if there is none. */
@@ -70,8 +73,4 @@ export class JunctionSet {
     appendToGroup(this.columns, Math.floor(position.x.float / this.columnWidth), junction);
     return junction;
   }
-}
-
-function getSize({ minX, minY, maxX, maxY }: Bounds): number {
-  return Math.max(maxX - minX, maxY - minY);
 }

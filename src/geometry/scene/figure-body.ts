@@ -17,6 +17,7 @@ import {
   doRectanglesIntersect,
   expandRectangle,
   getRectangleCenter,
+  getRectangleSize,
   isPointInRectangle,
   projectBounds,
 } from './rectangle';
@@ -62,8 +63,7 @@ export function buildFigureBody(
     return null;
   }
 
-  const { left, top, right, bottom } = rectangle;
-  const size = Math.max(right - left, bottom - top);
+  const size = getRectangleSize(rectangle);
   const contours = figure.contours.map((contour) => projectContour(viewport, contour));
   const overlays = buildOverlayScene(figure, context);
   const fill = isRegionPart ? undefined : getFill(figure, context);
@@ -125,7 +125,7 @@ function buildStrokeNodes(
   if (isRegion(figure.shape)) return [];
   const color = resolveColor(style.strokeColor, context.scheme);
   const clip = getClipRectangle(context);
-  const size = Math.max(rectangle.right - rectangle.left, rectangle.bottom - rectangle.top);
+  const size = getRectangleSize(rectangle);
   // Skia strokes an outline that is smaller than its line width unreliably.
   if (contours.length > 0 && size < width) {
     return [createDotNode(getRectangleCenter(rectangle), (size + width) / 2, color)];

@@ -15,11 +15,11 @@ import type { OutlineStyle, ScreenContour } from './outline';
 import { PALETTES } from './palette';
 import { getClipRectangle } from './scene-context';
 import type { SceneContext } from './scene-context';
-import type { SceneNode } from './scene-node';
+import type { SceneNode, Stroke } from './scene-node';
 
 /** A glow is this many points wider than its line. */
-export const GLOW_WIDTH = 7;
-export const GLOW_OPACITY = 0.15;
+const GLOW_WIDTH = 7;
+const GLOW_OPACITY = 0.15;
 
 const AREA_OPACITY = 0.2;
 const OUTLINE_KEYS = ['perimeter', 'circumference'];
@@ -47,7 +47,7 @@ export function buildEmphasis(frame: LabelFrame, key: string, color: string): Sc
     return buildContourNodes(frame, { fill });
   }
   const clip = getClipRectangle(context);
-  const glow = { color, width: strokeWidth + GLOW_WIDTH, opacity: GLOW_OPACITY };
+  const glow = createGlowStroke(color, strokeWidth);
   const stroke = { color, width: strokeWidth + 0.5 };
   const annotations = findAnnotations(figure, key);
   if (annotations.length === 0) {
@@ -111,4 +111,8 @@ export function buildContourNodes(
 ): SceneNode[] {
   const contours = figure.contours.map((contour) => projectContour(context.viewport, contour));
   return buildOutlineNodes(contours, style, getClipRectangle(context));
+}
+
+export function createGlowStroke(color: string, lineWidth: number): Stroke {
+  return { color, width: lineWidth + GLOW_WIDTH, opacity: GLOW_OPACITY };
 }

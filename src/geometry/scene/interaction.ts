@@ -13,7 +13,7 @@ import {
   buildWarningBadge,
 } from './handle-nodes';
 import type { InteractionHandle } from './handle-nodes';
-import { GLOW_OPACITY, GLOW_WIDTH, buildHighlight, buildContourNodes } from './highlight';
+import { buildContourNodes, buildHighlight, createGlowStroke } from './highlight';
 import { createDashedStroke, createDotNode } from './marks';
 import { buildOutlineNodes, projectSegment } from './outline';
 import { PALETTES } from './palette';
@@ -123,7 +123,7 @@ function buildSelection(interaction: Interaction, context: SceneContext): SceneN
   const palette = PALETTES[context.scheme];
   const { strokeColor, strokeWidth } = figure.shape.style;
   const color = resolveColor(strokeColor, context.scheme);
-  const glow = { color, width: strokeWidth + GLOW_WIDTH, opacity: GLOW_OPACITY };
+  const glow = createGlowStroke(color, strokeWidth);
   const nodes = buildContourNodes({ figure, context }, { stroke: glow });
   const [vertex] = figure.vertices;
   if (vertex && figure.contours.length === 0) {
@@ -132,7 +132,7 @@ function buildSelection(interaction: Interaction, context: SceneContext): SceneN
       glow.width,
       color,
     );
-    nodes.push({ ...dot, fill: { color, opacity: GLOW_OPACITY } });
+    nodes.push({ ...dot, fill: { color, opacity: glow.opacity } });
   }
   if (selectedEdge) {
     const line = { color: palette.overlay, width: strokeWidth + 1.5 };
@@ -162,7 +162,7 @@ function buildPickedPart({ figure, operation }: PickedPart, context: SceneContex
   const { strokeWidth } = figure.shape.style;
   const color = operation === 'subtract' ? palette.overlay : palette.accent;
   const frame = { figure, context };
-  const glow = { color, width: strokeWidth + GLOW_WIDTH, opacity: GLOW_OPACITY };
+  const glow = createGlowStroke(color, strokeWidth);
   const nodes = buildContourNodes(frame, { stroke: glow });
   if (operation !== 'subtract') return nodes;
   const width = strokeWidth + 0.5;

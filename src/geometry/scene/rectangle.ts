@@ -75,3 +75,8 @@ export function isRectangleInside(inner: Rectangle, outer: Rectangle): boolean {
     inner.bottom <= outer.bottom
   );
 }
+
+/** The longer of the width and the height. */
+export function getRectangleSize({ left, top, right, bottom }: Rectangle): number {
+  return Math.max(right - left, bottom - top);
+}

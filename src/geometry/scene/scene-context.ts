@@ -4,7 +4,7 @@ import type { LabelVisibility } from '../model/drawing';
 import type { ColorScheme } from './palette';
 import type { Rectangle } from './scene-node';
 import type { MeasureText } from './text-metrics';
-import { projectCoordinates } from './viewport';
+import { projectCoordinates, toWorldPoint } from './viewport';
 import type { Viewport } from './viewport';
 
 /** Everything besides the figures that a scene depends on. Caches are keyed by its identity. */
@@ -40,4 +40,9 @@ export function projectPoint(viewport: Viewport, { x, y }: Point): Point {
 
 export function projectRealPoint(viewport: Viewport, { x, y }: RealPoint): Point {
   return projectCoordinates(viewport, x.float, y.float);
+}
+
+/** The inverse of `projectPoint`. */
+export function unprojectPoint(viewport: Viewport, { x, y }: Point): Point {
+  return toWorldPoint(viewport, { screenX: x, screenY: y });
 }

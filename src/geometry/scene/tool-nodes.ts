@@ -5,8 +5,8 @@ import {
   getDistance,
   getDotProduct,
   getMidpoint,
+  getUnitDirection,
   movePoint,
-  normalizeVector,
   scalePoint,
   subtractPoints,
 } from '../figures/vector';
@@ -150,7 +150,7 @@ export function buildPointPair(
 
 /** Beside a segment, on the side that faces away from `innerPoint`. */
 function createOuterAnchor(start: Point, end: Point, innerPoint: Point): LabelAnchor {
-  const normal = getUpwardNormal(normalizeVector(subtractPoints(end, start)));
+  const normal = getUpwardNormal(getUnitDirection(start, end));
   const isInward = getDotProduct(normal, subtractPoints(innerPoint, start)) > 0.01;
   return createSegmentAnchor(start, end, isInward ? scalePoint(normal, -1) : normal, LABEL_GAP);
 }

@@ -37,15 +37,11 @@ export function buildTransformScene(
   if (bounds === null) return { ...size, nodes: [] };
   const viewport = createFittedViewport(bounds, size, PADDING);
   const context = createPictureContext(viewport, scheme, measureText);
-  return buildScene(
-    figures,
-    { ...context, labelVisibility: 'none' },
-    {
-      background: 'cartesian',
-      baseScale: roundUpToPreferredNumber(MIN_CELL_SIZE / viewport.pointsPerUnit),
-      hasCoordinateGrid: false,
-    },
-  );
+  return buildScene(figures, context, {
+    background: 'cartesian',
+    baseScale: roundUpToPreferredNumber(MIN_CELL_SIZE / viewport.pointsPerUnit),
+    hasCoordinateGrid: false,
+  });
 }
 
 function restyleFigures(figures: readonly Figure[], idPrefix: string, style: ShapeStyle): Figure[] {

@@ -1,4 +1,4 @@
-import { mergeAllBounds } from '../../figures/bounds';
+import { getBoundsSize, mergeAllBounds } from '../../figures/bounds';
 import { clampNumber } from '../../figures/clamp';
 import type { Bounds, Figure } from '../../figures/figure';
 import { resolveFigures } from '../../figures/resolve-figures';
@@ -14,10 +14,11 @@ import { requestValueLabels } from '../labels/value-labels';
 import { hasCoordinateGrid, hasNumberedAxes } from '../background';
 import { createFittedViewport } from '../picture-context';
 import { getRectangleCenter, mergeRectangles, projectBounds } from '../rectangle';
+import { unprojectPoint } from '../scene-context';
 import type { SceneContext } from '../scene-context';
 import type { Rectangle, Scene } from '../scene-node';
 import type { MeasureText } from '../text-metrics';
-import { createViewport, toWorldPoint } from '../viewport';
+import { createViewport } from '../viewport';
 import type { Size, Viewport } from '../viewport';
 import { appendCaption } from './caption';
 
@@ -110,17 +111,17 @@ function getContentViewport(
   const extent = scenes
     .flatMap(listExtents)
     .reduce(mergeRectangles, projectBounds(viewport, bounds));
-  const { x: screenX, y: screenY } = getRectangleCenter(extent);
+
   return {
     width: Math.max(minWidth, Math.ceil(extent.right - extent.left + 2 * MARGIN)),
     height: Math.ceil(extent.bottom - extent.top + 2 * MARGIN),
-    center: toWorldPoint(viewport, { screenX, screenY }),
+    center: unprojectPoint(viewport, getRectangleCenter(extent)),
     pointsPerUnit: viewport.pointsPerUnit,
   };
 }
 
 function getBoundsViewport(bounds: Bounds, pointsPerUnit: number): Viewport {
-  const longSide = pointsPerUnit * Math.max(bounds.maxX - bounds.minX, bounds.maxY - bounds.minY);
+  const longSide = pointsPerUnit * getBoundsSize(bounds);
   const size = clampNumber(longSide, MIN_CONTENT_SIZE, MAX_CONTENT_SIZE);
   const viewport = createFittedViewport(
     bounds,

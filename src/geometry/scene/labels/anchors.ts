@@ -1,12 +1,11 @@
 import type { Point } from '../../figures/figure';
 import {
   getPerpendicular,
+  getUnitDirection,
   interpolatePoints,
   movePoint,
-  normalizeVector,
   rotateVector,
   scalePoint,
-  subtractPoints,
 } from '../../figures/vector';
 import { getArcPoint } from '../path-commands';
 import type { ScreenArc } from '../path-commands';
@@ -136,7 +135,7 @@ export function createArcAnchor(arc: ScreenArc, gap: number): LabelAnchor {
     candidateCount: LINE_FRACTIONS.length,
     getCandidate: (index, size) => {
       const foot = getPoint(LINE_FRACTIONS[index] ?? 0.5);
-      const normal = normalizeVector(subtractPoints(foot, arc.center));
+      const normal = getUnitDirection(arc.center, foot);
       return movePoint(foot, normal, gap + getHalfExtent(size, normal));
     },
   };

@@ -3,9 +3,8 @@ import { getFigureMarks } from '../../figures/marks';
 import {
   getDistanceToSegment,
   getMidpoint,
-  normalizeVector,
+  getUnitDirection,
   scalePoint,
-  subtractPoints,
 } from '../../figures/vector';
 import { projectArc } from '../outline';
 import { projectRealPoint } from '../scene-context';
@@ -58,7 +57,7 @@ export function createAnnotationAnchor(
 function createSideAnchor(annotation: LengthAnnotation, frame: LabelFrame): LabelAnchor {
   const start = projectRealPoint(frame.context.viewport, annotation.start);
   const end = projectRealPoint(frame.context.viewport, annotation.end);
-  const normal = getUpwardNormal(normalizeVector(subtractPoints(end, start)));
+  const normal = getUpwardNormal(getUnitDirection(start, end));
   const outward = isInward(frame, getMidpoint(start, end), normal)
     ? scalePoint(normal, -1)
     : normal;
@@ -80,7 +79,7 @@ function createDimensionAnchor(
   const { viewport } = frame.context;
   const start = projectRealPoint(viewport, annotation.start);
   const end = projectRealPoint(viewport, annotation.end);
-  const direction = normalizeVector(subtractPoints(end, start));
+  const direction = getUnitDirection(start, end);
   const measureDistance = (center: Point, line: LengthAnnotation): number =>
     getDistanceToSegment(
       center,

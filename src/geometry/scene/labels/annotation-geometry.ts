@@ -3,12 +3,7 @@ import { clampNumber } from '../../figures/clamp';
 import type { AngleAnnotation, Annotation, Bounds, Figure, RealPoint } from '../../figures/figure';
 import { getFigureMarks } from '../../figures/marks';
 import { toPoint } from '../../figures/real-vector';
-import {
-  getDistance,
-  getDistanceToSegment,
-  normalizeVector,
-  subtractPoints,
-} from '../../figures/vector';
+import { getDistance, getDistanceToSegment, getUnitDirection } from '../../figures/vector';
 import { RIGHT_ANGLE_SIZE } from '../marks';
 import { createArcContour, createSegmentContour, projectArc } from '../outline';
 import type { ScreenContour } from '../outline';
@@ -44,8 +39,8 @@ export function projectAngle(
   const vertex = projectRealPoint(context.viewport, annotation.vertex);
   const from = projectRealPoint(context.viewport, annotation.from);
   const to = projectRealPoint(context.viewport, annotation.to);
-  const firstDirection = normalizeVector(subtractPoints(from, vertex));
-  const secondDirection = normalizeVector(subtractPoints(to, vertex));
+  const firstDirection = getUnitDirection(vertex, from);
+  const secondDirection = getUnitDirection(vertex, to);
   const startRadians = Math.atan2(firstDirection.y, firstDirection.x);
   const endRadians = Math.atan2(secondDirection.y, secondDirection.x);
   const sweep = (startRadians - endRadians + FULL_TURN_RADIANS) % FULL_TURN_RADIANS;

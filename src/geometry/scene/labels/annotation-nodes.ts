@@ -3,8 +3,7 @@ import {
   getDistance,
   getDistanceToSegment,
   getProjectionParameter,
-  normalizeVector,
-  subtractPoints,
+  getUnitDirection,
 } from '../../figures/vector';
 import {
   EXTENSION_PATTERN,
@@ -113,8 +112,8 @@ function buildFootNodes(
   if (isPointInRectangle(foot, clip)) {
     const commands = createRightAngleCommands(
       foot,
-      normalizeVector(subtractPoints(apex, foot)),
-      normalizeVector(subtractPoints(farEnd, foot)),
+      getUnitDirection(foot, apex),
+      getUnitDirection(foot, farEnd),
       Math.min(RIGHT_ANGLE_SIZE - 1, getDistance(apex, foot) / 3),
     );
     nodes.push({ kind: 'path', commands, stroke: { color, width: markWidth } });

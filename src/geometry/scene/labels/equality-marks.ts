@@ -3,9 +3,8 @@ import {
   addPoints,
   getDistance,
   getMidpoint,
+  getUnitDirection,
   movePoint,
-  normalizeVector,
-  subtractPoints,
 } from '../../figures/vector';
 import { resolveColor } from '../colors';
 import { createRightAngleCommands, createTickCommands } from '../marks';
@@ -55,7 +54,7 @@ export function buildEqualityMarks(frame: LabelFrame): EqualityMarks {
       const middle = getMidpoint(start, end);
       if (getDistance(start, end) < MIN_TICKED_LENGTH || !isPointInRectangle(middle, clip))
         continue;
-      const direction = normalizeVector(subtractPoints(end, start));
+      const direction = getUnitDirection(start, end);
       tickCommands.push(...createTickCommands(middle, direction, tickCount, tickWidth));
     } else if (annotation.kind === 'angle' && isMarkedRightAngle(annotation, figure)) {
       const override = labelOverrides[key];

@@ -1,8 +1,8 @@
 import { isPointInsideContours } from '../../figures/containment';
 import type { Figure, Point, RealPoint } from '../../figures/figure';
 import { movePoint } from '../../figures/vector';
+import { unprojectPoint } from '../scene-context';
 import type { SceneContext } from '../scene-context';
-import { toWorldPoint } from '../viewport';
 import { LABEL_REACH } from './label-layout';
 
 /** A figure and the context in which it is labelled. */
@@ -30,9 +30,8 @@ export function isInLabelReach({ context }: LabelFrame, { x, y }: RealPoint): bo
   );
 }
 
-export function isInsideFigure({ figure, context }: LabelFrame, { x, y }: Point): boolean {
-  const worldPoint = toWorldPoint(context.viewport, { screenX: x, screenY: y });
-  return isPointInsideContours(worldPoint, figure.contours);
+export function isInsideFigure({ figure, context }: LabelFrame, point: Point): boolean {
+  return isPointInsideContours(unprojectPoint(context.viewport, point), figure.contours);
 }
 
 /** True when the unit `direction` leads from `outlinePoint` into the figure. */

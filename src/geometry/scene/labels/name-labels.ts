@@ -6,6 +6,7 @@ import {
   getDistance,
   getLength,
   getPerpendicular,
+  getUnitDirection,
   normalizeVector,
   scalePoint,
   subtractPoints,
@@ -87,8 +88,8 @@ function getOutwardDirection(
     );
     return getLength(offset) < 1 ? UP_RIGHT : normalizeVector(offset);
   }
-  const incoming = normalizeVector(subtractPoints(vertex, previous));
-  const sum = addPoints(incoming, normalizeVector(subtractPoints(vertex, next)));
+  const incoming = getUnitDirection(previous, vertex);
+  const sum = addPoints(incoming, getUnitDirection(next, vertex));
   const bisector = getLength(sum) < 1e-6 ? getPerpendicular(incoming) : normalizeVector(sum);
   return isInward(frame, vertex, bisector) ? scalePoint(bisector, -1) : bisector;
 }
