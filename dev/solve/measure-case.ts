@@ -1,4 +1,4 @@
-import { getPointPairMeasurements } from '../../src/geometry/coordinates/point-pair';
+import { measurePointPair } from '../../src/geometry/coordinates/point-pair';
 import { parseStoredPoint } from '../../src/geometry/figures/real-vector';
 import { resolveFigure } from '../../src/geometry/figures/resolve-figures';
 import { solveShape } from '../../src/geometry/formulas/solve-shape';
@@ -14,7 +14,7 @@ export interface CaseMeasurements {
 
 export function measureCase(input: SolveCase): CaseMeasurements {
   if (input.shape === 'pointPair')
-    return { status: 'solved', solutions: [measurePointPair(input)] };
+    return { status: 'solved', solutions: [measureCasePoints(input)] };
   if (input.shape === 'region') {
     return { status: 'solved', solutions: [resolveRegionCase(input).getMeasurements()] };
   }
@@ -31,8 +31,9 @@ export function measureCase(input: SolveCase): CaseMeasurements {
   };
 }
 
-function measurePointPair({ vertices = [] }: SolveCase): readonly Measurement[] {
+function measureCasePoints({ vertices = [] }: SolveCase): readonly Measurement[] {
   const [from, to] = vertices.map(parseCasePoint).map(parseStoredPoint);
   if (!from || !to || vertices.length > 2) throw new InvalidCaseError('Enter two points');
-  return getPointPairMeasurements(from, to);
+  const { distance, midpointX, midpointY, slope } = measurePointPair(from, to);
+  return [distance, midpointX, midpointY, slope];
 }

@@ -1,7 +1,8 @@
 import type { RealPoint } from '../figures/figure';
 import { areRealPointsEqual } from '../figures/real-vector';
-import { LazyMeasurement, createUnavailableResult } from '../results/lazy-measurement';
+import { LazyMeasurement } from '../results/lazy-measurement';
 import type { Measurement } from '../results/measurement';
+import { createUnavailableResult } from '../results/unavailable-result';
 import {
   createPointVariables,
   deriveDistance,
@@ -37,9 +38,4 @@ export function measurePointPair(from: RealPoint, to: RealPoint): PointPairMeasu
       return deriveSlope(first, second);
     }),
   };
-}
-
-export function getPointPairMeasurements(from: RealPoint, to: RealPoint): Measurement[] {
-  const { distance, midpointX, midpointY, slope } = measurePointPair(from, to);
-  return [distance, midpointX, midpointY, slope];
 }

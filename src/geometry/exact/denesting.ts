@@ -86,7 +86,9 @@ function findAlgebraicRoot(
   const largerRoot = findHalfRoot(addSums(a, c));
   const smallerRoot = largerRoot && findHalfRoot(subtractSums(a, c));
   if (largerRoot === null || smallerRoot === null) return null;
-  return (getSumSign(b) > 0 ? addSums : subtractSums)(largerRoot, smallerRoot);
+  return getSumSign(b) > 0
+    ? addSums(largerRoot, smallerRoot)
+    : subtractSums(largerRoot, smallerRoot);
 }
 
 function getRationalRoot(value: Rational): TermSum {

@@ -168,5 +168,7 @@ export function getExactRoot(value: Exact): Exact {
   if (normRoot === null) throw new NoExactFormError('The root is nested twice.');
   const largerRoot = getRootOfSum(scaleSum(addSums(value.terms, normRoot), RATIONAL_HALF));
   const smallerRoot = getRootOfSum(scaleSum(subtractSums(value.terms, normRoot), RATIONAL_HALF));
-  return (getSumSign(root.factor) > 0 ? addExact : subtractExact)(largerRoot, smallerRoot);
+  return getSumSign(root.factor) > 0
+    ? addExact(largerRoot, smallerRoot)
+    : subtractExact(largerRoot, smallerRoot);
 }

@@ -21,8 +21,12 @@ export function substitutePi(value: Real, piValue: PiValue): Real {
   if (piValue === 'pi' || !value.hasPi) return value;
   const substitutedValue = replacePi(value, getPiReal(piValue));
   if (!substitutedValue.isDefined() || substitutedValue.equals(value)) return value;
-  const change = Math.abs(substitutedValue.toNumber() / value.toNumber() - 1);
-  return change <= MAX_RELATIVE_CHANGE ? substitutedValue : value;
+  return isWithinPiTolerance(substitutedValue, value) ? substitutedValue : value;
+}
+
+/** True when an approximation of π has changed `value` by at most 1%. */
+export function isWithinPiTolerance(substitutedValue: Real, value: Real): boolean {
+  return Math.abs(substitutedValue.toNumber() / value.toNumber() - 1) <= MAX_RELATIVE_CHANGE;
 }
 
 function replacePi(value: Real, replacement: Real): Real {

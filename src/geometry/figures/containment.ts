@@ -51,5 +51,7 @@ function isInCircularSegment(point: Point, arc: FloatArc): boolean {
 function isLeftOfLine(point: Point, start: Point, end: Point): boolean {
   const deltaX = end.x - start.x;
   const deltaY = end.y - start.y;
-  return (deltaX * (point.y - start.y) - deltaY * (point.x - start.x) || -deltaY || deltaX) > 0;
+  const crossProduct = deltaX * (point.y - start.y) - deltaY * (point.x - start.x);
+  if (crossProduct !== 0) return crossProduct > 0;
+  return deltaY === 0 ? deltaX > 0 : deltaY < 0;
 }

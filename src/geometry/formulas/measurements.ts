@@ -1,15 +1,11 @@
 import { memoizeByIdentity } from '../figures/memoize';
 import type { KnownResult, Measurement, UnavailableResult } from '../results/measurement';
+import { UNDETERMINED_RESULT } from '../results/unavailable-result';
 import { getQuantity } from './compile-system';
 import { createKnownResult } from './known-result';
 import type { Quantity, ShapeParameters } from './shape-parameters';
 import { getQuantityLabel } from './symbols';
 import type { Variables } from './variable';
-
-const UNDETERMINED_RESULT: UnavailableResult = {
-  status: 'unavailable',
-  reason: 'needs more information',
-};
 
 const getResultQuantities = memoizeByIdentity(
   (parameters: ShapeParameters): readonly Quantity[] => [

@@ -1,12 +1,10 @@
 import type { Real } from '../exact/real';
-import { getPiReal, substitutePi } from '../exact/substitute-pi';
+import { getPiReal, isWithinPiTolerance, substitutePi } from '../exact/substitute-pi';
 import type { DisplayOptions } from '../model/display-options';
 import { createConstant, listVariables, mapLeaves } from './expression';
 import type { Expression } from './expression';
 import { evaluateSource, getBoundExpression } from './variable';
 import type { FormulaSource, Variable } from './variable';
-
-const MAX_RELATIVE_CHANGE = 0.01;
 
 /**
  * Returns the value of `variable` as worked out with `options.piValue`. It is `variable.value`
@@ -21,8 +19,8 @@ export function getDisplayedValue(variable: Variable, options: DisplayOptions): 
   if (!source.isApproximation && substitutePi(value, options.piValue) === value) return value;
 
   const displayedValue = evaluateSource(source, substituteValues(source, options));
-  const change = Math.abs(displayedValue.toNumber() / value.toNumber() - 1);
-  return change > 0 && change <= MAX_RELATIVE_CHANGE ? displayedValue : value;
+  const isChanged = displayedValue.toNumber() !== value.toNumber();
+  return isChanged && isWithinPiTolerance(displayedValue, value) ? displayedValue : value;
 }
 
 /** Replaces the variables of `source`, and its π, with their values under `options.piValue`. */

@@ -10,8 +10,9 @@ import type { OverlayKey } from '../model/shape';
 import { createSymbol, createText } from '../notation/math-builders';
 import type { MathNode } from '../notation/math-node';
 import { measurePolygon } from '../polygons/polygon-measurements';
-import { LazyMeasurement, createUnavailableResult } from '../results/lazy-measurement';
-import type { Measurement } from '../results/measurement';
+import { LazyMeasurement } from '../results/lazy-measurement';
+import type { Measurement, UnavailableResult } from '../results/measurement';
+import { UNDETERMINED_RESULT } from '../results/unavailable-result';
 import { attachWorldSteps } from '../results/world-steps';
 import { getTriangleSideSymbol } from '../shapes/triangle';
 import { getActiveOverlayKeys } from './availability';
@@ -32,8 +33,6 @@ import type { CevianName } from './triangle-lines';
 
 /** A formula input: the measurement that supplies it, and its symbol in the steps. */
 type MeasuredInput = readonly [measurement: Measurement | undefined, symbol: MathNode];
-
-const MISSING_INFORMATION = createUnavailableResult('needs more information');
 
 /** In each formula, a is the side opposite the vertex. */
 const CEVIANS = {
@@ -149,7 +148,7 @@ function measureThreePointRadius(figure: Figure): Measurement['result'] {
   const triangle = measureCornerTriangle(figure);
   const result = findByKeys(triangle, CIRCUMRADIUS_KEYS)?.result;
   const circle = findCircumcircle(figure);
-  if (figure.isExample || result?.status !== 'known' || !circle) return MISSING_INFORMATION;
+  if (figure.isExample || result?.status !== 'known' || !circle) return UNDETERMINED_RESULT;
   const isExactlyCyclic = vertices.every(({ position }) =>
     getRealSquaredDistance(circle.center, position).equals(circle.radius.square()),
   );
@@ -173,10 +172,10 @@ function measureCornerTriangle(figure: Figure): readonly Measurement[] {
 function deriveLength(
   derivation: Pick<Derivation, 'title' | 'symbol' | 'formula'>,
   measuredInputs: Readonly<Record<string, MeasuredInput>>,
-): Variable | typeof MISSING_INFORMATION {
+): Variable | UnavailableResult {
   const inputs: Record<string, Variable> = {};
   for (const [name, [measurement, symbol]] of Object.entries(measuredInputs)) {
-    if (measurement?.result.status !== 'known') return MISSING_INFORMATION;
+    if (measurement?.result.status !== 'known') return UNDETERMINED_RESULT;
     const { dimension, result, label } = measurement;
     inputs[name] = createResultVariable(symbol, dimension, result, label);
   }

@@ -192,5 +192,5 @@ export function getFragmentMidpoint({ source: { curve }, start, end }: Fragment)
   const axis = getLength(toPoint(normal)) > getLength(toPoint(offset)) ? normal : offset;
   const isOutward = getRealDotProduct(axis, normal).float * getSweepSign(curve) > 0;
   const radiusVector = scaleRealPoint(axis, radius.divide(getRealDotProduct(axis, axis).sqrt()));
-  return (isOutward ? addRealPoints : subtractRealPoints)(center, radiusVector);
+  return isOutward ? addRealPoints(center, radiusVector) : subtractRealPoints(center, radiusVector);
 }

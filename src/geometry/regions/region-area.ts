@@ -15,6 +15,7 @@ import { findCornerSectors } from './corner-sectors';
 import { findRadialBoundary } from './radial-region';
 import { getPolygonWinding, getSweepSign, listArcs, type Curve } from './part-outline';
 import {
+  EMPTY_REGION_TITLE,
   createEllipseSummands,
   createSummand,
   deriveTotal,
@@ -48,7 +49,7 @@ export function deriveRegionArea(region: Region): KnownResult {
   const summands = partSummands ?? subtractCornerSectors(region) ?? splitIntoPieces(region);
   const isSplitAtChords = partSummands === null && summands.some(({ name }) => name === 'segment');
   const title = isRegionEmpty(region)
-    ? 'Nothing is left of the region'
+    ? EMPTY_REGION_TITLE
     : getStepTitle(summands, isSplitAtChords);
   return deriveTotal(title, AREA_SYMBOL, 'area', summands);
 }

@@ -18,6 +18,7 @@ import { findCornerSectors } from './corner-sectors';
 import { listArcs, listSides } from './part-outline';
 import { findRadialBoundary } from './radial-region';
 import {
+  EMPTY_REGION_TITLE,
   createEllipseSummands,
   createSummand,
   deriveTotal,
@@ -35,9 +36,7 @@ export function deriveRegionPerimeter(region: Region): KnownResult {
   const summands =
     findPartSummands(region.parts, findPerimeterTerms(region), 'length') ??
     listBoundaryPieces(region);
-  const title = isRegionEmpty(region)
-    ? 'Nothing is left of the region'
-    : 'Add up the whole boundary';
+  const title = isRegionEmpty(region) ? EMPTY_REGION_TITLE : 'Add up the whole boundary';
   return deriveTotal(title, createSymbol('P'), 'length', summands);
 }
 

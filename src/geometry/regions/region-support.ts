@@ -34,8 +34,9 @@ export function getRegionStatus(parts: readonly ResolvedPart[]): RegionStatus {
 function findRejectionReason(parts: readonly ResolvedPart[]): string | null {
   if (parts.length > MAX_REGION_PART_COUNT)
     return `A region can have at most ${MAX_REGION_PART_COUNT} parts`;
-  return parts.reduce<string | null>(
-    (reason, { figure }) => reason ?? getPartRejectionReason(figure),
-    null,
-  );
+  for (const { figure } of parts) {
+    const reason = getPartRejectionReason(figure);
+    if (reason !== null) return reason;
+  }
+  return null;
 }

@@ -26,6 +26,7 @@ export interface Summand {
   readonly count: number;
 }
 
+export const EMPTY_REGION_TITLE = 'Nothing is left of the region';
 const PART_KEYS = { area: ['area'], length: ['perimeter', 'circumference'] };
 
 export function createSummand(

@@ -24,7 +24,3 @@ export class LazyMeasurement implements Measurement {
     return this.cachedResult;
   }
 }
-
-export function createUnavailableResult(reason: string): UnavailableResult {
-  return { status: 'unavailable', reason };
-}

@@ -100,8 +100,9 @@ function buildDots(context: SceneContext, step: GridStep): SceneNode {
   const palette = PALETTES[context.scheme];
   const spacing = step.size * context.viewport.pointsPerUnit;
   const startX = (listGridLines(context, 'x', step.size)[0]?.position ?? right + spacing) - spacing;
+  const rows = startX <= left ? listGridLines(context, 'y', step.size) : [];
   const commands: PathCommand[] = [];
-  for (const { position } of startX <= left ? listGridLines(context, 'y', step.size) : []) {
+  for (const { position } of rows) {
     commands.push(['M', startX, position], ['L', right + DOT_DIAMETER, position]);
   }
   const color = mixColors(palette.gridMajor, palette.axis, 0.35);

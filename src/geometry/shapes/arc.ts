@@ -1,14 +1,14 @@
 import { Real } from '../exact/real';
 import { RIGHT_ANGLE } from '../exact/trigonometry';
 import { createArcEdge } from '../figures/edges';
-import type { ArcEdge, Contour } from '../figures/figure';
+import type { ArcEdge, Contour, RealPoint } from '../figures/figure';
 import { getRealMidpoint, getRealPolarPoint, REAL_ORIGIN } from '../figures/real-vector';
 import { defineFormula } from '../formulas/formula';
 import type { GetValue, ShapeParameters } from '../formulas/shape-parameters';
 import { createAngleRange } from '../formulas/value-ranges';
 import { getDraggedAngle, getDraggedRadius } from './handle-values';
 import { locateAngle, locateArc, locateDimension, locateHeight, locateSide } from './outline';
-import type { Outline } from './outline';
+import type { AnnotationLocation, Outline } from './outline';
 import { defineAngle, defineLength, markPrimary } from './quantities';
 import type { HandleDrag } from './shape-definition';
 import { defineSolvedShape } from './solved-shape';
@@ -88,14 +88,16 @@ export function buildArcOutline(
 ): Outline {
   const arc = createArcEdge(REAL_ORIGIN, getValue('r'), Real.ZERO, getValue('θ'));
   const { start, end, radius, sweepDegrees } = arc;
+  const locateLength = (key: string, from: RealPoint, to: RealPoint): AnnotationLocation =>
+    key === sideKey ? locateSide(key, from, to) : locateDimension(key, from, to);
   return {
     contours: [createContour(arc)],
     // An arc or a segment is first posed with its end on the left, where A belongs.
     vertexPositions: sideKey === 'radius' ? [start, end] : [end, start],
     getCenter: () => REAL_ORIGIN,
     getAnnotationLocations: () => [
-      (sideKey === 'radius' ? locateSide : locateDimension)('radius', REAL_ORIGIN, start),
-      (sideKey === 'chord' ? locateSide : locateDimension)('chord', end, start),
+      locateLength('radius', REAL_ORIGIN, start),
+      locateLength('chord', end, start),
       locateAngle('angle', REAL_ORIGIN, start, end),
       locateArc('arcLength', arc),
       locateHeight(

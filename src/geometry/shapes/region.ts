@@ -5,8 +5,9 @@ import type { Region } from '../regions/combine-parts';
 import { deriveRegionArea } from '../regions/region-area';
 import { deriveRegionPerimeter } from '../regions/region-perimeter';
 import { resolveRegion } from '../regions/region-support';
-import { LazyMeasurement, createUnavailableResult } from '../results/lazy-measurement';
+import { LazyMeasurement } from '../results/lazy-measurement';
 import type { KnownResult, UnavailableResult } from '../results/measurement';
+import { createUnavailableResult } from '../results/unavailable-result';
 import type { ShapeDefinition } from './shape-definition';
 
 export const regionDefinition: ShapeDefinition = {

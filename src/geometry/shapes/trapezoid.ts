@@ -69,7 +69,7 @@ const parameters: ShapeParameters = {
   ],
   leadingResultKeys: ['area', 'perimeter'],
   assumableKeys: ['baseA', 'baseB', 'height', 'angleA', 'angleB', 'legC', 'legD'],
-  getRank: (getValue) => getOverhang(getValue),
+  getRank: getOverhang,
   getCongruenceSignature: (getValue) => [
     getValue('Area').float,
     ...['a', 'b', 'c', 'd'].map((side) => getValue(side).float).sort((left, right) => left - right),

@@ -76,7 +76,8 @@ export function createValueContent(
 
 /** An italic name whose trailing digits are a subscript, as in A₁. */
 export function createNameContent(name: string): MathNode {
-  const [, letters, digits] = (name.length > 1 && /^(\D+)(\d+)$/.exec(name)) || [];
+  const match = name.length > 1 ? /^(\D+)(\d+)$/.exec(name) : null;
+  const [, letters, digits] = match ?? [];
   return createSymbol(letters ?? name, digits);
 }
 
