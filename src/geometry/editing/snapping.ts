@@ -77,6 +77,7 @@ function getDecimalStep(pointsPerUnit: number): Real {
 
 /** `baseScale` is 1, 2 or 5 times a power of ten, which a float may not hold exactly. */
 function toExactStep(baseScale: number): Real {
+  // The factor keeps the logarithm of a power of ten from rounding to below its exponent.
   const exponent = Math.floor(Math.log10(baseScale * 1.5));
   const power = getRealPowerOfTen(exponent);
   return roundToStep(baseScale, power);

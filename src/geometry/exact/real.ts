@@ -20,7 +20,7 @@ const NOISE_FACTOR = 256;
 /** The relative error above which `toNumber` evaluates the expression again with more digits. */
 const MAX_RESULT_ERROR = 1e-13;
 /** The same threshold for a divisor or radicand, whose error the result would amplify. */
-const MAX_OPERAND_ERROR = 1e-6;
+export const MAX_OPERAND_ERROR = 1e-6;
 
 /**
  * A real number: a float with an error bound, computed at once, and the expression behind it,

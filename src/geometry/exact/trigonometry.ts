@@ -1,6 +1,6 @@
 import { RADIANS_PER_DEGREE } from './angle-units';
 import { getDirectionError } from './error-bounds';
-import { Real, getRoundingError } from './real';
+import { MAX_OPERAND_ERROR, Real, getRoundingError } from './real';
 import { reduceSineArgument } from './special-angles';
 
 export const RIGHT_ANGLE = Real.fromInteger(90);
@@ -33,7 +33,8 @@ export function arctan2Degrees(y: Real, x: Real): Real {
   if (!x.isDefined() || !y.isDefined()) return Real.UNDEFINED;
   if (y.isZero()) return Real.fromOperation('direction', y, x, x.getSign() < 0 ? 180 : 0, 0);
   const { float: floatY, error: errorY } = y.getEstimate();
-  const { float: floatX, error: errorX } = x.error > Math.abs(floatY) * 1e-6 ? x.getEstimate() : x;
+  const { float: floatX, error: errorX } =
+    x.error > Math.abs(floatY) * MAX_OPERAND_ERROR ? x.getEstimate() : x;
   const degrees = Math.atan2(floatY, floatX) / RADIANS_PER_DEGREE;
   const isMultipleOf45 = floatX === 0 || Math.abs(floatX) === Math.abs(floatY);
   const error =

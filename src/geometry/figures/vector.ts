@@ -1,6 +1,9 @@
 import { RADIANS_PER_DEGREE } from '../exact/angle-units';
 import type { Point } from './figure';
 
+/** Keeps rounding from moving a midpoint to either half of its segment. */
+const MIDPOINT_TOLERANCE = 1e-9;
+
 export function addPoints(a: Point, b: Point): Point {
   return { x: a.x + b.x, y: a.y + b.y };
 }
@@ -102,4 +105,9 @@ export function projectOntoLine(point: Point, start: Point, end: Point): Point {
 export function getDistanceToSegment(point: Point, start: Point, end: Point): number {
   const parameter = Math.min(1, Math.max(0, getProjectionParameter(point, start, end)));
   return getDistance(point, interpolatePoints(start, end, parameter));
+}
+
+/** True when `point` projects onto the half of the line towards `start`, or onto the midpoint. */
+export function isNearerToStart(point: Point, start: Point, end: Point): boolean {
+  return getProjectionParameter(point, start, end) <= 0.5 + MIDPOINT_TOLERANCE;
 }

@@ -17,6 +17,8 @@ const MAX_SIGNIFICANT_DIGIT_COUNT = 15;
 const UNDEFINED_TEXT = '—';
 /** An approximate value within this fraction of the last digit from a tie rounds as the tie does. */
 const MAX_TIE_DISTANCE = 1e-3;
+/** Above this ratio to its error, a float gives the sign and the decimal exponent of its value. */
+const MIN_VALUE_TO_ERROR_RATIO = 1e3;
 
 /**
  * Rounds half away from zero. An unrounded value drops its trailing zeros, and a non-zero value
@@ -24,7 +26,8 @@ const MAX_TIE_DISTANCE = 1e-3;
  */
 export function formatDecimal(value: Real, options: DecimalOptions): FormattedDecimal {
   if (!value.isDefined()) return { text: UNDEFINED_TEXT, isRounded: false };
-  const number = Math.abs(value.float) > 1e3 * value.error ? value.float : value.toNumber();
+  const number =
+    Math.abs(value.float) > MIN_VALUE_TO_ERROR_RATIO * value.error ? value.float : value.toNumber();
   if (number === 0) return { text: '0', isRounded: false };
 
   const magnitude = Math.abs(number);

@@ -41,6 +41,9 @@ export interface Branch {
   violation: Failure | null;
 }
 
+/** A quotient this close to an integer counts as one. It affects only the choice of a route. */
+const MULTIPLE_TOLERANCE = 1e-9;
+
 export function createRootBranch(system: CompiledSystem, givens: Variables): Branch {
   const branch: Branch = {
     variables: {},
@@ -92,7 +95,7 @@ export function getAncestorMask(branch: Branch, unknowns: readonly Unknown[]): n
 
 function isSpecialAngle(degrees: number): boolean {
   return SPECIAL_ANGLE_STEPS.some(
-    (step) => Math.abs(degrees / step - Math.round(degrees / step)) < 1e-9,
+    (step) => Math.abs(degrees / step - Math.round(degrees / step)) < MULTIPLE_TOLERANCE,
   );
 }
 

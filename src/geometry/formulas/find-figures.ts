@@ -22,6 +22,9 @@ export interface FigureSearch {
   readonly failure: Failure | null;
 }
 
+/** Ranks and congruence signatures that differ by less than this fraction are equal. */
+const SIGNATURE_TOLERANCE = 1e-9;
+
 /** Finds the figures that have all of `givens`. */
 export function findFigures(problem: Problem, givens: Variables): FigureSearch {
   const { system } = problem;
@@ -126,5 +129,5 @@ function getSignature(system: CompiledSystem, getValue: GetValue): readonly numb
 }
 
 function areNumbersClose(first: number, second: number): boolean {
-  return Math.abs(first - second) <= 1e-9 * Math.abs(first);
+  return Math.abs(first - second) <= SIGNATURE_TOLERANCE * Math.abs(first);
 }

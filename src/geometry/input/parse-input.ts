@@ -48,6 +48,9 @@ interface Component extends Operand {
   readonly isSubtracted: boolean;
 }
 
+/** The tokens of 1-1/2 before its unit. */
+const HYPHENATED_TOKEN_COUNT = 5;
+
 export function parseInput(text: string, context: InputContext): ParsedInput {
   return catchInputError((): ParsedInput => {
     const trimmedText = text.trim();
@@ -97,8 +100,16 @@ function parseTokens(tokens: readonly Token[], context: InputContext): ValidInpu
 /** Hardware catalogues write 1½ inches as 1-1/2", which is also a subtraction. */
 function rejectHyphenatedInches(tokens: readonly Token[]): void {
   tokens.forEach((token, index) => {
-    if (token.kind !== 'unit' || findLengthUnit(token.name) !== 'in' || index < 5) return;
-    const [whole, hyphen, numerator, slash, denominator] = tokens.slice(index - 5, index);
+    if (
+      token.kind !== 'unit' ||
+      findLengthUnit(token.name) !== 'in' ||
+      index < HYPHENATED_TOKEN_COUNT
+    )
+      return;
+    const [whole, hyphen, numerator, slash, denominator] = tokens.slice(
+      index - HYPHENATED_TOKEN_COUNT,
+      index,
+    );
     const isHyphenated = hyphen?.source === '-' && slash?.kind === '/';
     if (!isHyphenated || !isInteger(whole) || !isInteger(numerator) || !isInteger(denominator))
       return;

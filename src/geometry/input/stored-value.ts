@@ -50,11 +50,14 @@ export function isStoredValueValid(value: StoredValue): boolean {
 /** The exact form as text when a field can hold it; otherwise a number, which is approximate. */
 export function toStoredValue(value: Real): StoredValue {
   if (value.isApproximate) return value.toNumber();
-  const hasShortDecimal =
-    value.error === 0 && Number.isSafeInteger(value.float * 1024) && Math.abs(value.float) < 1e5;
-  if (hasShortDecimal) return String(value.float);
+  if (hasShortDecimal(value)) return String(value.float);
   const text = formatExactAsText(value);
   return text !== null && text.length <= MAX_EXPRESSION_LENGTH ? text : value.toNearestNumber();
+}
+
+/** A multiple of 2⁻¹⁰ below 10⁵ has at most 15 significant digits, which `String` prints in full. */
+function hasShortDecimal({ float, error }: Real): boolean {
+  return error === 0 && Number.isSafeInteger(float * 1024) && Math.abs(float) < 1e5;
 }
 
 /** The exact decimal nearest to `value` with `decimalCount` places, which may be negative. */

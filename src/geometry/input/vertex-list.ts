@@ -14,6 +14,7 @@ export interface ValidVertexList {
 
 type ListContext = Omit<InputContext, 'dimension'>;
 
+/** Two coordinates for each vertex, and half as much as one for its name and punctuation. */
 const MAX_TEXT_LENGTH = 2.5 * MAX_EXPRESSION_LENGTH * MAX_POLYGON_VERTEX_COUNT;
 const MAX_COORDINATE = Real.fromInteger(MAX_LENGTH);
 const TOO_MANY_VERTICES_MESSAGE = 'A polygon can have at most 1,000 vertices';

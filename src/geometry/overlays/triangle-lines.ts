@@ -3,9 +3,9 @@ import type { Figure, Point } from '../figures/figure';
 import {
   getDistance,
   getMidpoint,
-  getProjectionParameter,
   getUnitDirection,
   interpolatePoints,
+  isNearerToStart,
   projectOntoLine,
 } from '../figures/vector';
 import { getDefaultVertexName } from '../figures/vertex-names';
@@ -114,8 +114,9 @@ function getApexAndBase(figure: Figure, cornerIndex: number): ApexAndBase {
 
 /** The mark opens towards the farther end of the base and towards the apex. */
 function createRightAngleMark(vertex: Point, { apex, start, end }: ApexAndBase): RightAngleMark {
-  const isEndFarther = getProjectionParameter(vertex, start, end) <= 0.5 + 1e-9;
-  const firstDirection = isEndFarther ? getUnitDirection(start, end) : getUnitDirection(end, start);
+  const firstDirection = isNearerToStart(vertex, start, end)
+    ? getUnitDirection(start, end)
+    : getUnitDirection(end, start);
   const secondDirection = getUnitDirection(projectOntoLine(apex, start, end), apex);
   return { vertex, firstDirection, secondDirection };
 }

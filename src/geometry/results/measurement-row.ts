@@ -27,6 +27,8 @@ interface Forms {
 
 /** Beside an exact decimal, a longer fraction such as 2537/1000 adds no information. */
 const MAX_REDUNDANT_FRACTION_LENGTH = 6;
+/** A shorter length in inches rounds to 0/16. */
+const MIN_SIXTEENTHS_LENGTH = 1 / 32;
 
 export function createMeasurementRow(
   measurement: Measurement,
@@ -119,7 +121,7 @@ function getConversionNotes(
     dimension === 'length' &&
     options.unit === 'in' &&
     value.toInteger() === null &&
-    Math.abs(value.float) >= 1 / 32;
+    Math.abs(value.float) >= MIN_SIXTEENTHS_LENGTH;
   return hasSixteenths
     ? [createRow(markRounding(createSixteenthsNode(value)), createText(' in'))]
     : [];

@@ -17,6 +17,7 @@ const THUMBNAIL_PADDING: Size = { width: 24, height: 24 };
 const THUMBNAIL_LINE_SCALE = 0.75;
 const MIN_THUMBNAIL_CELL_SIZE = 12;
 const SWATCH_CELL_SIZE = 12;
+const EMPTY_THUMBNAIL_CELL_SIZE = 16;
 
 /** All of the drawing's figures on its background, without labels. */
 export function buildThumbnailScene(
@@ -28,7 +29,7 @@ export function buildThumbnailScene(
   const bounds = mergeAllBounds(drawnFigures.map(getOverlayBounds));
   const viewport = bounds
     ? createFittedViewport(bounds, THUMBNAIL_SIZE, THUMBNAIL_PADDING)
-    : createOriginViewport(THUMBNAIL_SIZE, 16);
+    : createOriginViewport(THUMBNAIL_SIZE, EMPTY_THUMBNAIL_CELL_SIZE);
   const context = createPictureContext(viewport, scheme);
   const cellSize = roundUpToPreferredNumber(MIN_THUMBNAIL_CELL_SIZE / viewport.pointsPerUnit);
   const background = hasCoordinateGrid(drawing.shapes) ? 'cartesian' : drawing.background;

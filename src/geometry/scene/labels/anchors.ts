@@ -44,6 +44,8 @@ const ANGLE_EXTRA_DISTANCES = [0, 12];
 /** An angle's label stays within this share of its shorter arm, and this many label widths. */
 const MAX_ARM_FRACTION = 0.62;
 const MAX_ANGLE_DISTANCE_IN_WIDTHS = 3.4;
+/** A line is vertical when the y of its unit normal is below this. */
+const VERTICAL_TOLERANCE = 1e-6;
 
 /** Around `position`, starting in the unit `direction` and turning to those that `isAllowed` accepts. */
 export function createPointAnchor(
@@ -194,7 +196,7 @@ function getWedgeDistance(angle: ScreenAngle, size: Size): number {
 /** The normal of a line that points up the screen, or to the right of a vertical line. */
 export function getUpwardNormal(direction: Point): Point {
   const normal = getPerpendicular(direction);
-  const isUpward = Math.abs(normal.y) < 1e-6 ? normal.x > 0 : normal.y < 0;
+  const isUpward = Math.abs(normal.y) < VERTICAL_TOLERANCE ? normal.x > 0 : normal.y < 0;
   return isUpward ? normal : scalePoint(normal, -1);
 }
 

@@ -18,6 +18,8 @@ const MIN_ARC_SCALE = 0.7;
 const MAX_ARC_SCALE = 1.6;
 /** An angle's mark reaches at most this share of its shorter arm. */
 const MAX_MARK_FRACTION = 0.3;
+/** Points closer than this fraction of a side's length coincide. */
+const COINCIDENCE_TOLERANCE = 1e-6;
 
 /** The line or arc that `annotation` measures. */
 export function projectAnnotation(annotation: Annotation, frame: LabelFrame): ScreenContour {
@@ -81,7 +83,7 @@ function getOwnArmEnds({ vertex, from, to }: AngleAnnotation, figure: Figure): R
   // Every angle of a polygon from coordinates lies between two of its sides.
   if (figure.shape.vertices.length > 0) return [];
   const edges = figure.contours[0]?.edges ?? [];
-  const tolerance = 1e-6 * getDistance(toPoint(vertex), toPoint(from));
+  const tolerance = COINCIDENCE_TOLERANCE * getDistance(toPoint(vertex), toPoint(from));
   const isNear = (a: RealPoint, b: RealPoint): boolean =>
     Math.abs(a.x.float - b.x.float) + Math.abs(a.y.float - b.y.float) <= tolerance;
   const isSide = (end: RealPoint): boolean =>
@@ -122,5 +124,8 @@ export function isCrossedSide(annotation: Annotation, { selfIntersection }: Figu
   if (annotation.kind !== 'side' || selfIntersection === null) return false;
   const start = toPoint(annotation.start);
   const end = toPoint(annotation.end);
-  return getDistanceToSegment(selfIntersection, start, end) <= 1e-6 * getDistance(start, end);
+  return (
+    getDistanceToSegment(selfIntersection, start, end) <=
+    COINCIDENCE_TOLERANCE * getDistance(start, end)
+  );
 }

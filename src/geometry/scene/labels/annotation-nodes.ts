@@ -4,6 +4,7 @@ import {
   getDistanceToSegment,
   getProjectionParameter,
   getUnitDirection,
+  isNearerToStart,
 } from '../../figures/vector';
 import {
   EXTENSION_PATTERN,
@@ -104,7 +105,9 @@ function buildFootNodes(
   const baseStart = projectRealPoint(viewport, base.start);
   const baseEnd = projectRealPoint(viewport, base.end);
   const parameter = getProjectionParameter(foot, baseStart, baseEnd);
-  const [nearEnd, farEnd] = parameter < 0.5 + 1e-9 ? [baseStart, baseEnd] : [baseEnd, baseStart];
+  const [nearEnd, farEnd] = isNearerToStart(foot, baseStart, baseEnd)
+    ? [baseStart, baseEnd]
+    : [baseEnd, baseStart];
   const markWidth = Math.min(width, MAX_MARK_WIDTH);
   const extensions = parameter < 0 || parameter > 1 ? [createSegmentContour(nearEnd, foot)] : [];
   const stroke = createDashedStroke(color, markWidth, EXTENSION_PATTERN);

@@ -36,6 +36,8 @@ const CENTER_GAP = 7;
 const HANDLE_CLEARANCE = 3;
 const EXAMPLE_NOTE = 'Example figure';
 const EXAMPLE_NOTE_GAP = 34;
+/** The unit vectors of a straight angle's sides have a sum shorter than this. */
+const STRAIGHT_ANGLE_TOLERANCE = 1e-6;
 
 export function requestVertexNames(frame: LabelFrame): LabelRequest[] {
   const { figure, context } = frame;
@@ -90,7 +92,8 @@ function getOutwardDirection(
   }
   const incoming = getUnitDirection(previous, vertex);
   const sum = addPoints(incoming, getUnitDirection(next, vertex));
-  const bisector = getLength(sum) < 1e-6 ? getPerpendicular(incoming) : normalizeVector(sum);
+  const bisector =
+    getLength(sum) < STRAIGHT_ANGLE_TOLERANCE ? getPerpendicular(incoming) : normalizeVector(sum);
   return isInward(frame, vertex, bisector) ? scalePoint(bisector, -1) : bisector;
 }
 
