@@ -1,13 +1,12 @@
 import { expect, test } from '@playwright/test';
-
 import { SCENARIOS } from '../dev/screenshots/scenarios';
-import { findAccessibilityFaults } from './support/accessibility-audit';
+import { findAccessibilityViolations } from './support/accessibility-audit';
 import { DEVICES, openOnDevice } from './support/devices';
 import { chooseOption, fillFields, runSteps, tapControl } from './support/steps';
 
 test.describe.configure({ mode: 'parallel' });
 
-/** The two most cramped layouts, one in each theme. */
+/** The two layouts with the least free space, one in each theme. */
 const AUDITED_SETUPS = [
   { deviceName: 'small', colorScheme: 'light' },
   { deviceName: 'large-text', colorScheme: 'dark' },
@@ -18,11 +17,11 @@ for (const { deviceName, colorScheme } of AUDITED_SETUPS) {
     test.use({ colorScheme });
 
     for (const [scenarioName, { url, states }] of Object.entries(SCENARIOS)) {
-      test(`no state of ${scenarioName} has an accessibility fault`, async ({ page }) => {
+      test(`no state of ${scenarioName} has an accessibility violation`, async ({ page }) => {
         await openOnDevice(page, DEVICES[deviceName], url);
         for (const [stateName, steps] of Object.entries(states)) {
           await runSteps(page, steps);
-          expect.soft(await findAccessibilityFaults(page), stateName).toEqual([]);
+          expect.soft(await findAccessibilityViolations(page), stateName).toEqual([]);
         }
       });
     }

@@ -10,11 +10,11 @@ import {
   type Shape,
   type ShapeType,
 } from '../src/geometry/model/shape';
-import { getRecordKey } from '../src/store/persistence/drawing-repository';
 import { createTransform, parseStoredPoints } from '../test/geometry/figure-fixtures';
 import { decodePng } from '../test/painting/png-pixels';
 import { createTestDrawing } from '../test/store/stored-drawings';
 import { downloadExport } from './support/export-download';
+import { writeRecord } from './support/stored-records';
 
 const COORDINATES: Partial<Record<ShapeType, string>> = {
   polygon: '0,0 6,0 6,2 3,2 3,5 0,5',
@@ -58,18 +58,7 @@ function createShapeCatalog(): Shape[] {
 async function openExportSheet(page: Page, drawing: Drawing): Promise<void> {
   await page.goto('/');
   await expect(page.getByText('No drawings yet')).toBeVisible();
-  await page.evaluate(
-    ([key, json]) =>
-      new Promise((resolve) => {
-        const opening = indexedDB.open('apothem-storage');
-        opening.onsuccess = () => {
-          const transaction = opening.result.transaction('values', 'readwrite');
-          transaction.objectStore('values').put(json, key);
-          transaction.oncomplete = () => resolve(null);
-        };
-      }),
-    [getRecordKey(drawing.id), JSON.stringify(drawing)],
-  );
+  await writeRecord(page, drawing);
   await page.goto(`/drawing/${drawing.id}`);
   await page.getByRole('button', { name: 'Export' }).tap();
 }

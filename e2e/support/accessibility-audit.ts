@@ -1,5 +1,4 @@
 import type { Page } from '@playwright/test';
-
 import { MIN_TOUCH_SIZE } from '../../src/components/ui/tokens';
 
 const MIN_CONTRAST_RATIO = 4.5;
@@ -22,31 +21,31 @@ interface TextRecord {
   readonly splitWords: readonly string[];
 }
 
-/** Describes every accessibility fault of the topmost screen, sheet or dialog. */
-export async function findAccessibilityFaults(page: Page): Promise<string[]> {
+/** Describes every accessibility violation of the topmost screen, sheet or dialog. */
+export async function findAccessibilityViolations(page: Page): Promise<string[]> {
   const modals = page.locator('[aria-modal="true"]:visible');
   const root = (await modals.count()) > 0 ? modals.last() : page.locator('#root');
   const controls = await root.evaluate(readControls);
   const texts = await root.evaluate(readTexts);
-  return [...controls.flatMap(findControlFaults), ...texts.flatMap(findTextFaults)];
+  return [...controls.flatMap(findControlViolations), ...texts.flatMap(findTextViolations)];
 }
 
-function findControlFaults({ role, name, minExtent, isCovered }: ControlRecord): string[] {
+function findControlViolations({ role, name, minExtent, isCovered }: ControlRecord): string[] {
   return [
     role === null && 'has no role',
     name === '' && 'has no name',
     NOTATION_PATTERN.test(name) && 'has notation in its name',
     minExtent < MIN_TOUCH_SIZE && `is ${minExtent} pt across`,
     isCovered && 'is covered or off screen',
-  ].flatMap((fault) => (fault ? `${role} "${name}" ${fault}` : []));
+  ].flatMap((violation) => (violation ? `${role} "${name}" ${violation}` : []));
 }
 
-function findTextFaults(record: TextRecord): string[] {
+function findTextViolations(record: TextRecord): string[] {
   const ratio = getContrastRatio(record);
   return [
     !record.isDisabled && ratio < MIN_CONTRAST_RATIO && `has a contrast of ${ratio.toFixed(2)}`,
     ...record.splitWords.map((word) => `breaks inside "${word}"`),
-  ].flatMap((fault) => (fault ? `text "${record.text}" ${fault}` : []));
+  ].flatMap((violation) => (violation ? `text "${record.text}" ${violation}` : []));
 }
 
 function getContrastRatio({ color, backgroundColors }: TextRecord): number {

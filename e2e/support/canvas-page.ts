@@ -1,10 +1,14 @@
-import { expect } from '@playwright/test';
-import type { Locator, Page } from '@playwright/test';
-
+import { expect, type Locator, type Page } from '@playwright/test';
 import type { Drawing } from '../../src/geometry/model/drawing';
 import { CELL_SIZE } from '../../src/geometry/scene/viewport';
-import { Touchscreen } from './touch';
-import type { TouchPoint } from './touch';
+import { readRecord } from './stored-records';
+import { Touchscreen, type TouchPoint } from './touch';
+
+export async function getCanvasCenter(page: Page): Promise<TouchPoint> {
+  const box = await page.getByTestId('drawing-canvas').boundingBox();
+  if (box === null) throw new Error('The canvas has no bounding box.');
+  return { x: box.x + box.width / 2, y: box.y + box.height / 2 };
+}
 
 /** The Canvas screen of a new drawing. */
 export class CanvasPage {
@@ -19,9 +23,7 @@ export class CanvasPage {
     await page.getByRole('button', { name: 'New drawing' }).first().tap();
     await page.getByRole('button', { name: 'Create' }).tap();
     await expect(page.getByRole('button', { name: 'Add a shape' })).toBeVisible();
-    const box = await page.getByTestId('drawing-canvas').boundingBox();
-    if (box === null) throw new Error('The canvas has no bounding box.');
-    const center = { x: box.x + box.width / 2, y: box.y + box.height / 2 };
+    const center = await getCanvasCenter(page);
     return new CanvasPage(page, await Touchscreen.attach(page), center);
   }
 
@@ -46,22 +48,8 @@ export class CanvasPage {
   }
 
   /** The drawing as autosave last stored it. */
-  async readStoredDrawing(): Promise<Drawing> {
-    const key = `drawing:${new URL(this.page.url()).pathname.split('/')[2]}`;
-    const json = await this.page.evaluate(
-      (recordKey) =>
-        new Promise<string>((resolve) => {
-          const opening = indexedDB.open('apothem-storage');
-          opening.onsuccess = () => {
-            const reading = opening.result
-              .transaction('values')
-              .objectStore('values')
-              .get(recordKey);
-            reading.onsuccess = () => resolve(reading.result as string);
-          };
-        }),
-      key,
-    );
-    return JSON.parse(json) as Drawing;
+  readStoredDrawing(): Promise<Drawing> {
+    const [, , id = ''] = new URL(this.page.url()).pathname.split('/');
+    return readRecord(this.page, id);
   }
 }

@@ -1,4 +1,5 @@
 import type { Page } from '@playwright/test';
+import { getCanvasCenter } from './canvas-page';
 
 /** One action of a user, addressed by role and accessible name. */
 export type Step = (page: Page) => Promise<void>;
@@ -60,9 +61,8 @@ export function waitForText(text: Name): Step {
 export function tapCanvas(x: number, y: number): Step {
   return async (page) => {
     await waitUntilSettled(page);
-    const box = await page.getByTestId('drawing-canvas').boundingBox();
-    if (box === null) throw new Error('The canvas has no bounding box.');
-    await page.touchscreen.tap(box.x + box.width / 2 + x, box.y + box.height / 2 + y);
+    const center = await getCanvasCenter(page);
+    await page.touchscreen.tap(center.x + x, center.y + y);
   };
 }
 

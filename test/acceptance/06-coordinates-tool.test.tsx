@@ -1,8 +1,7 @@
 import { screen } from '@testing-library/react-native';
-
-import { RIGHT_TRIANGLE } from '../screens/canvas-screen';
 import { pressControl } from '../screens/press-control';
 import { renderDrawing } from '../screens/render-app';
+import { RIGHT_TRIANGLE } from '../screens/shape-fixtures';
 
 test('(0, 0) and (0, 3) give distance 3, midpoint (0, 1.5) and an undefined slope', async () => {
   await renderDrawing({ background: 'cartesian', shapes: [RIGHT_TRIANGLE] });

@@ -1,15 +1,14 @@
 import { screen } from '@testing-library/react-native';
 import type { PNG } from 'pngjs';
-
 import type { Point } from '../../src/geometry/figures/figure';
 import { getPolarPoint, interpolatePoints } from '../../src/geometry/figures/vector';
 import { DEFAULT_STYLE } from '../../src/geometry/model/shape';
-import { RIGHT_TRIANGLE, selectShapeByTitle, SMALL_CIRCLE } from '../screens/canvas-screen';
-import { runExport } from '../screens/export-sheet';
 import type { FakeServices } from '../fakes/fake-services';
 import { decodePng, getPixelColor } from '../painting/png-pixels';
+import { selectShapeByTitle, runExport } from '../screens/editor-actions';
 import { pressControl } from '../screens/press-control';
 import { renderDrawing } from '../screens/render-app';
+import { RIGHT_TRIANGLE, SMALL_CIRCLE } from '../screens/shape-fixtures';
 
 /** 32 points at the default export scale of 4×. */
 const PIXELS_PER_UNIT = 128;

@@ -1,8 +1,8 @@
 import { screen } from '@testing-library/react-native';
-
-import { pressMenuRow, RIGHT_TRIANGLE, SMALL_CIRCLE } from '../screens/canvas-screen';
+import { pressMenuRow } from '../screens/editor-actions';
 import { pressControl } from '../screens/press-control';
-import { readSavedDrawing, renderDrawing } from '../screens/render-app';
+import { renderDrawing, readSavedShapes } from '../screens/render-app';
+import { RIGHT_TRIANGLE, SMALL_CIRCLE } from '../screens/shape-fixtures';
 
 test('Undo after a confirmed Clear brings both shapes back', async () => {
   const shapes = [RIGHT_TRIANGLE, SMALL_CIRCLE];
@@ -11,9 +11,9 @@ test('Undo after a confirmed Clear brings both shapes back', async () => {
   await pressMenuRow('Clear');
   await pressControl('Clear canvas');
   expect(screen.getByText('Start with a shape')).toBeOnTheScreen();
-  expect((await readSavedDrawing(services)).shapes).toEqual([]);
+  expect(await readSavedShapes(services)).toEqual([]);
 
   await pressControl('Undo');
   expect(screen.queryByText('Start with a shape')).toBeNull();
-  expect((await readSavedDrawing(services)).shapes).toEqual(shapes);
+  expect(await readSavedShapes(services)).toEqual(shapes);
 });

@@ -1,14 +1,13 @@
 import { screen } from '@testing-library/react-native';
 import type { PNG } from 'pngjs';
-
 import { createShape, DEFAULT_STYLE } from '../../src/geometry/model/shape';
 import { AUTOSAVE_DELAY_MS } from '../../src/store/library/autosave';
-import { tapCanvasAt } from '../screens/canvas-gestures';
-import { runExport } from '../screens/export-sheet';
 import { FakeServices } from '../fakes/fake-services';
 import { FakeStorage } from '../fakes/fake-storage';
 import { THUMBNAIL_URI_PREFIX } from '../fakes/fake-thumbnails';
 import { countPixels, decodePng } from '../painting/png-pixels';
+import { tapCanvasAt } from '../screens/canvas-gestures';
+import { runExport } from '../screens/editor-actions';
 import { pressControl } from '../screens/press-control';
 import { advanceTime, renderApp, type RenderedApp } from '../screens/render-app';
 import { createTestDrawing } from '../store/stored-drawings';

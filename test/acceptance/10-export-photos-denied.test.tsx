@@ -1,10 +1,9 @@
 import { fireEvent, screen } from '@testing-library/react-native';
-
 import { DEFAULT_STYLE } from '../../src/geometry/model/shape';
-import { runExport } from '../screens/export-sheet';
 import { FakeServices } from '../fakes/fake-services';
 import { createPolygonFigure } from '../geometry/figure-fixtures';
 import { decodePng, getPixelColor } from '../painting/png-pixels';
+import { runExport } from '../screens/editor-actions';
 import { pressControl } from '../screens/press-control';
 import { renderDrawing } from '../screens/render-app';
 

@@ -1,14 +1,13 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { createGestureController } from 'react-native-gesture-handler/jest-utils';
-
 import { DEFAULT_VIEW } from '../../src/geometry/model/drawing';
 import { createViewport, toScreenPoint } from '../../src/geometry/scene/viewport';
-import { advanceTime } from './render-app';
 import type { Coordinates } from '../store/test-editor';
+import { advanceTime } from './render-app';
 
 const CANVAS_SIZE = { width: 390, height: 640 };
 
-interface Finger {
+interface ActiveTouch {
   readonly moveTo: (point: Coordinates) => Promise<void>;
   readonly release: () => Promise<void>;
   readonly cancel: () => Promise<void>;
@@ -45,7 +44,7 @@ export async function tapCanvasAt(point: Coordinates): Promise<void> {
 }
 
 /** Puts one finger on the world `point`. */
-export async function pressCanvasAt(point: Coordinates): Promise<Finger> {
+export async function pressCanvasAt(point: Coordinates): Promise<ActiveTouch> {
   await layOutCanvas();
   const pan = createGestureController('canvas-pan');
   const start = toEventPosition(point);

@@ -1,5 +1,4 @@
 import { fireEvent, screen } from '@testing-library/react-native';
-
 import { pressControl } from './press-control';
 
 const KEY_NAMES: Readonly<Record<string, string>> = {
@@ -37,4 +36,16 @@ export async function fillField(label: string | RegExp, text: string): Promise<v
 
 export async function fillFields(textsByLabel: Readonly<Record<string, string>>): Promise<void> {
   for (const [label, text] of Object.entries(textsByLabel)) await fillField(label, text);
+}
+
+/** Replaces the text of the open prompt and saves it. */
+export async function submitPrompt(fieldLabel: string, text: string): Promise<void> {
+  await fireEvent.changeText(screen.getByLabelText(fieldLabel), text);
+  await pressControl('Save');
+}
+
+/** Fills the fields of the open value sheet, by label, and applies them. */
+export async function submitValues(values: Readonly<Record<string, string>>): Promise<void> {
+  await fillFields(values);
+  await pressControl('Apply');
 }

@@ -2,9 +2,9 @@ import { act } from '@testing-library/react-native';
 import { renderRouter } from 'expo-router/testing-library';
 import type { ReactElement, ReactNode } from 'react';
 import { Dimensions } from 'react-native';
-
 import { AppProvider } from '../../src/components/shell/app-provider';
 import type { Drawing } from '../../src/geometry/model/drawing';
+import type { Shape } from '../../src/geometry/model/shape';
 import type { Size } from '../../src/geometry/scene/viewport';
 import { AUTOSAVE_DELAY_MS } from '../../src/store/library/autosave';
 import type { Preferences } from '../../src/store/preferences/preferences';
@@ -72,4 +72,8 @@ export async function readSavedDrawing(
 ): Promise<Drawing> {
   await advanceTime(AUTOSAVE_DELAY_MS);
   return getStoredDrawing(services.storage, id);
+}
+
+export async function readSavedShapes(services: FakeServices): Promise<readonly Shape[]> {
+  return (await readSavedDrawing(services)).shapes;
 }

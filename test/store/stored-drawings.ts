@@ -1,8 +1,9 @@
 import { createDrawing, type Drawing } from '../../src/geometry/model/drawing';
-import { withThumbnailFileName } from '../../src/store/persistence/thumbnail-files';
+import { serializeDrawingFile } from '../../src/store/persistence/drawing-file';
 import { getRecordKey } from '../../src/store/persistence/drawing-repository';
 import { parseDrawing } from '../../src/store/persistence/drawing-schema';
-import type { FakeStorage } from '../fakes/fake-storage';
+import { withThumbnailFileName } from '../../src/store/persistence/thumbnail-files';
+import { FakeStorage } from '../fakes/fake-storage';
 
 export const TEST_DRAWING_ID = 'test-drawing';
 
@@ -28,4 +29,9 @@ export function getStoredDrawing(storage: FakeStorage, id: string = TEST_DRAWING
   const result = parseDrawing(JSON.parse(storage.items.get(getRecordKey(id)) ?? 'null'));
   if (result.status !== 'valid') throw new Error(`Record ${id}: ${JSON.stringify(result)}`);
   return result.drawing;
+}
+
+/** The text of a shared file or backup. `drawings` can be invalid. */
+export function createFileText(...drawings: readonly unknown[]): string {
+  return serializeDrawingFile(drawings.map((drawing) => JSON.stringify(drawing)));
 }

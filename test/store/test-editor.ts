@@ -2,6 +2,7 @@ import type { Figure } from '../../src/geometry/figures/figure';
 import { toStoredPoint } from '../../src/geometry/figures/real-vector';
 import type { Drawing } from '../../src/geometry/model/drawing';
 import { createShape, type Shape, type ShapeType } from '../../src/geometry/model/shape';
+import { getRectangleCenter } from '../../src/geometry/scene/rectangle';
 import type { LabelBox } from '../../src/geometry/scene/scene-node';
 import { toScreenPoint, type ScreenPoint } from '../../src/geometry/scene/viewport';
 import { buildLiveScenes } from '../../src/store/editor/canvas-scenes';
@@ -28,7 +29,7 @@ export function createFreePolygon(id: string, coordinates: string): Shape {
 }
 
 /** A parametric shape whose id is its type, with its origin at (`x`, `y`). */
-export function createGivenShape(
+export function createParametricShape(
   type: ShapeType,
   givens: Shape['givens'],
   x = '0',
@@ -81,9 +82,22 @@ export class TestEditor {
       .join(' ');
   }
 
+  /** The selected figure's width on the screen, in points. */
+  get figureScreenWidth(): number {
+    const { minX, maxX } = this.figure.bounds;
+    return (maxX - minX) * getDisplayedViewport(this.state).pointsPerUnit;
+  }
+
   get labelBoxes(): readonly LabelBox[] {
     const context = createTestContext(getDisplayedViewport(this.state));
     return buildLiveScenes(this.state, context).flatMap((scene) => scene.labelBoxes);
+  }
+
+  getLabelCenter(key: string): ScreenPoint {
+    const box = this.labelBoxes.find((candidate) => candidate.key === key);
+    if (box === undefined) throw new Error(`labelBoxes has no box with the key "${key}".`);
+    const { x, y } = getRectangleCenter(box);
+    return { screenX: x, screenY: y };
   }
 
   toScreenPoint([x, y]: Coordinates): ScreenPoint {
@@ -94,8 +108,7 @@ export class TestEditor {
     for (const point of points) tapCanvas(this.store, this.toScreenPoint(point), this.labelBoxes);
   }
 
-  /** Starts a drag and leaves the finger down at `end`. */
-  hold(start: Coordinates, end: Coordinates): void {
+  dragWithoutRelease(start: Coordinates, end: Coordinates): void {
     beginDrag(this.store, this.toScreenPoint(start), this.labelBoxes);
     this.moveTo(end);
   }
@@ -105,7 +118,7 @@ export class TestEditor {
   }
 
   drag(start: Coordinates, end: Coordinates): void {
-    this.hold(start, end);
+    this.dragWithoutRelease(start, end);
     endDrag(this.store);
   }
 }

@@ -4,8 +4,13 @@ import { createGestureController } from 'react-native-gesture-handler/jest-utils
 import { FakeServices } from '../../../test/fakes/fake-services';
 import { createTestPainter } from '../../../test/painting/test-painter';
 import { emitGesture, pressCanvasAt, tapCanvasAt } from '../../../test/screens/canvas-gestures';
-import { RIGHT_TRIANGLE } from '../../../test/screens/canvas-screen';
-import { advanceTime, readSavedDrawing, renderDrawing } from '../../../test/screens/render-app';
+import {
+  advanceTime,
+  readSavedDrawing,
+  renderDrawing,
+  readSavedShapes,
+} from '../../../test/screens/render-app';
+import { RIGHT_TRIANGLE } from '../../../test/screens/shape-fixtures';
 
 const DRAWING = { shapes: [RIGHT_TRIANGLE] };
 
@@ -16,9 +21,9 @@ test('has the shape count in its accessible name', async () => {
 
 test('one finger on the empty canvas pans the view', async () => {
   const { services } = await renderDrawing(DRAWING);
-  const finger = await pressCanvasAt([-4, -4]);
-  await finger.moveTo([-2, -5]);
-  await finger.release();
+  const touch = await pressCanvasAt([-4, -4]);
+  await touch.moveTo([-2, -5]);
+  await touch.release();
   expect((await readSavedDrawing(services)).view).toEqual({ zoom: 1, panX: -2, panY: 1 });
 });
 
@@ -37,10 +42,10 @@ test('a pinch zooms the view', async () => {
 
 test('a drag that the system cancels changes nothing', async () => {
   const { services } = await renderDrawing(DRAWING);
-  const finger = await pressCanvasAt([4, 0]);
-  await finger.moveTo([5, 0]);
-  await finger.cancel();
-  expect((await readSavedDrawing(services)).shapes).toEqual([RIGHT_TRIANGLE]);
+  const touch = await pressCanvasAt([4, 0]);
+  await touch.moveTo([5, 0]);
+  await touch.cancel();
+  expect(await readSavedShapes(services)).toEqual([RIGHT_TRIANGLE]);
 });
 
 /** Opens the drawing with its shape selected, and tracks the recorded pictures until disposal. */
@@ -75,9 +80,9 @@ test('disposes of the picture of every finished drag frame', async () => {
   const { livePictures } = await renderTrackedDrawing();
   const initialCount = livePictures.size;
 
-  const finger = await pressCanvasAt([4, 0]);
-  for (const y of [1, 2, 3]) await finger.moveTo([5, y]);
-  await finger.release();
+  const touch = await pressCanvasAt([4, 0]);
+  for (const y of [1, 2, 3]) await touch.moveTo([5, y]);
+  await touch.release();
   await advanceTime(2000);
   expect(initialCount).toBeGreaterThan(0);
   expect(livePictures.size).toBe(initialCount);

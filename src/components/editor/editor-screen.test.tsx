@@ -2,22 +2,16 @@ import { act, fireEvent, screen } from '@testing-library/react-native';
 import { BackHandler, Platform } from 'react-native';
 import { FakeServices } from '../../../test/fakes/fake-services';
 import { pressCanvasAt, tapCanvasAt } from '../../../test/screens/canvas-gestures';
-import {
-  pressMenuRow,
-  RIGHT_TRIANGLE,
-  selectShapeByTitle,
-  SMALL_CIRCLE,
-  submitPrompt,
-  submitValues,
-} from '../../../test/screens/canvas-screen';
+import { pressMenuRow, selectShapeByTitle } from '../../../test/screens/editor-actions';
+import { submitPrompt, submitValues } from '../../../test/screens/form-actions';
 import { pressControl } from '../../../test/screens/press-control';
 import {
   advanceTime,
   readSavedDrawing,
   renderDrawing,
-  type RenderedApp,
+  readSavedShapes,
 } from '../../../test/screens/render-app';
-import type { Shape } from '../../geometry/model/shape';
+import { RIGHT_TRIANGLE, SMALL_CIRCLE } from '../../../test/screens/shape-fixtures';
 import * as touchableModule from '../ui/touchable';
 
 afterEach(() => jest.restoreAllMocks());
@@ -70,7 +64,7 @@ describe('header', () => {
     const { services } = await renderDrawing({ shapes: [SMALL_CIRCLE] });
     await pressMenuRow('Clear');
     await pressControl('Cancel');
-    expect((await readSavedDrawing(services)).shapes).toEqual([SMALL_CIRCLE]);
+    expect(await readSavedShapes(services)).toEqual([SMALL_CIRCLE]);
   });
 
   test('keeps the points of an unfinished drawing when going back', async () => {
@@ -78,7 +72,7 @@ describe('header', () => {
     await pressControl('Draw');
     await tapCanvasAt([1, 1]);
     await pressControl('Back');
-    expect((await readSavedDrawing(services)).shapes).toMatchObject([{ type: 'point' }]);
+    expect(await readSavedShapes(services)).toMatchObject([{ type: 'point' }]);
   });
 });
 
@@ -110,7 +104,7 @@ describe('floating controls', () => {
     const { services } = await renderDrawing({ shapes: [SMALL_CIRCLE] });
     await selectShapeByTitle('Circle');
     await pressControl('Free', 'radio');
-    expect((await readSavedDrawing(services)).shapes).toMatchObject([{ mode: 'free' }]);
+    expect(await readSavedShapes(services)).toMatchObject([{ mode: 'free' }]);
   });
 
   test('the zoom percentage resets the view', async () => {
@@ -137,11 +131,11 @@ describe('floating controls', () => {
     const renderTouchable = jest.spyOn(touchableModule, 'Touchable');
     await renderDrawing({ shapes: [RIGHT_TRIANGLE] });
     await selectShapeByTitle('Right triangle');
-    const finger = await pressCanvasAt([4, 0]);
-    await finger.moveTo([5, 0]);
+    const touch = await pressCanvasAt([4, 0]);
+    await touch.moveTo([5, 0]);
     renderTouchable.mockClear();
 
-    await finger.moveTo([6, 0]);
+    await touch.moveTo([6, 0]);
 
     const renderedLabels = renderTouchable.mock.calls.map(([{ label }]) => label.split(',')[0]);
     expect(renderedLabels).toEqual(['Area', 'Perimeter']);
@@ -156,7 +150,7 @@ describe('action bar', () => {
     const { services } = await renderDrawing({ shapes: [SMALL_CIRCLE] });
     await selectShapeByTitle('Circle');
     await pressControl(action);
-    expect((await readSavedDrawing(services)).shapes).toHaveLength(expectedCount);
+    expect(await readSavedShapes(services)).toHaveLength(expectedCount);
   });
 
   test('Edit opens the shape’s values', async () => {
@@ -189,80 +183,8 @@ describe('action bar', () => {
     await selectShapeByTitle('Right triangle');
     await tapCanvasAt([2.8, 0]);
     await pressControl('Insert vertex');
-    const [shape] = (await readSavedDrawing(services)).shapes;
+    const [shape] = await readSavedShapes(services);
     expect(shape?.vertices[1]).toEqual({ x: '2', y: '0' });
-  });
-});
-
-describe('a tapped label', () => {
-  async function tapVertexLabel(): Promise<RenderedApp> {
-    const app = await renderDrawing({ shapes: [RIGHT_TRIANGLE] });
-    await selectShapeByTitle('Right triangle');
-    await pressControl('Parameter', 'radio');
-    await tapCanvasAt([4.5, -0.15]);
-    return app;
-  }
-
-  test('can be hidden', async () => {
-    const { services } = await tapVertexLabel();
-    await pressControl('Hide');
-    const [shape] = (await readSavedDrawing(services)).shapes;
-    expect(shape?.labelOverrides).toEqual({ 'vertex:1': { isHidden: true } });
-  });
-
-  test('renames its vertex', async () => {
-    const { services } = await tapVertexLabel();
-    await pressControl('Rename vertex');
-    await submitPrompt('Name', 'Q');
-    const [shape] = (await readSavedDrawing(services)).shapes;
-    expect(shape?.vertexNames).toEqual(['A', 'Q', 'C']);
-  });
-});
-
-describe('Labels sheet', () => {
-  async function openLabels(shape = RIGHT_TRIANGLE): Promise<() => Promise<Shape | undefined>> {
-    const { services } = await renderDrawing({ shapes: [shape] });
-    await selectShapeByTitle('Right triangle');
-    await pressControl('Labels');
-    return async () => (await readSavedDrawing(services)).shapes[0];
-  }
-
-  test('renames the shape', async () => {
-    const readSavedShape = await openLabels();
-    await pressControl('Rename shape');
-    await submitPrompt('Name', 'Ramp');
-    expect((await readSavedShape())?.label).toBe('Ramp');
-  });
-
-  test('renames every vertex at once', async () => {
-    const readSavedShape = await openLabels();
-    await pressControl('Rename vertices');
-    await submitPrompt('Names, in order', 'PQR');
-    expect((await readSavedShape())?.vertexNames).toEqual(['P', 'Q', 'R']);
-  });
-
-  test.each([
-    ['PQ', 'Enter 3 names, one for each vertex'],
-    ['PQP', 'Give each vertex its own name'],
-  ])('refuses the vertex names %j', async (text, expectedMessage) => {
-    await openLabels();
-    await pressControl('Rename vertices');
-    await submitPrompt('Names, in order', text);
-    expect(screen.getByText(expectedMessage)).toBeOnTheScreen();
-  });
-
-  test('replaces a value with text', async () => {
-    const readSavedShape = await openLabels();
-    await pressControl('Side a');
-    await submitPrompt('Text in place of the value', 'x');
-    expect((await readSavedShape())?.labelOverrides).toEqual({ sideA: { text: 'x' } });
-  });
-
-  test('shows a hidden label again', async () => {
-    const labelOverrides = { sideA: { isHidden: true } };
-    const readSavedShape = await openLabels({ ...RIGHT_TRIANGLE, labelOverrides });
-    await pressControl('Show Side a', 'switch');
-    expect((await readSavedShape())?.labelOverrides).toEqual({});
   });
 });
 

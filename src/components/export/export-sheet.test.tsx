@@ -3,7 +3,7 @@ import { FakeServices } from '../../../test/fakes/fake-services';
 import { createSolvedFigure } from '../../../test/geometry/figure-fixtures';
 import { decodePng, getPixelColor } from '../../../test/painting/png-pixels';
 import { createTestPainter } from '../../../test/painting/test-painter';
-import { runExport } from '../../../test/screens/export-sheet';
+import { runExport } from '../../../test/screens/editor-actions';
 import { pressControl } from '../../../test/screens/press-control';
 import { advanceTime, renderDrawing } from '../../../test/screens/render-app';
 import type { Drawing } from '../../geometry/model/drawing';

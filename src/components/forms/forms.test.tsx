@@ -8,23 +8,19 @@ import {
   pressKeys,
 } from '../../../test/screens/form-actions';
 import { pressControl } from '../../../test/screens/press-control';
-import { advanceTime, readSavedDrawing, renderDrawing } from '../../../test/screens/render-app';
+import { advanceTime, renderDrawing, readSavedShapes } from '../../../test/screens/render-app';
 import type { Point } from '../../geometry/figures/figure';
 import { toPoint } from '../../geometry/figures/real-vector';
 import { resolveFigures } from '../../geometry/figures/resolve-figures';
 import type { Drawing } from '../../geometry/model/drawing';
 import { MAX_SHAPE_COUNT } from '../../geometry/model/limits';
-import { createShape, type Shape } from '../../geometry/model/shape';
+import { createShape } from '../../geometry/model/shape';
 import { SELECTION_ECHO_DURATION_MS } from './use-field-focus';
 
 async function renderForm(tileName: string, fields: Partial<Drawing> = {}): Promise<FakeServices> {
   const { services } = await renderDrawing(fields);
   await openShapeForm(tileName);
   return services;
-}
-
-async function readSavedShapes(services: FakeServices): Promise<readonly Shape[]> {
-  return (await readSavedDrawing(services)).shapes;
 }
 
 function getPlaceButton(): ReturnType<typeof screen.getByRole> {

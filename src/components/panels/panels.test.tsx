@@ -1,32 +1,27 @@
 import { fireEvent, screen } from '@testing-library/react-native';
+import type { FakeServices } from '../../../test/fakes/fake-services';
 import { tapCanvasAt } from '../../../test/screens/canvas-gestures';
-import {
-  RIGHT_TRIANGLE,
-  selectShapeByTitle,
-  SMALL_CIRCLE,
-  submitPrompt,
-  submitValues,
-} from '../../../test/screens/canvas-screen';
+import { selectShapeByTitle } from '../../../test/screens/editor-actions';
+import { submitPrompt, submitValues } from '../../../test/screens/form-actions';
 import { pressControl } from '../../../test/screens/press-control';
-import { readSavedDrawing, renderDrawing } from '../../../test/screens/render-app';
+import { renderDrawing, readSavedShapes } from '../../../test/screens/render-app';
+import { RIGHT_TRIANGLE, SMALL_CIRCLE } from '../../../test/screens/shape-fixtures';
 import { createShape, type Shape } from '../../geometry/model/shape';
-
-type ReadSavedShapes = () => Promise<readonly Shape[]>;
 
 /** Opens the panel with the shape named `title` selected. */
 async function openPanelFor(
   panel: string,
   title: string,
   shapes: readonly Shape[],
-): Promise<ReadSavedShapes> {
+): Promise<FakeServices> {
   const { services } = await renderDrawing({ shapes });
   await selectShapeByTitle(title);
   await pressControl(panel);
-  return async () => (await readSavedDrawing(services)).shapes;
+  return services;
 }
 
 describe('Overlays', () => {
-  const openOverlays = (): Promise<ReadSavedShapes> =>
+  const openOverlays = (): Promise<FakeServices> =>
     openPanelFor('Overlays', 'Right triangle', [RIGHT_TRIANGLE]);
 
   test('applies to the only shape when nothing is selected', async () => {
@@ -56,47 +51,49 @@ describe('Overlays', () => {
   });
 
   test('limits the medians to one vertex', async () => {
-    const readSavedShapes = await openOverlays();
+    const services = await openOverlays();
     await pressControl('Medians', 'checkbox');
     await pressControl('Medians shown: All');
     await pressControl('From B', 'radio');
-    expect(await readSavedShapes()).toMatchObject([{ overlayVertexIndexes: { medians: 1 } }]);
+    expect(await readSavedShapes(services)).toMatchObject([
+      { overlayVertexIndexes: { medians: 1 } },
+    ]);
   });
 
   test('adds the circumcircle as a shape', async () => {
-    const readSavedShapes = await openOverlays();
+    const services = await openOverlays();
     await pressControl('Circumcircle', 'checkbox');
     await pressControl('Add the circumcircle as a shape');
-    expect((await readSavedShapes())[1]?.givens).toEqual({ radius: '2.5' });
+    expect((await readSavedShapes(services))[1]?.givens).toEqual({ radius: '2.5' });
   });
 });
 
 describe('Style', () => {
-  const openStyle = (): Promise<ReadSavedShapes> => openPanelFor('Style', 'Circle', [SMALL_CIRCLE]);
+  const openStyle = (): Promise<FakeServices> => openPanelFor('Style', 'Circle', [SMALL_CIRCLE]);
 
   test.each([
     ['Shape', 'strokeColor'],
     ['Overlays', 'overlayColor'],
     ['Labels', 'annotationColor'],
   ])('a swatch on the %s tab sets %s', async (tab, colorKey) => {
-    const readSavedShapes = await openStyle();
+    const services = await openStyle();
     await pressControl(tab, 'radio');
     await pressControl('Teal', 'radio');
-    expect(await readSavedShapes()).toMatchObject([{ style: { [colorKey]: '#0F766E' } }]);
+    expect(await readSavedShapes(services)).toMatchObject([{ style: { [colorKey]: '#0F766E' } }]);
   });
 
   test('takes a custom colour as a hex code', async () => {
-    const readSavedShapes = await openStyle();
+    const services = await openStyle();
     await pressControl('Custom colour', 'radio');
     await pressControl(/^Hex code/);
     await submitPrompt('Hex code', '1e90ff');
-    expect(await readSavedShapes()).toMatchObject([{ style: { strokeColor: '#1E90FF' } }]);
+    expect(await readSavedShapes(services)).toMatchObject([{ style: { strokeColor: '#1E90FF' } }]);
   });
 
   test('switches the fill off', async () => {
-    const readSavedShapes = await openStyle();
+    const services = await openStyle();
     await pressControl('Fill', 'switch');
-    expect(await readSavedShapes()).toMatchObject([{ style: { fillColor: null } }]);
+    expect(await readSavedShapes(services)).toMatchObject([{ style: { fillColor: null } }]);
   });
 
   test('a slider drag is one undo step', async () => {
@@ -105,16 +102,16 @@ describe('Style', () => {
     await fireEvent(slider, 'slidingStart', 2.5);
     for (const weight of [3, 4, 6]) await fireEvent(slider, 'valueChange', weight);
     await fireEvent(slider, 'slidingComplete', 6);
-    expect(screen.getByText('6 pt', { includeHiddenElements: true })).toBeTruthy();
+    expect(screen.getByText('6 pt', { includeHiddenElements: true })).toBeOnTheScreen();
 
     await pressControl('Undo');
     expect(screen.getByRole('button', { name: 'Undo' })).toBeDisabled();
   });
 
   test('saves a slider change that a screen reader makes without sliding', async () => {
-    const readSavedShapes = await openStyle();
+    const services = await openStyle();
     await fireEvent(screen.getByLabelText('Line weight'), 'valueChange', 3);
-    expect(await readSavedShapes()).toMatchObject([{ style: { strokeWidth: 3 } }]);
+    expect(await readSavedShapes(services)).toMatchObject([{ style: { strokeWidth: 3 } }]);
   });
 
   test('styles the next shape when nothing is selected', async () => {
@@ -125,7 +122,7 @@ describe('Style', () => {
     await pressControl('Draw');
     await tapCanvasAt([0, 0]);
     await pressControl('Finish point');
-    const { shapes } = await readSavedDrawing(services);
+    const shapes = await readSavedShapes(services);
     expect(shapes).toMatchObject([{ style: { isDashed: true } }]);
   });
 });
@@ -196,11 +193,11 @@ describe('Combine', () => {
     givens: { radius: '5' },
   });
 
-  async function combineCircles(): Promise<ReadSavedShapes> {
-    const readSavedShapes = await openPanelFor('Combine', 'Plate', [LARGE_CIRCLE, SMALL_CIRCLE]);
+  async function combineCircles(): Promise<FakeServices> {
+    const services = await openPanelFor('Combine', 'Plate', [LARGE_CIRCLE, SMALL_CIRCLE]);
     await pressControl('From a list');
     await pressControl(/^Circle/, 'radio');
-    return readSavedShapes;
+    return services;
   }
 
   test('a square of side 8 minus its incircle reads 64 − 16π after six taps', async () => {
@@ -230,16 +227,16 @@ describe('Combine', () => {
   });
 
   test('centres a part on the first', async () => {
-    const readSavedShapes = await combineCircles();
+    const services = await combineCircles();
     await pressControl('Centre Circle on Plate');
-    expect((await readSavedShapes())[1]?.transform.position).toEqual({ x: '0', y: '0' });
+    expect((await readSavedShapes(services))[1]?.transform.position).toEqual({ x: '0', y: '0' });
   });
 
   test('removing the second part leaves the two shapes', async () => {
-    const readSavedShapes = await combineCircles();
+    const services = await combineCircles();
     await pressControl('Options for Circle');
     await pressControl('Remove from the region');
-    expect(await readSavedShapes()).toEqual([LARGE_CIRCLE, SMALL_CIRCLE]);
+    expect(await readSavedShapes(services)).toEqual([LARGE_CIRCLE, SMALL_CIRCLE]);
   });
 
   test('Edit reopens a region’s parts', async () => {

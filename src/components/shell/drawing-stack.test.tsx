@@ -1,13 +1,14 @@
 import { screen } from '@testing-library/react-native';
-
-import { tapCanvasAt } from '../../../test/screens/canvas-gestures';
 import { FakeServices } from '../../../test/fakes/fake-services';
+import { createTestPainter } from '../../../test/painting/test-painter';
+import { tapCanvasAt } from '../../../test/screens/canvas-gestures';
 import { doublePressControl, pressControl } from '../../../test/screens/press-control';
 import {
   advanceTime,
   readSavedDrawing,
   renderApp,
   renderDrawing,
+  readSavedShapes,
   type RenderedApp,
 } from '../../../test/screens/render-app';
 import {
@@ -15,7 +16,6 @@ import {
   getStoredDrawing,
   TEST_DRAWING_ID,
 } from '../../../test/store/stored-drawings';
-import { createTestPainter } from '../../../test/painting/test-painter';
 import { createShape } from '../../geometry/model/shape';
 import { AUTOSAVE_DELAY_MS } from '../../store/library/autosave';
 import { getRecordKey } from '../../store/persistence/drawing-repository';
@@ -143,7 +143,7 @@ describe('a render error', () => {
 
   test('saves the edits before it, but not the edit that caused it', async () => {
     const services = await failRendering();
-    expect((await readSavedDrawing(services)).shapes).toHaveLength(2);
+    expect(await readSavedShapes(services)).toHaveLength(2);
   });
 
   test('at launch can be retried', async () => {

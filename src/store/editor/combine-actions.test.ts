@@ -1,5 +1,9 @@
 import { createSolvedFigure } from '../../../test/geometry/figure-fixtures';
-import { TestEditor, createFreePolygon, createGivenShape } from '../../../test/store/test-editor';
+import {
+  TestEditor,
+  createFreePolygon,
+  createParametricShape,
+} from '../../../test/store/test-editor';
 import { DEFAULT_VIEW } from '../../geometry/model/drawing';
 import type { Shape } from '../../geometry/model/shape';
 import { addShape, duplicateShape } from './add-actions';
@@ -11,8 +15,8 @@ import { deleteShape } from './shape-actions';
 import { transformShape } from './transform-actions';
 import { setCoveredInsets } from './view-actions';
 
-const SQUARE = createGivenShape('square', { side: '8' }, '-4', '-4');
-const CIRCLE = createGivenShape('circle', { radius: '1' });
+const SQUARE = createParametricShape('square', { side: '8' }, '-4', '-4');
+const CIRCLE = createParametricShape('circle', { radius: '1' });
 
 function openCombine(...shapes: readonly Shape[]): TestEditor {
   const editor = new TestEditor(shapes);
@@ -20,8 +24,8 @@ function openCombine(...shapes: readonly Shape[]): TestEditor {
   return editor;
 }
 
-/** The square with a hole of radius 1, selected. */
-function createPlate(): TestEditor {
+/** The region is selected, and its hole has radius 1. */
+function createSquareWithHole(): TestEditor {
   const editor = openCombine(SQUARE, CIRCLE);
   toggleRegionPart(editor.store, 'circle');
   return editor;
@@ -41,25 +45,25 @@ describe('parts', () => {
   });
 
   test('a shape elsewhere is added', () => {
-    const editor = openCombine(SQUARE, createGivenShape('circle', { radius: '1' }, '0', '7'));
+    const editor = openCombine(SQUARE, createParametricShape('circle', { radius: '1' }, '0', '7'));
     editor.tap([0, 7]);
     expect(editor.results.area).toBe('64 + π');
   });
 
   test('tapping the second part again removes the region', () => {
-    const editor = createPlate();
+    const editor = createSquareWithHole();
     editor.tap([0, 0]);
     expect(editor.shapes).toEqual([SQUARE, CIRCLE]);
   });
 
   test('an operation can be changed', () => {
-    const editor = createPlate();
+    const editor = createSquareWithHole();
     setPartOperation(editor.store, 1, 'intersect');
     expect(editor.results.area).toBe('π');
   });
 
   test('swapping the first two parts keeps the operation between them', () => {
-    const editor = createPlate();
+    const editor = createSquareWithHole();
     moveRegionPart(editor.store, 1, 0);
     expect(editor.figure.shape.parts).toEqual([
       { shapeId: 'circle', operation: 'add' },
@@ -68,12 +72,12 @@ describe('parts', () => {
   });
 
   test('an open shape is refused', () => {
-    const editor = openCombine(SQUARE, createGivenShape('arc', { radius: '1', angle: '90' }));
+    const editor = openCombine(SQUARE, createParametricShape('arc', { radius: '1', angle: '90' }));
     expect(toggleRegionPart(editor.store, 'arc').status).toBe('refused');
   });
 
   test('a new shape joins the region, centred on the first part', () => {
-    const editor = openCombine(createGivenShape('square', { side: '8' }, '1', '1'));
+    const editor = openCombine(createParametricShape('square', { side: '8' }, '1', '1'));
     addShape(editor.store, { type: 'circle', givens: { radius: '4' } });
     expect(editor.results.area).toBe('64 − 16π');
   });
@@ -81,13 +85,13 @@ describe('parts', () => {
 
 describe('a region', () => {
   test('follows a part during its drag', () => {
-    const editor = createPlate();
-    editor.hold([0, 0], [4, 0]);
+    const editor = createSquareWithHole();
+    editor.dragWithoutRelease([0, 0], [4, 0]);
     expect(editor.results.area).toBe('64 − π/2');
   });
 
   test('is dragged with all of its parts', () => {
-    const editor = createPlate();
+    const editor = createSquareWithHole();
     closePanel(editor.store);
     editor.drag([2, 2], [3, 2]);
     expect(editor.shapes.slice(0, 2).map(({ transform }) => transform.position.x)).toEqual([
@@ -97,21 +101,21 @@ describe('a region', () => {
   });
 
   test('is scaled through its parts', () => {
-    const editor = createPlate();
+    const editor = createSquareWithHole();
     const transform = { kind: 'scale', factor: '1/2', center: null } as const;
     transformShape(editor.store, editor.figure.shape.id, transform, { keepOriginal: false });
     expect(editor.results.area).toBe('16 − π/4');
   });
 
   test('is duplicated with parts of its own', () => {
-    const editor = createPlate();
+    const editor = createSquareWithHole();
     duplicateShape(editor.store, editor.figure.shape.id);
     deleteShape(editor.store, 'circle');
     expect(editor.results.area).toBe('64 − π');
   });
 
   test('loses a deleted part', () => {
-    const editor = createPlate();
+    const editor = createSquareWithHole();
     deleteShape(editor.store, 'circle');
     expect(editor.results.area).toBe('64');
   });
@@ -124,14 +128,14 @@ describe('a region', () => {
   });
 
   test('gets a deleted part back on undo', () => {
-    const editor = createPlate();
+    const editor = createSquareWithHole();
     deleteShape(editor.store, 'circle');
     undo(editor.store);
     expect(editor.results.area).toBe('64 − π');
   });
 
   test('is deleted with its last part', () => {
-    const editor = createPlate();
+    const editor = createSquareWithHole();
     for (const id of ['circle', 'square']) deleteShape(editor.store, id);
     expect(editor.shapes).toEqual([]);
   });
@@ -199,6 +203,6 @@ describe('set-ups', () => {
 
 test('a shape cannot take the assumed centre of an example figure', () => {
   const example = createSolvedFigure('rectangle', { width: '4' }).shape;
-  const editor = new TestEditor([example, createGivenShape('circle', { radius: '1' })]);
+  const editor = new TestEditor([example, createParametricShape('circle', { radius: '1' })]);
   expect(centerShapeOn(editor.store, 'circle', example.id).status).toBe('refused');
 });

@@ -1,10 +1,13 @@
 import { createSolvedFigure } from '../../../test/geometry/figure-fixtures';
-import { TestEditor, createFreePolygon, createGivenShape } from '../../../test/store/test-editor';
+import {
+  TestEditor,
+  createFreePolygon,
+  createParametricShape,
+} from '../../../test/store/test-editor';
 import { getAnchor } from '../../geometry/editing/typed-transform';
 import { toPoint } from '../../geometry/figures/real-vector';
 import { addPoints, rotateVector, subtractPoints } from '../../geometry/figures/vector';
 import type { Shape } from '../../geometry/model/shape';
-import { getRectangleCenter } from '../../geometry/scene/rectangle';
 import { beginDrag, cancelDrag, endDrag, updateDrag } from './drag-actions';
 import { undo } from './history';
 import { getSelectionRotationHandle } from './pointer-targets';
@@ -12,7 +15,7 @@ import { selectShape } from './selection-actions';
 
 const TRIANGLE = createFreePolygon('triangle', '0,0 4,0 0,3');
 const HEXAGON: Shape = {
-  ...createGivenShape('regularPolygon', { sideCount: '6', side: '2' }),
+  ...createParametricShape('regularPolygon', { sideCount: '6', side: '2' }),
   mode: 'free',
 };
 
@@ -26,20 +29,20 @@ function dragRotationHandle(editor: TestEditor, degrees: number): void {
 describe('a vertex drag', () => {
   test('updates the results before the release', () => {
     const editor = new TestEditor([TRIANGLE]);
-    editor.hold([4, 0], [6, 0]);
+    editor.dragWithoutRelease([4, 0], [6, 0]);
     expect(editor.results.area).toBe('9');
   });
 
   test('leaves the drawing alone until the release', () => {
     const editor = new TestEditor([TRIANGLE]);
     const { drawing } = editor.state;
-    editor.hold([4, 0], [6, 0]);
+    editor.dragWithoutRelease([4, 0], [6, 0]);
     expect(editor.state.drawing).toBe(drawing);
   });
 
   test('is one undo step', () => {
     const editor = new TestEditor([TRIANGLE]);
-    editor.hold([4, 0], [5, 0]);
+    editor.dragWithoutRelease([4, 0], [5, 0]);
     editor.moveTo([6, 1]);
     endDrag(editor.store);
     undo(editor.store);
@@ -54,7 +57,7 @@ describe('a vertex drag', () => {
 
   test('that returns to an off-grid start changes nothing', () => {
     const editor = new TestEditor([HEXAGON]);
-    editor.hold([1, 1.73], [3, 3]);
+    editor.dragWithoutRelease([1, 1.73], [3, 3]);
     editor.moveTo([1.02, 1.75]);
     endDrag(editor.store);
     expect(editor.shapes).toEqual([HEXAGON]);
@@ -68,7 +71,7 @@ describe('a vertex drag', () => {
   });
 
   test('moves the whole shape in Parameter mode', () => {
-    const editor = new TestEditor([createGivenShape('square', { side: '2' })]);
+    const editor = new TestEditor([createParametricShape('square', { side: '2' })]);
     editor.drag([2, 2], [3, 2]);
     expect(editor.vertexText).toBe('1,0 3,0 3,2 1,2');
   });
@@ -86,7 +89,7 @@ describe('a vertex drag', () => {
 
   test('is rolled back by a second finger', () => {
     const editor = new TestEditor([TRIANGLE]);
-    editor.hold([4, 0], [6, 0]);
+    editor.dragWithoutRelease([4, 0], [6, 0]);
     cancelDrag(editor.store);
     editor.moveTo([7, 0]);
     endDrag(editor.store);
@@ -133,7 +136,7 @@ describe('snapping', () => {
   });
 
   test('takes the centre of an arc, which lies outside its bounds', () => {
-    const arc = createGivenShape('arc', { radius: '5', angle: '20' }, '-10/3', '5');
+    const arc = createParametricShape('arc', { radius: '5', angle: '20' }, '-10/3', '5');
     const editor = new TestEditor([TRIANGLE, arc]);
     editor.drag([0, 3], [-3.2, 5.1]);
     expect(editor.vertexText).toBe('0,0 4,0 -10/3,5');
@@ -148,7 +151,7 @@ describe('snapping', () => {
 
   test('triggers one haptic for each new snap point', () => {
     const editor = new TestEditor([TRIANGLE]);
-    editor.hold([4, 0], [4.1, 0]);
+    editor.dragWithoutRelease([4, 0], [4.1, 0]);
     for (const x of [4.4, 4.5, 4.6, 5]) editor.moveTo([x, 0]);
     expect(editor.triggerHaptic).toHaveBeenCalledTimes(2);
   });
@@ -165,14 +168,14 @@ describe('a shape drag', () => {
   test('restores the selection when it is cancelled', () => {
     const editor = new TestEditor([TRIANGLE]);
     selectShape(editor.store, null);
-    editor.hold([1, 1], [2, 2]);
+    editor.dragWithoutRelease([1, 1], [2, 2]);
     cancelDrag(editor.store);
     expect(editor.state.selectedShapeId).toBeNull();
   });
 
   test('snaps a centre to another shape’s centre', () => {
     const editor = new TestEditor([
-      createGivenShape('circle', { radius: '1' }, '-3', '-3'),
+      createParametricShape('circle', { radius: '1' }, '-3', '-3'),
       TRIANGLE,
     ]);
     editor.drag([-3, -3], [1.4, 0.9]);
@@ -188,14 +191,14 @@ describe('a shape drag', () => {
 describe('other handles', () => {
   test('the radius handle resizes a free circle', () => {
     const editor = new TestEditor([
-      { ...createGivenShape('circle', { radius: '2' }), mode: 'free' },
+      { ...createParametricShape('circle', { radius: '2' }), mode: 'free' },
     ]);
     editor.drag([2, 0], [3.4, 0]);
     expect(editor.results.radius).toBe('7/2');
   });
 
   test('the angle handle opens a free sector', () => {
-    const sector = createGivenShape('sector', { radius: '3', angle: '90' });
+    const sector = createParametricShape('sector', { radius: '3', angle: '90' });
     const editor = new TestEditor([{ ...sector, mode: 'free' }]);
     editor.drag([0, 3], [-2, 2.1]);
     expect(editor.results.angle).toBe('135°');
@@ -208,18 +211,18 @@ describe('other handles', () => {
   });
 
   test('the rotation handle turns the shape about its centre', () => {
-    const editor = new TestEditor([createGivenShape('rectangle', { width: '4', height: '2' })]);
+    const editor = new TestEditor([
+      createParametricShape('rectangle', { width: '4', height: '2' }),
+    ]);
     dragRotationHandle(editor, -88);
     expect(editor.vertexText).toBe('1,3 1,-1 3,-1 3,3');
   });
 
   test('a label moves by the finger’s distance', () => {
     const editor = new TestEditor([TRIANGLE]);
-    const [{ x, y } = { x: 0, y: 0 }] = editor.labelBoxes
-      .filter(({ key }) => key === 'sideC')
-      .map(getRectangleCenter);
-    beginDrag(editor.store, { screenX: x, screenY: y }, editor.labelBoxes);
-    updateDrag(editor.store, { screenX: x + 20, screenY: y + 12 });
+    const start = editor.getLabelCenter('sideC');
+    beginDrag(editor.store, start, editor.labelBoxes);
+    updateDrag(editor.store, { screenX: start.screenX + 20, screenY: start.screenY + 12 });
     endDrag(editor.store);
     expect(editor.figure.shape.labelOverrides).toEqual({ sideC: { offset: { x: 20, y: 12 } } });
   });

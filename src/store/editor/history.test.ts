@@ -1,4 +1,8 @@
-import { TestEditor, createFreePolygon, createGivenShape } from '../../../test/store/test-editor';
+import {
+  TestEditor,
+  createFreePolygon,
+  createParametricShape,
+} from '../../../test/store/test-editor';
 import { createShape, type StoredPoint } from '../../geometry/model/shape';
 import { addShape, duplicateShape } from './add-actions';
 import { renameDrawing, setBackground, setUnit } from './drawing-actions';
@@ -9,7 +13,7 @@ import { previewStyle, setStyle } from './style-actions';
 import { setView } from './view-actions';
 
 const TRIANGLE = createFreePolygon('triangle', '0,0 4,0 0,3');
-const CIRCLE = createGivenShape('circle', { radius: '2' });
+const CIRCLE = createParametricShape('circle', { radius: '2' });
 
 function createParabola(vertexCount: number): StoredPoint[] {
   return Array.from({ length: vertexCount }, (_, x) => ({ x: `${x}`, y: `${x * x}` }));

@@ -1,7 +1,10 @@
-import { TestEditor, createFreePolygon, createGivenShape } from '../../../test/store/test-editor';
+import {
+  TestEditor,
+  createFreePolygon,
+  createParametricShape,
+} from '../../../test/store/test-editor';
 import { toPoint } from '../../geometry/figures/real-vector';
 import type { Shape } from '../../geometry/model/shape';
-import { getRectangleCenter } from '../../geometry/scene/rectangle';
 import { resolveCoordinatePick } from './coordinate-actions';
 import { discardDrawPoints, commitDrawPoints, removeLastDrawPoint } from './draw-actions';
 import type { PanelName } from './editor-state';
@@ -10,8 +13,8 @@ import { deleteShape } from './shape-actions';
 import { tapCanvas } from './tap-actions';
 
 const TRIANGLE = createFreePolygon('triangle', '0,0 4,0 0,3');
-const SQUARE = createGivenShape('square', { side: '8' }, '-4', '-4');
-const CIRCLE = createGivenShape('circle', { radius: '2' });
+const SQUARE = createParametricShape('square', { side: '8' }, '-4', '-4');
+const CIRCLE = createParametricShape('circle', { radius: '2' });
 
 function createEditor(panel: PanelName, ...shapes: readonly Shape[]): TestEditor {
   const editor = new TestEditor(shapes);
@@ -28,7 +31,10 @@ describe('selection', () => {
   });
 
   test('a tap beside an arc selects it', () => {
-    const editor = createEditor('results', createGivenShape('arc', { radius: '3', angle: '120' }));
+    const editor = createEditor(
+      'results',
+      createParametricShape('arc', { radius: '3', angle: '120' }),
+    );
     editor.tap([0, 3.3]);
     expect(editor.state.selectedShapeId).toBe('arc');
   });
@@ -62,12 +68,7 @@ describe('selection', () => {
 
   test('a tap on a label of the selected shape picks the label', () => {
     const editor = new TestEditor([TRIANGLE]);
-    const [center] = editor.labelBoxes.filter(({ key }) => key === 'sideC').map(getRectangleCenter);
-    tapCanvas(
-      editor.store,
-      { screenX: center?.x ?? 0, screenY: center?.y ?? 0 },
-      editor.labelBoxes,
-    );
+    tapCanvas(editor.store, editor.getLabelCenter('sideC'), editor.labelBoxes);
     expect(editor.state.selectedElement).toEqual({ kind: 'label', key: 'sideC' });
   });
 
@@ -144,7 +145,7 @@ describe('Coordinates', () => {
   test('a pick follows its vertex during a drag', () => {
     const editor = createEditor('coordinates', TRIANGLE);
     editor.tap([4, 0]);
-    editor.hold([4, 0], [5, 1]);
+    editor.dragWithoutRelease([4, 0], [5, 1]);
     const pick = resolveCoordinatePick(editor.state, 0);
     expect(pick && toPoint(pick.position)).toEqual({ x: 5, y: 1 });
   });

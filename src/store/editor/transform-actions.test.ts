@@ -1,12 +1,16 @@
 import { createTransform } from '../../../test/geometry/figure-fixtures';
-import { TestEditor, createFreePolygon, createGivenShape } from '../../../test/store/test-editor';
+import {
+  TestEditor,
+  createFreePolygon,
+  createParametricShape,
+} from '../../../test/store/test-editor';
 import type { TypedTransform } from '../../geometry/editing/typed-transform';
 import type { Shape } from '../../geometry/model/shape';
 import { transformShape } from './transform-actions';
 
 const ORIGIN = { x: '0', y: '0' };
 const TRIANGLE = createFreePolygon('triangle', '1,1 4,1 1,4');
-const RECTANGLE = createGivenShape('rectangle', { width: '4', height: '2' }, '1', '1');
+const RECTANGLE = createParametricShape('rectangle', { width: '4', height: '2' }, '1', '1');
 
 function applyTransform(shape: Shape, transform: TypedTransform, keepOriginal = false): TestEditor {
   const editor = new TestEditor([shape]);

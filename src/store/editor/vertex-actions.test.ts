@@ -1,5 +1,9 @@
 import { createTransform } from '../../../test/geometry/figure-fixtures';
-import { TestEditor, createFreePolygon, createGivenShape } from '../../../test/store/test-editor';
+import {
+  TestEditor,
+  createFreePolygon,
+  createParametricShape,
+} from '../../../test/store/test-editor';
 import { deleteVertex, insertVertex, setEdgeLength, setVertexPosition } from './vertex-actions';
 
 const TRIANGLE = createFreePolygon('triangle', '0,0 4,0 0,3');
@@ -81,7 +85,7 @@ test('an edge of length 0 cannot take a length', () => {
 });
 
 test('a shape in Parameter mode has no editable vertices', () => {
-  const editor = new TestEditor([createGivenShape('square', { side: '2' })]);
+  const editor = new TestEditor([createParametricShape('square', { side: '2' })]);
   expect(setVertexPosition(editor.store, 0, { x: '1', y: '1' }).status).toBe('refused');
 });
 

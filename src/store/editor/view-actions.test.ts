@@ -1,4 +1,8 @@
-import { TestEditor, createFreePolygon, createGivenShape } from '../../../test/store/test-editor';
+import {
+  TestEditor,
+  createFreePolygon,
+  createParametricShape,
+} from '../../../test/store/test-editor';
 import { NO_INSETS } from '../../geometry/editing/insets';
 import { DEFAULT_VIEW } from '../../geometry/model/drawing';
 import { projectBounds } from '../../geometry/scene/rectangle';
@@ -18,9 +22,9 @@ import {
   setView,
 } from './view-actions';
 
-const CIRCLE = createGivenShape('circle', { radius: '3' });
+const CIRCLE = createParametricShape('circle', { radius: '3' });
 
-function coverBottom(editor: TestEditor, bottom: number): void {
+function setBottomInset(editor: TestEditor, bottom: number): void {
   setCoveredInsets(editor.store, { ...NO_INSETS, bottom });
 }
 
@@ -32,7 +36,7 @@ describe('a typed point of the Coordinates tool', () => {
   function getTypedPointScreenY(y: number): number {
     const editor = new TestEditor([CIRCLE]);
     openPanel(editor.store, 'coordinates');
-    coverBottom(editor, 240);
+    setBottomInset(editor, 240);
     setCoordinatePick(editor.store, { kind: 'typed', point: { x: '0', y: String(y) } });
     return editor.toScreenPoint([0, y]).screenY;
   }
@@ -46,8 +50,8 @@ describe('a typed point of the Coordinates tool', () => {
 });
 
 test('selecting a small hole keeps its region in view', () => {
-  const hole = createGivenShape('circle', { radius: '0.1' }, '1', '1');
-  const editor = new TestEditor([createGivenShape('square', { side: '4' }), hole]);
+  const hole = createParametricShape('circle', { radius: '0.1' }, '1', '1');
+  const editor = new TestEditor([createParametricShape('square', { side: '4' }), hole]);
   openPanel(editor.store, 'combine');
   toggleRegionPart(editor.store, hole.id);
   revealShape(editor.store, hole.id);
@@ -62,7 +66,7 @@ describe('Fit and Reset view', () => {
   });
 
   test('Fit changes the base scale for a field that 10% cannot show', () => {
-    const editor = new TestEditor([createGivenShape('square', { side: '1500' })]);
+    const editor = new TestEditor([createParametricShape('square', { side: '1500' })]);
     fitView(editor.store);
     expect(editor.state.drawing.baseScale).toBe(200);
   });
@@ -80,7 +84,9 @@ describe('Fit and Reset view', () => {
   });
 
   test('Fit returns an ordinary figure to the default base scale', () => {
-    const editor = new TestEditor([createGivenShape('square', { side: '20' })], { baseScale: 50 });
+    const editor = new TestEditor([createParametricShape('square', { side: '20' })], {
+      baseScale: 50,
+    });
     fitView(editor.store);
     expect(editor.state.drawing.baseScale).toBe(1);
   });
@@ -101,19 +107,19 @@ describe('Fit and Reset view', () => {
 describe('the view shift', () => {
   test('does not happen while the figure is clear of the panel', () => {
     const editor = new TestEditor([CIRCLE]);
-    coverBottom(editor, 150);
+    setBottomInset(editor, 150);
     expect(editor.state.shiftedView).toBeNull();
   });
 
   test('moves a covered figure up without zooming', () => {
     const editor = new TestEditor([CIRCLE]);
-    coverBottom(editor, 340);
+    setBottomInset(editor, 340);
     expect(getScreenBounds(editor)).toMatchObject({ top: 80, bottom: 272 });
   });
 
   test('shrinks a figure that does not fit above the panel', () => {
     const editor = new TestEditor([CIRCLE]);
-    coverBottom(editor, 480);
+    setBottomInset(editor, 480);
     expect(getScreenBounds(editor).top).toBeCloseTo(28);
     expect(getScreenBounds(editor).bottom).toBeCloseTo(132);
   });
@@ -131,29 +137,29 @@ describe('the view shift', () => {
   });
 
   test('keeps the centre of an arc clear of the panel', () => {
-    const editor = new TestEditor([createGivenShape('arc', { radius: '5', angle: '50' })]);
-    coverBottom(editor, 340);
+    const editor = new TestEditor([createParametricShape('arc', { radius: '5', angle: '50' })]);
+    setBottomInset(editor, 340);
     expect(projectPoint(getDisplayedViewport(editor.state), { x: 0, y: 0 }).y).toBeCloseTo(272);
   });
 
   test('is not stored', () => {
     const editor = new TestEditor([CIRCLE]);
     const { drawing } = editor.state;
-    coverBottom(editor, 480);
+    setBottomInset(editor, 480);
     expect(editor.state.drawing).toBe(drawing);
   });
 
   test('ends when the panel closes', () => {
     const editor = new TestEditor([CIRCLE]);
-    coverBottom(editor, 480);
-    coverBottom(editor, 0);
+    setBottomInset(editor, 480);
+    setBottomInset(editor, 0);
     expect(getDisplayedView(editor.state)).toBe(DEFAULT_VIEW);
   });
 
   test('leaves a figure alone that the user has zoomed into', () => {
     const editor = new TestEditor([CIRCLE]);
     setView(editor.store, { zoom: 8, panX: 0, panY: 0 });
-    coverBottom(editor, 300);
+    setBottomInset(editor, 300);
     expect(editor.state.shiftedView).toBeNull();
   });
 
@@ -161,14 +167,14 @@ describe('the view shift', () => {
     const editor = new TestEditor([CIRCLE]);
     const view = { zoom: 1, panX: 2, panY: 0 };
     previewView(editor.store, view);
-    coverBottom(editor, 340);
+    setBottomInset(editor, 340);
     expect(getDisplayedView(editor.state)).toBe(view);
   });
 
   test('never moves the view under a dragging finger', () => {
     const editor = new TestEditor([CIRCLE]);
-    editor.hold([0, 0], [0, -1]);
-    coverBottom(editor, 340);
+    editor.dragWithoutRelease([0, 0], [0, -1]);
+    setBottomInset(editor, 340);
     expect(editor.state.shiftedView).toBeNull();
   });
 });

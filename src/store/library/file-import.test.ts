@@ -1,171 +1,104 @@
 import { createPickedFile } from '../../../test/fakes/fake-files';
 import { FakeStorage } from '../../../test/fakes/fake-storage';
 import { launchLibrary } from '../../../test/store/launch-library';
-import { createTestDrawing, getStoredDrawing } from '../../../test/store/stored-drawings';
+import {
+  createTestDrawing,
+  getStoredDrawing,
+  createFileText,
+} from '../../../test/store/stored-drawings';
 import { createShape } from '../../geometry/model/shape';
-import { serializeDrawingFile } from '../persistence/drawing-file';
 import { getRecordKey } from '../persistence/drawing-repository';
-import { createBackupCursor, createBackupPart, createDrawingFile } from './backup';
-import type { BackupCursor } from './backup';
 import { importFile } from './file-import';
-import type { Library } from './library';
 import { getTitles } from './library-actions';
-import { saveDrawings, stageDrawing } from './saving';
 
 const CIRCLE = createShape({ id: 'circle', type: 'circle', givens: { radius: '2½' } });
 const FIRST = createTestDrawing({ id: 'first', title: 'Größe π', shapes: [CIRCLE] });
 const SECOND = createTestDrawing({ id: 'second', title: 'Second' });
 
-function createFileText(...drawings: readonly unknown[]): string {
-  return serializeDrawingFile(drawings.map((drawing) => JSON.stringify(drawing)));
-}
-
-describe('importing', () => {
-  test.each([
-    ['as written', createFileText(FIRST)],
-    ['with a byte order mark', `\uFEFF${createFileText(FIRST)}`],
-    [
-      'indented, with CRLF line endings',
-      JSON.stringify(JSON.parse(createFileText(FIRST)), null, 2).replaceAll('\n', '\r\n'),
-    ],
-  ])('stores the drawing of a file %s', async (_, text) => {
-    const { library, storage } = await launchLibrary();
-    await importFile(library, createPickedFile(text));
-    expect(getStoredDrawing(storage, FIRST.id)).toEqual(FIRST);
-  });
-
-  test('adds a copy beside a different drawing with the same id', async () => {
-    const { library, storage } = await launchLibrary([FIRST]);
-
-    await importFile(library, createPickedFile(createFileText({ ...FIRST, shapes: [] })));
-
-    expect(getTitles(library)).toEqual(['Größe π', 'Größe π copy']);
-    expect(getStoredDrawing(storage, FIRST.id)).toEqual(FIRST);
-  });
-
-  test('skips a drawing that the library already has', async () => {
-    const { library } = await launchLibrary([FIRST]);
-
-    const result = await importFile(library, createPickedFile(createFileText(FIRST, SECOND)));
-
-    expect(result).toEqual({ status: 'imported', addedIds: ['second'], existingIds: ['first'] });
-  });
-
-  test('does not overwrite a corrupt record with the same id', async () => {
-    const storage = new FakeStorage([[getRecordKey(FIRST.id), 'corrupt']]);
-    const { library } = await launchLibrary([], storage);
-
-    await importFile(library, createPickedFile(createFileText(FIRST)));
-
-    expect(getTitles(library)).toEqual([FIRST.title]);
-    expect(storage.items.get(getRecordKey(FIRST.id))).toBe('corrupt');
-  });
-
-  test('keeps both of two drawings that share an id in the file', async () => {
-    const { library } = await launchLibrary();
-    await importFile(library, createPickedFile(createFileText(FIRST, { ...SECOND, id: FIRST.id })));
-    expect(getTitles(library)).toEqual([FIRST.title, SECOND.title]);
-  });
-
-  test('adds nothing when a write fails part way', async () => {
-    const { library, storage } = await launchLibrary();
-    storage.shouldFail = (method, key) => method === 'setItem' && key === getRecordKey(SECOND.id);
-
-    const result = await importFile(library, createPickedFile(createFileText(FIRST, SECOND)));
-
-    expect(result.status).toBe('invalid');
-    expect(storage.items.has(getRecordKey(FIRST.id))).toBe(false);
-  });
-
-  test('refuses an oversized file without reading it', async () => {
-    const { library } = await launchLibrary();
-    const readText = jest.fn();
-
-    expect(await importFile(library, { byteCount: 50_000_001, readText })).toEqual({
-      status: 'invalid',
-      message: 'This file is 51 MB. Apothem opens files of up to 50 MB.',
-    });
-    expect(readText).not.toHaveBeenCalled();
-  });
-
-  test.each([
-    ['an empty file', '', 'isn’t an Apothem drawing'],
-    ['other JSON', '{"drawings":[]}', 'isn’t an Apothem drawing'],
-    ['a truncated file', createFileText(FIRST).slice(0, -9), 'damaged or incomplete'],
-    ['a file without drawings', createFileText(), 'has no drawings'],
-    ['a newer file', '{"format":"apothem","schemaVersion":2}', 'newer version'],
-    ['a newer drawing', createFileText(SECOND, { ...FIRST, schemaVersion: 2 }), 'newer version'],
-    [
-      'a damaged drawing',
-      createFileText(SECOND, { ...FIRST, shapes: [{ ...CIRCLE, givens: { radius: '1/0' } }] }),
-      '“Größe π” in this file is damaged (at shapes.0.givens.radius).',
-    ],
-  ])('refuses %s, names the cause and stores nothing', async (_, text, expectedText) => {
-    const { library, storage } = await launchLibrary();
-
-    const result = await importFile(library, createPickedFile(text));
-
-    expect(result.status === 'invalid' && result.message).toContain(expectedText);
-    expect(storage.items.size).toBe(0);
-  });
+test.each([
+  ['as written', createFileText(FIRST)],
+  ['with a byte order mark', `\uFEFF${createFileText(FIRST)}`],
+  [
+    'indented, with CRLF line endings',
+    JSON.stringify(JSON.parse(createFileText(FIRST)), null, 2).replaceAll('\n', '\r\n'),
+  ],
+])('stores the drawing of a file %s', async (_, text) => {
+  const { library, storage } = await launchLibrary();
+  await importFile(library, createPickedFile(text));
+  expect(getStoredDrawing(storage, FIRST.id)).toEqual(FIRST);
 });
 
-describe('backing up', () => {
-  const DRAWINGS = Array.from({ length: 10 }, (_, n) =>
-    createTestDrawing({ ...FIRST, id: `id-${n}`, title: `${'π'.repeat(50)} ${n}` }),
-  );
+test('adds a copy beside a different drawing with the same id', async () => {
+  const { library, storage } = await launchLibrary([FIRST]);
 
-  async function writeBackup(library: Library, maxByteCount?: number): Promise<string[]> {
-    const texts: string[] = [];
-    let cursor: BackupCursor | null = createBackupCursor(library);
-    while (cursor !== null) {
-      const part = await createBackupPart(library, cursor, maxByteCount);
-      texts.push(String(part.file.content));
-      cursor = part.nextCursor;
-    }
-    return texts;
-  }
+  await importFile(library, createPickedFile(createFileText({ ...FIRST, shapes: [] })));
 
-  test('keeps each file within the limit, counted in bytes', async () => {
-    const { library } = await launchLibrary(DRAWINGS);
-    const maxByteCount = Buffer.byteLength(createFileText(...DRAWINGS.slice(0, 4))) - 1;
+  expect(getTitles(library)).toEqual(['Größe π', 'Größe π copy']);
+  expect(getStoredDrawing(storage, FIRST.id)).toEqual(FIRST);
+});
 
-    const texts = await writeBackup(library, maxByteCount);
+test('skips a drawing that the library already has', async () => {
+  const { library } = await launchLibrary([FIRST]);
 
-    expect(texts).toHaveLength(4);
-    for (const text of texts) expect(Buffer.byteLength(text)).toBeLessThanOrEqual(maxByteCount);
+  const result = await importFile(library, createPickedFile(createFileText(FIRST, SECOND)));
+
+  expect(result).toEqual({ status: 'imported', addedIds: ['second'], existingIds: ['first'] });
+});
+
+test('does not overwrite a corrupt record with the same id', async () => {
+  const storage = new FakeStorage([[getRecordKey(FIRST.id), 'corrupt']]);
+  const { library } = await launchLibrary([], storage);
+
+  await importFile(library, createPickedFile(createFileText(FIRST)));
+
+  expect(getTitles(library)).toEqual([FIRST.title]);
+  expect(storage.items.get(getRecordKey(FIRST.id))).toBe('corrupt');
+});
+
+test('keeps both of two drawings that share an id in the file', async () => {
+  const { library } = await launchLibrary();
+  await importFile(library, createPickedFile(createFileText(FIRST, { ...SECOND, id: FIRST.id })));
+  expect(getTitles(library)).toEqual([FIRST.title, SECOND.title]);
+});
+
+test('adds nothing when a write fails part way', async () => {
+  const { library, storage } = await launchLibrary();
+  storage.shouldFail = (method, key) => method === 'setItem' && key === getRecordKey(SECOND.id);
+
+  const result = await importFile(library, createPickedFile(createFileText(FIRST, SECOND)));
+
+  expect(result.status).toBe('invalid');
+  expect(storage.items.has(getRecordKey(FIRST.id))).toBe(false);
+});
+
+test('refuses an oversized file without reading it', async () => {
+  const { library } = await launchLibrary();
+  const readText = jest.fn();
+
+  expect(await importFile(library, { byteCount: 50_000_001, readText })).toEqual({
+    status: 'invalid',
+    message: 'This file is 51 MB. Apothem opens files of up to 50 MB.',
   });
+  expect(readText).not.toHaveBeenCalled();
+});
 
-  test('restores every drawing from several files', async () => {
-    const texts = await writeBackup((await launchLibrary(DRAWINGS)).library, 3000);
-    const { library, storage } = await launchLibrary();
+test.each([
+  ['an empty file', '', 'isn’t an Apothem drawing'],
+  ['other JSON', '{"drawings":[]}', 'isn’t an Apothem drawing'],
+  ['a truncated file', createFileText(FIRST).slice(0, -9), 'damaged or incomplete'],
+  ['a file without drawings', createFileText(), 'has no drawings'],
+  ['a newer file', '{"format":"apothem","schemaVersion":2}', 'newer version'],
+  ['a newer drawing', createFileText(SECOND, { ...FIRST, schemaVersion: 2 }), 'newer version'],
+  [
+    'a damaged drawing',
+    createFileText(SECOND, { ...FIRST, shapes: [{ ...CIRCLE, givens: { radius: '1/0' } }] }),
+    '“Größe π” in this file is damaged (at shapes.0.givens.radius).',
+  ],
+])('refuses %s, names the cause and stores nothing', async (_, text, expectedText) => {
+  const { library, storage } = await launchLibrary();
 
-    for (const text of texts) await importFile(library, createPickedFile(text));
+  const result = await importFile(library, createPickedFile(text));
 
-    expect(DRAWINGS.map(({ id }) => getStoredDrawing(storage, id))).toEqual(DRAWINGS);
-  });
-
-  test('includes an edit that could not be saved', async () => {
-    const { library, storage } = await launchLibrary([FIRST]);
-    storage.shouldFail = (method) => method === 'setItem';
-    stageDrawing(library, { ...FIRST, title: 'Unsaved' });
-    await saveDrawings(library);
-
-    expect(await writeBackup(library)).toEqual([createFileText({ ...FIRST, title: 'Unsaved' })]);
-  });
-
-  test('fails instead of leaving out a drawing that cannot be read', async () => {
-    const { library, storage } = await launchLibrary([FIRST, SECOND]);
-    storage.shouldFail = (_, key) => key === getRecordKey(SECOND.id);
-    await expect(writeBackup(library)).rejects.toThrow('second');
-  });
-
-  test.each([
-    ['Homework 4.2', 'Homework 4.2.json'],
-    ['../a/b: 50%?', 'a b 50.json'],
-    ['...', 'Drawing.json'],
-  ])('names the file of %j safely', async (title, expectedName) => {
-    const { library } = await launchLibrary([{ ...FIRST, title }]);
-    expect((await createDrawingFile(library, FIRST.id)).fileName).toBe(expectedName);
-  });
+  expect(result.status === 'invalid' && result.message).toContain(expectedText);
+  expect(storage.items.size).toBe(0);
 });

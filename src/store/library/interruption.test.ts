@@ -1,10 +1,9 @@
 import { createPickedFile } from '../../../test/fakes/fake-files';
 import { FakeStorage } from '../../../test/fakes/fake-storage';
 import { launchLibrary, relaunchLibrary } from '../../../test/store/launch-library';
-import { createTestDrawing } from '../../../test/store/stored-drawings';
+import { createTestDrawing, createFileText } from '../../../test/store/stored-drawings';
 import type { Drawing } from '../../geometry/model/drawing';
 import { createShape } from '../../geometry/model/shape';
-import { serializeDrawingFile } from '../persistence/drawing-file';
 import { createIndexEntry } from '../persistence/drawing-index';
 import { importFile } from './file-import';
 import { requireDrawing, type Library } from './library';
@@ -56,8 +55,7 @@ const SCENARIOS: readonly Scenario[] = [
   },
   {
     name: 'importing a drawing',
-    run: (library) =>
-      importFile(library, createPickedFile(serializeDrawingFile([JSON.stringify(THIRD)]))),
+    run: (library) => importFile(library, createPickedFile(createFileText(THIRD))),
     allowedVersions: { first: [FIRST], second: [SECOND], third: [undefined, THIRD] },
   },
 ];
@@ -78,7 +76,7 @@ async function runWithFailures(
   return storage;
 }
 
-async function expectWholeDrawings(storage: FakeStorage, scenario: Scenario): Promise<void> {
+async function expectIntactDrawings(storage: FakeStorage, scenario: Scenario): Promise<void> {
   const { library } = await relaunchLibrary(storage);
   const { entries, skipReasons } = library.store.getState();
   const drawings = await Promise.all(entries.map(({ id }) => requireDrawing(library, id)));
@@ -90,20 +88,20 @@ async function expectWholeDrawings(storage: FakeStorage, scenario: Scenario): Pr
 }
 
 describe.each(SCENARIOS)('$name', (scenario) => {
-  test.each(CALL_INDEXES)('leaves whole drawings when interrupted at call %i', async (index) => {
+  test.each(CALL_INDEXES)('leaves intact drawings when interrupted at call %i', async (index) => {
     const storage = await runWithFailures(scenario, (callIndex) => callIndex >= index);
-    await expectWholeDrawings(storage, scenario);
+    await expectIntactDrawings(storage, scenario);
   });
 
-  test.each(CALL_INDEXES)('leaves whole drawings when call %i alone fails', async (index) => {
+  test.each(CALL_INDEXES)('leaves intact drawings when call %i alone fails', async (index) => {
     const storage = await runWithFailures(scenario, (callIndex) => callIndex === index);
-    await expectWholeDrawings(storage, scenario);
+    await expectIntactDrawings(storage, scenario);
   });
 
-  test('leaves whole drawings for every combination of failed calls', async () => {
+  test('leaves intact drawings for every combination of failed calls', async () => {
     for (let mask = 0; mask < 2 ** MAX_CALL_COUNT; mask += 1) {
       const storage = await runWithFailures(scenario, (index) => (mask & (1 << index)) !== 0);
-      await expectWholeDrawings(storage, scenario);
+      await expectIntactDrawings(storage, scenario);
     }
   });
 });

@@ -4,7 +4,6 @@ import { getLocales } from 'expo-localization';
 import { Asset, MediaLibrary } from 'expo-media-library';
 import { shareAsync } from 'expo-sharing';
 import { AppState } from 'react-native';
-
 import { directoryUris, fileContents } from '../../../test/fakes/fake-expo-file-system';
 import { createExpoServices } from './expo-services';
 
@@ -161,7 +160,10 @@ test.each([
   expect(createExpoServices().decimalSeparator).toBe(expectedSeparator);
 });
 
-test('a rejected haptic does not throw', () => {
-  jest.mocked(impactAsync).mockRejectedValueOnce(new Error('No haptic engine.'));
-  expect(triggerHaptic).not.toThrow();
+test('a rejected haptic call is handled', () => {
+  const rejection = Promise.reject<undefined>(new Error('No haptic engine.'));
+  const handleRejection = jest.spyOn(rejection, 'catch');
+  jest.mocked(impactAsync).mockReturnValueOnce(rejection);
+  triggerHaptic();
+  expect(handleRejection).toHaveBeenCalledTimes(1);
 });

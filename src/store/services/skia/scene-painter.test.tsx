@@ -15,7 +15,7 @@ const painter = createTestPainter();
 const { canvasBackground } = PALETTES.light;
 const { strokeColor } = DEFAULT_STYLE;
 
-function renderDrawing(fields: Partial<Drawing>, layout: Partial<ExportLayout> = {}): PNG {
+function paintDrawing(fields: Partial<Drawing>, layout: Partial<ExportLayout> = {}): PNG {
   const { measureText } = painter;
   const scene = buildTestExportScene(
     { background: 'plain', labelVisibility: 'none', ...fields },
@@ -32,7 +32,7 @@ function renderText(text: string, font: FontKey): PNG {
 
 describe('a circle of radius 10⁶ at 1000%', () => {
   const renderCircle = (): PNG =>
-    renderDrawing({
+    paintDrawing({
       shapes: [createSolvedFigure('circle', { radius: '1000000' }).shape],
       view: { zoom: 10, panX: 600_000, panY: 800_000 },
     });
@@ -54,11 +54,11 @@ describe('a circle of radius 0.001', () => {
   const shapes = [createSolvedFigure('circle', { radius: '0.001' }).shape];
 
   test('is a dot at 100%', () => {
-    expect(getPixelColor(renderDrawing({ shapes }), 195, 300)).not.toBe(canvasBackground);
+    expect(getPixelColor(paintDrawing({ shapes }), 195, 300)).not.toBe(canvasBackground);
   });
 
   test('is round at its own base scale', () => {
-    const image = renderDrawing({ shapes, baseScale: 0.0002 });
+    const image = paintDrawing({ shapes, baseScale: 0.0002 });
     const colors = [
       getPixelColor(image, 195, 300 - 160),
       getPixelColor(image, 195 - 96, 300 + 128),
@@ -69,18 +69,18 @@ describe('a circle of radius 0.001', () => {
 
 test('the hole of an annulus is not filled', () => {
   const shapes = [createSolvedFigure('annulus', { outerRadius: '4', innerRadius: '2' }).shape];
-  expect(getPixelColor(renderDrawing({ shapes }), 195, 300)).toBe(canvasBackground);
+  expect(getPixelColor(paintDrawing({ shapes }), 195, 300)).toBe(canvasBackground);
 });
 
 test('the dot background has a dot at each lattice point and none between', () => {
-  const image = renderDrawing({ background: 'dot' });
+  const image = paintDrawing({ background: 'dot' });
   expect(getPixelColor(image, 195 + 64, 300 + 32)).not.toBe(canvasBackground);
   expect(getPixelColor(image, 195 + 48, 300 + 32)).toBe(canvasBackground);
 });
 
 test('a figure is cut off above a transparent caption', () => {
   const shapes = [createPolygonFigure('-5.9,0 -5.9,-20 3,0').shape];
-  const image = renderDrawing({ shapes }, { background: 'transparent', hasCaption: true });
+  const image = paintDrawing({ shapes }, { background: 'transparent', hasCaption: true });
   expect([getPixelColor(image, 6, 598), getPixelColor(image, 6, 602)]).toEqual([
     strokeColor,
     'transparent',
