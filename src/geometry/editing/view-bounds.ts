@@ -1,4 +1,4 @@
-import { getPointsBounds, mergeBounds } from '../figures/bounds';
+import { getBoundsSize, getPointsBounds, mergeBounds } from '../figures/bounds';
 import type { Bounds, Figure } from '../figures/figure';
 import { toPoint } from '../figures/real-vector';
 
@@ -9,9 +9,5 @@ const MAX_GROWTH_RATIO = 3;
 export function getViewBounds({ bounds, center, vertices }: Figure): Bounds {
   if (vertices.length !== 2 || center === null) return bounds;
   const merged = mergeBounds(bounds, getPointsBounds([toPoint(center)]));
-  return getExtent(merged) <= MAX_GROWTH_RATIO * getExtent(bounds) ? merged : bounds;
-}
-
-function getExtent({ minX, minY, maxX, maxY }: Bounds): number {
-  return Math.max(maxX - minX, maxY - minY);
+  return getBoundsSize(merged) <= MAX_GROWTH_RATIO * getBoundsSize(bounds) ? merged : bounds;
 }

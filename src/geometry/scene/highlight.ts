@@ -18,7 +18,7 @@ import type { SceneContext } from './scene-context';
 import type { SceneNode, Stroke } from './scene-node';
 
 /** A glow is this many points wider than its line. */
-const GLOW_WIDTH = 7;
+export const GLOW_WIDTH = 7;
 const GLOW_OPACITY = 0.15;
 
 const AREA_OPACITY = 0.2;

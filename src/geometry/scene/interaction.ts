@@ -13,7 +13,7 @@ import {
   buildWarningBadge,
 } from './handle-nodes';
 import type { InteractionHandle } from './handle-nodes';
-import { buildContourNodes, buildHighlight, createGlowStroke } from './highlight';
+import { GLOW_WIDTH, buildContourNodes, buildHighlight, createGlowStroke } from './highlight';
 import { createDashedStroke, createDotNode } from './marks';
 import { buildOutlineNodes, projectSegment } from './outline';
 import { PALETTES } from './palette';
@@ -137,7 +137,7 @@ function buildSelection(interaction: Interaction, context: SceneContext): SceneN
   if (selectedEdge) {
     const line = { color: palette.overlay, width: strokeWidth + 1.5 };
     // The band marks the edge where the line's colour is close to the shape's.
-    const band = { ...line, width: strokeWidth + 3 * GLOW_WIDTH, opacity: GLOW_OPACITY };
+    const band = { ...line, width: strokeWidth + 3 * GLOW_WIDTH, opacity: glow.opacity };
     const contours = [projectSegment(context.viewport, selectedEdge)];
     for (const stroke of [band, line]) {
       nodes.push(...buildOutlineNodes(contours, { stroke }, getClipRectangle(context)));
