@@ -1,4 +1,5 @@
 import { createPolygonFigure, createSolvedFigure } from '../../../test/geometry/figure-fixtures';
+import type { Shape } from '../model/shape';
 import { getFigureTitle } from './figure-title';
 
 describe('getFigureTitle', () => {
@@ -34,6 +35,23 @@ describe('getFigureTitle', () => {
   test('does not classify an example figure', () => {
     const figure = createSolvedFigure('triangle', { sideC: '6', altitudeC: '3' });
     expect(getFigureTitle(figure)).toBe('Triangle');
+  });
+
+  test.each<Shape['givens']>([
+    { angle: '180' },
+    { radius: '2', angle: '180.0' },
+    { radius: '2', chord: '4' },
+  ])('names a sector with %j a semicircle', (givens) => {
+    expect(getFigureTitle(createSolvedFigure('sector', givens))).toBe('Semicircle');
+  });
+
+  test('does not name a sector after an assumed angle', () => {
+    const figure = createSolvedFigure(
+      'sector',
+      { radius: '2' },
+      { assumedValues: { angle: '180' } },
+    );
+    expect(getFigureTitle(figure)).toBe('Sector');
   });
 
   test('prefers the name that the user gave', () => {

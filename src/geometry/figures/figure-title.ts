@@ -12,9 +12,9 @@ export function getFigureTitle(figure: Figure): string {
 
 /** An example figure keeps the name of its kind, because its proportions are assumed. */
 export function getFigureClassification({ shape, localGeometry, isExample }: Figure): string {
-  if (shape.type === 'sector' && shape.givens.angle === '180') return 'Semicircle';
+  const { title, findSpecialCaseTitle } = getShapeDefinition(shape.type);
   const name = isExample || isRegion(shape) ? null : classifyOutline(localGeometry);
-  return name ?? getShapeDefinition(shape.type).title;
+  return findSpecialCaseTitle?.(localGeometry) ?? name ?? title;
 }
 
 const classifyOutline = memoizeByIdentity((geometry: ShapeGeometry): string | null => {

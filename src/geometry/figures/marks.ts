@@ -1,5 +1,5 @@
 import { getEqualityClasses } from '../polygons/equality-classes';
-import { getMeasurementsByKey } from '../results/measurement-index';
+import { findKnownValue } from '../results/measurement-index';
 import { getCyclicItem } from './cyclic-list';
 import type {
   AngleAnnotation,
@@ -47,7 +47,7 @@ export function getFigureMarks(figure: Figure): FigureMarks {
 }
 
 function isDetermined({ key }: Annotation, geometry: ShapeGeometry): boolean {
-  return !geometry.isExample || getMeasurementsByKey(geometry).get(key)?.result.status === 'known';
+  return !geometry.isExample || findKnownValue(geometry, key) !== null;
 }
 
 function isRightAngle({ vertex, from, to }: AngleAnnotation): boolean {

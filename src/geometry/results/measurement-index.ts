@@ -1,3 +1,4 @@
+import { Real } from '../exact/real';
 import type { ShapeGeometry } from '../figures/figure';
 import { memoizeByIdentity } from '../figures/memoize';
 import type { Measurement } from './measurement';
@@ -9,3 +10,9 @@ export const getMeasurementsByKey = memoizeByIdentity(
     return measurements;
   },
 );
+
+/** The value of the measurement `key`, or null when there is none or it is unavailable. */
+export function findKnownValue(geometry: ShapeGeometry, key: string): Real | null {
+  const result = getMeasurementsByKey(geometry).get(key)?.result;
+  return result?.status === 'known' ? result.value : null;
+}

@@ -6,7 +6,7 @@ import type { DisplayOptions } from '../model/display-options';
 import { createRow, createSymbol, createText } from '../notation/math-builders';
 import type { MathNode } from '../notation/math-node';
 import { getAngleKey } from '../polygons/polygon-measurements';
-import { getMeasurementsByKey } from './measurement-index';
+import { findKnownValue } from './measurement-index';
 import { createRelation, formatExactOrDecimal } from './value-format';
 
 const TRIANGLE_INDEXES = [0, 1, 2];
@@ -20,12 +20,12 @@ export function getTrigonometryNotes(
   const index = TRIANGLE_INDEXES.findIndex((candidate) => getAngleKey(candidate) === key);
   if (index < 0 || figure.localGeometry.vertices.length !== 3) return [];
   const rightIndex = TRIANGLE_INDEXES.findIndex((candidate) =>
-    findValue(figure, getAngleKey(candidate))?.equals(RIGHT_ANGLE),
+    findKnownValue(figure.localGeometry, getAngleKey(candidate))?.equals(RIGHT_ANGLE),
   );
-  const angle = findValue(figure, key);
+  const angle = findKnownValue(figure.localGeometry, key);
   if (rightIndex < 0 || rightIndex === index || angle === null) return [];
   const [opposite, adjacent, hypotenuse] = [index, 3 - index - rightIndex, rightIndex].map(
-    (sideIndex) => findValue(figure, `side${getDefaultVertexName(sideIndex)}`),
+    (sideIndex) => findKnownValue(figure.localGeometry, `side${getDefaultVertexName(sideIndex)}`),
   );
   const sine = opposite && hypotenuse ? opposite.divide(hypotenuse) : sinDegrees(angle);
   const cosine = adjacent && hypotenuse ? adjacent.divide(hypotenuse) : cosDegrees(angle);
@@ -40,9 +40,4 @@ export function getTrigonometryNotes(
     createNote('cos', cosine),
     createNote('tan', sine.divide(cosine)),
   ];
-}
-
-function findValue(figure: Figure, key: string): Real | null {
-  const result = getMeasurementsByKey(figure.localGeometry).get(key)?.result;
-  return result?.status === 'known' ? result.value : null;
 }

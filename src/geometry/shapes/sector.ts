@@ -1,7 +1,9 @@
+import { STRAIGHT_ANGLE } from '../exact/trigonometry';
 import { createLineEdge } from '../figures/edges';
-import type { ArcEdge, Contour } from '../figures/figure';
+import type { ArcEdge, Contour, ShapeGeometry } from '../figures/figure';
 import { defineFormula, defineUnusualFormula } from '../formulas/formula';
 import type { ShapeParameters } from '../formulas/shape-parameters';
+import { findKnownValue } from '../results/measurement-index';
 import { ARC_PARAMETERS, buildArcOutline, getDraggedArcValue } from './arc';
 import { AREA_TOO_LARGE, SHORT_PERIMETER } from './failure-messages';
 import { AREA, PERIMETER } from './quantities';
@@ -36,6 +38,7 @@ const parameters: ShapeParameters = {
 
 export const sectorDefinition = defineSolvedShape({
   title: 'Sector',
+  findSpecialCaseTitle,
   parameters,
   labeledKeys: ['radius', 'angle'],
   buildOutline: (getValue) => buildArcOutline(getValue, createSectorContour, 'radius'),
@@ -45,4 +48,8 @@ export const sectorDefinition = defineSolvedShape({
 function createSectorContour(arc: ArcEdge): Contour {
   const edges = [createLineEdge(arc.center, arc.start), arc, createLineEdge(arc.end, arc.center)];
   return { edges, isClosed: true };
+}
+
+function findSpecialCaseTitle(geometry: ShapeGeometry): string | null {
+  return findKnownValue(geometry, 'angle')?.equals(STRAIGHT_ANGLE) ? 'Semicircle' : null;
 }

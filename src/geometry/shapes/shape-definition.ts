@@ -15,6 +15,8 @@ export interface HandleDrag {
 /** Everything that is particular to one shape type. */
 export interface ShapeDefinition {
   readonly title: string;
+  /** The title of a special case, such as a sector of 180°, or null for any other figure. */
+  readonly findSpecialCaseTitle?: (geometry: ShapeGeometry) => string | null;
   /** `partFigures` holds a region's parts in world coordinates, and is empty for other types. */
   readonly buildGeometry: (shape: Shape, partFigures: readonly Figure[]) => ShapeGeometry;
   /** Applies a drag of a radius or angle handle. The result is always within the limits. */

@@ -16,6 +16,7 @@ import type { HandleDrag, ShapeDefinition } from './shape-definition';
 
 interface SolvedShapeOptions {
   readonly title: string;
+  readonly findSpecialCaseTitle?: ShapeDefinition['findSpecialCaseTitle'];
   readonly parameters: ShapeParameters;
   readonly isRegular?: boolean;
   /** The quantities that the figure always labels. */
@@ -27,9 +28,10 @@ interface SolvedShapeOptions {
 
 /** Defines a shape type whose figure is solved from its givens. */
 export function defineSolvedShape(options: SolvedShapeOptions): ShapeDefinition {
-  const { title, parameters, isRegular, getDraggedValue } = options;
+  const { title, findSpecialCaseTitle, parameters, isRegular, getDraggedValue } = options;
   return {
     title,
+    findSpecialCaseTitle,
     parameters,
     isRegular,
     buildGeometry: (shape) => buildGeometry(options, shape),
