@@ -2,13 +2,12 @@ import { Real } from '../exact/real';
 import { arctan2Degrees } from '../exact/trigonometry';
 import type { Figure, LineEdge, RealPoint } from '../figures/figure';
 import {
+  getPolygonWinding,
   getRealDistance,
   getRealMidpoint,
   subtractRealPoints,
-  toPoint,
   toStoredPoint,
 } from '../figures/real-vector';
-import { getCrossProduct } from '../figures/vector';
 import { getVertexKey } from '../figures/vertex-names';
 import { toStoredValue } from '../input/stored-value';
 import { IDENTITY_TRANSFORM } from '../model/shape';
@@ -71,8 +70,9 @@ export function createSemicircleFields(
   if (figure.isExample || edge === undefined || localEdge === null) return null;
   const diameter = getRealDistance(...localEdge);
   if (diameter.isZero()) return null;
+  const isCounterclockwise = getPolygonWinding(sides.map(({ start }) => start)) >= 0;
   // The sector sweeps counterclockwise from its start point, which covers the right of the edge.
-  const isOnRight = (side === 'outside') === isCounterclockwise(sides);
+  const isOnRight = (side === 'outside') === isCounterclockwise;
   const [from, to] = isOnRight ? [edge.end, edge.start] : [edge.start, edge.end];
   const direction = subtractRealPoints(to, from);
   return {
@@ -93,12 +93,4 @@ function getLocalEdge({ localGeometry }: Figure, edgeIndex: number): [RealPoint,
   const start = vertices[edgeIndex];
   const end = vertices[(edgeIndex + 1) % vertices.length];
   return start && end ? [start.position, end.position] : null;
-}
-
-function isCounterclockwise(sides: readonly LineEdge[]): boolean {
-  const doubleArea = sides.reduce(
-    (sum, { start, end }) => sum + getCrossProduct(toPoint(start), toPoint(end)),
-    0,
-  );
-  return doubleArea >= 0;
 }

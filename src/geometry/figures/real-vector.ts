@@ -2,6 +2,7 @@ import { Real } from '../exact/real';
 import { cosDegrees, sinDegrees } from '../exact/trigonometry';
 import { parseStoredValue, toStoredValue } from '../input/stored-value';
 import type { StoredPoint } from '../model/shape';
+import { getCyclicItem } from './cyclic-list';
 import type { Point, RealPoint } from './figure';
 
 /** Exceeds both float rounding and the tolerance of approximate values, relative to a product. */
@@ -114,4 +115,12 @@ export function isExactPoint({ x, y }: StoredPoint): boolean {
 
 export function getRealUnitDirection(from: RealPoint, to: RealPoint): RealPoint {
   return scaleRealPoint(subtractRealPoints(to, from), Real.ONE.divide(getRealDistance(from, to)));
+}
+
+/** The sign of the shoelace sum: 1 for a counterclockwise polygon and 0 for one without area. */
+export function getPolygonWinding(points: readonly RealPoint[]): number {
+  const offsets = points.map((point) => subtractRealPoints(point, getCyclicItem(points, 0)));
+  return Real.sum(
+    offsets.map((offset, index) => getRealCrossProduct(offset, getCyclicItem(offsets, index + 1))),
+  ).getSign();
 }

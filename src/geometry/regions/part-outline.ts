@@ -10,15 +10,10 @@ import type {
   EllipseEdge,
   Figure,
   LineEdge,
-  RealPoint,
 } from '../figures/figure';
 import { toFloatEdge } from '../figures/float-edge';
 import { memoizeByIdentity } from '../figures/memoize';
-import {
-  areRealPointsEqual,
-  getRealCrossProduct,
-  subtractRealPoints,
-} from '../figures/real-vector';
+import { areRealPointsEqual, getPolygonWinding } from '../figures/real-vector';
 import type { RegionOperation } from '../model/shape';
 
 export interface ResolvedPart {
@@ -88,14 +83,6 @@ function isProperCurve(edge: Edge): edge is Curve {
 function isCounterclockwise(loop: readonly Curve[]): boolean {
   const arc = loop.find(isArc);
   return (arc ? getSweepSign(arc) : getPolygonWinding(loop.map(({ start }) => start))) > 0;
-}
-
-/** The sign of the shoelace sum: 1 for a counterclockwise polygon and 0 for one without area. */
-export function getPolygonWinding(points: readonly RealPoint[]): number {
-  const offsets = points.map((point) => subtractRealPoints(point, getCyclicItem(points, 0)));
-  return Real.sum(
-    offsets.map((offset, index) => getRealCrossProduct(offset, getCyclicItem(offsets, index + 1))),
-  ).getSign();
 }
 
 export function listArcs(curves: readonly Curve[]): ArcEdge[] {

@@ -2,7 +2,7 @@ import { getCyclicItem } from '../figures/cyclic-list';
 import { isFullCircle, isSemicircle } from '../figures/edges';
 import type { ArcEdge, RealPoint, Vertex } from '../figures/figure';
 import { memoizeByIdentity } from '../figures/memoize';
-import { getRealDotProduct, subtractRealPoints } from '../figures/real-vector';
+import { getPolygonWinding, getRealDotProduct, subtractRealPoints } from '../figures/real-vector';
 import type { Inputs } from '../formulas/expression';
 import { deriveVariable, type Variable } from '../formulas/variable';
 import { createSymbol, createText } from '../notation/math-builders';
@@ -13,7 +13,7 @@ import { deriveLength, getArcInputs, groupArcs, type ArcGroup } from './arc-vari
 import { isRegionEmpty, type Region } from './combine-parts';
 import { findCornerSectors } from './corner-sectors';
 import { findRadialBoundary } from './radial-region';
-import { getPolygonWinding, getSweepSign, listArcs, type Curve } from './part-outline';
+import { getSweepSign, listArcs, type Curve } from './part-outline';
 import {
   EMPTY_REGION_TITLE,
   createEllipseSummands,
