@@ -12,6 +12,11 @@ describe('getFigureMarks', () => {
     expect(getFigureMarks(figure).tickCounts.size).toBe(0);
   });
 
+  test('does not tick the sides of a 13-gon', () => {
+    const figure = createSolvedFigure('regularPolygon', { sideCount: '13', side: '2' });
+    expect(getFigureMarks(figure).tickCounts.size).toBe(0);
+  });
+
   test('marks right angles but not an angle of 270°', () => {
     const { rightAngleKeys } = getFigureMarks(createPolygonFigure('0,0 4,0 4,2 2,2 2,4 0,4'));
     expect([...rightAngleKeys]).toEqual(['angleA', 'angleB', 'angleC', 'angleE', 'angleF']);

@@ -22,8 +22,8 @@ export interface FigureMarks {
 
 /** More ticks on one side are hard to count. */
 const MAX_TICK_COUNT = 3;
-/** On a polygon with more sides, ticks are clutter. */
-const MAX_TICKED_SIDE_COUNT = 20;
+/** A polygon with more sides has no ticks. */
+const MAX_TICKED_SIDE_COUNT = 12;
 /** Far above the float error of a length between coordinates within the limits. */
 const NEAR_EQUALITY_TOLERANCE = 1e-6;
 

@@ -24,8 +24,6 @@ export interface EqualityMarks {
 /** In points. Smaller marks, or ticks on shorter sides, would be illegible. */
 const MIN_RIGHT_ANGLE_SIZE = 4;
 const MIN_TICKED_LENGTH = 20;
-/** On a polygon with more vertices, ticks would make the outline look like a dial. */
-const MAX_TICKED_VERTEX_COUNT = 12;
 
 const NO_MARKS: EqualityMarks = { nodes: [], labelBoxes: [] };
 
@@ -42,8 +40,7 @@ export function buildEqualityMarks(frame: LabelFrame): EqualityMarks {
   const labelBoxes: LabelBox[] = [];
   for (const annotation of figure.annotations) {
     const { key } = annotation;
-    const tickCount =
-      figure.vertices.length <= MAX_TICKED_VERTEX_COUNT ? tickCounts.get(key) : undefined;
+    const tickCount = tickCounts.get(key);
     if (
       annotation.kind === 'side' &&
       tickCount !== undefined &&
