@@ -3,7 +3,7 @@ import { getCyclicItem } from '../figures/cyclic-list';
 import type { Edge, EllipseEdge } from '../figures/figure';
 import { appendToGroup } from '../figures/groups';
 import { toPoint } from '../figures/real-vector';
-import { getEllipseRelation, isEllipseInsidePart, listEdgeLoops } from './ellipse-relation';
+import { getEllipseRelation, isEllipseInsidePart } from './ellipse-relation';
 import {
   getFragmentMidpoint,
   splitIntoFragments,
@@ -12,7 +12,7 @@ import {
 } from './fragments';
 import { JunctionSet } from './junctions';
 import { isPointInsideLoops } from './part-containment';
-import { getSweepSign, type PartOutline } from './part-outline';
+import { getSweepSign, listEdgeLoops, type PartOutline } from './part-outline';
 
 /** The parts that cover each side of a boundary, as bit masks. The left of an ellipse is inside. */
 export interface Sides {

@@ -10,14 +10,14 @@ import {
   type FloatEllipse,
 } from '../figures/float-edge';
 import { getLength } from '../figures/vector';
+import { hasValueBelow } from './minimization';
+import { listEdgeLoops } from './part-outline';
 import type { PartOutline } from './part-outline';
 
 /** Where a closed curve lies. One that is inside or outside the ellipse may touch it. */
 export type EllipseRelation = 'inside' | 'outside' | 'identical' | 'crossing';
 
 const SAMPLE_COUNT = 24;
-const REFINEMENT_COUNT = 44;
-const INVERSE_GOLDEN_RATIO = (Math.sqrt(5) - 1) / 2;
 const TOUCH_TOLERANCE = 1e-12;
 /** Irregular, so that the points do not all fall where a symmetric figure touches the ellipse. */
 const PROBE_PARAMETERS = [0.071, 0.193, 0.337, 0.419, 0.563, 0.701, 0.887];
@@ -52,45 +52,6 @@ function getRadialExcess(edge: FloatEdge, parameter: number, ellipse: FloatEllip
   return getLength({ x: x / ellipse.semiAxisX, y: y / ellipse.semiAxisY }) - 1;
 }
 
-/** Samples `evaluate` on [0, 1] and refines each local minimum. */
-function hasValueBelow(
-  evaluate: (parameter: number) => number,
-  limit: number,
-  sampleCount: number,
-): boolean {
-  const samples = Array.from({ length: sampleCount + 1 }, (_, index) =>
-    evaluate(index / sampleCount),
-  );
-  if (samples.some((value) => value < limit)) return true;
-  return samples.some((value, index) => {
-    if (value > (samples[index - 1] ?? Infinity) || value > (samples[index + 1] ?? Infinity))
-      return false;
-    const lowerBound = Math.max(0, (index - 1) / sampleCount);
-    return findMinimum(evaluate, lowerBound, Math.min(1, (index + 1) / sampleCount)) < limit;
-  });
-}
-
-/** Golden-section search. */
-function findMinimum(evaluate: (parameter: number) => number, start: number, end: number): number {
-  let near = start;
-  let far = end;
-  let best = far + INVERSE_GOLDEN_RATIO * (near - far);
-  let bestValue = evaluate(best);
-  for (let iteration = 0; iteration < REFINEMENT_COUNT; iteration++) {
-    const probe = near + INVERSE_GOLDEN_RATIO * (far - near);
-    const probeValue = evaluate(probe);
-    if (probeValue < bestValue) {
-      near = best;
-      best = probe;
-      bestValue = probeValue;
-    } else {
-      far = near;
-      near = probe;
-    }
-  }
-  return bestValue;
-}
-
 /** `part` is an ellipse. Its boundary and `outline` neither cross nor coincide. */
 export function isEllipseInsidePart(part: PartOutline, outline: PartOutline): boolean {
   if (part.ellipse === null || !doBoundsIntersect(part.bounds, outline.bounds)) return false;
@@ -108,8 +69,4 @@ export function isEllipseInsidePart(part: PartOutline, outline: PartOutline): bo
     probe.clearance > best.clearance ? probe : best,
   );
   return isPointInsideContours(point, [{ edges, isClosed: true }]);
-}
-
-export function listEdgeLoops({ loops, ellipse }: PartOutline): Edge[][] {
-  return ellipse ? [[ellipse]] : loops.map((loop) => loop.map(({ curve }) => curve));
 }

@@ -96,3 +96,7 @@ export function listSides(curves: readonly Curve[]): LineEdge[] {
 export function getSweepSign(curve: Curve): number {
   return curve.kind === 'arc' ? Math.sign(curve.sweepDegrees.float) : 0;
 }
+
+export function listEdgeLoops({ loops, ellipse }: PartOutline): Edge[][] {
+  return ellipse ? [[ellipse]] : loops.map((loop) => loop.map(({ curve }) => curve));
+}

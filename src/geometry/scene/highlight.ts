@@ -9,7 +9,7 @@ import { buildAnnotationNodes } from './labels/annotation-nodes';
 import type { LabelFrame } from './labels/label-frame';
 import { buildLabelNodes, positionLabels } from './labels/label-layout';
 import { createLineObstacles, doesCrossAnyLine } from './labels/obstacles';
-import { typesetMeasurement } from './labels/value-labels';
+import { typesetMeasurement } from './labels/value-text';
 import { buildOutlineNodes, projectContour, projectSegment } from './outline';
 import type { OutlineStyle, ScreenContour } from './outline';
 import { PALETTES } from './palette';

@@ -8,7 +8,6 @@ import type { FigureScene } from './figure-scenes';
 import {
   buildHandle,
   buildPickablePoint,
-  buildReadout,
   buildSnapIndicator,
   buildWarningBadge,
 } from './handle-nodes';
@@ -18,6 +17,7 @@ import { createDashedStroke, createDotNode } from './marks';
 import { buildOutlineNodes, projectSegment } from './outline';
 import { PALETTES } from './palette';
 import { createRoundedRectangleCommands } from './path-commands';
+import { buildReadout } from './readout';
 import { expandRectangle, isPointInRectangle } from './rectangle';
 import { getClipRectangle, projectPoint, projectRealPoint } from './scene-context';
 import type { SceneContext } from './scene-context';

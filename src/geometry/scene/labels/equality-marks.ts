@@ -13,7 +13,7 @@ import { getClipRectangle, projectRealPoint } from '../scene-context';
 import type { LabelBox, PathCommand, PathNode, SceneNode } from '../scene-node';
 import { isCrossedSide, isMarkedRightAngle, projectAngle } from './annotation-geometry';
 import type { LabelFrame } from './label-frame';
-import { getMarkStroke } from './value-labels';
+import { getMarkStroke } from './mark-style';
 
 export interface EqualityMarks {
   readonly nodes: readonly SceneNode[];
