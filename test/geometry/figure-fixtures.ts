@@ -1,8 +1,10 @@
 import * as fc from 'fast-check';
 
+import { Real } from '../../src/geometry/exact/real';
 import type { Figure, RealPoint } from '../../src/geometry/figures/figure';
 import { parseStoredPoint } from '../../src/geometry/figures/real-vector';
 import { resolveFigure } from '../../src/geometry/figures/resolve-figures';
+import { createExactNode } from '../../src/geometry/format/exact-form';
 import { solveShape } from '../../src/geometry/formulas/solve-shape';
 import { DEFAULT_DISPLAY_OPTIONS } from '../../src/geometry/model/display-options';
 import type { DisplayOptions } from '../../src/geometry/model/display-options';
@@ -90,3 +92,9 @@ export const transformArbitrary: fc.Arbitrary<ShapeTransform> = fc.record({
   rotation: fc.constantFrom('0', '30', '37', '90', '180', '-45'),
   isReflected: fc.boolean(),
 });
+
+/** The displayed exact form of `value`, or null when it has none. */
+export function formatExact(value: Real): string | null {
+  const node = createExactNode(value);
+  return node && formatMathAsText(node);
+}

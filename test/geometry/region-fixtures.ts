@@ -9,6 +9,7 @@ import type {
   StoredValue,
 } from '../../src/geometry/model/shape';
 import type { KnownResult, Measurement } from '../../src/geometry/results/measurement';
+import { formatExact, parseStoredPoints } from './figure-fixtures';
 
 export type Part = readonly [RegionOperation, Shape];
 export type Pose = readonly [
@@ -32,9 +33,9 @@ export function createPosedShape(
   });
 }
 
-export function createPolygon(points: readonly (readonly [number, number])[]): Shape {
-  const vertices = points.map(([x, y]) => ({ x: String(x), y: String(y) }));
-  return createShape({ id: '', type: 'polygon', vertices });
+/** `coordinates` lists exact points as "0,0 4,0 0,3". */
+export function createPolygon(coordinates: string): Shape {
+  return createShape({ id: '', type: 'polygon', vertices: parseStoredPoints(coordinates) });
 }
 
 export function resolveRegionFigure(parts: readonly Part[]): Figure {
@@ -55,4 +56,20 @@ export function getKnownResult(figure: Figure, key: string): KnownResult {
 
 export function getArea(parts: readonly Part[]): Real {
   return getKnownResult(resolveRegionFigure(parts), 'area').value;
+}
+
+export function createCircle(radius: string, pose?: Pose): Shape {
+  return createPosedShape('circle', { radius }, pose);
+}
+
+export function createRectangle(width: string, height: string, pose?: Pose): Shape {
+  return createPosedShape('rectangle', { width, height }, pose);
+}
+
+export function createEllipse(semiAxisA: string, semiAxisB: string, pose?: Pose): Shape {
+  return createPosedShape('ellipse', { semiAxisA, semiAxisB }, pose);
+}
+
+export function formatExactResult(figure: Figure, key: string): string | null {
+  return formatExact(getKnownResult(figure, key).value);
 }

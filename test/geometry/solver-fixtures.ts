@@ -69,7 +69,7 @@ export function listSolutions(outcome: SolveOutcome): (readonly Measurement[])[]
 }
 
 /** The result with `key` in the first solution. */
-export function solveFor(input: SolveInput, key: string): KnownResult {
+export function solveQuantity(input: SolveInput, key: string): KnownResult {
   const [measurements] = listSolutions(solveShape(input));
   const result = measurements?.find((measurement) => measurement.key === key)?.result;
   if (result?.status !== 'known') throw new Error(`The givens do not determine "${key}"`);

@@ -1,22 +1,16 @@
 import * as fc from 'fast-check';
 
-import { createExactNode } from '../format/exact-form';
+import { formatExact } from '../../../test/geometry/figure-fixtures';
 import { parseStoredValue, toStoredValue } from '../input/stored-value';
-import { formatMathAsText } from '../notation/plain-text';
 import { Real } from './real';
 import { cosDegrees, sinDegrees } from './trigonometry';
 
 const PROPERTY_OPTIONS = { seed: 7, numRuns: 1000 };
 
-function formatExact(value: Real): string | null {
-  const node = createExactNode(value);
-  return node && formatMathAsText(node);
-}
-
 const leafArbitrary = fc.oneof(
   fc
     .tuple(fc.integer({ min: -30, max: 30 }), fc.integer({ min: 1, max: 12 }))
-    .map(([n, d]) => Real.fromRatio(n, d)),
+    .map(([numerator, denominator]) => Real.fromRatio(numerator, denominator)),
   fc.constantFrom(2, 3, 5, 6, 8, 12).map((radicand) => Real.fromInteger(radicand).sqrt()),
   fc
     .constantFrom(15, 18, 22.5, 36, 72)

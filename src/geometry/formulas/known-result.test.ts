@@ -1,5 +1,5 @@
 import { findFalseStep } from '../../../test/geometry/equation-checker';
-import { formatSteps, solveFor } from '../../../test/geometry/solver-fixtures';
+import { formatSteps, solveQuantity } from '../../../test/geometry/solver-fixtures';
 import { Real } from '../exact/real';
 import { DEFAULT_DISPLAY_OPTIONS } from '../model/display-options';
 import type { PiValue } from '../model/drawing';
@@ -11,7 +11,7 @@ import { createKnownResult } from './known-result';
 import { createGivenVariable, deriveVariable } from './variable';
 
 function solveArea(type: ShapeType, givens: Shape['givens']): KnownResult {
-  return solveFor({ type, givens }, 'area');
+  return solveQuantity({ type, givens }, 'area');
 }
 
 function listTitles(result: KnownResult, piValue: PiValue = 'pi'): string[] {
@@ -32,7 +32,7 @@ describe('steps', () => {
   });
 
   test('use Pythagoras for a right triangle', () => {
-    const result = solveFor(
+    const result = solveQuantity(
       { type: 'triangle', givens: { sideA: '5', sideB: '12', angleC: '90' } },
       'sideC',
     );
@@ -45,7 +45,7 @@ describe('steps', () => {
   });
 
   test('put ≈ before a substituted rounded value', () => {
-    const result = solveFor(
+    const result = solveQuantity(
       { type: 'triangle', givens: { sideA: '2.7', sideB: '5', angleC: '37' } },
       'perimeter',
     );
@@ -68,12 +68,15 @@ describe('steps', () => {
 
   test('use the names of the vertices', () => {
     const givens = { sideA: '3', sideB: '4', angleC: '30' };
-    const result = solveFor({ type: 'triangle', givens, vertexNames: ['X', 'Y', 'Z'] }, 'area');
+    const result = solveQuantity(
+      { type: 'triangle', givens, vertexNames: ['X', 'Y', 'Z'] },
+      'area',
+    );
     expect(formatSteps(result)[0]).toContain('Area = 1/2 · YZ · XZ · sin(Z)');
   });
 
   test('start with the conversion of a value typed in another unit', () => {
-    const result = solveFor(
+    const result = solveQuantity(
       { type: 'circle', givens: { radius: '1.5' }, convertedInputs: { radius: '15 mm' } },
       'area',
     );
@@ -81,7 +84,7 @@ describe('steps', () => {
   });
 
   test('omit a conversion that does not give the stored value', () => {
-    const result = solveFor(
+    const result = solveQuantity(
       { type: 'circle', givens: { radius: '1.5' }, convertedInputs: { radius: '15 mm' } },
       'area',
     );
@@ -123,7 +126,7 @@ describe('another value of π', () => {
   });
 
   test('is not used where π cancels', () => {
-    const radius = solveFor({ type: 'circle', givens: { area: '36π' } }, 'radius');
+    const radius = solveQuantity({ type: 'circle', givens: { area: '36π' } }, 'radius');
     expect(formatSteps(radius, { piValue: '3.14' })).toEqual(['r = √(Area/π) = √(36π/π) = 6']);
   });
 
@@ -133,7 +136,7 @@ describe('another value of π', () => {
   });
 
   test('is not used in an angle', () => {
-    const angle = solveFor({ type: 'arc', givens: { radius: '1', arcLength: '2' } }, 'angle');
+    const angle = solveQuantity({ type: 'arc', givens: { radius: '1', arcLength: '2' } }, 'angle');
     expect(getDisplayedNumber(angle, '3.14')).toBeCloseTo(360 / Math.PI, 10);
   });
 });

@@ -1,4 +1,8 @@
-import { getKnownValues, listSolutions, solveFor } from '../../../test/geometry/solver-fixtures';
+import {
+  getKnownValues,
+  listSolutions,
+  solveQuantity,
+} from '../../../test/geometry/solver-fixtures';
 import { toStoredValue } from '../input/stored-value';
 import { DEFAULT_DISPLAY_OPTIONS } from '../model/display-options';
 import type { Shape, ShapeType } from '../model/shape';
@@ -42,7 +46,9 @@ test.each<[ShapeType, string, string, string]>([
   ['arc', 'chord=8 sagitta=2', 'radius', '5'],
   ['annulus', 'area=10.5 perimeter=20', 'width', '1.05'],
 ])('a %s with %s has %s = %s', (type, givens, key, expected) => {
-  expect(toStoredValue(solveFor({ type, givens: parseGivens(givens) }, key).value)).toBe(expected);
+  expect(toStoredValue(solveQuantity({ type, givens: parseGivens(givens) }, key).value)).toBe(
+    expected,
+  );
 });
 
 describe('two solutions', () => {
@@ -195,7 +201,7 @@ test.each<[string, string]>([
 
 describe('the perimeter of an ellipse', () => {
   function formatNotes(givens: string): string[] | undefined {
-    const result = solveFor({ type: 'ellipse', givens: parseGivens(givens) }, 'perimeter');
+    const result = solveQuantity({ type: 'ellipse', givens: parseGivens(givens) }, 'perimeter');
     return result.getNotes?.(DEFAULT_DISPLAY_OPTIONS).map(formatMathAsText);
   }
 

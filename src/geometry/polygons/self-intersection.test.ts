@@ -16,10 +16,10 @@ function isOnEdge(point: Point, points: readonly Point[], index: number): boolea
 }
 
 function hasIntersectionByBruteForce(points: readonly Point[]): boolean {
-  return points.some((a, i) =>
-    points.some((c, j) => {
-      const [b, d] = [getCyclicItem(points, i + 1), getCyclicItem(points, j + 1)];
-      const isTouching = c !== a && c !== b && isOnEdge(c, points, i);
+  return points.some((a, index) =>
+    points.some((c, otherIndex) => {
+      const [b, d] = [getCyclicItem(points, index + 1), getCyclicItem(points, otherIndex + 1)];
+      const isTouching = c !== a && c !== b && isOnEdge(c, points, index);
       const isCrossing =
         getTurn(a, b, c) * getTurn(a, b, d) < 0 && getTurn(c, d, a) * getTurn(c, d, b) < 0;
       return isTouching || isCrossing;

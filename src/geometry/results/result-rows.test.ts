@@ -149,7 +149,7 @@ describe('overlay rows', () => {
     });
   });
 
-  test('a triangle with a straight vertex gains the same', () => {
+  test('a triangle with a straight vertex gains its medians and altitudes', () => {
     const figure = createPolygonFigure('0,0 2,0 4,0 0,3', { overlays: OVERLAY_KEYS });
     expect(getResultTexts(figure)).toMatchObject({ medianA: '5/2', altitudeA: '12/5' });
   });
@@ -191,7 +191,7 @@ describe('getSummaryRows', () => {
     ],
     ['an example figure', exampleTriangle, ['area', 'sideC']],
     [
-      'a segment',
+      'a line segment',
       createPolygonFigure('0,0 1,1', { type: 'lineSegment' }),
       ['distance', 'midpoint'],
     ],

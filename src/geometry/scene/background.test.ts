@@ -31,7 +31,7 @@ test('the origin is numbered once', () => {
   expect(getAxisNumbers(createTestContext()).filter((text) => text === '0')).toHaveLength(1);
 });
 
-test('at 10% the numbers thin out', () => {
+test('at 10% fewer units are numbered', () => {
   expect(getAxisNumbers(createTestContext({ pointsPerUnit: 3.2 })).slice(6, 9)).toEqual([
     '0',
     '10',
@@ -47,10 +47,16 @@ test('at 1000% half units are numbered', () => {
   ]);
 });
 
-test('the numbers follow the base scale without floating-point noise', () => {
+describe('at a base scale of 0.1', () => {
   const numbers = getAxisNumbers(createTestContext({ pointsPerUnit: 320 }), 0.1);
-  expect(numbers).toEqual(expect.arrayContaining(['0.2', '0.4', '0.6']));
-  expect(numbers.filter((text) => text.length > 4)).toEqual([]);
+
+  test('the numbers are tenths', () => {
+    expect(numbers).toEqual(expect.arrayContaining(['0.2', '0.4', '0.6']));
+  });
+
+  test('no number shows a floating-point error', () => {
+    expect(numbers.filter((text) => text.length > 4)).toEqual([]);
+  });
 });
 
 test('the numbers use the decimal separator of the region', () => {

@@ -34,12 +34,18 @@ describe('a huge circle that crosses the view', () => {
   });
 });
 
-test('a huge circle around the view fills the view and has no stroke', () => {
+describe('a huge circle around the view', () => {
   const circle = createArcContour(createCircularArc({ x: 0, y: 0 }, HUGE_RADIUS), true);
   const nodes = buildOutlineNodes([circle], { stroke: STROKE, fill: FILL }, CLIP);
-  expect(nodes).toEqual([expect.objectContaining({ fill: FILL })]);
-  const corners = getPathPoints(nodes).map(({ x, y }) => `${Math.round(x)},${Math.round(y)}`);
-  expect(corners).toEqual(expect.arrayContaining(['-16,-16', '416,-16', '416,616', '-16,616']));
+
+  test('has a fill and no stroke', () => {
+    expect(nodes).toEqual([expect.objectContaining({ fill: FILL })]);
+  });
+
+  test('covers the whole view', () => {
+    const corners = getPathPoints(nodes).map(({ x, y }) => `${Math.round(x)},${Math.round(y)}`);
+    expect(corners).toEqual(expect.arrayContaining(['-16,-16', '416,-16', '416,616', '-16,616']));
+  });
 });
 
 test('a clipped dashed line starts on a dash of the whole line', () => {

@@ -24,7 +24,7 @@ import { toStoredValue } from '../input/stored-value';
 
 const SEGMENT_COUNT = 1000;
 const SAMPLING_DIGITS = 4;
-const RUNS = { seed: 1, numRuns: 15 };
+const PROPERTY_OPTIONS = { seed: 1, numRuns: 15 };
 
 function sampleContour({ edges }: Contour): Point[] {
   return edges.flatMap((edge) => sampleEdge(toFloatEdge(edge), SEGMENT_COUNT));
@@ -81,7 +81,7 @@ describe.each(SHAPE_KINDS)('the outline of a $name', (kind) => {
           const { area = NaN } = getKnownValues(figure.getMeasurements());
           expect(getSampledArea(figure) / area).toBeCloseTo(1, SAMPLING_DIGITS);
         }),
-        RUNS,
+        PROPERTY_OPTIONS,
       );
     });
   }
@@ -99,7 +99,7 @@ describe.each(SHAPE_KINDS)('the outline of a $name', (kind) => {
           SAMPLING_DIGITS,
         );
       }),
-      RUNS,
+      PROPERTY_OPTIONS,
     );
   });
 
@@ -111,7 +111,7 @@ describe.each(SHAPE_KINDS)('the outline of a $name', (kind) => {
           expect(measureAnnotation(annotation)).toBeCloseTo(values[annotation.key] ?? NaN, 7);
         }
       }),
-      RUNS,
+      PROPERTY_OPTIONS,
     );
   });
 
@@ -137,7 +137,14 @@ describe('the pose', () => {
   });
 });
 
-test('a shape with invalid stored givens is drawn as an example without values', () => {
+describe('a shape with invalid stored givens', () => {
   const figure = createSolvedFigure('triangle', { sideA: '1', sideB: '1', sideC: '5' });
-  expect([figure.isExample, getKnownValues(figure.getMeasurements())]).toEqual([true, {}]);
+
+  test('is drawn as an example', () => {
+    expect(figure.isExample).toBe(true);
+  });
+
+  test('has no values', () => {
+    expect(getKnownValues(figure.getMeasurements())).toEqual({});
+  });
 });

@@ -45,7 +45,7 @@ describe('random parts on a coarse grid, where tangencies and shared edges are c
     }),
     fc
       .array(fc.tuple(coordinate, coordinate), { minLength: 3, maxLength: 6 })
-      .map(createPolygon)
+      .map((points) => createPolygon(points.join(' ')))
       .filter(
         (shape) => findResult(resolveRegionFigure([['add', shape]]), 'area')?.status === 'known',
       ),

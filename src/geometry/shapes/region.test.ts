@@ -1,50 +1,20 @@
 import {
+  createCircle,
+  createEllipse,
   createPolygon,
   createPosedShape,
+  createRectangle,
   findResult,
+  formatExactResult,
   getArea,
   getKnownResult,
   resolveRegionFigure,
   type Part,
   type Pose,
 } from '../../../test/geometry/region-fixtures';
-import type { Figure } from '../figures/figure';
-import { createExactNode } from '../format/exact-form';
-import { DEFAULT_DISPLAY_OPTIONS } from '../model/display-options';
 import { createShape, type RegionOperation, type Shape } from '../model/shape';
-import { formatMathAsText } from '../notation/plain-text';
-
-function createCircle(radius: string, pose?: Pose): Shape {
-  return createPosedShape('circle', { radius }, pose);
-}
-
-function createRectangle(width: string, height: string, pose?: Pose): Shape {
-  return createPosedShape('rectangle', { width, height }, pose);
-}
-
-function createEllipse(semiAxisA: string, semiAxisB: string, pose?: Pose): Shape {
-  return createPosedShape('ellipse', { semiAxisA, semiAxisB }, pose);
-}
-
-function formatExact(figure: Figure, key: string): string | null {
-  const node = createExactNode(getKnownResult(figure, key).value);
-  return node && formatMathAsText(node);
-}
-
-function getAreaEquations(parts: readonly Part[], options = DEFAULT_DISPLAY_OPTIONS): string[] {
-  const steps = getKnownResult(resolveRegionFigure(parts), 'area').getSteps(options);
-  return steps.map(({ equation }) => formatMathAsText(equation));
-}
 
 const SQUARE = createRectangle('8', '8', ['-4', '-4']);
-const SQUARE_MINUS_INCIRCLE: Part[] = [
-  ['add', SQUARE],
-  ['subtract', createCircle('4')],
-];
-const LENS: Part[] = [
-  ['add', createCircle('6')],
-  ['intersect', createCircle('6', ['6', '0'])],
-];
 
 test.each<[string, Shape, RegionOperation, Shape, string, string]>([
   ['a square minus its incircle', SQUARE, 'subtract', createCircle('4'), '64 − 16π', '32 + 8π'],
@@ -169,7 +139,7 @@ test.each<[string, Shape, RegionOperation, Shape, string, string]>([
     ['add', first],
     [operation, second],
   ]);
-  expect([formatExact(figure, 'area'), formatExact(figure, 'perimeter')]).toEqual([
+  expect([formatExactResult(figure, 'area'), formatExactResult(figure, 'perimeter')]).toEqual([
     area,
     perimeter,
   ]);
@@ -201,7 +171,7 @@ test.each<[string, Shape, RegionOperation, Shape, string]>([
   ],
 ])('an ellipse %s has an exact area', (_name, first, operation, second, area) => {
   expect(
-    formatExact(
+    formatExactResult(
       resolveRegionFigure([
         ['add', first],
         [operation, second],
@@ -218,25 +188,8 @@ test.each<[string, Shape, string]>([
     'An ellipse can’t cross',
   ],
   ['an arc', createPosedShape('arc', { radius: '1', angle: '90' }), 'Only closed shapes'],
-  [
-    'a polygon that crosses itself',
-    createPolygon([
-      [0, 0],
-      [2, 2],
-      [2, 0],
-      [0, 2],
-    ]),
-    'crosses itself',
-  ],
-  [
-    'a polygon without area',
-    createPolygon([
-      [0, 0],
-      [1, 1],
-      [2, 2],
-    ]),
-    'no area',
-  ],
+  ['a polygon that crosses itself', createPolygon('0,0 2,2 2,0 0,2'), 'crosses itself'],
+  ['a polygon without area', createPolygon('0,0 1,1 2,2'), 'no area'],
   [
     'an example figure',
     createPosedShape('triangle', { sideA: '6', altitudeA: '4' }),
@@ -284,68 +237,5 @@ test('21 parts are refused', () => {
   const figure = resolveRegionFigure(Array.from({ length: 21 }, (): Part => ['add', SQUARE]));
   expect(findResult(figure, 'area')).toMatchObject({
     reason: 'A region can have at most 20 parts',
-  });
-});
-
-describe('steps', () => {
-  test('nested parts are subtracted whole', () => {
-    expect(getAreaEquations(SQUARE_MINUS_INCIRCLE)).toEqual([
-      'square = 64',
-      'circle = 16π',
-      'Area = square − circle = 64 − 16π ≈ 13.735',
-    ]);
-  });
-
-  test('a part’s step expands to its own derivation', () => {
-    const steps = getKnownResult(resolveRegionFigure(SQUARE_MINUS_INCIRCLE), 'area').getSteps(
-      DEFAULT_DISPLAY_OPTIONS,
-    );
-    expect(steps[1]?.substeps?.map(({ equation }) => formatMathAsText(equation))).toEqual([
-      expect.stringContaining('πr²'),
-    ]);
-  });
-
-  test('a partial overlap is split into circular segments', () => {
-    expect(getAreaEquations(LENS)).toEqual([
-      'segment = 12π − 9√3',
-      expect.stringMatching(/^Area = 2 · segment = .* = 24π − 18√3 ≈ 44.221$/),
-    ]);
-  });
-
-  test('equal holes are counted', () => {
-    const holes = ['-2', '2'].map((x): Part => ['subtract', createCircle('2', [x, '0'])]);
-    expect(getAreaEquations([['add', SQUARE], ...holes])[2]).toContain('square − 2 · circle');
-  });
-
-  test('the chosen value of π is used', () => {
-    const equations = getAreaEquations(SQUARE_MINUS_INCIRCLE, {
-      ...DEFAULT_DISPLAY_OPTIONS,
-      piValue: '3.14',
-    });
-    expect(equations[2]).toMatch(/64 − 50.24 = 13.76$/);
-  });
-});
-
-describe('a triangle without equal sectors at its corners', () => {
-  const parts: Part[] = [
-    [
-      'add',
-      createPolygon([
-        [0, 0],
-        [4, 0],
-        [0, 3],
-      ]),
-    ],
-    ['subtract', createCircle('1')],
-    ['subtract', createCircle('1', ['4', '0'])],
-    ['subtract', createCircle('1', ['0', '3'])],
-  ];
-
-  test('subtracts the sectors as one', () => {
-    expect(getAreaEquations(parts)).toContain('Area = right triangle − sectors = 6 − π/2 ≈ 4.429');
-  });
-
-  test('has an exact perimeter', () => {
-    expect(formatExact(resolveRegionFigure(parts), 'perimeter')).toBe('6 + π');
   });
 });

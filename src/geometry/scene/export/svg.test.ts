@@ -60,8 +60,12 @@ test('markup in a label stays text', () => {
   );
 });
 
-test('code points that XML forbids are removed, and emoji are kept', () => {
-  expect(serializeSquare('none', 'a\u0000\u001b\ud800b📐')).toContain('<title>ab📐</title>');
+test('code points that XML forbids are removed', () => {
+  expect(serializeSquare('none', 'a\u0000\u001b\ud800b')).toContain('<title>ab</title>');
+});
+
+test('a code point above U+FFFF is kept', () => {
+  expect(serializeSquare('none', 'a📐')).toContain('<title>a📐</title>');
 });
 
 test('only the fonts in use are embedded', () => {
