@@ -14,6 +14,17 @@ export function getVertexName(shape: Pick<Shape, 'vertexNames'>, index: number):
   return shape.vertexNames?.[index] ?? getDefaultVertexName(index);
 }
 
+/** The first `count` default names that are not in `usedNames`. */
+export function findUnusedVertexNames(usedNames: readonly string[], count: number): string[] {
+  const usedNameSet = new Set(usedNames);
+  const names: string[] = [];
+  for (let index = 0; names.length < count; index++) {
+    const name = getDefaultVertexName(index);
+    if (!usedNameSet.has(name)) names.push(name);
+  }
+  return names;
+}
+
 /** The key of a vertex's handle and of its label. */
 export function getVertexKey(index: number): string {
   return `${VERTEX_KEY_PREFIX}${index}`;

@@ -14,6 +14,18 @@ function addCircle(editor: TestEditor, radius: string): void {
 }
 
 describe('addShape', () => {
+  test('names a point with the first unused letter', () => {
+    const editor = new TestEditor([TRIANGLE]);
+    addShape(editor.store, { type: 'point', vertices: parseStoredPoints('1,1') });
+    expect(editor.figure.vertices.map(({ name }) => name)).toEqual(['D']);
+  });
+
+  test('centres a shape on the origin when that is near the centre of the view', () => {
+    const editor = new TestEditor([], { view: { zoom: 1, panX: 0, panY: -1 } });
+    addCircle(editor, '2');
+    expect(editor.figure.shape.transform.position).toEqual({ x: '0', y: '0' });
+  });
+
   test('centres the shape on the snap point nearest the view centre', () => {
     const editor = new TestEditor();
     setView(editor.store, { zoom: 1, panX: 10.2, panY: -3.4 });

@@ -7,6 +7,7 @@ import type { Figure } from '../../geometry/figures/figure';
 import { subtractRealPoints } from '../../geometry/figures/real-vector';
 import { resolveFigure } from '../../geometry/figures/resolve-figures';
 import { getLength } from '../../geometry/figures/vector';
+import { findUnusedVertexNames, getVertexName } from '../../geometry/figures/vertex-names';
 import { IDENTITY_TRANSFORM, createShape, type Shape } from '../../geometry/model/shape';
 import { getPartRejectionReason } from '../../geometry/regions/region-support';
 import { getRectangleCenter } from '../../geometry/scene/rectangle';
@@ -19,6 +20,7 @@ import { commitEdit, refuseEdit, refuseMissingShape, type EditOutcome } from './
 import {
   getDisplayedViewport,
   getFigureById,
+  getFigures,
   getMovableFigures,
   getVisibleArea,
 } from './selectors';
@@ -70,9 +72,23 @@ export function createNextShape(store: EditorStore, fields: ShapeFields): Shape 
   return createShape({
     ...fields,
     id: store.dependencies.createId(),
+    vertexNames: fields.vertexNames ?? getNextVertexNames(store.getState(), fields),
     mode: fields.vertices?.length ? 'free' : parametricMode,
     style: nextStyle,
   });
+}
+
+/**
+ * Names that the drawing does not use yet, for a point, a line segment or a drawn polygon. Null
+ * keeps the default names, which any other shape's form has shown.
+ */
+function getNextVertexNames(state: EditorState, { vertices = [] }: ShapeFields): string[] | null {
+  const isRenamed = vertices.length > 0 && (vertices.length <= 2 || state.panel === 'draw');
+  if (!isRenamed) return null;
+  const usedNames = getFigures(state).flatMap(({ shape, localGeometry }) =>
+    localGeometry.vertices.map((_, index) => getVertexName(shape, index)),
+  );
+  return usedNames.length === 0 ? null : findUnusedVertexNames(usedNames, vertices.length);
 }
 
 function centerInView(state: EditorState, shape: Shape): Shape {

@@ -1,13 +1,12 @@
 import { findPickablePoint } from '../../geometry/coordinates/pickable-points';
-import { getPointsBounds } from '../../geometry/figures/bounds';
 import type { RealPoint, Vertex } from '../../geometry/figures/figure';
 import { memoizeByIdentity } from '../../geometry/figures/memoize';
-import { parseStoredPoint, toPoint } from '../../geometry/figures/real-vector';
+import { parseStoredPoint } from '../../geometry/figures/real-vector';
 import type { StoredPoint } from '../../geometry/model/shape';
 import type { EditorState, CoordinatePick, PickIndex } from './editor-state';
 import type { EditorStore } from './editor-store';
 import { getDraftFigures, getFigures } from './selectors';
-import { revealArea } from './view-actions';
+import { updateViewShift } from './view-actions';
 
 const resolveTypedPoint = memoizeByIdentity((point: StoredPoint): Vertex => ({
   name: '',
@@ -22,11 +21,7 @@ export function setCoordinatePick(store: EditorStore, pick: CoordinatePick): voi
       ? { coordinatePicks: [pick, coordinatePicks[1]], activePickIndex: 1 }
       : { coordinatePicks: [coordinatePicks[0], pick], activePickIndex: 0 },
   );
-  if (pick.kind === 'typed') revealPicks(store);
-}
-
-function revealPicks(store: EditorStore): void {
-  revealArea(store, getPointsBounds(getPickedPositions(store.getState()).map(toPoint)));
+  if (pick.kind === 'typed') updateViewShift(store);
 }
 
 export function setActivePickIndex(store: EditorStore, activePickIndex: PickIndex): void {

@@ -33,19 +33,23 @@ function getScreenBounds({ state, figure }: TestEditor): Rectangle {
 }
 
 describe('a typed point of the Coordinates tool', () => {
-  function getTypedPointScreenY(y: number): number {
+  function pickTypedPoint(y: number): TestEditor {
     const editor = new TestEditor([CIRCLE]);
     openPanel(editor.store, 'coordinates');
     setBottomInset(editor, 240);
     setCoordinatePick(editor.store, { kind: 'typed', point: { x: '0', y: String(y) } });
-    return editor.toScreenPoint([0, y]).screenY;
+    return editor;
   }
 
   test.each([
     ['under the panel', -6],
-    ['off the canvas', -60],
+    ['off the canvas', -40],
   ])('is shown above the panel when it lies %s', (_, y) => {
-    expect(getTypedPointScreenY(y)).toBeLessThan(400);
+    expect(pickTypedPoint(y).toScreenPoint([0, y]).screenY).toBeLessThan(400);
+  });
+
+  test('leaves the stored view as it is', () => {
+    expect(pickTypedPoint(-40).state.drawing.view).toEqual(DEFAULT_VIEW);
   });
 });
 

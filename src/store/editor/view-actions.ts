@@ -5,7 +5,7 @@ import { getViewBounds } from '../../geometry/editing/view-bounds';
 import { fitBounds, isUnderOneCell, revealBounds } from '../../geometry/editing/view-fitting';
 import type { ScaledView } from '../../geometry/editing/view-fitting';
 import { getShiftedView } from '../../geometry/editing/view-shift';
-import { getPointsBounds, mergeAllBounds } from '../../geometry/figures/bounds';
+import { getPointsBounds, mergeAllBounds, mergeBounds } from '../../geometry/figures/bounds';
 import type { Bounds, Figure } from '../../geometry/figures/figure';
 import { parseStoredPoint, toPoint } from '../../geometry/figures/real-vector';
 import { DEFAULT_VIEW } from '../../geometry/model/drawing';
@@ -93,11 +93,7 @@ export function revealAllShapes(store: EditorStore): void {
  * only hidden by a panel get the unstored shift.
  */
 export function revealFigures(store: EditorStore, figures: readonly Figure[]): void {
-  revealArea(store, mergeAllBounds(figures.filter(hasExtent).map(getViewBounds)));
-}
-
-/** `revealFigures` for any `bounds`. */
-export function revealArea(store: EditorStore, bounds: Bounds | null): void {
+  const bounds = mergeAllBounds(figures.filter(hasExtent).map(getViewBounds));
   const scaledView = bounds && getRevealingView(store.getState(), bounds);
   if (scaledView) setScaledView(store, scaledView);
   updateViewShift(store);
@@ -128,20 +124,34 @@ export function setCoveredInsets(store: EditorStore, coveredInsets: Insets): voi
 export function updateViewShift(store: EditorStore): void {
   const state = store.getState();
   if (state.drag !== null) return;
-  const { baseScale } = state.drawing;
-  const bounds = getPanelBounds(state);
-  const viewport = getStoredViewport(state);
-  const shiftedView = bounds && getShiftedView(bounds, viewport, getVisibleArea(state), baseScale);
+  const shiftedView = getTypedPicksView(state) ?? getPanelFiguresView(state);
   if (!shallow(shiftedView, state.shiftedView)) store.setState({ shiftedView });
 }
 
-function getPanelBounds(state: EditorState): Bounds | null {
-  const figuresBounds = getFiguresBounds(getPanelFigures(state));
+function getPanelFiguresView(state: EditorState): View | null {
+  const { baseScale } = state.drawing;
+  const bounds = getFiguresBounds(getPanelFigures(state));
+  const viewport = getStoredViewport(state);
+  return bounds && getShiftedView(bounds, viewport, getVisibleArea(state), baseScale);
+}
+
+/** Shows the typed points with the figures. Null if they show already, or if no zoom shows them. */
+function getTypedPicksView(state: EditorState): View | null {
   const picks = state.panel === 'coordinates' ? state.coordinatePicks : [];
-  const pickBounds = picks.flatMap((pick) =>
-    pick?.kind === 'typed' ? [getPointsBounds([toPoint(parseStoredPoint(pick.point))])] : [],
+  const points = picks.flatMap((pick) =>
+    pick?.kind === 'typed' ? [toPoint(parseStoredPoint(pick.point))] : [],
   );
-  return mergeAllBounds(figuresBounds ? [figuresBounds, ...pickBounds] : pickBounds);
+  if (points.length === 0) return null;
+  const pointsBounds = getPointsBounds(points);
+  const bounds = mergeBounds(pointsBounds, getFiguresBounds(getFigures(state)) ?? pointsBounds);
+  const { baseScale } = state.drawing;
+  const scaledView = revealBounds(
+    bounds,
+    getStoredViewport(state),
+    getVisibleArea(state),
+    baseScale,
+  );
+  return scaledView?.baseScale === baseScale ? scaledView.view : null;
 }
 
 function getPanelFigures(state: EditorState): readonly Figure[] {
