@@ -19,9 +19,10 @@ export type CircleKind = 'incircle' | 'circumcircle';
 export type EdgeSide = 'outside' | 'inside';
 export type ShapeFields = Pick<Shape, 'type'> & Partial<Shape>;
 
-/** The edge's vertices have names already, and a semicircle's angle needs no label. */
+/** The edge has its length and vertex names already, and a semicircle's angle needs no label. */
 const SEMICIRCLE_LABEL_OVERRIDES: Shape['labelOverrides'] = {
   angle: { isHidden: true },
+  radius: { isHidden: true },
   [getVertexKey(0)]: { isHidden: true },
   [getVertexKey(1)]: { isHidden: true },
 };

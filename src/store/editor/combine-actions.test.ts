@@ -12,6 +12,7 @@ import { undo } from './history';
 import { closePanel, openPanel } from './selection-actions';
 import { addCircleOf, addSemicircle, centerShapeOn } from './setup-actions';
 import { deleteShape } from './shape-actions';
+import { setStyle } from './style-actions';
 import { transformShape } from './transform-actions';
 import { setCoveredInsets } from './view-actions';
 
@@ -125,6 +126,12 @@ describe('a region', () => {
     addCircleOf(editor.store, SQUARE.id, 'incircle');
     undo(editor.store);
     expect(editor.state).toMatchObject({ panel: 'combine', selectedShapeId: SQUARE.id });
+  });
+
+  test('passes a line style on to the parts that draw its outline', () => {
+    const editor = createSquareWithHole();
+    setStyle(editor.store, { isDashed: true });
+    expect(editor.shapes.map(({ style }) => style.isDashed)).toEqual([true, true, true]);
   });
 
   test('gets a deleted part back on undo', () => {
