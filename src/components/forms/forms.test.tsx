@@ -83,6 +83,13 @@ describe('keypad', () => {
 });
 
 describe('parameter sheet', () => {
+  test('gives a drawing without a unit the typed unit, and keeps the value', async () => {
+    await renderForm('Circle');
+    await fillField('Radius r', '5 cm');
+    await pressControl('Measure this drawing in cm');
+    expect(getPlaceButton()).toBeEnabled();
+  });
+
   test('shows no error for a half-typed value', async () => {
     await renderForm('Circle');
     await pressKeys('3/');

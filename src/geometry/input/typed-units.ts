@@ -42,7 +42,8 @@ export function resolveTypedUnit(token: UnitToken, dimension: Dimension, unit: U
     throw new InputError(`“${token.source.trim()}” isn’t a unit for ${quantity}`);
   }
   const unitText = getUnitText(lengthUnit, dimension);
-  if (unit === 'none') throw new InputError(`Choose a unit for this drawing to use ${unitText}`);
+  if (unit === 'none')
+    throw new InputError(`Choose a unit for this drawing to use ${unitText}`, lengthUnit);
   return {
     factor: getUnitFactor(lengthUnit, unit, dimension),
     notation: createText(` ${unitText}`),

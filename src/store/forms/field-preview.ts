@@ -3,7 +3,7 @@ import { formatDecimal } from '../../geometry/format/decimal';
 import { createExactNode } from '../../geometry/format/exact-form';
 import { parseInput } from '../../geometry/input/parse-input';
 import { formatStoredValue } from '../../geometry/input/stored-value';
-import { getUnitText } from '../../geometry/input/units';
+import { getUnitText, type LengthUnit } from '../../geometry/input/units';
 import type { DisplayOptions } from '../../geometry/model/display-options';
 import {
   createNumber,
@@ -17,6 +17,7 @@ import type { Dimension } from '../../geometry/results/measurement';
 
 export type FieldPreview =
   | { readonly kind: 'hint'; readonly text: string }
+  | { readonly kind: 'unitOffer'; readonly unit: LengthUnit }
   | { readonly kind: 'value'; readonly node: MathNode; readonly unitText: string };
 
 /** What a math field shows. */
@@ -47,7 +48,11 @@ export function getFieldPreview(field: FieldContent, options: DisplayOptions): F
   }
   const unitText = getUnitText(unit, dimension);
   const input = parseInput(text, { dimension, unit, decimalSeparator });
-  if (input.status === 'invalid') return { kind: 'hint', text: 'Not a complete value' };
+  if (input.status === 'invalid') {
+    return input.missingUnit
+      ? { kind: 'unitOffer', unit: input.missingUnit }
+      : { kind: 'hint', text: 'Not a complete value' };
+  }
   if (input.status === 'empty') {
     return impliedValue === null
       ? { kind: 'hint', text: EMPTY_FIELD_HINTS[dimension] }

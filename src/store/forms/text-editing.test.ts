@@ -12,6 +12,7 @@ function editMarkedText(markedText: string, command: TextCommand): string {
 
 test.each<[string, string, TextCommand, string]>([
   ['inserts at the caret', '1|3', { kind: 'insert', text: '2' }, '12|3'],
+  ['separates a digit from a unit', '2 ft|', { kind: 'insert', text: '3' }, '2 ft 3|'],
   ['replaces a selection', '1|23|4', { kind: 'insert', text: 'π' }, '1π|4'],
   ['deletes the character before the caret', '12|3', { kind: 'deleteBackward' }, '1|3'],
   ['deletes a selection', '1|23|4', { kind: 'deleteBackward' }, '1|4'],

@@ -15,6 +15,7 @@ export type TextCommand =
 
 /** A unit or function name is deleted whole, as its key inserted it. */
 const TRAILING_WORD_PATTERN = / ?[a-z]+²?$/i;
+const TRAILING_UNIT_PATTERN = / [a-z]+$/;
 const OPERAND_END_PATTERN = /[^(+\-−×*·÷/√\s]\s*$/;
 
 /** Limits `selection` to `text`. Without a selection, the caret is at the end. */
@@ -29,7 +30,7 @@ export function clampSelection(text: string, selection: TextSelection | undefine
 export function applyTextCommand(current: EditableText, command: TextCommand): EditableText {
   switch (command.kind) {
     case 'insert':
-      return replaceSelection(current, command.text);
+      return insertText(current, command.text);
     case 'moveCaret':
       return moveCaret(current, command.offset);
     case 'parenthesis':
@@ -56,6 +57,13 @@ function replaceSelection({ text, selection }: EditableText, replacement: string
     text: text.slice(0, selection.start) + replacement + text.slice(selection.end),
     selection: createCaret(selection.start + replacement.length),
   };
+}
+
+/** A digit after a unit starts the next amount, as in 2 ft 3 in. */
+function insertText(current: EditableText, text: string): EditableText {
+  const prefix = current.text.slice(0, current.selection.start);
+  const isNextAmount = /^\d$/.test(text) && TRAILING_UNIT_PATTERN.test(prefix);
+  return replaceSelection(current, isNextAmount ? ` ${text}` : text);
 }
 
 function moveCaret({ text, selection }: EditableText, offset: -1 | 1): EditableText {
