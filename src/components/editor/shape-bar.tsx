@@ -7,6 +7,7 @@ import Type from 'lucide-react-native/icons/type';
 import { useState, type ReactElement } from 'react';
 import type { Figure } from '../../geometry/figures/figure';
 import { getFigureTitle } from '../../geometry/figures/figure-title';
+import { isRegion } from '../../geometry/model/shape';
 import { duplicateShape } from '../../store/editor/add-actions';
 import { openPanel } from '../../store/editor/selection-actions';
 import { deleteShape } from '../../store/editor/shape-actions';
@@ -20,15 +21,18 @@ export function ShapeBar({ figure }: { readonly figure: Figure }): ReactElement 
   const openSheetRoute = useOpenSheetRoute();
   const [isLabelsOpen, setIsLabelsOpen] = useState(false);
   const shapeId = figure.shape.id;
-  const isRegion = figure.shape.type === 'region';
 
   const openCombine = (): void => openPanel(store, 'combine');
   const openParameters = (): void => openSheetRoute('parameters', { shapeId });
   const actions: BarAction[] = [
-    { label: 'Edit', icon: SlidersHorizontal, onPress: isRegion ? openCombine : openParameters },
+    {
+      label: 'Edit',
+      icon: SlidersHorizontal,
+      onPress: isRegion(figure.shape) ? openCombine : openParameters,
+    },
     { label: 'Duplicate', icon: Copy, onPress: () => duplicateShape(store, shapeId) },
     { label: 'Transform', icon: RotateCw, onPress: () => openSheetRoute('transform') },
-    ...(isRegion ? [] : [{ label: 'Combine', icon: Blend, onPress: openCombine }]),
+    ...(isRegion(figure.shape) ? [] : [{ label: 'Combine', icon: Blend, onPress: openCombine }]),
     { label: 'Labels', icon: Type, onPress: () => setIsLabelsOpen(true) },
     {
       label: 'Delete',

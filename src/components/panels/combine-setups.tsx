@@ -5,6 +5,7 @@ import Plus from 'lucide-react-native/icons/plus';
 import Rainbow from 'lucide-react-native/icons/rainbow';
 import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { isRegion } from '../../geometry/model/shape';
 import { findApplicableSetups } from '../../store/editor/applicable-setups';
 import { addCircleOf } from '../../store/editor/setup-actions';
 import { useEditor, useEditorStore } from '../canvas/editor-context';
@@ -19,8 +20,7 @@ export function CombineSetups({ parts }: { readonly parts: readonly PartFigure[]
   const store = useEditorStore();
   const openSheetRoute = useOpenSheetRoute();
   const hasOtherShapes = useEditor(
-    ({ drawing }) =>
-      drawing.shapes.filter((shape) => shape.type !== 'region').length > parts.length,
+    ({ drawing }) => drawing.shapes.filter((shape) => !isRegion(shape)).length > parts.length,
   );
   const [openSheet, setOpenSheet] = useState<'parts' | 'semicircle' | null>(null);
   const closeSheet = (): void => setOpenSheet(null);

@@ -3,6 +3,7 @@ import { getSides, type EdgeSide } from '../../geometry/editing/setups';
 import type { Figure, LineEdge } from '../../geometry/figures/figure';
 import { getRealDistance } from '../../geometry/figures/real-vector';
 import type { DisplayOptions } from '../../geometry/model/display-options';
+import { isRegion } from '../../geometry/model/shape';
 import { formatMathAsText } from '../../geometry/notation/plain-text';
 import { getPartRejectionReason } from '../../geometry/regions/region-support';
 import { createValueContent } from '../../geometry/scene/labels/label-text';
@@ -31,7 +32,7 @@ interface PartListSheetProps {
 export function PartListSheet({ parts, onClose }: PartListSheetProps): ReactElement {
   const store = useEditorStore();
   const candidates = useEditor(getFigures).filter(
-    ({ shape }) => shape.type !== 'region' && !parts.some(({ figure }) => figure.shape === shape),
+    ({ shape }) => !isRegion(shape) && !parts.some(({ figure }) => figure.shape === shape),
   );
   return (
     <ListSheet

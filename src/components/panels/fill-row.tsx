@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { isRegion } from '../../geometry/model/shape';
 import { mixColors, resolveColor } from '../../geometry/scene/colors';
 import { getActiveStyle, getSelectedFigure } from '../../store/editor/selectors';
 import { setStyle } from '../../store/editor/style-actions';
@@ -21,7 +22,7 @@ export function FillRow({ onOpenColor }: { readonly onOpenColor: () => void }): 
   const { fillColor, strokeColor } = useEditor(getActiveStyle);
   const isOpenOutline = useEditor((state) => {
     const figure = getSelectedFigure(state);
-    if (figure === null || figure.shape.type === 'region') return false;
+    if (figure === null || isRegion(figure.shape)) return false;
     return !figure.contours.some((contour) => contour.isClosed);
   });
 

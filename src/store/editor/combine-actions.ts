@@ -3,6 +3,7 @@ import type { Figure } from '../../geometry/figures/figure';
 import { memoizeByIdentity } from '../../geometry/figures/memoize';
 import {
   createShape,
+  isRegion,
   type RegionOperation,
   type RegionPart,
   type Shape,
@@ -16,7 +17,7 @@ import { getFigureById, getSelectedShape, getCommittedFigure } from './selectors
 const NO_PARTS: readonly RegionPart[] = [];
 
 const getShapeParts = memoizeByIdentity((shape: Shape): readonly RegionPart[] =>
-  shape.parts.length > 0 ? shape.parts : [{ shapeId: shape.id, operation: 'add' }],
+  isRegion(shape) ? shape.parts : [{ shapeId: shape.id, operation: 'add' }],
 );
 
 /** The parts of the selected region. Any other selected shape is the first part of a new one. */
@@ -89,7 +90,7 @@ function commitParts(
   const selectedShape = getSelectedShape(state);
   const [firstPart] = parts;
   if (selectedShape === null || firstPart === undefined) return APPLIED;
-  const existingRegion = selectedShape.parts.length > 0 ? selectedShape : null;
+  const existingRegion = isRegion(selectedShape) ? selectedShape : null;
   const otherShapes = state.drawing.shapes.filter(({ id }) => id !== existingRegion?.id);
   if (parts.length === 1) {
     return commitEdit(

@@ -3,6 +3,7 @@ import type { Real } from '../../geometry/exact/real';
 import { REAL_ORIGIN } from '../../geometry/figures/real-vector';
 import { getUnitFactor } from '../../geometry/input/units';
 import type { Background, LabelVisibility, PiValue, Unit } from '../../geometry/model/drawing';
+import { isRegion } from '../../geometry/model/shape';
 import type { Shape } from '../../geometry/model/shape';
 import { getShapeParameters } from '../../geometry/shapes/definitions';
 import { getTitleError, normalizeTitle } from '../persistence/title';
@@ -52,7 +53,7 @@ export function setUnit(store: EditorStore, unit: Unit, numbers: 'convert' | 'ke
 }
 
 function convertShape(shape: Shape, factor: Real): Shape {
-  if (shape.parts.length > 0) return shape;
+  if (isRegion(shape)) return shape;
   return scaleShape(shape, factor, REAL_ORIGIN);
 }
 

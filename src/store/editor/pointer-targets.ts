@@ -12,6 +12,7 @@ import { isPointInsideContours } from '../../geometry/figures/containment';
 import type { Figure, Handle, Point } from '../../geometry/figures/figure';
 import { parseStoredPoint, toPoint } from '../../geometry/figures/real-vector';
 import { getDistance, getDistanceToSegment } from '../../geometry/figures/vector';
+import { isRegion } from '../../geometry/model/shape';
 import { expandRectangle, isPointInRectangle } from '../../geometry/scene/rectangle';
 import type { LabelBox } from '../../geometry/scene/scene-node';
 import { toWorldPoint, type ScreenPoint } from '../../geometry/scene/viewport';
@@ -82,7 +83,7 @@ export function findDragTarget(state: EditorState, pointer: Pointer): DragTarget
   if (target) return target;
   const figures = findFiguresAt(getFigures(state), pointer.point, pointer.pointsPerUnit);
   if (state.panel === 'combine') {
-    const part = figures.find(({ shape }) => shape.parts.length === 0);
+    const part = figures.find(({ shape }) => !isRegion(shape));
     return part ? { kind: 'shape', figure: part } : null;
   }
   const figure = figures.find((candidate) => candidate === selectedFigure) ?? figures[0];

@@ -1,6 +1,7 @@
 import { SnapIndex } from '../../geometry/editing/snap-index';
 import type { SnapContext } from '../../geometry/editing/snapping';
 import type { Figure } from '../../geometry/figures/figure';
+import { isRegion } from '../../geometry/model/shape';
 import type { EditorStore } from './editor-store';
 import { getDisplayedViewport, getFigures } from './selectors';
 
@@ -15,7 +16,7 @@ export function createSnapContext(
   const state = store.getState();
   const viewport = getDisplayedViewport(state);
   const isTarget = (figure: Figure): boolean =>
-    figure.shape.parts.length === 0 && !figure.isExample && !movedFigures.includes(figure);
+    !isRegion(figure.shape) && !figure.isExample && !movedFigures.includes(figure);
   return {
     background: state.drawing.background,
     baseScale: state.drawing.baseScale,

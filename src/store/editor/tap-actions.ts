@@ -7,6 +7,7 @@ import {
 } from '../../geometry/editing/hit-testing';
 import { snapPoint } from '../../geometry/editing/snapping';
 import { parseStoredPoint, toPoint, toStoredPoint } from '../../geometry/figures/real-vector';
+import { isRegion } from '../../geometry/model/shape';
 import type { LabelBox } from '../../geometry/scene/scene-node';
 import type { ScreenPoint } from '../../geometry/scene/viewport';
 import { getCombineParts, toggleRegionPart } from './combine-actions';
@@ -77,7 +78,7 @@ function pickPart(store: EditorStore, { point, pointsPerUnit }: Pointer): void {
   const state = store.getState();
   const partIds = getCombineParts(state).map(({ shapeId }) => shapeId);
   const hitIds = findFiguresAt(getFigures(state), point, pointsPerUnit)
-    .filter(({ shape }) => shape.parts.length === 0 && shape.id !== partIds[0])
+    .filter(({ shape }) => !isRegion(shape) && shape.id !== partIds[0])
     .map(({ shape }) => shape.id);
   const shapeId = hitIds.find((id) => !partIds.includes(id)) ?? hitIds[0];
   if (shapeId !== undefined) toggleRegionPart(store, shapeId);
