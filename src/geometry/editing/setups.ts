@@ -67,9 +67,9 @@ export function createSemicircleFields(
 ): ShapeFields | null {
   const sides = getSides(figure);
   const edge = sides[edgeIndex];
-  const localEdge = getLocalEdge(figure, edgeIndex);
-  if (figure.isExample || edge === undefined || localEdge === null) return null;
-  const diameter = getRealDistance(...localEdge);
+  const localEndpoints = findLocalEndpoints(figure, edgeIndex);
+  if (figure.isExample || edge === undefined || localEndpoints === null) return null;
+  const diameter = getRealDistance(...localEndpoints);
   if (diameter.isZero()) return null;
   const isCounterclockwise = getPolygonWinding(sides.map(({ start }) => start)) >= 0;
   // The sector sweeps counterclockwise from its start point, which covers the right of the edge.
@@ -89,7 +89,10 @@ export function createSemicircleFields(
 }
 
 /** Local coordinates keep a length exact under any rotation. */
-function getLocalEdge({ localGeometry }: Figure, edgeIndex: number): [RealPoint, RealPoint] | null {
+function findLocalEndpoints(
+  { localGeometry }: Figure,
+  edgeIndex: number,
+): [RealPoint, RealPoint] | null {
   const { vertices } = localGeometry;
   const start = vertices[edgeIndex];
   const end = vertices[(edgeIndex + 1) % vertices.length];

@@ -2,7 +2,7 @@ import { decomposeSquare, findPerfectSquareRoot } from './integer';
 import { RATIONAL_HALF, RATIONAL_ONE, createRational, type Rational } from './rational';
 import {
   addSums,
-  createSum,
+  createTermSum,
   getSumAsRational,
   getSumSign,
   multiplySums,
@@ -41,7 +41,7 @@ export function findSumRoot(sum: TermSum): TermSum | null {
 }
 
 function multiplyByPiPower(sum: TermSum, piPower: number): TermSum {
-  return piPower === 0 ? sum : multiplySums(sum, createSum(RATIONAL_ONE, 1n, piPower));
+  return piPower === 0 ? sum : multiplySums(sum, createTermSum(RATIONAL_ONE, 1n, piPower));
 }
 
 /** Extends `leadingRoot` by one power of π at a time until its square is `sum`. That fixes it up to sign. */
@@ -94,10 +94,10 @@ function findAlgebraicRoot(
 function getRationalRoot(value: Rational): TermSum {
   const numerator = decomposeSquare(value.numerator);
   if (value.denominator === 1n) {
-    return createSum(createRational(numerator.root), numerator.squareFree);
+    return createTermSum(createRational(numerator.root), numerator.squareFree);
   }
   const denominator = decomposeSquare(value.denominator);
-  return createSum(
+  return createTermSum(
     createRational(numerator.root, denominator.root * denominator.squareFree),
     numerator.squareFree * denominator.squareFree,
   );
@@ -112,7 +112,7 @@ function findRootFromGenerators(value: Rational, generators: readonly bigint[]):
   );
   for (const radicand of radicands) {
     const root = product % radicand === 0n ? findPerfectSquareRoot(product / radicand) : null;
-    if (root !== null) return createSum(createRational(root, value.denominator), radicand);
+    if (root !== null) return createTermSum(createRational(root, value.denominator), radicand);
   }
   return null;
 }

@@ -17,11 +17,11 @@ import {
 } from './exact-trigonometry';
 import { evaluateBottomUp, type Expression } from './expression';
 import { RATIONAL_ONE, convertFloatToRational } from './rational';
-import { createSum } from './term-sum';
+import { createTermSum } from './term-sum';
 import { attemptExactForm } from './work-budget';
 
 const MAX_SQUARE_DEPTH = 6;
-const EXACT_PI = createExact(createSum(RATIONAL_ONE, 1n, 1));
+const EXACT_PI = createExact(createTermSum(RATIONAL_ONE, 1n, 1));
 const BINARY_FUNCTIONS = {
   add: addExact,
   subtract: subtractExact,

@@ -28,7 +28,7 @@ export function evaluatePrecise(expression: Expression): PreciseValue {
   return expression.preciseCache ?? ABSENT_OPERAND;
 }
 
-function findKnownValue(node: Expression): FixedPoint | null {
+function findRationalValue(node: Expression): FixedPoint | null {
   const rational = getExactAsRational(node.exactCache ?? null);
   return rational === null ? null : convertRationalToFixed(rational);
 }
@@ -44,8 +44,8 @@ function createResult(value: FixedPoint, propagatedError: number): PreciseValue 
 }
 
 function evaluateNode(node: Expression): PreciseValue {
-  const knownValue = findKnownValue(node);
-  if (knownValue !== null) return createResult(knownValue, 0);
+  const rationalValue = findRationalValue(node);
+  if (rationalValue !== null) return createResult(rationalValue, 0);
   const { value: a, error: errorA } = node.left?.preciseCache ?? ABSENT_OPERAND;
   const { value: b, error: errorB } = node.right?.preciseCache ?? ABSENT_OPERAND;
   const floatA = convertFixedToFloat(a);

@@ -112,7 +112,7 @@ function findUnitVector(
       return findScaled(left, divisor && invertRational(divisor));
     }
     case 'direction': {
-      const vector = normalizeVector(evaluator.evaluate(right), evaluator.evaluate(left));
+      const vector = findNormalizedVector(evaluator.evaluate(right), evaluator.evaluate(left));
       return vector && scaleAngle(vector, angle.float, convertRationalToFloat(scale));
     }
     default:
@@ -133,7 +133,7 @@ function findSumVector(
   return first && second && addAngles(first, second);
 }
 
-function normalizeVector(x: Exact | null, y: Exact | null): UnitVector | null {
+function findNormalizedVector(x: Exact | null, y: Exact | null): UnitVector | null {
   if (x === null || y === null) return null;
   const length = getExactRoot(addExact(multiplyExact(x, x), multiplyExact(y, y)));
   return { cosine: divideExact(x, length), sine: divideExact(y, length) };

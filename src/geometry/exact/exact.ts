@@ -3,7 +3,7 @@ import { RATIONAL_HALF, invertRational, type Rational } from './rational';
 import {
   SUM_ONE,
   addSums,
-  createSum,
+  createTermSum,
   getSumAsRational,
   getSumSign,
   multiplySums,
@@ -38,7 +38,7 @@ export function createExact(terms: TermSum): Exact {
 }
 
 export function createRationalExact(value: Rational): Exact {
-  return createExact(createSum(value));
+  return createExact(createTermSum(value));
 }
 
 export function getExactAsRational(value: Exact | null): Rational | null {
@@ -130,7 +130,7 @@ export function multiplyExact(a: Exact, b: Exact): Exact {
 export function divideExact(dividend: Exact, divisor: Exact): Exact {
   const rationalDivisor = getExactAsRational(divisor);
   if (rationalDivisor !== null && !isExactZero(divisor)) {
-    return multiplyBySum(dividend, createSum(invertRational(rationalDivisor)));
+    return multiplyBySum(dividend, createTermSum(invertRational(rationalDivisor)));
   }
   const [firstRoot, ...otherRoots] = divisor.nestedRoots;
   if (firstRoot === undefined) {

@@ -7,7 +7,7 @@ import {
   type Exact,
 } from './exact';
 import { convertRationalToFloat, createRational, type Rational } from './rational';
-import { createSum } from './term-sum';
+import { createTermSum } from './term-sum';
 
 /** Every special angle is a multiple of this many degrees. */
 const ANGLE_RESOLUTION = 1.5;
@@ -64,7 +64,7 @@ function findAcuteSine(degrees: number): Exact | null {
   const square = SINE_SQUARES.get(degrees);
   if (square === undefined) return null;
   const [a, b, d, c] = square;
-  const rootPart = createExact(createSum(createRational(b, c), d));
+  const rootPart = createExact(createTermSum(createRational(b, c), d));
   const sine = getExactRoot(addExact(createRationalExact(createRational(a, c)), rootPart));
   sineCache.set(degrees, sine);
   return sine;

@@ -1,6 +1,13 @@
 import { getGcd } from './integer';
 import { createRational } from './rational';
-import { SUM_ONE, addSums, createSum, multiplySums, subtractSums, type TermSum } from './term-sum';
+import {
+  SUM_ONE,
+  addSums,
+  createTermSum,
+  multiplySums,
+  subtractSums,
+  type TermSum,
+} from './term-sum';
 import { MAX_INDEPENDENT_ROOT_COUNT, NoExactFormError } from './work-budget';
 
 /** Pairwise coprime integers of which every radicand in `sum` is a product. */
@@ -62,7 +69,7 @@ export function invertHomogeneousSum(sum: TermSum): TermSum {
   if (term === undefined) throw new NoExactFormError('The divisor is zero.');
   const { coefficient, radicand, piPower } = term;
   const inverse = createRational(coefficient.denominator, coefficient.numerator * radicand);
-  return multiplySums(numerator, createSum(inverse, radicand, 0 - piPower));
+  return multiplySums(numerator, createTermSum(inverse, radicand, 0 - piPower));
 }
 
 /**

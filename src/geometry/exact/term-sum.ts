@@ -34,9 +34,9 @@ export type TermSum = readonly Term[];
 
 const SIGN_FILTER_TOLERANCE = 1e-13;
 
-export const SUM_ONE = createSum(RATIONAL_ONE);
+export const SUM_ONE = createTermSum(RATIONAL_ONE);
 
-export function createSum(coefficient: Rational, radicand = 1n, piPower = 0): TermSum {
+export function createTermSum(coefficient: Rational, radicand = 1n, piPower = 0): TermSum {
   return coefficient.numerator === 0n ? [] : [{ coefficient, radicand, piPower }];
 }
 
@@ -91,7 +91,7 @@ export function subtractSums(a: TermSum, b: TermSum): TermSum {
 }
 
 export function scaleSum(sum: TermSum, factor: Rational): TermSum {
-  return multiplySums(sum, createSum(factor));
+  return multiplySums(sum, createTermSum(factor));
 }
 
 function multiplyTerms(a: Term, b: Term): Term {

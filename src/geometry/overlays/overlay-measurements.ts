@@ -108,7 +108,7 @@ function measureCevian(
   };
   const key = getCevianKey(name, cornerIndex);
   return new LazyMeasurement(key, `${label} from ${vertexName}`, 'length', () =>
-    deriveLength(
+    deriveFromMeasurements(
       { title, symbol: createSymbol(letter, vertexName), formula },
       { a: getSide(0), b: getSide(1), c: getSide(2) },
     ),
@@ -117,7 +117,7 @@ function measureCevian(
 
 function measureInradius(measurements: readonly Measurement[]): Measurement {
   return new LazyMeasurement('inradius', 'Inradius', 'length', () =>
-    deriveLength(
+    deriveFromMeasurements(
       {
         title: 'Every side touches the circle, so divide twice the area by the perimeter',
         symbol: createSymbol('r'),
@@ -135,7 +135,7 @@ function measureCircumradius(figure: Figure, measurements: readonly Measurement[
   const diagonal = findByKeys(measurements, ['diagonal']);
   return new LazyMeasurement('circumradius', 'Circumradius', 'length', () => {
     if (diagonal === undefined) return measureThreePointRadius(figure);
-    return deriveLength(
+    return deriveFromMeasurements(
       { title: 'A diagonal is a diameter', symbol: createSymbol('R'), formula: 'd/2' },
       { d: [diagonal, createSymbol('d')] },
     );
@@ -169,7 +169,7 @@ function measureCornerTriangle(figure: Figure): readonly Measurement[] {
   );
 }
 
-function deriveLength(
+function deriveFromMeasurements(
   derivation: Pick<Derivation, 'title' | 'symbol' | 'formula'>,
   measuredInputs: Readonly<Record<string, MeasuredInput>>,
 ): Variable | UnavailableResult {

@@ -10,7 +10,7 @@ import type { SceneNode } from './scene-node';
 
 const READOUT_FONT_SIZE = 14;
 const READOUT_PADDING = { x: 10, y: 8 };
-/** Points from the touch to the readout's centre: more than a fingertip's radius. */
+/** Points from the touch to the readout's centre: more than the radius of the touch area. */
 const READOUT_DISTANCE = 64;
 const READOUT_MARGIN = 8;
 /** The floating controls cover this many points at the top of the canvas. */

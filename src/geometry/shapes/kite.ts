@@ -2,6 +2,7 @@ import { Real } from '../exact/real';
 import { REAL_ORIGIN } from '../figures/real-vector';
 import type { GetValue, ShapeParameters } from '../formulas/shape-parameters';
 import { createAngleRange } from '../formulas/value-ranges';
+import { QUADRILATERAL_AREA_CONSTRAINT } from './failure-messages';
 import { KITE_FORMULAS } from './kite-formulas';
 import { createPolygonOutline, locateDimension } from './outline';
 import type { Outline } from './outline';
@@ -42,7 +43,7 @@ const parameters: ShapeParameters = {
     { condition: '|a − b| < p', message: NO_TRIANGLE },
     { condition: 'q ≤ 2a', message: WIDE_DIAGONAL },
     { condition: 'q ≤ 2b', message: WIDE_DIAGONAL },
-    { condition: '16Area ≤ P²', message: 'The area is too large for this perimeter' },
+    QUADRILATERAL_AREA_CONSTRAINT,
   ],
   variants: [],
   leadingResultKeys: ['area', 'perimeter'],

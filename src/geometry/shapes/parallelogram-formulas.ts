@@ -22,7 +22,7 @@ import {
 
 const SWAP_SIDES = { a: 'b', b: 'a' };
 /** A mirror image swaps the two angles and the two diagonals. */
-const MIRROR = { A: 'B', B: 'A', p: 'q', q: 'p' };
+export const SWAP_DIAGONALS = { A: 'B', B: 'A', p: 'q', q: 'p' };
 
 const PARALLELOGRAM_LAW = 'Use the parallelogram law';
 const HEIGHT_AND_DIAGONAL = 'Use Pythagoras’ theorem with the height and a diagonal';
@@ -67,7 +67,7 @@ export const PARALLELOGRAM_FORMULAS: readonly Formula[] = [
       defineUnusualFormula(HEIGHT_AND_DIAGONAL, 'b = ((P/2)² − q²)/(P ± 2√(q² − h²))'),
       defineUnusualFormula(AREA_AND_COSINES, 'b = √(a² + q² ± 2√(a²q² − Area²))', AREA_TOO_LARGE),
     ],
-    [MIRROR],
+    [SWAP_DIAGONALS],
   ),
   defineUnusualFormula(PARALLELOGRAM_LAW, 'b = (P ± √(4p² + 4q² − P²))/4'),
   defineUnusualFormula(AREA_AND_COSINES, 'b = √(p² + q² ± 2√(p²q² − 4Area²))/2', AREA_TOO_LARGE),

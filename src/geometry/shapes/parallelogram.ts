@@ -1,6 +1,7 @@
 import { Real } from '../exact/real';
 import { REAL_ORIGIN } from '../figures/real-vector';
 import type { GetValue, ShapeParameters } from '../formulas/shape-parameters';
+import { QUADRILATERAL_AREA_CONSTRAINT } from './failure-messages';
 import { createPolygonOutline, locateDimension, locateHeight } from './outline';
 import type { Outline } from './outline';
 import { PARALLELOGRAM_FORMULAS } from './parallelogram-formulas';
@@ -32,7 +33,7 @@ const parameters: ShapeParameters = {
     { condition: 'h ≤ a', message: 'The height cannot be longer than the slanted side' },
     { condition: 'h ≤ p', message: 'The height cannot be longer than a diagonal' },
     { condition: 'h ≤ q', message: 'The height cannot be longer than a diagonal' },
-    { condition: '16Area ≤ P²', message: 'The area is too large for this perimeter' },
+    QUADRILATERAL_AREA_CONSTRAINT,
   ],
   variants: [],
   leadingResultKeys: ['area', 'perimeter'],

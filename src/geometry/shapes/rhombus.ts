@@ -6,6 +6,7 @@ import {
 } from '../formulas/formula';
 import type { ShapeParameters } from '../formulas/shape-parameters';
 import { buildParallelogramOutline } from './parallelogram';
+import { SWAP_DIAGONALS } from './parallelogram-formulas';
 import { AREA, defineAngle, defineLength, markPrimary, PERIMETER } from './quantities';
 import { defineSolvedShape } from './solved-shape';
 import {
@@ -16,9 +17,6 @@ import {
   SINE_RATIO,
   SUPPLEMENTARY,
 } from './step-titles';
-
-/** A mirror image swaps the two angles and the two diagonals. */
-const MIRROR = { A: 'B', B: 'A', p: 'q', q: 'p' };
 
 const HALF_DIAGONALS = 'Use Pythagoras’ theorem on the half diagonals';
 const HALF_ANGLE = 'The diagonals halve the angles and cross at 90°';
@@ -77,7 +75,7 @@ const parameters: ShapeParameters = {
           failureMessage: 'The height must be shorter than the diagonals',
         }),
       ],
-      [MIRROR],
+      [SWAP_DIAGONALS],
     ),
   ],
   constraints: [{ condition: 'h ≤ a', message: 'The height cannot be longer than the side' }],

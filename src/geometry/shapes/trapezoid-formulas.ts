@@ -13,12 +13,12 @@ import {
 } from './step-titles';
 
 /** A mirror image swaps the legs, their runs and their angles. */
-const MIRROR = { c: 'd', d: 'c', x: 'y', y: 'x', A: 'B', B: 'A', C: 'D', D: 'C' };
+const SWAP_LEGS = { c: 'd', d: 'c', x: 'y', y: 'x', A: 'B', B: 'A', C: 'D', D: 'C' };
 const SWAP_BASES = { a: 'b', b: 'a' };
 
 const RUN = 'Find how far the leg runs along the base';
 const BASE_PARTS = 'The bases differ by the runs of the two legs';
-const FROM_PERIMETER = 'Subtract the other sides from the perimeter';
+const SUBTRACT_OTHER_SIDES = 'Subtract the other sides from the perimeter';
 const UPRIGHT_LEG = 'The upright leg is the height';
 const LEG_TRIANGLE = 'Slide the legs together to form a triangle';
 const BASE_SUM = 'Write the sum of the bases from the area and from the perimeter';
@@ -39,7 +39,7 @@ export const TRAPEZOID_FORMULAS: readonly Formula[] = [
       defineFormula(FROM_AREA, 'b = 2Area/h − a', {
         failureMessage: 'The area is too small for this base and height',
       }),
-      defineFormula(FROM_PERIMETER, 'b = P − a − c − d', SHORT_PERIMETER),
+      defineFormula(SUBTRACT_OTHER_SIDES, 'b = P − a − c − d', SHORT_PERIMETER),
     ],
     [SWAP_BASES],
   ),
@@ -53,7 +53,7 @@ export const TRAPEZOID_FORMULAS: readonly Formula[] = [
       defineFormula('An upright leg has no run along the base', 'x = 0', RIGHT_ANGLE),
       defineFormula(SUPPLEMENTARY, 'D = 180° − A'),
       defineFormula(SUPPLEMENTARY, 'A = 180° − D'),
-      defineFormula(FROM_PERIMETER, 'd = P − a − b − c', SHORT_PERIMETER),
+      defineFormula(SUBTRACT_OTHER_SIDES, 'd = P − a − b − c', SHORT_PERIMETER),
       defineFormula(SINE_RATIO, 'h = c sin(A)'),
       defineFormula(SINE_RATIO, 'c = h/sin(A)'),
       defineFormula(RUN, 'x = c cos(A)'),
@@ -92,7 +92,7 @@ export const TRAPEZOID_FORMULAS: readonly Formula[] = [
       defineUnusualFormula(HALF_ANGLES, 'B = 2 arctan((P − 2a − c + x)/h)'),
       defineUnusualFormula(HALF_ANGLES, 'B = 2 arctan(h/(P − 2b − c − x))'),
     ],
-    [MIRROR],
+    [SWAP_LEGS],
   ),
   defineFormula(BASE_PARTS, 'b = a − x − y', {
     failureMessage: 'The legs meet before they reach this height',
@@ -139,7 +139,7 @@ export const ISOSCELES_TRAPEZOID_FORMULAS: readonly Formula[] = [
         SHORT_PERIMETER,
       ),
     ],
-    [MIRROR],
+    [SWAP_LEGS],
   ),
   defineUnusualFormula(BASE_SUM, 'c = P/2 − Area/h'),
   defineUnusualFormula(HALF_ANGLES, 'A = 2 arctan((P − 2a)/2h)'),

@@ -1,6 +1,7 @@
 import { Real } from '../exact/real';
 import { REAL_ORIGIN } from '../figures/real-vector';
 import type { GetValue, ShapeParameters } from '../formulas/shape-parameters';
+import { QUADRILATERAL_AREA_CONSTRAINT } from './failure-messages';
 import { createPolygonOutline, locateHeight } from './outline';
 import type { Outline } from './outline';
 import { AREA, defineAngle, defineLength, markPrimary, PERIMETER } from './quantities';
@@ -12,7 +13,7 @@ import {
 } from './trapezoid-formulas';
 
 const SHORT_LEG = 'The height cannot be longer than a leg';
-const SHORT_PERIMETER = 'The perimeter must be more than twice any side';
+const LONG_SIDE_MESSAGE = 'The perimeter must be more than twice any side';
 
 const parameters: ShapeParameters = {
   noun: 'trapezoid',
@@ -45,9 +46,9 @@ const parameters: ShapeParameters = {
     { condition: 'h ≤ d', message: SHORT_LEG },
     ...['a', 'b', 'c', 'd'].map((side) => ({
       condition: `2${side} < P`,
-      message: SHORT_PERIMETER,
+      message: LONG_SIDE_MESSAGE,
     })),
-    { condition: '16Area ≤ P²', message: 'The area is too large for this perimeter' },
+    QUADRILATERAL_AREA_CONSTRAINT,
   ],
   variants: [
     {
