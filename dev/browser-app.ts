@@ -3,7 +3,7 @@ import { createSampleDrawings, storeMissingDrawings } from './samples/sample-dra
 import { createBrowserServices } from './stand-ins/browser-services';
 import { emulateFontScale } from './stand-ins/font-scale';
 import { openKeyValueStorage } from './stand-ins/indexed-db';
-import { withBrowserInsets } from './stand-ins/safe-area';
+import { provideBrowserInsets } from './stand-ins/safe-area';
 
 /**
  * `samples` in the query stores the sample drawings, and `samples=1000` that many of them.
@@ -16,7 +16,7 @@ export async function startBrowserApp(query: URLSearchParams): Promise<void> {
   }
   if (query.has('fontScale')) emulateFontScale(Number(query.get('fontScale')));
   document.addEventListener('touchend', cancelClickOnOpenedModal);
-  registerApp(await createBrowserServices(query), withBrowserInsets(ROUTE_CONTEXT));
+  registerApp(await createBrowserServices(query), provideBrowserInsets(ROUTE_CONTEXT));
 }
 
 /**

@@ -7,8 +7,8 @@ import {
   type ShapeTransform,
   type StoredPoint,
 } from '../../src/geometry/model/shape';
-import { withThumbnailFileName } from '../../src/store/persistence/thumbnail-files';
 import { getRecordKey } from '../../src/store/persistence/drawing-repository';
+import { assignThumbnailFileName } from '../../src/store/persistence/thumbnail-files';
 import type { KeyValueStorage } from '../../src/store/services/services';
 
 const MINUTES_PER_DAY = 24 * 60;
@@ -179,7 +179,7 @@ function createSampleDrawing({ ageMinutes, ...fields }: Sample, round: number): 
     title: `${fields.title.slice(0, 50)} ${round + 1}`,
   };
   const createdAt = new Date(Date.now() - ageMs).toISOString();
-  return withThumbnailFileName(createDrawing({ ...fields, ...numbering, createdAt }));
+  return assignThumbnailFileName(createDrawing({ ...fields, ...numbering, createdAt }));
 }
 
 /** Leaves a sample that is already stored as the user last edited it. */

@@ -1,11 +1,15 @@
 import { measurePointPair } from '../../src/geometry/coordinates/point-pair';
 import { parseStoredPoint } from '../../src/geometry/figures/real-vector';
 import { resolveFigure } from '../../src/geometry/figures/resolve-figures';
-import { solveShape } from '../../src/geometry/formulas/solve-shape';
 import type { Measurement } from '../../src/geometry/results/measurement';
 import { resolveRegionCase } from './region-case';
-import { createCaseShape, InvalidCaseError, parseCasePoint } from './solve-case';
-import type { SolveCase } from './solve-case';
+import {
+  createCaseShape,
+  InvalidCaseError,
+  parseCasePoint,
+  solveCaseShape,
+  type SolveCase,
+} from './solve-case';
 
 export interface CaseMeasurements {
   readonly status: 'solved' | 'underdetermined';
@@ -22,9 +26,7 @@ export function measureCase(input: SolveCase): CaseMeasurements {
   if (shape.type === 'polygon') {
     return { status: 'solved', solutions: [resolveFigure(shape).getMeasurements()] };
   }
-  const outcome = solveShape(shape);
-  if (outcome.status === 'invalid') throw new InvalidCaseError(outcome.message);
-  if (outcome.status === 'empty') throw new InvalidCaseError(outcome.statusText);
+  const outcome = solveCaseShape(shape);
   return {
     status: outcome.status,
     solutions: outcome.solutions.map(({ measurements }) => measurements),

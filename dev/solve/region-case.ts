@@ -5,11 +5,21 @@ import {
   toStoredPoint,
 } from '../../src/geometry/figures/real-vector';
 import { resolveFigure } from '../../src/geometry/figures/resolve-figures';
-import { solveShape } from '../../src/geometry/formulas/solve-shape';
-import { createShape, REGION_OPERATIONS } from '../../src/geometry/model/shape';
-import type { RegionPart, Shape } from '../../src/geometry/model/shape';
-import { createCaseShape, InvalidCaseError, parseCasePoint, parseCaseValue } from './solve-case';
-import type { CasePart, SolveCase } from './solve-case';
+import {
+  createShape,
+  REGION_OPERATIONS,
+  type RegionPart,
+  type Shape,
+} from '../../src/geometry/model/shape';
+import {
+  createCaseShape,
+  InvalidCaseError,
+  parseCasePoint,
+  parseCaseValue,
+  solveCaseShape,
+  type CasePart,
+  type SolveCase,
+} from './solve-case';
 
 export function resolveRegionCase({ id, parts = [] }: SolveCase): Figure {
   if (parts.length === 0) throw new InvalidCaseError('Pick the shapes to combine');
@@ -40,8 +50,6 @@ function createPartShape(part: CasePart, index: number): Shape {
 
 function completeShape(shape: Shape): Shape {
   if (shape.type === 'polygon') return shape;
-  const outcome = solveShape(shape);
-  if (outcome.status === 'invalid') throw new InvalidCaseError(outcome.message);
-  if (outcome.status === 'empty') throw new InvalidCaseError(outcome.statusText);
+  const outcome = solveCaseShape(shape);
   return outcome.status === 'solved' ? shape : { ...shape, assumedValues: outcome.assumedValues };
 }

@@ -1,14 +1,21 @@
+import type { SolveOutcome } from '../../src/geometry/formulas/solve-outcome';
+import { solveShape } from '../../src/geometry/formulas/solve-shape';
 import { parseInput } from '../../src/geometry/input/parse-input';
-import { createShape, SHAPE_TYPES } from '../../src/geometry/model/shape';
-import type { Shape, ShapeType, StoredPoint, StoredValue } from '../../src/geometry/model/shape';
+import {
+  createShape,
+  SHAPE_TYPES,
+  type Shape,
+  type ShapeType,
+  type StoredPoint,
+  type StoredValue,
+} from '../../src/geometry/model/shape';
+import { VERTEX_COUNT_RANGES } from '../../src/geometry/model/vertex-shapes';
 import type { Dimension } from '../../src/geometry/results/measurement';
 import { getShapeParameters } from '../../src/geometry/shapes/definitions';
-import { createTypedValue } from '../../src/store/forms/field-value';
-import type { InputOptions } from '../../src/store/forms/field-value';
 import { COORDINATE_RULE, validateField } from '../../src/store/forms/field-rules';
+import { createTypedValue, type InputOptions } from '../../src/store/forms/field-value';
 
 const INPUT_OPTIONS: InputOptions = { unit: 'none', decimalSeparator: '.' };
-const MIN_VERTEX_COUNT = 3;
 
 export interface SolveCase {
   readonly id: string;
@@ -38,8 +45,8 @@ export function createCaseShape({
   vertices = [],
 }: SolveCase): Shape {
   if (shape === 'polygon') {
-    if (vertices.length < MIN_VERTEX_COUNT)
-      throw new InvalidCaseError('Enter three or more corners');
+    if (vertices.length < VERTEX_COUNT_RANGES.polygon.min)
+      throw new InvalidCaseError('Enter three or more vertices');
     return createShape({ id, type: 'polygon', vertices: vertices.map(parseCasePoint) });
   }
   const type = SHAPE_TYPES.find((candidate) => candidate === shape);
@@ -49,6 +56,14 @@ export function createCaseShape({
     ([key, text]) => [key, parseCaseValue(text, getDimension(type, key))] as const,
   );
   return createShape({ id, type, givens: Object.fromEntries(entries), variant: variant ?? null });
+}
+
+/** Throws `InvalidCaseError` when the givens of `shape` have no figure. */
+export function solveCaseShape(shape: Shape): Extract<SolveOutcome, { solutions: unknown }> {
+  const outcome = solveShape(shape);
+  if (outcome.status === 'invalid') throw new InvalidCaseError(outcome.message);
+  if (outcome.status === 'empty') throw new InvalidCaseError(outcome.statusText);
+  return outcome;
 }
 
 export function parseCaseValue(text: string, dimension: Dimension): StoredValue {

@@ -37,7 +37,7 @@ async function fetchBytes(uri: string): Promise<Uint8Array> {
 }
 
 /** Each of the query's `failSaves` and `failReads` makes those storage calls reject. */
-function withFailures(storage: KeyValueStorage, query: URLSearchParams): KeyValueStorage {
+function injectFailures(storage: KeyValueStorage, query: URLSearchParams): KeyValueStorage {
   const rejectCall = (): Promise<never> => Promise.reject(new Error('Simulated storage failure.'));
   return {
     ...storage,
@@ -48,7 +48,7 @@ function withFailures(storage: KeyValueStorage, query: URLSearchParams): KeyValu
 
 export async function createBrowserServices(query: URLSearchParams): Promise<Services> {
   return {
-    storage: withFailures(await openKeyValueStorage(), query),
+    storage: injectFailures(await openKeyValueStorage(), query),
     thumbnails: await openThumbnailFiles(),
     sharing: {
       shareFile: ({ fileName, type, content }) => downloadFile(fileName, MIME_TYPES[type], content),

@@ -67,7 +67,10 @@ export async function openKeyValueStorage(): Promise<KeyValueStorage> {
       await runRequest('readwrite', (store) => store.put(value, key));
     },
     async multiRemove(keys) {
-      await runRequest('readwrite', (store) => keys.map((key) => store.delete(key))[0]);
+      await runRequest('readwrite', (store) => {
+        for (const key of keys) store.delete(key);
+        return undefined;
+      });
     },
     async getAllKeys() {
       const keys = await runRequest('readonly', (store) => store.getAllKeys());

@@ -2,13 +2,13 @@ import { createDrawing, type Drawing } from '../../src/geometry/model/drawing';
 import { serializeDrawingFile } from '../../src/store/persistence/drawing-file';
 import { getRecordKey } from '../../src/store/persistence/drawing-repository';
 import { parseDrawing } from '../../src/store/persistence/drawing-schema';
-import { withThumbnailFileName } from '../../src/store/persistence/thumbnail-files';
+import { assignThumbnailFileName } from '../../src/store/persistence/thumbnail-files';
 import { FakeStorage } from '../fakes/fake-storage';
 
 export const TEST_DRAWING_ID = 'test-drawing';
 
 export function createTestDrawing(fields: Partial<Drawing> = {}): Drawing {
-  return withThumbnailFileName(
+  return assignThumbnailFileName(
     createDrawing({
       id: TEST_DRAWING_ID,
       title: 'Test drawing',

@@ -1,5 +1,5 @@
 import type { SkPicture } from '@shopify/react-native-skia';
-import type { Shape } from '../../geometry/model/shape';
+import { isRegion, type Shape } from '../../geometry/model/shape';
 import type { FigureScene } from '../../geometry/scene/figure-scenes';
 import { getClipRectangle, type SceneContext } from '../../geometry/scene/scene-context';
 import type { SceneNode } from '../../geometry/scene/scene-node';
@@ -71,10 +71,11 @@ function splitIntoChunks({ scenes, shapes }: StaticContent): Map<number, FigureS
   const indexesById = new Map(shapes.map(({ id }, index) => [id, index]));
   const chunks = new Map<number, FigureScene[]>();
   for (const scene of scenes) {
-    const { id, parts } = scene.figure.shape;
-    const shapeIndex = indexesById.get(id) ?? 0;
-    const chunkIndex =
-      parts.length > 0 ? REGION_CHUNK_INDEX : Math.floor(shapeIndex / SHAPES_PER_CHUNK);
+    const { shape } = scene.figure;
+    const shapeIndex = indexesById.get(shape.id) ?? 0;
+    const chunkIndex = isRegion(shape)
+      ? REGION_CHUNK_INDEX
+      : Math.floor(shapeIndex / SHAPES_PER_CHUNK);
     const chunk = chunks.get(chunkIndex) ?? [];
     chunk.push(scene);
     chunks.set(chunkIndex, chunk);

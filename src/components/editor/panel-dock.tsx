@@ -1,7 +1,7 @@
 import type { ComponentType, ReactElement } from 'react';
 import { useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-
+import { clampNumber } from '../../geometry/figures/clamp';
 import type { PanelName } from '../../store/editor/editor-state';
 import { useEditor } from '../canvas/editor-context';
 import { CombinePanel } from '../panels/combine-panel';
@@ -68,7 +68,7 @@ export function PanelDock({
 
 function getSidePanelWidth(windowWidth: number): number {
   const { min, max, windowFraction } = SIDE_PANEL_WIDTH;
-  return Math.min(max, Math.max(min, windowWidth * windowFraction));
+  return clampNumber(windowWidth * windowFraction, min, max);
 }
 
 const useStyles = createThemedStyles((colors) => ({

@@ -2,6 +2,7 @@ import Magnet from 'lucide-react-native/icons/magnet';
 import Scan from 'lucide-react-native/icons/scan';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
+import { isRegion } from '../../geometry/model/shape';
 import {
   getActiveMode,
   getDisplayedView,
@@ -37,7 +38,10 @@ export function ViewControls(): ReactElement {
   const styles = useStyles();
   const store = useEditorStore();
   const mode = useEditor(getActiveMode);
-  const hasModes = useEditor((state) => getSelectedShape(state)?.type !== 'region');
+  const hasModes = useEditor((state) => {
+    const shape = getSelectedShape(state);
+    return shape === null || !isRegion(shape);
+  });
   const isEmpty = useEditor(isDrawingEmpty);
   const [width, handleLayout] = useLayoutWidth(MIN_PADDED_WIDTH);
   const scaledWidth = width / useFontScale(MAX_BAR_FONT_SCALE);

@@ -2,6 +2,7 @@ import { fromByteArray } from 'base64-js';
 import { Image } from 'expo-image';
 import { useMemo, type ReactElement } from 'react';
 import { PixelRatio, View, useWindowDimensions } from 'react-native';
+import { clampNumber } from '../../geometry/figures/clamp';
 import { addCheckerboard } from '../../geometry/scene/export/checkerboard';
 import type { Scene } from '../../geometry/scene/scene-node';
 import { usePainter } from '../shell/app-context';
@@ -22,7 +23,7 @@ export function ExportPreview({ scene, isTransparent }: ExportPreviewProps): Rea
   const styles = useStyles();
   const painter = usePainter();
   const windowSize = useWindowDimensions();
-  const height = Math.min(MAX_HEIGHT, Math.max(MIN_HEIGHT, HEIGHT_RATIO * windowSize.height));
+  const height = clampNumber(HEIGHT_RATIO * windowSize.height, MIN_HEIGHT, MAX_HEIGHT);
   const width = Math.min(windowSize.width, MAX_CONTENT_WIDTH) - 2 * SPACING.screen;
   const scale = Math.min(
     (width - 2 * SPACING.sm) / scene.width,

@@ -1,3 +1,5 @@
+import { clampNumber } from '../../geometry/figures/clamp';
+
 export interface TextSelection {
   readonly start: number;
   readonly end: number;
@@ -69,7 +71,7 @@ function insertText(current: EditableText, text: string): EditableText {
 function moveCaret({ text, selection }: EditableText, offset: -1 | 1): EditableText {
   const edgeIndex = offset < 0 ? selection.start : selection.end;
   const index = selection.start === selection.end ? edgeIndex + offset : edgeIndex;
-  return { text, selection: createCaret(Math.max(0, Math.min(index, text.length))) };
+  return { text, selection: createCaret(clampNumber(index, 0, text.length)) };
 }
 
 /** Wraps a selection, closes an open parenthesis after an operand, and otherwise opens one. */

@@ -1,6 +1,6 @@
 import type { Drawing } from '../../geometry/model/drawing';
 import { MAX_FILE_BYTE_COUNT, parseDrawingFile } from '../persistence/drawing-file';
-import { withThumbnailFileName } from '../persistence/thumbnail-files';
+import { assignThumbnailFileName } from '../persistence/thumbnail-files';
 import { createCopyTitle } from '../persistence/title';
 import type { PickedFile } from '../services/services';
 import { hasDrawing, publishEntries, type Library } from './library';
@@ -66,7 +66,7 @@ async function storeDrawings(
           title: titles.has(title) ? createCopyTitle(title, titles) : title,
         }
       : drawing;
-    additions.set(addition.id, withThumbnailFileName(addition));
+    additions.set(addition.id, assignThumbnailFileName(addition));
     titles.add(addition.title);
   }
   await repository.addAll([...additions.values()]);

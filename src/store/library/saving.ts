@@ -1,6 +1,6 @@
 import type { Drawing } from '../../geometry/model/drawing';
+import { removeThumbnail, assignThumbnailFileName } from '../persistence/thumbnail-files';
 import { hasDrawing, publishEntries, type Library } from './library';
-import { removeThumbnail, withThumbnailFileName } from '../persistence/thumbnail-files';
 
 /** Marks a new version as unsaved. It is ignored when the drawing has been deleted. */
 export function stageDrawing(library: Library, drawing: Drawing): void {
@@ -8,7 +8,7 @@ export function stageDrawing(library: Library, drawing: Drawing): void {
 }
 
 export function stageNewDrawing(library: Library, drawing: Drawing): void {
-  library.unsavedDrawings.set(drawing.id, withThumbnailFileName(drawing));
+  library.unsavedDrawings.set(drawing.id, assignThumbnailFileName(drawing));
 }
 
 /** Writes every unsaved drawing. Never rejects: a drawing whose write fails stays unsaved. */

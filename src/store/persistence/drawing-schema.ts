@@ -20,7 +20,7 @@ import type { Shape } from '../../geometry/model/shape';
 import { countVertices } from '../../geometry/model/vertex-shapes';
 import { getShapeParameters } from '../../geometry/shapes/definitions';
 import { idSchema, shapeSchema } from './shape-schema';
-import { withThumbnailFileName } from './thumbnail-files';
+import { assignThumbnailFileName } from './thumbnail-files';
 import { getTitleError, normalizeTitle } from './title';
 
 const MAX_PAN = 1e9;
@@ -99,6 +99,6 @@ export function parseDrawing(value: unknown): ParsedDrawing {
   if (hasUnknownVersion(value)) return { status: 'unknownVersion' };
   const result = drawingSchema.safeParse(value);
   return result.success
-    ? { status: 'valid', drawing: withThumbnailFileName(result.data) }
+    ? { status: 'valid', drawing: assignThumbnailFileName(result.data) }
     : { status: 'corrupt', path: result.error.issues[0]?.path.join('.') ?? '' };
 }

@@ -13,6 +13,7 @@ import {
   REGION_OPERATIONS,
   SHAPE_MODES,
   SHAPE_TYPES,
+  isRegion,
   type Shape,
   type StoredValue,
 } from '../../geometry/model/shape';
@@ -99,4 +100,4 @@ const shapeFieldsSchema = z.object({
 
 export const shapeSchema: z.ZodType<Shape> = shapeFieldsSchema
   .refine(hasValidVertexCount, { path: ['vertices'] })
-  .refine(({ type, parts }) => type === 'region' || parts.length === 0, { path: ['parts'] });
+  .refine((shape) => isRegion(shape) || shape.parts.length === 0, { path: ['parts'] });

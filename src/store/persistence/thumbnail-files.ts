@@ -5,7 +5,7 @@ import type { ThumbnailFiles } from '../services/services';
 const COLOR_SCHEMES: readonly ColorScheme[] = ['light', 'dark'];
 
 /** Each edit gets a new name, because image views cache by URI. */
-export function withThumbnailFileName(drawing: Drawing): Drawing {
+export function assignThumbnailFileName(drawing: Drawing): Drawing {
   return { ...drawing, thumbnailFileName: `${drawing.id}-${Date.parse(drawing.updatedAt)}.png` };
 }
 
