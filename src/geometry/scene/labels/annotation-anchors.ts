@@ -2,9 +2,11 @@ import type { AngleAnnotation, Annotation, LengthAnnotation, Point } from '../..
 import { getFigureMarks } from '../../figures/marks';
 import {
   getDistanceToSegment,
+  getDotProduct,
   getMidpoint,
   getUnitDirection,
   scalePoint,
+  subtractPoints,
 } from '../../figures/vector';
 import { projectArc } from '../outline';
 import { projectRealPoint } from '../scene-context';
@@ -62,11 +64,14 @@ function createSideAnchor(annotation: LengthAnnotation, frame: LabelFrame): Labe
     ? scalePoint(normal, -1)
     : normal;
   const hasTicks = getFigureMarks(frame.figure).tickCounts.has(annotation.key);
-  return createSegmentAnchor(
-    start,
-    end,
-    outward,
-    getLabelGap(frame) + (hasTicks ? TICK_CLEARANCE : 0),
+  const gap = getLabelGap(frame) + (hasTicks ? TICK_CLEARANCE : 0);
+  const anchor = createSegmentAnchor(start, end, outward, gap);
+  if (frame.figure.vertices.length < 3) return anchor;
+  // Beyond the opposite side of a thin polygon, a label would seem to measure that side.
+  return restrictAnchor(
+    anchor,
+    (center) =>
+      getDotProduct(subtractPoints(center, start), outward) > 0 || isInsideFigure(frame, center),
   );
 }
 

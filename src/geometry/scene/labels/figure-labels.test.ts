@@ -198,6 +198,14 @@ describe('positioning', () => {
     expect(moved?.top).toBeCloseTo((automatic?.top ?? NaN) - 12);
   });
 
+  test('the base of a thin triangle on the x axis is labelled below it', () => {
+    const figure = createPolygonFigure('0,0 10,0 5,0.3');
+    const boxes = getLabelBoxes(figure, { hasNumberedAxes: true });
+    expect(boxes.find(({ text }) => text === '10')?.top).toBeGreaterThan(
+      CONTEXT.viewport.height / 2,
+    );
+  });
+
   test('a thin triangle keeps its names and sides, and drops its angles', () => {
     const labels = getLabels(createPolygonFigure('0,0 10,0 5,0.3'));
     expect(Object.values(labels).sort()).toEqual(['10', '5.01', '5.01', 'A', 'B', 'C']);
