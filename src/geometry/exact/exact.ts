@@ -14,7 +14,7 @@ import {
   type TermSum,
 } from './term-sum';
 import { divideSums } from './term-sum-division';
-import { MAX_NESTED_ROOT_COUNT, NoExactFormError } from './work-budget';
+import { MAX_DENESTED_TERM_COUNT, MAX_NESTED_ROOT_COUNT, NoExactFormError } from './work-budget';
 
 /** factor · √radicand, where the root cannot be denested. */
 export interface NestedRoot {
@@ -55,7 +55,12 @@ function createNestedExact(factor: TermSum, radicand: TermSum): Exact {
 
 /** Returns √(first · second) when it denests, in which case the two roots are proportional. */
 function findProductRoot(first: TermSum, second: TermSum): TermSum | null {
-  return first === second ? first : findSumRoot(multiplySums(first, second));
+  if (first === second) return first;
+  const product = multiplySums(first, second);
+  if (product.length > MAX_DENESTED_TERM_COUNT) {
+    throw new NoExactFormError('The product of two radicands has too many terms.');
+  }
+  return findSumRoot(product);
 }
 
 function addNestedRoot(roots: readonly NestedRoot[], addend: NestedRoot): readonly NestedRoot[] {

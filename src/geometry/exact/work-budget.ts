@@ -7,6 +7,8 @@ export const MAX_TERM_COUNT = 24;
 export const MAX_NESTED_ROOT_COUNT = 4;
 /** Rationalizing and denesting take time exponential in the number of independent roots. */
 export const MAX_INDEPENDENT_ROOT_COUNT = 4;
+/** A product of three independent roots has this many terms. Longer ones take milliseconds to denest. */
+export const MAX_DENESTED_TERM_COUNT = 8;
 export const MAX_TRIAL_DIVISOR = 50_000;
 /** The limit for an integer above 2⁵³, where each trial division is a BigInt operation. */
 export const MAX_BIGINT_TRIAL_DIVISOR = 1000;

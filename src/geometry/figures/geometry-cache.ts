@@ -1,6 +1,7 @@
 import type { Shape } from '../model/shape';
 import { getShapeDefinition } from '../shapes/definitions';
 import type { Figure, ShapeGeometry } from './figure';
+import { IdentityCache } from './identity-cache';
 
 interface CacheEntry {
   readonly shape: Shape;
@@ -8,7 +9,7 @@ interface CacheEntry {
   readonly geometry: ShapeGeometry;
 }
 
-const entries = new WeakMap<object, CacheEntry>();
+const entries = new IdentityCache<object, CacheEntry>();
 
 /**
  * Builds the geometry of `shape`, or reuses that of a shape which differs only in transform, style

@@ -1,8 +1,10 @@
-/** Caches `compute` by the identity of its argument, for as long as the argument is reachable. */
+import { IdentityCache } from './identity-cache';
+
+/** Caches `compute` by the identity of its argument, in an `IdentityCache`. */
 export function memoizeByIdentity<Key extends object, Value>(
   compute: (key: Key) => Value,
 ): (key: Key) => Value {
-  return memoizeInCache(new WeakMap<Key, Value>(), compute);
+  return memoizeInCache(new IdentityCache<Key, Value>(), compute);
 }
 
 /** Defers `compute` to the first call and caches its value. */

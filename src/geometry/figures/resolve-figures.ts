@@ -3,6 +3,7 @@ import type { Shape } from '../model/shape';
 import type { Figure } from './figure';
 import { getLocalGeometry } from './geometry-cache';
 import { appendToGroup } from './groups';
+import { IdentityCache } from './identity-cache';
 import { memoizeByIdentity } from './memoize';
 import { WorldFigure } from './world-figure';
 
@@ -14,7 +15,7 @@ interface ShapeIndex {
 
 const NO_SHAPES: readonly Shape[] = [];
 
-const regionFigures = new WeakMap<Shape, Figure>();
+const regionFigures = new IdentityCache<Shape, Figure>();
 
 const getShapeIndex = memoizeByIdentity((shapes: readonly Shape[]): ShapeIndex => {
   const shapesById = new Map<string, Shape>();

@@ -105,12 +105,18 @@ function scaleByPowerOfTen({ numerator, denominator }: Rational, exponent: numbe
     : { numerator: numerator * getPowerOfTen(exponent), denominator };
 }
 
-/** True when |value| is exactly digits · 10^−decimalCount. */
-function equalsDecimal(value: Real, digits: number, decimalCount: number): boolean {
+/** False when the float proves that |value| is not `digits`, or any integer, times 10^−decimalCount. */
+export function isNearDecimal(value: Real, decimalCount: number, digits?: number): boolean {
   if (value.isApproximate) return false;
   const scale = Math.pow(10, decimalCount);
-  const distance = Math.abs(Math.abs(value.float) * scale - digits);
-  if (distance > getScaledError(value, scale)) return false;
+  const scaledMagnitude = Math.abs(value.float) * scale;
+  const distance = Math.abs(scaledMagnitude - (digits ?? Math.round(scaledMagnitude)));
+  return distance <= getScaledError(value, scale);
+}
+
+/** True when |value| is exactly digits · 10^−decimalCount. */
+function equalsDecimal(value: Real, digits: number, decimalCount: number): boolean {
+  if (!isNearDecimal(value, decimalCount, digits)) return false;
   // A binary fraction has as many decimal places as binary places.
   if (value.error === 0 && decimalCount >= 0) {
     return Number.isInteger(value.float * Math.pow(2, decimalCount));

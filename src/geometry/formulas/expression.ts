@@ -7,6 +7,7 @@ import {
   sinDegrees,
   tanDegrees,
 } from '../exact/trigonometry';
+import { sumInBlocks } from '../figures/long-sum';
 import type { Variable } from './variable';
 
 export const FUNCTIONS = {
@@ -149,6 +150,8 @@ export function evaluateExpression(expression: Expression, inputs: Inputs = {}):
 }
 
 function evaluateSum({ terms, isSubtracted }: Sum, inputs: Inputs): Real {
+  if (isSubtracted.length === 0)
+    return sumInBlocks(terms.map((term) => evaluateExpression(term, inputs)));
   return terms.reduce((sum, term, index) => {
     const value = evaluateExpression(term, inputs);
     return isSubtracted[index] ? sum.subtract(value) : sum.add(value);

@@ -3,6 +3,8 @@ import type { PointVariables } from '../coordinates/point-formulas';
 import type { Real } from '../exact/real';
 import { getCyclicItem } from '../figures/cyclic-list';
 import type { RealPoint, Vertex } from '../figures/figure';
+import { IdentityCache } from '../figures/identity-cache';
+import { memoizeByIdentity } from '../figures/memoize';
 import { getRealDotProduct, subtractRealPoints } from '../figures/real-vector';
 import { createConstant, evaluateExpression } from '../formulas/expression';
 import type { Constant, Expression } from '../formulas/expression';
@@ -59,7 +61,13 @@ export class MeasuredEdge {
   }
 }
 
-const edgesByStart = new WeakMap<Vertex, MeasuredEdge>();
+const edgesByStart = new IdentityCache<Vertex, MeasuredEdge>();
+
+/** The same vertex for the same `position`, so that the edges between such vertices are reused. */
+export const getUnnamedVertex = memoizeByIdentity((position: RealPoint): Vertex => ({
+  name: '',
+  position,
+}));
 
 export function getMeasuredEdges(vertices: readonly Vertex[]): MeasuredEdge[] {
   return vertices.map((vertex, index) =>
@@ -68,7 +76,7 @@ export function getMeasuredEdges(vertices: readonly Vertex[]): MeasuredEdge[] {
 }
 
 /** Returns the same edge for the same two vertices, so a drag measures only the edges that move. */
-function getMeasuredEdge(start: Vertex, end: Vertex): MeasuredEdge {
+export function getMeasuredEdge(start: Vertex, end: Vertex): MeasuredEdge {
   let edge = edgesByStart.get(start);
   if (edge?.endVertex !== end) {
     edge = new MeasuredEdge(start, end);

@@ -1,6 +1,7 @@
 import { getPairInputs } from '../coordinates/point-formulas';
 import { Real } from '../exact/real';
 import { getCyclicItem } from '../figures/cyclic-list';
+import { sumInBlocks } from '../figures/long-sum';
 import { REAL_ORIGIN, subtractRealPoints } from '../figures/real-vector';
 import { createConstant, createSum } from '../formulas/expression';
 import { createGivenVariable, deriveVariable } from '../formulas/variable';
@@ -41,10 +42,7 @@ function createGeneralTerm(first: string, second: string): MathNode {
 }
 
 export function deriveShoelaceArea(edges: readonly MeasuredEdge[]): Variable {
-  // Far from the origin, products of approximate coordinates lose precision to cancellation.
-  const isTranslated = edges.some(
-    ({ startVertex: { position } }) => position.x.isApproximate || position.y.isApproximate,
-  );
+  const isTranslated = needsTranslation(edges);
   const isAbridged = edges.length > MAX_DERIVED_EDGE_COUNT;
   const terms = (isTranslated ? translateToOrigin(edges) : edges).map((edge) =>
     isAbridged ? edge.shoelaceValue : edge.shoelaceTerm,
@@ -57,6 +55,19 @@ export function deriveShoelaceArea(edges: readonly MeasuredEdge[]): Variable {
     inputs: { S: createSum(terms) },
     generalForm: SHOELACE_GENERAL_FORM,
   });
+}
+
+/** 1 for a counterclockwise polygon, −1 for a clockwise one, and 0 for one without area. */
+export function getShoelaceSign(edges: readonly MeasuredEdge[]): number {
+  const summedEdges = needsTranslation(edges) ? translateToOrigin(edges) : edges;
+  return sumInBlocks(summedEdges.map((edge) => edge.shoelaceValue.value)).getSign();
+}
+
+/** Far from the origin, products of approximate coordinates lose precision to cancellation. */
+function needsTranslation(edges: readonly MeasuredEdge[]): boolean {
+  return edges.some(
+    ({ startVertex: { position } }) => position.x.isApproximate || position.y.isApproximate,
+  );
 }
 
 function translateToOrigin(edges: readonly MeasuredEdge[]): MeasuredEdge[] {

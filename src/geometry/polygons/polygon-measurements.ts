@@ -1,7 +1,8 @@
-import { Real } from '../exact/real';
+import type { Real } from '../exact/real';
 import { FULL_ANGLE, arctan2Degrees } from '../exact/trigonometry';
 import { getCyclicItem } from '../figures/cyclic-list';
 import type { Vertex } from '../figures/figure';
+import { sumInBlocks } from '../figures/long-sum';
 import { createLazy, memoizeByIndex } from '../figures/memoize';
 import { getRealCrossProduct, getRealDotProduct } from '../figures/real-vector';
 import { getDefaultVertexName } from '../figures/vertex-names';
@@ -45,7 +46,7 @@ export function measurePolygon(
     ring.kind === 'selfIntersecting' ? UNDEFINED_AREA : deriveShoelaceArea(edges),
   );
   const perimeter = new LazyMeasurement('perimeter', 'Perimeter', 'length', () =>
-    deferDerivation(Real.sum(edges.map(({ length }) => length)), () => derivePerimeter(edges)),
+    deferDerivation(sumInBlocks(edges.map(({ length }) => length)), () => derivePerimeter(edges)),
   );
   const measurements = [area, perimeter].concat(measureSides(edges), measureAngles(edges, ring));
   const isTriangle = edges.length === 3 && ring.kind === 'simple';

@@ -1,13 +1,12 @@
 import { getCyclicItem } from '../figures/cyclic-list';
 import { isFullCircle, isSemicircle } from '../figures/edges';
-import type { ArcEdge, RealPoint, Vertex } from '../figures/figure';
-import { memoizeByIdentity } from '../figures/memoize';
-import { getPolygonWinding, getRealDotProduct, subtractRealPoints } from '../figures/real-vector';
+import type { ArcEdge, RealPoint } from '../figures/figure';
+import { getRealDotProduct, subtractRealPoints } from '../figures/real-vector';
 import type { Inputs } from '../formulas/expression';
 import { deriveVariable, type Variable } from '../formulas/variable';
 import { createSymbol, createText } from '../notation/math-builders';
-import { getMeasuredEdges } from '../polygons/measured-edge';
-import { deriveShoelaceArea } from '../polygons/polygon-formulas';
+import { getMeasuredEdges, getUnnamedVertex } from '../polygons/measured-edge';
+import { deriveShoelaceArea, getShoelaceSign } from '../polygons/polygon-formulas';
 import type { KnownResult } from '../results/measurement';
 import { deriveLength, getArcInputs, groupArcs, type ArcGroup } from './arc-variables';
 import { isRegionEmpty, type Region } from './combine-parts';
@@ -36,12 +35,6 @@ const PIECES = {
     formula: 'θ/360° · πr² − r² sin(θ)/2',
   },
 };
-
-/** Stable identities let a drag reuse the terms of the sides that did not move. */
-const getUnnamedVertex = memoizeByIdentity((position: RealPoint): Vertex => ({
-  name: '',
-  position,
-}));
 
 /** Uses whole parts or sectors where it can, and otherwise polygons and circular segments. */
 export function deriveRegionArea(region: Region): KnownResult {
@@ -93,10 +86,11 @@ function splitIntoPieces(region: Region): Summand[] {
 /** The polygon that remains when each arc of `loop` is replaced by its chord, if it has an area. */
 function createPolygonSummands(loop: readonly Curve[]): Summand[] {
   const points = loop.map(({ start }) => start);
-  const winding = points.length < 3 ? 0 : getPolygonWinding(points);
+  const edges = getMeasuredEdges(points.map(getUnnamedVertex));
+  const winding = points.length < 3 ? 0 : getShoelaceSign(edges);
   if (winding === 0) return [];
   if (isRectangle(points)) return [createRectangleSummand(points, winding < 0)];
-  const area = deriveShoelaceArea(getMeasuredEdges(points.map(getUnnamedVertex)));
+  const area = deriveShoelaceArea(edges);
   return [createSummand(points.length === 3 ? 'triangle' : 'polygon', area, winding < 0)];
 }
 

@@ -1,10 +1,10 @@
 import { isFullCircle } from '../figures/edges';
 import type { LineEdge } from '../figures/figure';
-import { getRealDistance } from '../figures/real-vector';
 import { createSum } from '../formulas/expression';
 import { createGivenVariable, deriveVariable, type Variable } from '../formulas/variable';
 import { createSymbol } from '../notation/math-builders';
 import type { MathNode } from '../notation/math-node';
+import { getMeasuredEdge, getUnnamedVertex } from '../polygons/measured-edge';
 import type { KnownResult } from '../results/measurement';
 import {
   deriveLength,
@@ -65,7 +65,11 @@ function createSideSymbol(index: number): MathNode {
 function deriveSideLengths(sides: readonly LineEdge[]): Variable[] {
   return sides.map(({ start, end }, index) =>
     sides.length > MAX_DERIVED_SIDE_COUNT
-      ? createGivenVariable(createSideSymbol(index), 'length', getRealDistance(start, end))
+      ? createGivenVariable(
+          createSideSymbol(index),
+          'length',
+          getMeasuredEdge(getUnnamedVertex(start), getUnnamedVertex(end)).length,
+        )
       : deriveLength(start, end, createSideSymbol(index), 'Find a slanted side'),
   );
 }

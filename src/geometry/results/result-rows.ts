@@ -1,5 +1,5 @@
 import type { Figure } from '../figures/figure';
-import { memoizeByIdentity } from '../figures/memoize';
+import { IdentityCache } from '../figures/identity-cache';
 import type { DisplayOptions } from '../model/display-options';
 import type { Background } from '../model/drawing';
 import type { MathNode } from '../notation/math-node';
@@ -13,9 +13,7 @@ import { getTrigonometryNotes } from './trigonometry-notes';
 const SUMMARY_ROW_COUNT = 2;
 
 /** A measurement keeps its row while its shape moves, so the summary is not typeset again. */
-const getSummaryRowFactory = memoizeByIdentity((options: DisplayOptions) =>
-  memoizeByIdentity((measurement: Measurement) => createMeasurementRow(measurement, options)),
-);
+const summaryRows = new IdentityCache<Measurement, { options: DisplayOptions; row: ResultRow }>();
 
 /** Every row of the Results panel. A row computes nothing until it is displayed. */
 export function getResultRows(
@@ -40,16 +38,26 @@ export function getResultRows(
 export function getSummaryRows(figure: Figure, options: DisplayOptions): readonly ResultRow[] {
   const measurements = figure.getMeasurements();
   const summary: Measurement[] = [];
-  const givens = measurements.filter(({ isGiven }) => isGiven);
-  for (const measurement of measurements.filter(({ isGiven }) => !isGiven).concat(givens)) {
-    if (summary.length === SUMMARY_ROW_COUNT) break;
-    const { result } = measurement;
-    if (result.status === 'known' || createReasonDisplay(result.reason).isWarning) {
-      summary.push(measurement);
+  for (const isGiven of [false, true]) {
+    for (const measurement of measurements) {
+      if (summary.length === SUMMARY_ROW_COUNT) break;
+      if (measurement.isGiven !== isGiven) continue;
+      const { result } = measurement;
+      if (result.status === 'known' || createReasonDisplay(result.reason).isWarning) {
+        summary.push(measurement);
+      }
     }
   }
   return (summary.length > 0 ? summary : measurements)
-    .map(getSummaryRowFactory(options))
+    .map((measurement) => getSummaryRow(measurement, options))
     .concat(getVertexRows(figure, options))
     .slice(0, SUMMARY_ROW_COUNT);
+}
+
+function getSummaryRow(measurement: Measurement, options: DisplayOptions): ResultRow {
+  const cachedEntry = summaryRows.get(measurement);
+  if (cachedEntry?.options === options) return cachedEntry.row;
+  const row = createMeasurementRow(measurement, options);
+  summaryRows.set(measurement, { options, row });
+  return row;
 }

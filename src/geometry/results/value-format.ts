@@ -1,5 +1,6 @@
 import type { Real } from '../exact/real';
 import type { RealPoint } from '../figures/figure';
+import { isNearDecimal } from '../format/decimal';
 import { createExactNode } from '../format/exact-form';
 import { formatAsDecimal } from '../format/fraction';
 import type { FormattedValue } from '../format/fraction';
@@ -39,11 +40,17 @@ export function formatLabelValue(
   dimension: Dimension,
   options: DisplayOptions,
 ): FormattedValue {
-  const { node, isRounded } = formatExactOrDecimal(value, options);
-  const precision = dimension === 'angle' ? ANGLE_LABEL_PRECISION : LABEL_PRECISION;
-  const isShortened = isRounded && precision < options.precision;
-  const shortNode = isShortened ? formatAsDecimal(value, { ...options, precision }).node : node;
-  return { node: appendDegreeSign(shortNode, dimension), isRounded };
+  const mayBeExact = options.numberFormat === 'fraction' || isNearDecimal(value, options.precision);
+  const fullValue = mayBeExact ? formatExactOrDecimal(value, options) : null;
+  const maxPrecision = dimension === 'angle' ? ANGLE_LABEL_PRECISION : LABEL_PRECISION;
+  const { node, isRounded } =
+    fullValue?.isRounded === false
+      ? fullValue
+      : formatAsDecimal(value, {
+          precision: Math.min(maxPrecision, options.precision),
+          decimalSeparator: options.decimalSeparator,
+        });
+  return { node: appendDegreeSign(node, dimension), isRounded };
 }
 
 /** Returns `node` as it is unless `dimension` is an angle. */

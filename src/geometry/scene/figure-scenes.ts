@@ -1,4 +1,5 @@
 import type { Figure } from '../figures/figure';
+import { IdentityCache } from '../figures/identity-cache';
 import { memoizeByIdentity } from '../figures/memoize';
 import { isRegion } from '../model/shape';
 import { buildFigureBody } from './figure-body';
@@ -31,6 +32,7 @@ interface Neighbor {
 }
 
 interface CacheEntry {
+  readonly figure: Figure;
   readonly isRegionPart: boolean;
   readonly body: FigureBody | null;
   scene?: FigureScene;
@@ -47,17 +49,9 @@ interface StaticLayer {
 const MAX_NEIGHBOR_COUNT = 12;
 const NO_SCENES: readonly FigureScene[] = [];
 
-const getCache = memoizeByIdentity<SceneContext, WeakMap<Figure, CacheEntry>>(() => new WeakMap());
-
-const getStaticLayerBuilder = memoizeByIdentity((context: SceneContext) =>
-  memoizeByIdentity((scenes: readonly FigureScene[]): StaticLayer => {
-    const neighbors = scenes.map(({ body, labelBoxes }) => createNeighbor(body, labelBoxes));
-    return {
-      index: indexNeighbors(neighbors, context),
-      regionPartIds: getRegionPartIds(scenes.map(({ figure }) => figure)),
-    };
-  }),
-);
+/** By shape id, so that each frame of a drag replaces the one before. */
+const getEntries = memoizeByIdentity<SceneContext, Map<string, CacheEntry>>(() => new Map());
+const staticLayers = new IdentityCache<readonly FigureScene[], StaticLayer>();
 
 /**
  * The scenes of the visible `figures` in drawing order, with labels that avoid each other and
@@ -68,7 +62,7 @@ export function buildFigureScenes(
   context: SceneContext,
   staticScenes: readonly FigureScene[] = NO_SCENES,
 ): FigureScene[] {
-  const staticLayer = getStaticLayerBuilder(context)(staticScenes);
+  const staticLayer = getStaticLayer(staticScenes, context);
   const regionPartIds = getRegionPartIds(figures);
   const items: (Neighbor & { readonly entry: CacheEntry })[] = [];
   for (const figure of sortRegionsFirst(figures)) {
@@ -97,6 +91,19 @@ export function buildFigureScenes(
   });
 }
 
+/** `scenes` were built for `context`, so they alone identify the layer. */
+function getStaticLayer(scenes: readonly FigureScene[], context: SceneContext): StaticLayer {
+  const cachedLayer = staticLayers.get(scenes);
+  if (cachedLayer) return cachedLayer;
+  const neighbors = scenes.map(({ body, labelBoxes }) => createNeighbor(body, labelBoxes));
+  const layer = {
+    index: indexNeighbors(neighbors, context),
+    regionPartIds: getRegionPartIds(scenes.map(({ figure }) => figure)),
+  };
+  staticLayers.set(scenes, layer);
+  return layer;
+}
+
 /** A region has no lines or labels besides those of its parts, so its changes move no label. */
 function indexNeighbors(
   neighbors: readonly Neighbor[],
@@ -123,11 +130,12 @@ export function getRegionPartIds(figures: readonly Figure[]): Set<string> {
 }
 
 function getEntry(figure: Figure, context: SceneContext, isRegionPart: boolean): CacheEntry {
-  const cache = getCache(context);
-  const cachedEntry = cache.get(figure);
-  if (cachedEntry?.isRegionPart === isRegionPart) return cachedEntry;
-  const entry = { isRegionPart, body: buildFigureBody(figure, context, isRegionPart) };
-  cache.set(figure, entry);
+  const entries = getEntries(context);
+  const cachedEntry = entries.get(figure.shape.id);
+  if (cachedEntry?.figure === figure && cachedEntry.isRegionPart === isRegionPart)
+    return cachedEntry;
+  const entry = { figure, isRegionPart, body: buildFigureBody(figure, context, isRegionPart) };
+  entries.set(figure.shape.id, entry);
   return entry;
 }
 

@@ -1,13 +1,8 @@
 import type { Figure, Point } from '../figures/figure';
 import { sampleEdge, toFloatEdge } from '../figures/float-edge';
-import type { FloatEdge } from '../figures/float-edge';
-import {
-  getCrossProduct,
-  getDotProduct,
-  interpolatePoints,
-  movePoint,
-  subtractPoints,
-} from '../figures/vector';
+import { memoizeByIdentity } from '../figures/memoize';
+import { toPoint } from '../figures/real-vector';
+import { getDotProduct, interpolatePoints, movePoint, subtractPoints } from '../figures/vector';
 import type { OverlayKey, ShapeStyle } from '../model/shape';
 import type { Line, OverlayGeometry, Segment } from '../overlays/overlay';
 import { getOverlayGeometry } from '../overlays/overlay-geometry';
@@ -53,6 +48,16 @@ const CURVE_SAMPLE_COUNT = 32;
 const CROSSING_TOLERANCE = 1e-6;
 
 const EMPTY_OVERLAY_SCENE: OverlayScene = { lineNodes: [], markNodes: [], contours: [] };
+
+const sampleOutline = memoizeByIdentity(({ contours }: Figure): Point[][] =>
+  contours.flatMap(({ edges }) =>
+    edges.map((edge) =>
+      edge.kind === 'line'
+        ? [toPoint(edge.start), toPoint(edge.end)]
+        : sampleEdge(toFloatEdge(edge), CURVE_SAMPLE_COUNT),
+    ),
+  ),
+);
 
 export function buildOverlayScene(figure: Figure, context: SceneContext): OverlayScene {
   if (figure.shape.overlays.length === 0) return EMPTY_OVERLAY_SCENE;
@@ -110,8 +115,7 @@ function trimLine(
   figure: Figure,
   extensionLength: number,
 ): Segment {
-  const distances = figure.contours
-    .flatMap(({ edges }) => edges.flatMap((edge) => findCrossings(line, toFloatEdge(edge))))
+  const distances = findCrossings(line, sampleOutline(figure))
     .concat(
       line.point,
       overlay.centers.map(({ position }) => position),
@@ -123,17 +127,20 @@ function trimLine(
   };
 }
 
-/** Approximately where `edge` meets `line`. */
-function findCrossings(line: Line, edge: FloatEdge): Point[] {
-  const getOffset = (point: Point): number =>
-    getCrossProduct(line.direction, subtractPoints(point, line.point));
+/** Where `polylines` meet the line. */
+function findCrossings({ point, direction }: Line, polylines: readonly Point[][]): Point[] {
+  const getOffset = ({ x, y }: Point): number =>
+    direction.x * (y - point.y) - direction.y * (x - point.x);
   const crossings: Point[] = [];
-  forEachSegment(sampleEdge(edge, edge.kind === 'line' ? 1 : CURVE_SAMPLE_COUNT), (start, end) => {
-    const fraction = getOffset(start) / (getOffset(start) - getOffset(end));
-    if (Math.abs(fraction - 0.5) <= 0.5 + CROSSING_TOLERANCE) {
-      crossings.push(interpolatePoints(start, end, fraction));
-    }
-  });
+  for (const polyline of polylines) {
+    forEachSegment(polyline, (start, end) => {
+      const startOffset = getOffset(start);
+      const fraction = startOffset / (startOffset - getOffset(end));
+      if (Math.abs(fraction - 0.5) <= 0.5 + CROSSING_TOLERANCE) {
+        crossings.push(interpolatePoints(start, end, fraction));
+      }
+    });
+  }
   return crossings;
 }
 

@@ -8,12 +8,10 @@ export function createCenteredRectangle(
   { width, height }: Size,
   margin = 0,
 ): Rectangle {
-  return {
-    left: center.x - width / 2 - margin,
-    top: center.y - height / 2 - margin,
-    right: center.x + width / 2 + margin,
-    bottom: center.y + height / 2 + margin,
-  };
+  const { x, y } = center;
+  const halfWidth = width / 2 + margin;
+  const halfHeight = height / 2 + margin;
+  return { left: x - halfWidth, top: y - halfHeight, right: x + halfWidth, bottom: y + halfHeight };
 }
 
 export function getSegmentRectangle(start: Point, end: Point, margin = 0): Rectangle {

@@ -1,9 +1,10 @@
 import type { Handle, Vertex } from '../figures/figure';
+import { IdentityCache } from '../figures/identity-cache';
 import { parseStoredPoint } from '../figures/real-vector';
 import { getVertexKey, getVertexName } from '../figures/vertex-names';
 import type { Shape, StoredPoint } from '../model/shape';
 
-const parsedVertices = new WeakMap<StoredPoint, Vertex>();
+const parsedVertices = new IdentityCache<StoredPoint, Vertex>();
 
 /**
  * The vertices of a polygon, line segment or point, in local coordinates. While one vertex is

@@ -10,6 +10,7 @@ import { getDraftFigures, getFigureById, getFigures, getSelectedFigure } from '.
  */
 interface ScenePartition {
   readonly figures: readonly Figure[];
+  readonly scenes: readonly FigureScene[];
   readonly liveIds: ReadonlySet<string>;
   readonly staticScenes: readonly FigureScene[];
   readonly liveScenes: readonly FigureScene[];
@@ -44,10 +45,12 @@ function getPartition(state: EditorState, context: SceneContext): ScenePartition
   if (previous?.figures === figures && isPartitionValid(previous, requiredIds, state))
     return previous;
   const liveIds = new Set(requiredIds);
-  const scenes = buildFigureScenes(figures, context);
+  const scenes =
+    previous?.figures === figures ? previous.scenes : buildFigureScenes(figures, context);
   const staticScenes = scenes.filter(({ figure }) => !liveIds.has(figure.shape.id));
   const partition = {
     figures,
+    scenes,
     liveIds,
     staticScenes:
       previous && areSameScenes(previous.staticScenes, staticScenes)

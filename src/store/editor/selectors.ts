@@ -1,5 +1,6 @@
 import { getVisibleRectangle } from '../../geometry/editing/insets';
 import type { Figure } from '../../geometry/figures/figure';
+import { IdentityCache } from '../../geometry/figures/identity-cache';
 import {
   findFigure,
   resolveDraftFigures,
@@ -14,7 +15,7 @@ import type { EditorState } from './editor-state';
 const NO_FIGURES: readonly Figure[] = [];
 
 /** Every commit replaces `draftShapes`, so its identity also identifies the committed shapes. */
-const draftFiguresCache = new WeakMap<readonly Shape[], readonly Figure[]>();
+const draftFiguresCache = new IdentityCache<readonly Shape[], readonly Figure[]>();
 
 /** The committed figures in drawing order. */
 export function getFigures(state: EditorState): readonly Figure[] {

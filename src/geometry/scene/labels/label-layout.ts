@@ -64,7 +64,8 @@ export function positionLabels(
     const positionedLabel = positionLabel(request, obstacles, occupied);
     if (!positionedLabel) continue;
     positionedLabels.push(positionedLabel);
-    occupied.push(positionedLabel.rectangle);
+    // The figure’s own labels are the likeliest to block a candidate, so they are tested first.
+    occupied.unshift(positionedLabel.rectangle);
   }
   return positionedLabels;
 }
@@ -84,7 +85,7 @@ function positionLabel(
     firstCenter ??= center;
     const area = createCenteredRectangle(center, label, LINE_CLEARANCE);
     if (doesCrossAnyLine(area, obstacles.outline)) continue;
-    if (doesOverlapAny(createCenteredRectangle(center, label, LABEL_CLEARANCE), occupied)) continue;
+    if (doesOverlapAny(area, occupied, LABEL_CLEARANCE - LINE_CLEARANCE)) continue;
     if (!doesCoverLine(area, obstacles)) {
       if (offset) return createPositionedLabel(request, center, obstacles);
       return { request, rectangle: createCenteredRectangle(center, label), coversLine: false };

@@ -88,9 +88,14 @@ export function doesCrossAnyLine(rectangle: Rectangle, lines: readonly LineObsta
 }
 
 export function doesOverlapAny(
-  { left, top, right, bottom }: Rectangle,
+  rectangle: Rectangle,
   others: readonly Rectangle[],
+  margin = 0,
 ): boolean {
+  const left = rectangle.left - margin;
+  const top = rectangle.top - margin;
+  const right = rectangle.right + margin;
+  const bottom = rectangle.bottom + margin;
   for (const other of others) {
     if (other.left <= right && other.right >= left && other.top <= bottom && other.bottom >= top)
       return true;

@@ -1,5 +1,5 @@
 import type { Annotation } from '../../figures/figure';
-import { memoizeByIdentity } from '../../figures/memoize';
+import { IdentityCache } from '../../figures/identity-cache';
 import type { DisplayOptions } from '../../model/display-options';
 import { findMeasurement } from '../../results/figure-measurements';
 import type { Measurement } from '../../results/measurement';
@@ -10,6 +10,7 @@ import { SERIF_SCALE, createTypedContent, createValueContent, typesetLabel } fro
 import type { LabelText } from './label-text';
 
 interface CachedValue {
+  readonly displayOptions: DisplayOptions;
   readonly annotationSize: number;
   readonly measureText: MeasureText;
   readonly label: LabelText;
@@ -18,9 +19,7 @@ interface CachedValue {
 const ANGLE_SCALE = 0.86;
 
 /** Measurements keep their identity while a figure moves and while the view does. */
-const getValueCache = memoizeByIdentity<DisplayOptions, WeakMap<Measurement, CachedValue>>(
-  () => new WeakMap(),
-);
+const cachedValues = new IdentityCache<Measurement, CachedValue>();
 
 /** The label of `annotation`: the text that the user typed for it, or else its value. */
 export function typesetAnnotation(annotation: Annotation, frame: LabelFrame): LabelText | null {
@@ -46,9 +45,12 @@ export function typesetMeasurement(
   if (!measurement || result?.status !== 'known') return null;
   const { displayOptions, measureText } = context;
   const { annotationSize } = figure.shape.style;
-  const cache = getValueCache(displayOptions);
-  const entry = cache.get(measurement);
-  if (entry?.annotationSize === annotationSize && entry.measureText === measureText)
+  const entry = cachedValues.get(measurement);
+  if (
+    entry?.displayOptions === displayOptions &&
+    entry.annotationSize === annotationSize &&
+    entry.measureText === measureText
+  )
     return entry.label;
   const symbol =
     annotation.kind === 'dimension' || annotation.kind === 'arc' ? annotation.symbol : undefined;
@@ -58,7 +60,7 @@ export function typesetMeasurement(
     annotation.kind === 'angle'
       ? typesetLabel(content, 'sans', ANGLE_SCALE * annotationSize, measureText)
       : typesetLabel(content, 'sansMedium', annotationSize, measureText);
-  cache.set(measurement, { annotationSize, measureText, label });
+  cachedValues.set(measurement, { displayOptions, annotationSize, measureText, label });
   return label;
 }
 
