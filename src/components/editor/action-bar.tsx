@@ -1,6 +1,6 @@
 import type { LucideIcon } from 'lucide-react-native';
 import type { ReactElement } from 'react';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { useEditor } from '../canvas/editor-context';
 import { AppText } from '../ui/app-text';
@@ -14,6 +14,8 @@ import { FloatingCard } from './floating-card';
 /** Six actions lose padding below the first width, and their captions below the second. */
 const MIN_PADDED_WIDTH = 344;
 const MIN_CAPTIONED_WIDTH = 296;
+/** The same with and without captions, because a change of height would shift the view. */
+const ACTION_HEIGHT = 48;
 
 export interface BarAction {
   readonly label: string;
@@ -31,8 +33,9 @@ interface ActionBarProps {
 /** Floating actions. During a drag the bar is invisible but keeps its space. */
 export function ActionBar({ label, actions }: ActionBarProps): ReactElement {
   const isDragging = useEditor((state) => state.drag !== null);
-  const [width, handleLayout] = useLayoutWidth(MIN_PADDED_WIDTH);
-  const scaledWidth = width / useFontScale(MAX_BAR_FONT_SCALE);
+  const [width, handleLayout] = useLayoutWidth(useWindowDimensions().width);
+  const fontScale = useFontScale(MAX_BAR_FONT_SCALE);
+  const scaledWidth = width / fontScale;
   const isNarrow = scaledWidth < MIN_PADDED_WIDTH;
   const hasCaptions = scaledWidth >= MIN_CAPTIONED_WIDTH;
   return (
@@ -51,7 +54,11 @@ export function ActionBar({ label, actions }: ActionBarProps): ReactElement {
               accessibilityShowsLargeContentViewer
               accessibilityLargeContentTitle={action.label}
               onPress={action.onPress}
-              style={[styles.action, isNarrow && styles.narrowAction]}
+              style={[
+                styles.action,
+                isNarrow && styles.narrowAction,
+                { minHeight: ACTION_HEIGHT * Math.max(1, fontScale) },
+              ]}
             >
               <Icon icon={action.icon} size={20} color={action.isDestructive ? 'danger' : 'text'} />
               {hasCaptions && (
