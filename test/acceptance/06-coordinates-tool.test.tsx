@@ -8,9 +8,9 @@ test('(0, 0) and (0, 3) give distance 3, midpoint (0, 1.5) and an undefined slop
 
   await pressControl('Coordinates');
   await pressControl('From a list');
-  await pressControl(/^A \(0, 0\)/, 'radio');
+  await pressControl(/^A open bracket 0, 0 close bracket/, 'radio');
   await pressControl('From a list');
-  await pressControl(/^C \(0, 3\)/, 'radio');
+  await pressControl(/^C open bracket 0, 3 close bracket/, 'radio');
 
   expect(screen.getByLabelText('Distance, 3')).toBeOnTheScreen();
   expect(screen.getByLabelText(/^Midpoint, open bracket 0, 1\.5 close bracket/)).toBeOnTheScreen();

@@ -38,7 +38,7 @@ function PreviewContent({ field }: { readonly field: MathFieldState }): ReactEle
           {preview.text}
         </AppText>
       );
-    case 'unitOffer':
+    case 'unitSuggestion':
       return (
         <TextButton
           label={`Measure this drawing in ${preview.unit}`}

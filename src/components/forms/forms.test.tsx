@@ -106,7 +106,7 @@ describe('parameter sheet', () => {
   test('fills in the fields that the givens determine', async () => {
     await renderForm('Triangle');
     await fillFields({ 'Side a': '7', 'Side b': '8', 'Side c': '9' });
-    expect(getField('Angle A')).toHaveProp('accessibilityHint', 'Works out as 48.190°');
+    expect(getField('Angle A')).toHaveProp('accessibilityHint', 'Works out as 48.190 degrees');
   });
 
   test('adds a shape from a quantity behind "more"', async () => {

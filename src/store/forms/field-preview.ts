@@ -17,7 +17,7 @@ import type { Dimension } from '../../geometry/results/measurement';
 
 export type FieldPreview =
   | { readonly kind: 'hint'; readonly text: string }
-  | { readonly kind: 'unitOffer'; readonly unit: LengthUnit }
+  | { readonly kind: 'unitSuggestion'; readonly unit: LengthUnit }
   | { readonly kind: 'value'; readonly node: MathNode; readonly unitText: string };
 
 /** What a math field shows. */
@@ -50,7 +50,7 @@ export function getFieldPreview(field: FieldContent, options: DisplayOptions): F
   const input = parseInput(text, { dimension, unit, decimalSeparator });
   if (input.status === 'invalid') {
     return input.missingUnit
-      ? { kind: 'unitOffer', unit: input.missingUnit }
+      ? { kind: 'unitSuggestion', unit: input.missingUnit }
       : { kind: 'hint', text: 'Not a complete value' };
   }
   if (input.status === 'empty') {

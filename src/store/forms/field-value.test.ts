@@ -10,7 +10,7 @@ const OPTIONS = { ...DEFAULT_DISPLAY_OPTIONS, unit: 'cm' } as const;
 function getPreviewText(text: string, dimension: Dimension): string {
   const preview = getFieldPreview({ text, dimension, impliedValue: null }, OPTIONS);
   if (preview.kind === 'hint') return preview.text;
-  if (preview.kind === 'unitOffer') return preview.unit;
+  if (preview.kind === 'unitSuggestion') return preview.unit;
   return `${formatMathAsText(preview.node)} ${preview.unitText}`.trim();
 }
 
