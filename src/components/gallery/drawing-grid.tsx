@@ -1,5 +1,5 @@
 import { useEffect, useRef, type ReactElement } from 'react';
-import { FlatList, StyleSheet, useWindowDimensions } from 'react-native';
+import { FlatList, StyleSheet, View, useWindowDimensions } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import type { IndexEntry } from '../../store/persistence/drawing-index';
 import { SPACING } from '../ui/tokens';
@@ -53,6 +53,7 @@ export function DrawingGrid({ entries, onOpenMenu }: DrawingGridProps): ReactEle
           onOpenMenu={onOpenMenu}
         />
       )}
+      ItemSeparatorComponent={RowSeparator}
       initialNumToRender={4}
       windowSize={RENDER_WINDOW_SIZE}
       keyboardDismissMode="on-drag"
@@ -63,6 +64,11 @@ export function DrawingGrid({ entries, onOpenMenu }: DrawingGridProps): ReactEle
   );
 }
 
+/** Not a `gap` style: a FlatList whose window ends between two rows renders all remaining rows. */
+function RowSeparator(): ReactElement {
+  return <View style={styles.separator} />;
+}
+
 /** Two columns on a phone, more on a wide screen, and fewer at a large font scale. */
 function getColumnCount(gridWidth: number, fontScale: number): number {
   const maxCount = Math.floor((gridWidth + COLUMN_GAP) / (MIN_CARD_WIDTH * fontScale + COLUMN_GAP));
@@ -71,6 +77,7 @@ function getColumnCount(gridWidth: number, fontScale: number): number {
 }
 
 const styles = StyleSheet.create({
-  content: { gap: SPACING.lg, paddingHorizontal: SPACING.lg, paddingTop: SPACING.xs },
+  separator: { height: SPACING.lg },
+  content: { paddingHorizontal: SPACING.lg, paddingTop: SPACING.xs },
   row: { gap: COLUMN_GAP },
 });
