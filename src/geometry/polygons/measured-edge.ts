@@ -5,8 +5,8 @@ import { getCyclicItem } from '../figures/cyclic-list';
 import type { RealPoint, Vertex } from '../figures/figure';
 import { IdentityCache } from '../figures/identity-cache';
 import { memoizeByIdentity } from '../figures/memoize';
-import { getRealDotProduct, subtractRealPoints } from '../figures/real-vector';
-import { createConstant, evaluateExpression } from '../formulas/expression';
+import { getRealCrossProduct, getRealDotProduct, subtractRealPoints } from '../figures/real-vector';
+import { createConstant } from '../formulas/expression';
 import type { Constant, Expression } from '../formulas/expression';
 import { createExpression } from '../formulas/parse-formula';
 import type { Variable } from '../formulas/variable';
@@ -57,7 +57,9 @@ export class MeasuredEdge {
   }
 
   get shoelaceValue(): Constant {
-    return (this.cachedShoelaceValue ??= createConstant(evaluateExpression(this.shoelaceTerm)));
+    return (this.cachedShoelaceValue ??= createConstant(
+      getRealCrossProduct(this.startVertex.position, this.endVertex.position),
+    ));
   }
 }
 

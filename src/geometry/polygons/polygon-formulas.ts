@@ -57,10 +57,10 @@ export function deriveShoelaceArea(edges: readonly MeasuredEdge[]): Variable {
   });
 }
 
-/** 1 for a counterclockwise polygon, −1 for a clockwise one, and 0 for one without area. */
-export function getShoelaceSign(edges: readonly MeasuredEdge[]): number {
+/** Twice the area: positive for a counterclockwise polygon, and negative for a clockwise one. */
+export function getShoelaceSum(edges: readonly MeasuredEdge[]): Real {
   const summedEdges = needsTranslation(edges) ? translateToOrigin(edges) : edges;
-  return sumInBlocks(summedEdges.map((edge) => edge.shoelaceValue.value)).getSign();
+  return sumInBlocks(summedEdges.map((edge) => edge.shoelaceValue.value));
 }
 
 /** Far from the origin, products of approximate coordinates lose precision to cancellation. */

@@ -1,4 +1,4 @@
-import type { Real } from '../exact/real';
+import { Real } from '../exact/real';
 import { FULL_ANGLE, arctan2Degrees } from '../exact/trigonometry';
 import { getCyclicItem } from '../figures/cyclic-list';
 import type { Vertex } from '../figures/figure';
@@ -14,7 +14,12 @@ import type { KnownResult, Measurement } from '../results/measurement';
 import { createUnavailableResult } from '../results/unavailable-result';
 import { getMeasuredEdges } from './measured-edge';
 import type { MeasuredEdge } from './measured-edge';
-import { deriveInteriorAngle, derivePerimeter, deriveShoelaceArea } from './polygon-formulas';
+import {
+  deriveInteriorAngle,
+  derivePerimeter,
+  deriveShoelaceArea,
+  getShoelaceSum,
+} from './polygon-formulas';
 import { analyzePolygon } from './polygon-ring';
 import type { PolygonRing } from './polygon-ring';
 import { measureTriangle } from './triangle-measurements';
@@ -43,7 +48,11 @@ export function measurePolygon(
 ): readonly Measurement[] {
   const edges = getMeasuredEdges(vertices);
   const area = new LazyMeasurement('area', 'Area', 'area', () =>
-    ring.kind === 'selfIntersecting' ? UNDEFINED_AREA : deriveShoelaceArea(edges),
+    ring.kind === 'selfIntersecting'
+      ? UNDEFINED_AREA
+      : deferDerivation(getShoelaceSum(edges).abs().divide(Real.TWO), () =>
+          deriveShoelaceArea(edges),
+        ),
   );
   const perimeter = new LazyMeasurement('perimeter', 'Perimeter', 'length', () =>
     deferDerivation(sumInBlocks(edges.map(({ length }) => length)), () => derivePerimeter(edges)),

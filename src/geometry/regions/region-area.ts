@@ -6,7 +6,7 @@ import type { Inputs } from '../formulas/expression';
 import { deriveVariable, type Variable } from '../formulas/variable';
 import { createSymbol, createText } from '../notation/math-builders';
 import { getMeasuredEdges, getUnnamedVertex } from '../polygons/measured-edge';
-import { deriveShoelaceArea, getShoelaceSign } from '../polygons/polygon-formulas';
+import { deriveShoelaceArea, getShoelaceSum } from '../polygons/polygon-formulas';
 import type { KnownResult } from '../results/measurement';
 import { deriveLength, getArcInputs, groupArcs, type ArcGroup } from './arc-variables';
 import { isRegionEmpty, type Region } from './combine-parts';
@@ -87,7 +87,7 @@ function splitIntoPieces(region: Region): Summand[] {
 function createPolygonSummands(loop: readonly Curve[]): Summand[] {
   const points = loop.map(({ start }) => start);
   const edges = getMeasuredEdges(points.map(getUnnamedVertex));
-  const winding = points.length < 3 ? 0 : getShoelaceSign(edges);
+  const winding = points.length < 3 ? 0 : getShoelaceSum(edges).getSign();
   if (winding === 0) return [];
   if (isRectangle(points)) return [createRectangleSummand(points, winding < 0)];
   const area = deriveShoelaceArea(edges);
