@@ -166,7 +166,7 @@ export const SCENARIOS: Readonly<Record<string, Scenario>> = {
       free: selectShape(/^Quadrilateral/),
       'no-points': ['Coordinates'],
       'point-list': ['From a list'],
-      'two-points': [chooseOption(/^A /), 'From a list', chooseOption(/^C /)],
+      'two-points': [chooseOption(/^A /), 'From a list', chooseOption(/^D /)],
     },
   },
   region: {
