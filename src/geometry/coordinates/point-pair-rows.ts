@@ -69,7 +69,11 @@ function getLineDisplay(
   );
 }
 
-function buildLinearExpression(slope: Real, intercept: Real, formatValue: ValueFormatter): MathNode {
+function buildLinearExpression(
+  slope: Real,
+  intercept: Real,
+  formatValue: ValueFormatter,
+): MathNode {
   if (slope.isZero()) return formatValue(intercept);
   return appendSignedTerm(createLinearTerm(slope, X_NODE, formatValue), intercept, formatValue);
 }
