@@ -6,7 +6,7 @@ import {
   multiplyFixed,
   type FixedPoint,
 } from './fixed-point';
-import { convertIntegerToFloat, getGcd, getNumericSign, type Sign } from './integer';
+import { convertIntegerToFloat, getGcd, getNumericSign, isSafeInteger, type Sign } from './integer';
 import {
   RATIONAL_ONE,
   RATIONAL_ZERO,
@@ -17,7 +17,7 @@ import {
   negateRational,
   type Rational,
 } from './rational';
-import { MAX_TERM_COUNT, NoExactFormError } from './work-budget';
+import { MAX_LARGE_PRODUCT_COUNT, MAX_TERM_COUNT, NoExactFormError } from './work-budget';
 
 /** coefficient · √radicand · π^piPower, with a non-zero coefficient and a square-free radicand. */
 export interface Term {
@@ -107,9 +107,22 @@ function multiplyTerms(a: Term, b: Term): Term {
   };
 }
 
+/** Each product of terms with large coefficients needs a greatest common divisor of BigInts. */
+function isProductTooCostly(a: TermSum, b: TermSum): boolean {
+  if (a.length < 2 || b.length < 2 || a.length * b.length <= MAX_LARGE_PRODUCT_COUNT) return false;
+  return a
+    .concat(b)
+    .some(
+      ({ coefficient }) =>
+        !isSafeInteger(coefficient.numerator) || !isSafeInteger(coefficient.denominator),
+    );
+}
+
 export function multiplySums(a: TermSum, b: TermSum): TermSum {
   if (a === SUM_ONE) return b;
   if (b === SUM_ONE) return a;
+  if (isProductTooCostly(a, b))
+    throw new NoExactFormError('The factors of the product are too large.');
   let product: TermSum = [];
   for (const termA of a) {
     const terms: Term[] = [];

@@ -4,6 +4,8 @@ export class NoExactFormError extends Error {}
 /** Upper bound of a numerator or denominator; it keeps both convertible to a finite float. */
 export const MAX_INTEGER = 1n << 900n;
 export const MAX_TERM_COUNT = 24;
+/** The most term products in a product of two sums with a coefficient above 2⁵³. */
+export const MAX_LARGE_PRODUCT_COUNT = 4;
 export const MAX_NESTED_ROOT_COUNT = 4;
 /** Rationalizing and denesting take time exponential in the number of independent roots. */
 export const MAX_INDEPENDENT_ROOT_COUNT = 4;
