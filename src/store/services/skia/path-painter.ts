@@ -15,6 +15,8 @@ export function createPathPainter(): PathPainter {
   strokePaint.setStyle(PaintStyle.Stroke);
   strokePaint.setStrokeCap(StrokeCap.Round);
   strokePaint.setStrokeJoin(StrokeJoin.Round);
+  // Each path starts as a copy of this one, because CanvasKit leaks a builder in every setFillType.
+  const emptyPath = Skia.PathBuilder.Make().setFillType(FillType.EvenOdd).detach();
   const setFillColor = createColorSetter(fillPaint);
   const setStrokeColor = createColorSetter(strokePaint);
 
@@ -37,7 +39,7 @@ export function createPathPainter(): PathPainter {
       drawLines(canvas, commands, getStrokePaint(stroke));
       return;
     }
-    const path = createPath(commands);
+    const path = extendPath(emptyPath, commands);
     if (fill) canvas.drawPath(path, getFillPaint(fill));
     if (stroke) canvas.drawPath(path, getStrokePaint(stroke));
     path.dispose();
@@ -74,8 +76,8 @@ function drawLines(canvas: SkCanvas, commands: readonly PathCommand[], paint: Sk
   }
 }
 
-function createPath(commands: readonly PathCommand[]): SkPath {
-  const builder = Skia.PathBuilder.Make().setFillType(FillType.EvenOdd);
+function extendPath(basePath: SkPath, commands: readonly PathCommand[]): SkPath {
+  const builder = Skia.PathBuilder.MakeFromPath(basePath);
   for (const command of commands) {
     switch (command[0]) {
       case 'M':
