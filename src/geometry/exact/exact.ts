@@ -121,6 +121,8 @@ function multiplyNestedRoots(a: NestedRoot, b: NestedRoot): Exact {
 }
 
 export function multiplyExact(a: Exact, b: Exact): Exact {
+  if (a.nestedRoots.length + b.nestedRoots.length === 0)
+    return createExact(multiplySums(a.terms, b.terms));
   let product = multiplyBySum(a, b.terms);
   for (const rootB of b.nestedRoots) {
     const scaledRoot = createNestedExact(multiplySums(a.terms, rootB.factor), rootB.radicand);

@@ -121,6 +121,7 @@ function isProductTooCostly(a: TermSum, b: TermSum): boolean {
 export function multiplySums(a: TermSum, b: TermSum): TermSum {
   if (a === SUM_ONE) return b;
   if (b === SUM_ONE) return a;
+  if (a.length === 1 && b.length === 1 && a[0] && b[0]) return [multiplyTerms(a[0], b[0])];
   if (isProductTooCostly(a, b))
     throw new NoExactFormError('The factors of the product are too large.');
   let product: TermSum = [];

@@ -1,5 +1,6 @@
 import type { Real } from '../exact/real';
 import type { ArcEdge, RealPoint } from '../figures/figure';
+import { memoizeByIdentity } from '../figures/memoize';
 import { getRealSquaredDistance } from '../figures/real-vector';
 import { createGivenVariable, deriveVariable, type Variable } from '../formulas/variable';
 import { createSymbol } from '../notation/math-builders';
@@ -40,7 +41,7 @@ export function createRadiusVariable({ radius }: ArcEdge): Variable {
   return createGivenVariable(createSymbol('r'), 'length', radius);
 }
 
-export function getArcInputs(arc: ArcEdge): ArcInputs {
+export const getArcInputs = memoizeByIdentity((arc: ArcEdge): ArcInputs => {
   const r = createRadiusVariable(arc);
   const value = arc.sweepDegrees.abs();
   // A constant sweep is a part's own angle, or a multiple of 45° that the figure shows.
@@ -55,7 +56,7 @@ export function getArcInputs(arc: ArcEdge): ArcInputs {
   });
   // The sweep is the same angle, but it is exact at 15° and 75°, whose halves are not special.
   return { r, θ: { ...angle, value } };
-}
+});
 
 /** A horizontal or vertical length is read off the figure, and any other is a hypotenuse. */
 export function deriveLength(
@@ -66,11 +67,16 @@ export function deriveLength(
 ): Variable {
   const run = end.x.subtract(start.x).abs();
   const rise = end.y.subtract(start.y).abs();
-  if (rise.toNumber() === 0) return createGivenVariable(symbol, 'length', run);
-  if (run.toNumber() === 0) return createGivenVariable(symbol, 'length', rise);
+  if (isDisplayedAsZero(rise)) return createGivenVariable(symbol, 'length', run);
+  if (isDisplayedAsZero(run)) return createGivenVariable(symbol, 'length', rise);
   const inputs = {
     x: createGivenVariable(createSymbol('Δx'), 'length', run),
     y: createGivenVariable(createSymbol('Δy'), 'length', rise),
   };
   return deriveVariable({ title, symbol, dimension: 'length', formula: '√(x² + y²)', inputs });
+}
+
+/** The sign of an exact value is cheaper than its digits. */
+function isDisplayedAsZero(value: Real): boolean {
+  return value.isApproximate ? value.toNumber() === 0 : value.isZero();
 }

@@ -10,7 +10,7 @@ import { LABEL_REACH } from './labels/label-layout';
 import { createLineObstacles } from './labels/obstacles';
 import type { LineObstacle } from './labels/obstacles';
 import { createDashedStroke, createDotNode } from './marks';
-import { buildOutlineNodes, projectContour } from './outline';
+import { buildOutlineNodes, isArc, projectContour } from './outline';
 import type { ScreenContour } from './outline';
 import { buildOverlayScene } from './overlay-nodes';
 import {
@@ -30,6 +30,7 @@ export interface FigureBody {
   readonly figure: Figure;
   /** Encloses the outline and the overlays. */
   readonly rectangle: Rectangle;
+  readonly contours: readonly ScreenContour[];
   /** The fill and the overlays' lines. */
   readonly interiorNodes: readonly SceneNode[];
   readonly overlayMarkNodes: readonly SceneNode[];
@@ -67,7 +68,8 @@ export function buildFigureBody(
   const contours = figure.contours.map((contour) => projectContour(viewport, contour));
   const overlays = buildOverlayScene(figure, context);
   const fill = isRegionPart ? undefined : getFill(figure, context);
-  const closedContours = contours.filter(({ isClosed }) => isClosed);
+  // The same array lets the fill and the stroke share their path commands.
+  const closedContours = contours.every(isClosed) ? contours : contours.filter(isClosed);
   const fillNodes: SceneNode[] = fill ? buildOutlineNodes(closedContours, { fill }, clip) : [];
   const getOutlineObstacles = createLazy(() => createLineObstacles(contours, labelArea));
   const isPoint = contours.length === 0 && figure.vertices.length === 1;
@@ -75,13 +77,15 @@ export function buildFigureBody(
   return {
     figure,
     rectangle,
+    contours,
     interiorNodes: fillNodes.concat(overlays.lineNodes),
     overlayMarkNodes: overlays.markNodes,
     outlineNodes: buildStrokeNodes(figure, contours, outlineRectangle, context),
     canFitLabels: () =>
       (isPoint || size >= (isHole ? MIN_LABELED_HOLE_SIZE : MIN_DETAILED_SIZE)) &&
       (figure.vertices.length <= MAX_LABELED_EDGE_COUNT ||
-        getOutlineObstacles().length <= MAX_LABELED_EDGE_COUNT),
+        (!hasManyVerticesIn(labelArea, contours) &&
+          getOutlineObstacles().length <= MAX_LABELED_EDGE_COUNT)),
     getOutlineObstacles,
     getOverlayObstacles: createLazy(() => createLineObstacles(overlays.contours, labelArea)),
   };
@@ -89,6 +93,21 @@ export function buildFigureBody(
 
 function isCircle({ contours }: Figure): boolean {
   return contours.length === 1 && contours.every(({ edges }) => edges.every(isFullCircle));
+}
+
+function isClosed(contour: ScreenContour): boolean {
+  return contour.isClosed;
+}
+
+/** Stops at the limit, so that a polygon far above it is not turned into obstacles. */
+function hasManyVerticesIn(area: Rectangle, contours: readonly ScreenContour[]): boolean {
+  let vertexCount = 0;
+  return contours.some(({ steps }) =>
+    steps.some(
+      (step) =>
+        !isArc(step) && isPointInRectangle(step, area) && ++vertexCount > MAX_LABELED_EDGE_COUNT,
+    ),
+  );
 }
 
 /** The centre of an arc or segment lies outside its outline, and its radius is drawn from there. */

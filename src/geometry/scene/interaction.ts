@@ -124,7 +124,11 @@ function buildSelection(interaction: Interaction, context: SceneContext): SceneN
   const { strokeColor, strokeWidth } = figure.shape.style;
   const color = resolveColor(strokeColor, context.scheme);
   const glow = createGlowStroke(color, strokeWidth);
-  const nodes = buildContourNodes({ figure, context }, { stroke: glow });
+  const nodes: SceneNode[] = buildOutlineNodes(
+    scene.body.contours,
+    { stroke: glow },
+    getClipRectangle(context),
+  );
   const [vertex] = figure.vertices;
   if (vertex && figure.contours.length === 0) {
     const dot = createDotNode(

@@ -1,5 +1,6 @@
 import { RADIANS_PER_DEGREE } from '../exact/angle-units';
 import type { Contour, Edge, Point } from '../figures/figure';
+import { memoizeByIdentity } from '../figures/memoize';
 import { rotateVector } from '../figures/vector';
 import type { Segment } from '../overlays/overlay';
 import { clipPolygon, clipPolyline } from './clipping';
@@ -40,6 +41,9 @@ const UNCLIPPED_MARGIN = 600;
 const STROKE_MARGIN = 16;
 const FLATNESS_TOLERANCE = 0.02;
 const MAX_SUBDIVISION_DEPTH = 40;
+
+/** A figure's fill, stroke and selection glow have the same path. */
+const getContourCommands = memoizeByIdentity(createContourCommands);
 
 export function projectContour(viewport: Viewport, { edges, isClosed }: Contour): ScreenContour {
   const steps = edges.map((edge) =>
@@ -105,7 +109,7 @@ export function buildOutlineNodes(
   if (contours.length === 0) return [];
   const unclippedArea = expandRectangle(clip, UNCLIPPED_MARGIN);
   if (contours.every((contour) => isContourInside(contour, unclippedArea))) {
-    return [{ kind: 'path', commands: createContourCommands(contours), fill, stroke }];
+    return [{ kind: 'path', commands: getContourCommands(contours), fill, stroke }];
   }
   const area = expandRectangle(clip, STROKE_MARGIN);
   const polylines = contours.map((contour) => flattenContour(contour, area, FLATNESS_TOLERANCE));

@@ -33,6 +33,7 @@ class PolygonGeometry implements ShapeGeometry {
   private readonly points: readonly RealPoint[];
   private cachedCenter?: RealPoint;
   private cachedAnnotations?: readonly Annotation[];
+  private cachedHandles?: readonly Handle[];
   private cachedMeasurements?: readonly Measurement[];
 
   constructor(private readonly storedVertices: readonly Vertex[]) {
@@ -51,7 +52,7 @@ class PolygonGeometry implements ShapeGeometry {
 
   /** A repeated closing vertex keeps its handle, so that it can be dragged away again. */
   get handles(): readonly Handle[] {
-    return createVertexHandles(this.storedVertices);
+    return (this.cachedHandles ??= createVertexHandles(this.storedVertices));
   }
 
   get selfIntersection(): Point | null {
