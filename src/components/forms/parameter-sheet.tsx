@@ -18,6 +18,7 @@ import { FormBody } from './form-body';
 import { FormStatus } from './form-status';
 import { KeypadSheet } from './keypad-sheet';
 import { SolutionPreview } from './solution-preview';
+import { useFormLayout } from './use-form-layout';
 import { useParameterForm } from './use-parameter-form';
 
 const STATUS_TONES = {
@@ -45,6 +46,8 @@ export function ParameterSheet({
   const store = useEditorStore();
   const form = useParameterForm(baseShape, isNew, parameters);
   const { evaluation, variant, isShowingMore, sheetProps } = form;
+  const { previewHeight, tallPreviewHeight } = useFormLayout();
+  const hasVariants = parameters.variants.length > 0;
   const placeholderFigure = useMemo(
     () => resolveFigure(createExampleShape(baseShape.type, variant)),
     [baseShape.type, variant],
@@ -67,7 +70,6 @@ export function ParameterSheet({
       onSubmit={
         evaluation.isSubmittable && chosenFigure ? () => submitShape(chosenFigure.shape) : null
       }
-
       onClose={onClose}
     >
       <FormBody
@@ -77,6 +79,7 @@ export function ParameterSheet({
               evaluation={evaluation}
               placeholderFigure={placeholderFigure}
               focusedKey={sheetProps.focus.name}
+              height={hasVariants ? previewHeight : tallPreviewHeight}
               onChoose={form.setSolutionIndex}
             />
             <FormStatus tone={STATUS_TONES[evaluation.status]} text={evaluation.statusText} />
@@ -84,7 +87,7 @@ export function ParameterSheet({
         }
       >
         <FieldGrid fields={form.primaryFields} errors={errors} />
-        {parameters.variants.length > 0 && (
+        {hasVariants && (
           <SegmentedControl
             label="Kind"
             isStretched

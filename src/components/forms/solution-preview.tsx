@@ -12,7 +12,6 @@ import { Icon } from '../ui/icon';
 import { SPACING } from '../ui/tokens';
 import { Touchable } from '../ui/touchable';
 import { PreviewCard } from './preview-card';
-import { useFormLayout } from './use-form-layout';
 
 const CAPTION_HEIGHT = 28;
 
@@ -21,6 +20,7 @@ interface SolutionPreviewProps {
   /** Drawn in grey while the givens have no figure. */
   readonly placeholderFigure: Figure;
   readonly focusedKey: string;
+  readonly height: number;
   readonly onChoose: (solutionIndex: number) => void;
 }
 
@@ -29,15 +29,15 @@ export function SolutionPreview({
   evaluation: { candidates, chosenFigure, errors },
   placeholderFigure,
   focusedKey,
+  height,
   onChoose,
 }: SolutionPreviewProps): ReactElement {
-  const { previewHeight } = useFormLayout();
   if (candidates.length <= 1) {
     return (
       <PreviewCard>
         <FigurePreview
           figure={chosenFigure ?? placeholderFigure}
-          height={previewHeight}
+          height={height}
           focusedKey={focusedKey}
           invalidKeys={errors.flatMap((error) => error.fieldNames)}
           isMuted={chosenFigure === null}
@@ -67,7 +67,7 @@ export function SolutionPreview({
             <PreviewCard isSelected={isChosen}>
               <FigurePreview
                 figure={figure}
-                height={previewHeight - CAPTION_HEIGHT}
+                height={height - CAPTION_HEIGHT}
                 focusedKey={isChosen ? focusedKey : undefined}
                 isMuted={!isChosen}
               />

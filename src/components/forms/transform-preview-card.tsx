@@ -10,9 +10,6 @@ import { useLayoutWidth } from '../ui/use-layout-width';
 import { PreviewCard } from './preview-card';
 import { useFormLayout } from './use-form-layout';
 
-/** This form has one row of fields fewer than the triangle's, which sets the preview height. */
-const SPARE_HEIGHT = 48;
-
 interface TransformPreviewCardProps {
   readonly originals: readonly Figure[];
   readonly images: readonly Figure[];
@@ -24,8 +21,7 @@ export function TransformPreviewCard({
 }: TransformPreviewCardProps): ReactElement {
   const { measureText } = usePainter();
   const scheme = useThemeScheme();
-  const { isCompact, previewHeight } = useFormLayout();
-  const height = isCompact ? previewHeight : previewHeight + SPARE_HEIGHT;
+  const height = useFormLayout().tallPreviewHeight;
   const [width, handleLayout] = useLayoutWidth(0);
   const options = { size: { width, height }, scheme, measureText };
   return (
