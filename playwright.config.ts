@@ -14,6 +14,8 @@ export default defineConfig({
   use: { ...PHONE_OPTIONS, baseURL: `http://127.0.0.1:${port}`, launchOptions: getLaunchOptions() },
   webServer: {
     command: `npm run -s preview:export && npm run -s preview:serve -- --port ${port}`,
+    cwd: __dirname,
+    env: { EXPO_OFFLINE: '1' },
     port,
     timeout: 600_000,
     reuseExistingServer: !process.env.CI,

@@ -9,6 +9,8 @@ import {
   waitUntilSettled,
   type Step,
 } from '../../e2e/support/steps';
+import { writeRecord } from '../../e2e/support/stored-records';
+import { createDrawing } from '../../src/geometry/model/drawing';
 
 interface Scenario {
   readonly url: string;
@@ -53,6 +55,11 @@ const waitForThumbnails: Step = async (page) => {
   } while ((await page.locator('img').count()) > imageCount);
 };
 
+const relaunchWithCorruptRecord: Step = async (page) => {
+  await writeRecord(page, createDrawing({ id: 'corrupt', title: 'Corrupt', createdAt: 'invalid' }));
+  await page.reload();
+};
+
 export const SCENARIOS: Readonly<Record<string, Scenario>> = {
   'first-run': {
     url: '/',
@@ -81,6 +88,7 @@ export const SCENARIOS: Readonly<Record<string, Scenario>> = {
       delete: ['Cancel', 'Actions for Homework 4.2', 'Delete'],
       'long-title': ['Cancel', 'Search', fillFields({ 'Search by title': 'year' })],
       'no-matches': [fillFields({ 'Search by title': 'cone' })],
+      'skipped-record': [relaunchWithCorruptRecord, waitForText('1 drawing not shown')],
     },
   },
   settings: {
