@@ -22,9 +22,11 @@ function bundleLayoutScript(): string {
 for (const [scenarioName, { url, states }] of Object.entries(SCENARIOS)) {
   test(`Yoga lays out the ${scenarioName} screens as the browser does`, async ({ page }) => {
     await openOnDevice(page, DEVICES.phone, url);
-    await page.addScriptTag({ content: bundleLayoutScript() });
+    const layoutScript = bundleLayoutScript();
     for (const [stateName, steps] of Object.entries(states)) {
       await runSteps(page, steps);
+      // A step can reload the page, which removes the script.
+      await page.addScriptTag({ content: layoutScript });
       await expect
         .poll(() => page.evaluate(`${GLOBAL_NAME}.findLayoutDifferences()`), { message: stateName })
         .toEqual([]);
