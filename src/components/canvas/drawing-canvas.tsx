@@ -12,7 +12,7 @@ import { LiveLayer } from './live-layer';
 import { StaticLayer } from './static-layer';
 import { useCamera } from './use-camera';
 import { useCanvasGesture } from './use-canvas-gesture';
-import { useSceneContext } from './use-scene-context';
+import { useWindowContext } from './use-window-context';
 
 /** The open drawing and its gestures. It fills its parent and reports its size to the store. */
 export const DrawingCanvas = memo(function DrawingCanvas(): ReactElement {
@@ -56,7 +56,7 @@ interface CanvasLayersProps {
 
 /** Separate from `DrawingCanvas`, so that recording again does not rebuild a gesture in progress. */
 function CanvasLayers({ camera, labelBoxesRef }: CanvasLayersProps): ReactElement {
-  const context = useSceneContext();
+  const context = useWindowContext();
   return (
     <>
       <StaticLayer camera={camera} context={context} />

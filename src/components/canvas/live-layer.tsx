@@ -3,7 +3,7 @@ import type { ReactElement, RefObject } from 'react';
 import { getClipRectangle } from '../../geometry/scene/scene-context';
 import type { LabelBox } from '../../geometry/scene/scene-node';
 import { buildLiveNodes } from '../../store/editor/canvas-interaction';
-import { buildLiveScenes } from '../../store/editor/canvas-scenes';
+import { buildLiveScenes, getScreenLabelBoxes } from '../../store/editor/canvas-scenes';
 import { usePainter } from '../shell/app-context';
 import { useEditor } from './editor-context';
 import { SceneSurface } from './scene-surface';
@@ -24,7 +24,7 @@ export function LiveLayer({ camera, context, labelBoxesRef }: LiveLayerProps): R
     return nodes.length > 0 ? painter.recordPicture(nodes, getClipRectangle(context)) : null;
   }, [painter, state, context, scenes]);
   useEffect(() => {
-    labelBoxesRef.current = scenes.flatMap((scene) => scene.labelBoxes);
-  }, [labelBoxesRef, scenes]);
+    labelBoxesRef.current = getScreenLabelBoxes(scenes, context);
+  }, [labelBoxesRef, scenes, context]);
   return <SceneSurface camera={camera} viewport={context.viewport} recordPicture={recordPicture} />;
 }

@@ -6,7 +6,7 @@ import {
   type Transforms3d,
 } from '@shopify/react-native-skia';
 import { memo, useEffect, useLayoutEffect, useState, type ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
+import { PixelRatio, StyleSheet } from 'react-native';
 import { useDerivedValue, useSharedValue, type SharedValue } from 'react-native-reanimated';
 import { getCameraTransform, toCamera, type Camera } from '../../geometry/editing/camera';
 import { memoizeByIdentity } from '../../geometry/figures/memoize';
@@ -65,6 +65,7 @@ const RecordingCanvas = memo(function RecordingCanvas({
   camera,
   recording,
 }: RecordingCanvasProps): ReactElement {
+  const pixelRatio = PixelRatio.get();
   const picture = useDerivedValue(() => recording.get().picture);
   const transform = useDerivedValue(() => {
     const { viewport } = recording.get();
@@ -74,7 +75,12 @@ const RecordingCanvas = memo(function RecordingCanvas({
       camera.get(),
       viewport,
     );
-    return [{ translateX }, { translateY }, { scale }];
+    // Skia reuses its rasterized text and paths only under a translation by whole pixels.
+    return [
+      { translateX: Math.round(translateX * pixelRatio) / pixelRatio },
+      { translateY: Math.round(translateY * pixelRatio) / pixelRatio },
+      { scale },
+    ];
   });
   return (
     <Canvas style={styles.surface}>

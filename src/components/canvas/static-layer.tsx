@@ -7,9 +7,9 @@ import type { SceneContext } from '../../geometry/scene/scene-context';
 import { getFigureMarkers } from '../../store/editor/canvas-interaction';
 import { getStaticScenes } from '../../store/editor/canvas-scenes';
 import { usePainter } from '../shell/app-context';
-import { ChunkRecorder } from './chunk-recorder';
-import { useEditor, useEditorStore } from './editor-context';
+import { useEditor } from './editor-context';
 import { SceneSurface } from './scene-surface';
+import { StaticRecorder } from './static-recorder';
 import { useBackgroundOptions } from './use-scene-context';
 
 export interface LayerProps {
@@ -20,20 +20,18 @@ export interface LayerProps {
 /** The background and the shapes that are not being edited. A drag frame does not repaint it. */
 export function StaticLayer({ camera, context }: LayerProps): ReactElement {
   const painter = usePainter();
-  const store = useEditorStore();
   const scenes = useEditor((state) => getStaticScenes(state, context));
   const backgroundOptions = useBackgroundOptions();
   const isPicking = useEditor((state) => state.panel === 'coordinates');
-  const recorder = useMemo(() => new ChunkRecorder(painter), [painter]);
-  useEffect(() => () => recorder.disposeChunks(), [recorder]);
+  const recorder = useMemo(() => new StaticRecorder(painter), [painter]);
+  useEffect(() => () => recorder.disposePictures(), [recorder]);
   const recordPicture = useCallback(() => {
     const content = {
       backgroundNodes: buildBackgroundScene(context, backgroundOptions),
       scenes,
-      shapes: store.getState().drawing.shapes,
       markerNodes: buildInteractionScene(getFigureMarkers(scenes, isPicking), context),
     };
     return recorder.recordPicture(content, context);
-  }, [recorder, store, context, backgroundOptions, scenes, isPicking]);
+  }, [recorder, context, backgroundOptions, scenes, isPicking]);
   return <SceneSurface camera={camera} viewport={context.viewport} recordPicture={recordPicture} />;
 }

@@ -25,7 +25,7 @@ export function useBackgroundOptions(): BackgroundOptions {
   );
 }
 
-/** Its identity is the key of every scene cache, so it changes only when one of its values does. */
+/** The context of the displayed view. Its identity changes only when one of its values does. */
 export function useSceneContext(): SceneContext {
   const { measureText } = usePainter();
   const scheme = useThemeScheme();

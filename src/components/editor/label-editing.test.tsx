@@ -1,5 +1,5 @@
 import { screen } from '@testing-library/react-native';
-import { tapCanvasAt } from '../../../test/screens/canvas-gestures';
+import { pressCanvasAt, tapCanvasAt } from '../../../test/screens/canvas-gestures';
 import { selectShapeByTitle } from '../../../test/screens/editor-actions';
 import { submitPrompt } from '../../../test/screens/form-actions';
 import { pressControl } from '../../../test/screens/press-control';
@@ -18,6 +18,19 @@ describe('a tapped label', () => {
 
   test('can be hidden', async () => {
     const { services } = await tapVertexLabel();
+    await pressControl('Hide');
+    const [shape] = await readSavedShapes(services);
+    expect(shape?.labelOverrides).toEqual({ 'vertex:1': { isHidden: true } });
+  });
+
+  test('is found at its new position after a pan', async () => {
+    const { services } = await renderDrawing({ shapes: [RIGHT_TRIANGLE] });
+    await selectShapeByTitle('Right triangle');
+    await pressControl('Parameter', 'radio');
+    const touch = await pressCanvasAt([-2, -4]);
+    await touch.moveTo([-4, -3]);
+    await touch.release();
+    await tapCanvasAt([2.5, 0.85]);
     await pressControl('Hide');
     const [shape] = await readSavedShapes(services);
     expect(shape?.labelOverrides).toEqual({ 'vertex:1': { isHidden: true } });

@@ -1,10 +1,18 @@
 import { clampNumber } from '../figures/clamp';
 import { listGridLines, roundUpToPreferredNumber } from './grid-steps';
 import type { GridStep } from './grid-steps';
+import { createAreaObstacle } from './labels/obstacles';
+import type { Obstacle } from './labels/obstacles';
 import { PALETTES } from './palette';
-import { getClipRectangle, projectPoint } from './scene-context';
+import { getRectangleCenter, isPointInRectangle } from './rectangle';
+import {
+  getClipRectangle,
+  getScreenRectangle,
+  projectPoint,
+  unprojectPoint,
+} from './scene-context';
 import type { SceneContext } from './scene-context';
-import type { PathCommand, Rectangle, SceneNode, TextNode } from './scene-node';
+import type { PathCommand, SceneNode, TextNode } from './scene-node';
 
 const AXIS_WIDTH = 1.25;
 const FONT_SIZE = 11;
@@ -25,28 +33,28 @@ export function buildAxes(context: SceneContext): SceneNode {
 }
 
 /** The strips that the two axes and their numbers occupy, if the background has them. */
-export function getAxisStrips(context: SceneContext): Rectangle[] {
+export function getAxisStrips(context: SceneContext): Obstacle[] {
   if (!context.hasNumberedAxes) return [];
   const clip = getClipRectangle(context);
   const { x, y } = projectPoint(context.viewport, { x: 0, y: 0 });
   return [
-    { ...clip, top: y, bottom: y + NUMBER_GAP + DIGIT_HEIGHT },
-    { ...clip, left: x - NUMBER_GAP - TYPICAL_NUMBER_WIDTH, right: x },
+    createAreaObstacle({ ...clip, top: y, bottom: y + NUMBER_GAP + DIGIT_HEIGHT }),
+    createAreaObstacle({ ...clip, left: x - NUMBER_GAP - TYPICAL_NUMBER_WIDTH, right: x }),
   ];
 }
 
-/** The numbers of an axis that is out of view stay at the nearest edge of the viewport. */
+/** The numbers of an axis that is out of view stay at the nearest edge of the screen. */
 export function buildAxisNumbers(context: SceneContext, gridStep: GridStep): TextNode[] {
   const { viewport } = context;
   const origin = projectPoint(viewport, { x: 0, y: 0 });
+  const screen = getScreenRectangle(context);
   const stepSize = getNumberStep(context, gridStep);
   const rowBaseline = clampNumber(
     origin.y + NUMBER_GAP + DIGIT_HEIGHT,
-    NUMBER_GAP + DIGIT_HEIGHT,
-    viewport.height - NUMBER_GAP,
+    screen.top + NUMBER_GAP + DIGIT_HEIGHT,
+    screen.bottom - NUMBER_GAP,
   );
-  const isOriginInView =
-    origin.x >= 0 && origin.x <= viewport.width && origin.y >= 0 && origin.y <= viewport.height;
+  const isOriginInView = isPointInRectangle(origin, screen);
   const nodes: TextNode[] = [];
   for (const { index, position } of listGridLines(context, 'x', stepSize)) {
     const text = formatAxisNumber(context, index, stepSize);
@@ -62,8 +70,8 @@ export function buildAxisNumbers(context: SceneContext, gridStep: GridStep): Tex
     const width = context.measureText(text, 'sans', FONT_SIZE);
     const x = clampNumber(
       origin.x - NUMBER_GAP - width,
-      NUMBER_GAP,
-      viewport.width - NUMBER_GAP - width,
+      screen.left + NUMBER_GAP,
+      screen.right - NUMBER_GAP - width,
     );
     nodes.push(createNumberNode(context, text, x, index === 0 ? position - NUMBER_GAP : y));
   }
@@ -72,7 +80,8 @@ export function buildAxisNumbers(context: SceneContext, gridStep: GridStep): Tex
 
 /** The smallest 1-2-5 multiple of the grid step at which the widest number in view fits. */
 function getNumberStep(context: SceneContext, { size }: GridStep): number {
-  const { center, width, pointsPerUnit } = context.viewport;
+  const { width, pointsPerUnit } = context.viewport;
+  const center = unprojectPoint(context.viewport, getRectangleCenter(getScreenRectangle(context)));
   const widestIndex = -Math.ceil((Math.abs(center.x) + width / 2 / pointsPerUnit) / size);
   const textWidths = [widestIndex, widestIndex + 1].map((index) =>
     context.measureText(formatAxisNumber(context, index, size), 'sans', FONT_SIZE),

@@ -1,5 +1,5 @@
 import type { Figure } from '../figures/figure';
-import { buildFigureScenes } from './figure-scenes';
+import { buildFigureScenes, listNodeGroups } from './figure-scenes';
 import { buildBackgroundScene } from './background';
 import type { BackgroundOptions } from './background';
 import type { SceneContext } from './scene-context';
@@ -12,7 +12,7 @@ export function buildScene(
   backgroundOptions: BackgroundOptions,
 ): Scene {
   const { width, height } = context.viewport;
-  const figureNodes = buildFigureScenes(figures, context).flatMap(({ nodes }) => nodes);
+  const figureNodes = listNodeGroups(buildFigureScenes(figures, context)).flat();
   return {
     width,
     height,

@@ -1,14 +1,14 @@
 import { getPointsBounds, mergeBounds } from '../figures/bounds';
 import { isFullCircle } from '../figures/edges';
 import type { Bounds, Figure } from '../figures/figure';
-import { createLazy } from '../figures/memoize';
+import { createLazy, memoizeByIdentity } from '../figures/memoize';
 import { toPoint } from '../figures/real-vector';
 import { isRegion } from '../model/shape';
 import { getOverlayBounds } from '../overlays/overlay-geometry';
 import { FILL_OPACITY, resolveColor } from './colors';
-import { LABEL_REACH } from './labels/label-layout';
-import { createLineObstacles } from './labels/obstacles';
-import type { LineObstacle } from './labels/obstacles';
+import { LABEL_REACH, getLabelArea } from './labels/label-layout';
+import { createLineObstacles, groupObstacles } from './labels/obstacles';
+import type { Obstacle } from './labels/obstacles';
 import { createDashedStroke, createDotNode } from './marks';
 import { buildOutlineNodes, isArc, projectContour } from './outline';
 import type { ScreenContour } from './outline';
@@ -24,20 +24,25 @@ import {
 import { getClipRectangle, projectRealPoint } from './scene-context';
 import type { SceneContext } from './scene-context';
 import type { Fill, Rectangle, SceneNode, Stroke } from './scene-node';
+import type { Viewport } from './viewport';
 
 /** A figure on the screen, without its labels. */
 export interface FigureBody {
   readonly figure: Figure;
   /** Encloses the outline and the overlays. */
   readonly rectangle: Rectangle;
+  /** Encloses every point that a label of the figure can reach. */
+  readonly reach: Rectangle;
   readonly contours: readonly ScreenContour[];
   /** The fill and the overlays' lines. */
   readonly interiorNodes: readonly SceneNode[];
   readonly overlayMarkNodes: readonly SceneNode[];
   readonly outlineNodes: readonly SceneNode[];
   readonly canFitLabels: () => boolean;
-  readonly getOutlineObstacles: () => readonly LineObstacle[];
-  readonly getOverlayObstacles: () => readonly LineObstacle[];
+  readonly getOutlineObstacles: () => readonly Obstacle[];
+  readonly getOverlayObstacles: () => readonly Obstacle[];
+  /** The outline and the overlays, as the labels of other figures meet them. */
+  readonly getLineObstacle: () => Obstacle;
 }
 
 const REGION_FILL_OPACITY = 0.3;
@@ -57,13 +62,12 @@ export function buildFigureBody(
 ): FigureBody | null {
   const { viewport } = context;
   const clip = getClipRectangle(context);
-  const labelArea = expandRectangle(clip, LABEL_REACH);
+  const reach = getFigureReach(figure, viewport);
+  if (!doRectanglesIntersect(reach, clip)) return null;
+
+  const labelArea = getLabelArea(context);
   const outlineRectangle = projectBounds(viewport, figure.bounds);
   const rectangle = projectBounds(viewport, getBodyBounds(figure));
-  if (!doRectanglesIntersect(expandRectangle(rectangle, getMaxLabelOffset(figure)), labelArea)) {
-    return null;
-  }
-
   const size = getRectangleSize(rectangle);
   const contours = figure.contours.map((contour) => projectContour(viewport, contour));
   const overlays = buildOverlayScene(figure, context);
@@ -72,11 +76,13 @@ export function buildFigureBody(
   const closedContours = contours.every(isClosed) ? contours : contours.filter(isClosed);
   const fillNodes: SceneNode[] = fill ? buildOutlineNodes(closedContours, { fill }, clip) : [];
   const getOutlineObstacles = createLazy(() => createLineObstacles(contours, labelArea));
+  const getOverlayObstacles = createLazy(() => createLineObstacles(overlays.contours, labelArea));
   const isPoint = contours.length === 0 && figure.vertices.length === 1;
   const isHole = isRegionPart && isCircle(figure);
   return {
     figure,
     rectangle,
+    reach,
     contours,
     interiorNodes: fillNodes.concat(overlays.lineNodes),
     overlayMarkNodes: overlays.markNodes,
@@ -87,8 +93,17 @@ export function buildFigureBody(
         (!hasManyVerticesIn(labelArea, contours) &&
           getOutlineObstacles().length <= MAX_LABELED_EDGE_COUNT)),
     getOutlineObstacles,
-    getOverlayObstacles: createLazy(() => createLineObstacles(overlays.contours, labelArea)),
+    getOverlayObstacles,
+    getLineObstacle: createLazy(() =>
+      groupObstacles(getOutlineObstacles().concat(getOverlayObstacles())),
+    ),
   };
+}
+
+/** The `reach` of the figure's body. */
+export function getFigureReach(figure: Figure, viewport: Viewport): Rectangle {
+  const rectangle = projectBounds(viewport, getBodyBounds(figure));
+  return expandRectangle(rectangle, LABEL_REACH + getMaxLabelOffset(figure));
 }
 
 function isCircle({ contours }: Figure): boolean {
@@ -111,11 +126,11 @@ function hasManyVerticesIn(area: Rectangle, contours: readonly ScreenContour[]):
 }
 
 /** The centre of an arc or segment lies outside its outline, and its radius is drawn from there. */
-function getBodyBounds(figure: Figure): Bounds {
+const getBodyBounds = memoizeByIdentity((figure: Figure): Bounds => {
   const bounds = getOverlayBounds(figure);
   const center = figure.vertices.length === 2 ? figure.center : null;
   return center ? mergeBounds(bounds, getPointsBounds([toPoint(center)])) : bounds;
-}
+});
 
 function getMaxLabelOffset({ shape }: Figure): number {
   let maxOffset = 0;

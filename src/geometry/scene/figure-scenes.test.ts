@@ -16,13 +16,13 @@ import type { Figure } from '../figures/figure';
 import { resolveFigures } from '../figures/resolve-figures';
 import { getDistance } from '../figures/vector';
 import { DEFAULT_STYLE, OVERLAY_KEYS, createShape } from '../model/shape';
-import { buildFigureScenes } from './figure-scenes';
+import { buildFigureScenes, listNodeGroups } from './figure-scenes';
 import { PALETTES } from './palette';
 import { projectPoint } from './scene-context';
 import type { SceneNode } from './scene-node';
 
 function buildNodes(figure: Figure, context = createTestContext()): SceneNode[] {
-  return buildFigureScenes([figure], context).flatMap(({ nodes }) => nodes);
+  return listNodeGroups(buildFigureScenes([figure], context)).flat();
 }
 
 describe('outlines', () => {
@@ -61,6 +61,18 @@ describe('outlines', () => {
   });
 });
 
+test('a label is drawn over the outline of a later figure', () => {
+  const figures = [
+    createPolygonFigure('0,0 4,0 0,3', { id: 'first' }),
+    createPolygonFigure('4.2,-2 8,0 4.2,2', { id: 'second' }),
+  ];
+  const nodes = listNodeGroups(buildFigureScenes(figures, createTestContext())).flat();
+  const lastOutlineIndex = nodes.findLastIndex(
+    (node) => node.kind === 'path' && node.stroke?.width === DEFAULT_STYLE.strokeWidth,
+  );
+  expect(nodes.findIndex(({ kind }) => kind === 'text')).toBeGreaterThan(lastOutlineIndex);
+});
+
 describe('a shaded region', () => {
   const parts = [
     { shapeId: 'square', operation: 'add' },
@@ -86,8 +98,8 @@ describe('a shaded region', () => {
   });
 
   test('is the only shaded figure', () => {
-    const shadedScenes = buildScenes().filter(({ nodes }) =>
-      getPathNodes(nodes).some(({ fill }) => fill?.color === DEFAULT_STYLE.fillColor),
+    const shadedScenes = buildScenes().filter(({ shapeNodes }) =>
+      getPathNodes(shapeNodes).some(({ fill }) => fill?.color === DEFAULT_STYLE.fillColor),
     );
     expect(shadedScenes.map(({ figure }) => figure.shape.id)).toEqual(['region']);
   });

@@ -1,4 +1,5 @@
-import { getClipRectangle, projectPoint } from './scene-context';
+import { getRectangleCenter } from './rectangle';
+import { getClipRectangle, projectPoint, unprojectPoint } from './scene-context';
 import type { SceneContext } from './scene-context';
 
 export interface GridStep {
@@ -43,7 +44,8 @@ export function listGridLines(
   const clip = getClipRectangle(context);
   const extent = axis === 'x' ? clip.right - clip.left : clip.bottom - clip.top;
   const stepCount = extent / viewport.pointsPerUnit / stepSize;
-  const startSteps = viewport.center[axis] / stepSize - stepCount / 2;
+  const startSteps =
+    unprojectPoint(viewport, getRectangleCenter(clip))[axis] / stepSize - stepCount / 2;
   const firstIndex = Math.ceil(startSteps);
   const lineCount = Math.floor(startSteps + stepCount) - firstIndex + 1;
   return Array.from({ length: lineCount }, (_, offset) => {

@@ -2,13 +2,13 @@ import { findAnnotations } from '../figures/annotation-lookup';
 import { findOverlayHighlight } from '../overlays/overlay-geometry';
 import { getAxisStrips } from './axes';
 import { resolveColor } from './colors';
-import type { FigureScene } from './figure-scenes';
+import type { FigureScene } from './scene-entry';
 import { createAnnotationAnchor } from './labels/annotation-anchors';
 import { projectAnnotation, projectOwnLines } from './labels/annotation-geometry';
 import { buildAnnotationNodes } from './labels/annotation-nodes';
 import type { LabelFrame } from './labels/label-frame';
 import { buildLabelNodes, positionLabels } from './labels/label-layout';
-import { createLineObstacles, doesCrossAnyLine } from './labels/obstacles';
+import { createLineObstacles, findObstacle } from './labels/obstacles';
 import { typesetMeasurement } from './labels/value-text';
 import { buildOutlineNodes, projectContour, projectSegment } from './outline';
 import type { OutlineStyle, ScreenContour } from './outline';
@@ -76,7 +76,7 @@ function redrawCrossedLabels(scene: FigureScene, frame: LabelFrame, key: string)
   );
   const lines = createLineObstacles(contours, getClipRectangle(frame.context));
   const crossedLabels = scene.labels
-    .filter(({ rectangle }) => doesCrossAnyLine(rectangle, lines))
+    .filter(({ rectangle }) => findObstacle(rectangle, lines))
     .map((label) => ({ ...label, coversLine: true }));
   return buildLabelNodes(crossedLabels, frame.context);
 }
@@ -95,10 +95,8 @@ function buildMissingLabel(
   if (!label) return [];
   const anchor = createAnnotationAnchor(annotation, frame, true, []);
   const obstacles = {
-    outline: scene.body.getOutlineObstacles(),
-    labels: scene.labelBoxes,
-    lines: scene.body.getOverlayObstacles(),
-    strips: getAxisStrips(context),
+    hard: scene.body.getOutlineObstacles().concat(scene.labelObstacle),
+    soft: scene.body.getOverlayObstacles().concat(getAxisStrips(context)),
   };
   const request = { key, label, color, anchor, fallback: 'coverLines' } as const;
   return buildLabelNodes(positionLabels([request], obstacles, context), context);

@@ -4,7 +4,7 @@ import type { RegionOperation } from '../model/shape';
 import type { MathNode } from '../notation/math-node';
 import type { Segment } from '../overlays/overlay';
 import { resolveColor } from './colors';
-import type { FigureScene } from './figure-scenes';
+import type { FigureScene } from './scene-entry';
 import {
   buildHandle,
   buildPickablePoint,

@@ -95,10 +95,8 @@ function buildSymbolLabels(
   const requests = symbolRequests.concat(body.canFitLabels() ? requestVertexNames(frame) : []);
   const ownLines = annotations.flatMap((annotation) => projectOwnLines(annotation, frame));
   const obstacles = {
-    outline: body.getOutlineObstacles(),
-    lines: createLineObstacles(ownLines, getClipRectangle(context)),
-    labels: [],
-    strips: [],
+    hard: body.getOutlineObstacles(),
+    soft: createLineObstacles(ownLines, getClipRectangle(context)),
   };
   return buildLabelNodes(positionLabels(requests, obstacles, context), context);
 }

@@ -5,6 +5,7 @@ import { appendMathNodes } from './math-nodes';
 import { PALETTES } from './palette';
 import { createRoundedRectangleCommands } from './path-commands';
 import { createCenteredRectangle } from './rectangle';
+import { getScreenRectangle } from './scene-context';
 import type { SceneContext } from './scene-context';
 import type { SceneNode } from './scene-node';
 
@@ -18,21 +19,21 @@ const READOUT_TOP_MARGIN = 64;
 
 /** A rounded label above `touch`, or beside it when it does not fit above. */
 export function buildReadout(content: MathNode, touch: Point, context: SceneContext): SceneNode[] {
-  const { viewport, scheme, measureText } = context;
+  const { scheme, measureText } = context;
+  const screen = getScreenRectangle(context);
   const label = typesetLabel(content, 'sansMedium', READOUT_FONT_SIZE, measureText);
   const size = {
     width: label.width + 2 * READOUT_PADDING.x,
     height: label.height + 2 * READOUT_PADDING.y,
   };
-  const isAbove = touch.y - READOUT_DISTANCE - size.height / 2 >= READOUT_TOP_MARGIN;
-  const side = touch.x > viewport.width / 2 ? -1 : 1;
+  const minY = screen.top + READOUT_TOP_MARGIN + size.height / 2;
+  const isAbove = touch.y - READOUT_DISTANCE >= minY;
+  const side = touch.x > (screen.left + screen.right) / 2 ? -1 : 1;
   const x = isAbove ? touch.x : touch.x + side * (READOUT_DISTANCE / 1.5 + size.width / 2);
-  const minX = READOUT_MARGIN + size.width / 2;
+  const inset = READOUT_MARGIN + size.width / 2;
   const center = {
-    x: Math.max(minX, Math.min(viewport.width - minX, x)),
-    y: isAbove
-      ? touch.y - READOUT_DISTANCE
-      : Math.max(touch.y, READOUT_TOP_MARGIN + size.height / 2),
+    x: Math.max(screen.left + inset, Math.min(screen.right - inset, x)),
+    y: isAbove ? touch.y - READOUT_DISTANCE : Math.max(touch.y, minY),
   };
   const rectangle = createCenteredRectangle(center, size);
   const commands = createRoundedRectangleCommands(rectangle, 9);

@@ -1,4 +1,5 @@
 import type { Point, RealPoint } from '../figures/figure';
+import { memoizeByIdentity } from '../figures/memoize';
 import type { DisplayOptions } from '../model/display-options';
 import type { LabelVisibility } from '../model/drawing';
 import type { ColorScheme } from './palette';
@@ -14,24 +15,43 @@ export interface SceneContext {
   readonly measureText: MeasureText;
   readonly displayOptions: DisplayOptions;
   readonly labelVisibility: LabelVisibility;
-  /** Points drawn beyond each edge of the viewport, at coordinates relative to the viewport. */
+  /** Points drawn beyond each edge of the screen. */
   readonly overscan: number;
   /** True when the background has numbered axes, which labels keep clear of. */
   readonly hasNumberedAxes?: boolean;
+  /** Absent when the screen shows `viewport` itself, as in an export. */
+  readonly window?: PageWindow;
 }
 
-/** The area that a scene covers: the viewport and its overscan. */
-export function getClipRectangle({
-  viewport,
-  overscan,
-}: Pick<SceneContext, 'viewport' | 'overscan'>): Rectangle {
+/**
+ * The part of a page that the canvas shows. Scene coordinates stay those of the page's viewport
+ * through a pan, so the scenes of figures and their recorded pictures stay valid.
+ */
+export interface PageWindow {
+  /** The same context with an overscan that covers the whole page. */
+  readonly page: SceneContext;
+  /** The top left corner of the screen, in scene coordinates. */
+  readonly offset: Point;
+  /** Figures within this many points of the screen are labelled. At most the overscan. */
+  readonly labelOverscan: number;
+}
+
+/** The area that the screen shows, extended by `margin` points. */
+export function getScreenRectangle({ viewport, window }: SceneContext, margin = 0): Rectangle {
+  const x = window?.offset.x ?? 0;
+  const y = window?.offset.y ?? 0;
   return {
-    left: -overscan,
-    top: -overscan,
-    right: viewport.width + overscan,
-    bottom: viewport.height + overscan,
+    left: x - margin,
+    top: y - margin,
+    right: x + viewport.width + margin,
+    bottom: y + viewport.height + margin,
   };
 }
+
+/** The area that a scene covers: the screen and its overscan. */
+export const getClipRectangle = memoizeByIdentity((context: SceneContext): Rectangle =>
+  getScreenRectangle(context, context.overscan),
+);
 
 /** `toScreenPoint` as a `Point`, so that vector arithmetic applies. */
 export function projectPoint(viewport: Viewport, { x, y }: Point): Point {

@@ -3,18 +3,22 @@ import type { Rectangle } from './scene-node';
 
 const CELL_SIZE = 128;
 
-/** A uniform grid over `area` that finds the items whose rectangles meet a query. */
+/**
+ * A uniform grid over `area` that finds the items whose rectangles meet a query. Its lines lie at
+ * multiples of the cell size, so the order of the results does not depend on `area`.
+ */
 export class SpatialIndex<Item extends { readonly rectangle: Rectangle }> {
   private readonly cells: (Item[] | undefined)[] = [];
+  private readonly left: number;
+  private readonly top: number;
   private readonly columnCount: number;
   private readonly rowCount: number;
 
-  constructor(
-    private readonly area: Rectangle,
-    items: readonly Item[],
-  ) {
-    this.columnCount = Math.floor((area.right - area.left) / CELL_SIZE) + 1;
-    this.rowCount = Math.floor((area.bottom - area.top) / CELL_SIZE) + 1;
+  constructor(area: Rectangle, items: readonly Item[]) {
+    this.left = Math.floor(area.left / CELL_SIZE) * CELL_SIZE;
+    this.top = Math.floor(area.top / CELL_SIZE) * CELL_SIZE;
+    this.columnCount = Math.floor((area.right - this.left) / CELL_SIZE) + 1;
+    this.rowCount = Math.floor((area.bottom - this.top) / CELL_SIZE) + 1;
     for (const item of items) {
       for (const index of this.listCellIndexes(item.rectangle))
         (this.cells[index] ??= []).push(item);
@@ -35,12 +39,12 @@ export class SpatialIndex<Item extends { readonly rectangle: Rectangle }> {
   }
 
   private listCellIndexes({ left, top, right, bottom }: Rectangle): number[] {
-    const { area, columnCount, rowCount } = this;
-    const firstColumn = toCellCoordinate(left - area.left, columnCount);
-    const lastColumn = toCellCoordinate(right - area.left, columnCount);
-    const lastRow = toCellCoordinate(bottom - area.top, rowCount);
+    const { columnCount, rowCount } = this;
+    const firstColumn = toCellCoordinate(left - this.left, columnCount);
+    const lastColumn = toCellCoordinate(right - this.left, columnCount);
+    const lastRow = toCellCoordinate(bottom - this.top, rowCount);
     const indexes: number[] = [];
-    for (let row = toCellCoordinate(top - area.top, rowCount); row <= lastRow; row++) {
+    for (let row = toCellCoordinate(top - this.top, rowCount); row <= lastRow; row++) {
       for (let column = firstColumn; column <= lastColumn; column++) {
         indexes.push(row * columnCount + column);
       }

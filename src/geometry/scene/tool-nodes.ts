@@ -21,7 +21,7 @@ import {
   restrictAnchor,
 } from './labels/anchors';
 import type { LabelAnchor } from './labels/anchors';
-import { buildLabelNodes, positionLabels } from './labels/label-layout';
+import { buildLabelNodes, createLabelObstacle, positionLabels } from './labels/label-layout';
 import type { LabelRequest } from './labels/label-layout';
 import { createValueContent, typesetLabel } from './labels/label-text';
 import { createLineObstacles } from './labels/obstacles';
@@ -31,10 +31,10 @@ import type { ScreenContour } from './outline';
 import { PALETTES } from './palette';
 import { createCircleCommands } from './path-commands';
 import { createCenteredRectangle, isPointInRectangle, isRectangleInside } from './rectangle';
-import { getClipRectangle, projectRealPoint } from './scene-context';
+import { getClipRectangle, getScreenRectangle, projectRealPoint } from './scene-context';
 import type { SceneContext } from './scene-context';
 import type { Rectangle, SceneNode } from './scene-node';
-import type { Size, Viewport } from './viewport';
+import type { Size } from './viewport';
 
 const FONT_SIZE = DEFAULT_STYLE.annotationSize;
 const LABEL_GAP = 7;
@@ -99,7 +99,7 @@ function requestEdgeLengths(points: readonly RealPoint[], context: SceneContext)
       key: `edge:${index}`,
       label,
       color: PALETTES[context.scheme].text,
-      anchor: preferViewport(createOuterAnchor(start, end, middle), label, viewport),
+      anchor: preferScreen(createOuterAnchor(start, end, middle), label, context),
       fallback: 'coverLines',
     });
   });
@@ -130,7 +130,7 @@ export function buildPointPair(
     const symbol = createRow(createText('Δ'), createSymbol(axis));
     const content = createValueContent(delta, 'length', displayOptions, symbol);
     const label = typesetLabel(content, 'sansMedium', FONT_SIZE, measureText);
-    const anchor = preferViewport(createOuterAnchor(corner, legEnd, middle), label, viewport);
+    const anchor = preferScreen(createOuterAnchor(corner, legEnd, middle), label, context);
     return [{ key: axis, label, color, anchor, fallback: 'show' }];
   };
   const requests = [
@@ -156,8 +156,8 @@ function createOuterAnchor(start: Point, end: Point, innerPoint: Point): LabelAn
 }
 
 /** Tries first the candidates at which a label of `size` is wholly on screen. */
-function preferViewport(anchor: LabelAnchor, size: Size, viewport: Viewport): LabelAnchor {
-  const screen = getClipRectangle({ viewport, overscan: 0 });
+function preferScreen(anchor: LabelAnchor, size: Size, context: SceneContext): LabelAnchor {
+  const screen = getScreenRectangle(context);
   const isOnScreen = (center: Point): boolean =>
     isRectangleInside(createCenteredRectangle(center, size), screen);
   return combineAnchors(restrictAnchor(anchor, isOnScreen), anchor);
@@ -169,10 +169,10 @@ function buildToolLabels(
   labels: readonly Rectangle[],
   context: SceneContext,
 ): SceneNode[] {
-  const outline = createLineObstacles(contours, getClipRectangle(context));
-  const strips = getAxisStrips(context);
-  return buildLabelNodes(
-    positionLabels(requests, { outline, labels, lines: [], strips }, context),
-    context,
-  );
+  const lines = createLineObstacles(contours, getClipRectangle(context));
+  const obstacles = {
+    hard: lines.concat(labels.map(createLabelObstacle)),
+    soft: getAxisStrips(context),
+  };
+  return buildLabelNodes(positionLabels(requests, obstacles, context), context);
 }

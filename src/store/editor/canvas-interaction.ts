@@ -8,7 +8,8 @@ import { getDistance } from '../../geometry/figures/vector';
 import { getVertexKey } from '../../geometry/figures/vertex-names';
 import type { DisplayOptions } from '../../geometry/model/display-options';
 import { formatLabelValue, formatPoint } from '../../geometry/results/value-format';
-import type { FigureScene } from '../../geometry/scene/figure-scenes';
+import { listNodeGroups } from '../../geometry/scene/figure-scenes';
+import type { FigureScene } from '../../geometry/scene/scene-entry';
 import type { InteractionHandle } from '../../geometry/scene/handle-nodes';
 import { buildInteractionScene, type Interaction } from '../../geometry/scene/interaction';
 import type { SceneContext } from '../../geometry/scene/scene-context';
@@ -22,6 +23,7 @@ import { getDisplayedViewport, getFigureById, getSelectedFigure } from './select
 
 /** The width of a handle, in points. */
 const MIN_HANDLE_SPACING = 13;
+const NO_NODES: readonly SceneNode[] = [];
 
 /** Everything that the live layer draws: `liveScenes`, and over them the handles and tools. */
 export function buildLiveNodes(
@@ -41,9 +43,10 @@ export function buildLiveNodes(
             .flatMap((scene) => scene.labelBoxes)
         : undefined,
   };
-  return liveScenes
-    .flatMap(({ nodes }) => nodes)
-    .concat(buildInteractionScene(interaction, context));
+  return NO_NODES.concat(
+    ...listNodeGroups(liveScenes),
+    buildInteractionScene(interaction, context),
+  );
 }
 
 /** The self-intersection badges of `scenes`, and their pickable points while `isPicking`. */

@@ -1,6 +1,9 @@
 import type { Figure } from '../../geometry/figures/figure';
-import { buildFigureScenes, type FigureScene } from '../../geometry/scene/figure-scenes';
-import type { SceneContext } from '../../geometry/scene/scene-context';
+import { areListsEqual } from '../../geometry/figures/list-equality';
+import { buildFigureScenes } from '../../geometry/scene/figure-scenes';
+import type { FigureScene } from '../../geometry/scene/scene-entry';
+import { getScreenRectangle, type SceneContext } from '../../geometry/scene/scene-context';
+import type { LabelBox } from '../../geometry/scene/scene-node';
 import type { EditorState } from './editor-state';
 import { getDraftFigures, getFigureById, getFigures, getSelectedFigure } from './selectors';
 
@@ -31,6 +34,23 @@ export function buildLiveScenes(state: EditorState, context: SceneContext): read
   return buildFigureScenes(figures, context, staticScenes);
 }
 
+/** The labels of `scenes` in the coordinates of a touch. */
+export function getScreenLabelBoxes(
+  scenes: readonly FigureScene[],
+  context: SceneContext,
+): LabelBox[] {
+  const screen = getScreenRectangle(context);
+  return scenes
+    .flatMap(({ labelBoxes }) => labelBoxes)
+    .map((box) => ({
+      ...box,
+      left: box.left - screen.left,
+      top: box.top - screen.top,
+      right: box.right - screen.left,
+      bottom: box.bottom - screen.top,
+    }));
+}
+
 /** The parts of a live region are live too, because its shading lies under their labels. */
 function getRequiredIds(state: EditorState): string[] {
   return getDraftFigures(state)
@@ -53,7 +73,7 @@ function getPartition(state: EditorState, context: SceneContext): ScenePartition
     scenes,
     liveIds,
     staticScenes:
-      previous && areSameScenes(previous.staticScenes, staticScenes)
+      previous && areListsEqual(previous.staticScenes, staticScenes)
         ? previous.staticScenes
         : staticScenes,
     liveScenes: scenes.filter(({ figure }) => liveIds.has(figure.shape.id)),
@@ -72,11 +92,4 @@ function isPartitionValid(
     requiredIds.every((id) => liveIds.has(id)) &&
     (state.drag !== null || liveIds.size === new Set(requiredIds).size)
   );
-}
-
-export function areSameScenes(
-  first: readonly FigureScene[],
-  second: readonly FigureScene[],
-): boolean {
-  return first.length === second.length && first.every((scene, index) => scene === second[index]);
 }

@@ -8,7 +8,7 @@ import { isRegion } from '../../model/shape';
 import { getOverlayBounds } from '../../overlays/overlay-geometry';
 import { buildScene } from '../build-scene';
 import { buildFigureScenes, getRegionPartIds } from '../figure-scenes';
-import type { FigureScene } from '../figure-scenes';
+import type { FigureScene } from '../scene-entry';
 import { includeAnnotations } from '../labels/annotation-geometry';
 import { requestValueLabels } from '../labels/value-labels';
 import { hasCoordinateGrid, hasNumberedAxes } from '../background';

@@ -1,3 +1,4 @@
+import { getCyclicItem } from '../../figures/cyclic-list';
 import type { Point } from '../../figures/figure';
 import {
   getPerpendicular,
@@ -20,6 +21,8 @@ export interface LabelAnchor {
   readonly candidateCount: number;
   /** A centre for a label of `size`, best first, or null when that candidate does not apply. */
   readonly getCandidate: (index: number, size: Size) => Point | null;
+  /** False for a misleading candidate. It can be slow, so only an unobstructed one is tested. */
+  readonly isAllowed: (index: number, center: Point) => boolean;
 }
 
 export interface ScreenAngle {
@@ -34,7 +37,10 @@ export interface ScreenAngle {
   readonly rightAngleSize: number;
 }
 
-const POINT_ROTATIONS = [0, 30, -30, 60, -60, 95, -95, 135, -135, 180];
+/** The cosine and sine of each rotation, as x and y. */
+const POINT_ROTATIONS = [0, 30, -30, 60, -60, 95, -95, 135, -135, 180].map((degrees) =>
+  rotateVector({ x: 1, y: 0 }, degrees),
+);
 /** Points added to the gap for the second ring of candidates around a point. */
 const OUTER_RING_GAP = 7;
 const LINE_FRACTIONS = [0.5, 0.6, 0.4, 0.7, 0.3, 0.8, 0.2];
@@ -47,46 +53,62 @@ const MAX_ANGLE_DISTANCE_IN_WIDTHS = 3.4;
 /** A line is vertical when the y of its unit normal is below this. */
 const VERTICAL_TOLERANCE = 1e-6;
 
-/** Around `position`, starting in the unit `direction` and turning to those that `isAllowed` accepts. */
+function allowAll(): boolean {
+  return true;
+}
+
+/** Around `position`, starting in the unit `direction` and turning to the directions that are allowed. */
 export function createPointAnchor(
   position: Point,
   direction: Point,
   gap: number,
-  isAllowed?: (direction: Point) => boolean,
+  isDirectionAllowed: (direction: Point) => boolean = allowAll,
 ): LabelAnchor {
+  const rotationCount = POINT_ROTATIONS.length;
+  const getDirection = (index: number): Point => {
+    const { x: cosine, y: sine } = getCyclicItem(POINT_ROTATIONS, index);
+    return {
+      x: direction.x * cosine - direction.y * sine,
+      y: direction.x * sine + direction.y * cosine,
+    };
+  };
   return {
     position,
-    candidateCount: 2 * POINT_ROTATIONS.length,
+    candidateCount: 2 * rotationCount,
     getCandidate: (index, size) => {
-      const rotation = POINT_ROTATIONS[index % POINT_ROTATIONS.length] ?? 0;
-      const ringGap = index < POINT_ROTATIONS.length ? gap : gap + OUTER_RING_GAP;
-      const outward = rotation === 0 ? direction : rotateVector(direction, rotation);
-      if (rotation !== 0 && isAllowed?.(outward) === false) return null;
+      const ringGap = index < rotationCount ? gap : gap + OUTER_RING_GAP;
+      const outward = getDirection(index);
       // The label's inscribed ellipse touches the circle of radius `ringGap`.
       return {
         x: position.x + outward.x * (ringGap + size.width / 2),
         y: position.y + outward.y * (ringGap + size.height / 2),
       };
     },
+    isAllowed: (index) => index % rotationCount === 0 || isDirectionAllowed(getDirection(index)),
   };
 }
 
-/** Beside a segment: on the side of the unit `normal`, then on the other side. */
+/** Beside a segment: on the side of the unit `normal`, then where allowed on the other side. */
 export function createSegmentAnchor(
   start: Point,
   end: Point,
   normal: Point,
   gap: number,
+  isAllowedOpposite: (center: Point) => boolean = allowAll,
 ): LabelAnchor {
+  const fractionCount = LINE_FRACTIONS.length;
   return {
     position: interpolatePoints(start, end, 0.5),
-    candidateCount: 2 * LINE_FRACTIONS.length,
+    candidateCount: 2 * fractionCount,
     getCandidate: (index, size) => {
-      const fraction = LINE_FRACTIONS[index % LINE_FRACTIONS.length] ?? 0.5;
-      const distance = gap + getHalfExtent(size, normal);
-      const foot = interpolatePoints(start, end, fraction);
-      return movePoint(foot, normal, index < LINE_FRACTIONS.length ? distance : -distance);
+      const fraction = LINE_FRACTIONS[index % fractionCount] ?? 0.5;
+      const distance = (gap + getHalfExtent(size, normal)) * (index < fractionCount ? 1 : -1);
+      return {
+        x: start.x + (end.x - start.x) * fraction + normal.x * distance,
+        y: start.y + (end.y - start.y) * fraction + normal.y * distance,
+      };
     },
+    isAllowed: (index, center) => index < fractionCount || isAllowedOpposite(center),
   };
 }
 
@@ -96,6 +118,7 @@ export function createOnLineAnchor(start: Point, end: Point): LabelAnchor {
     position: interpolatePoints(start, end, 0.5),
     candidateCount: LINE_FRACTIONS.length,
     getCandidate: (index) => interpolatePoints(start, end, LINE_FRACTIONS[index] ?? 0.5),
+    isAllowed: allowAll,
   };
 }
 
@@ -109,6 +132,10 @@ export function combineAnchors(first: LabelAnchor, second: LabelAnchor): LabelAn
       index < first.candidateCount
         ? first.getCandidate(index, size)
         : second.getCandidate(index - first.candidateCount, size),
+    isAllowed: (index, center) =>
+      index < first.candidateCount
+        ? first.isAllowed(index, center)
+        : second.isAllowed(index - first.candidateCount, center),
   };
 }
 
@@ -121,10 +148,8 @@ export function restrictAnchor(
     position: anchor.position,
     arc: anchor.arc,
     candidateCount: anchor.candidateCount,
-    getCandidate: (index, size) => {
-      const center = anchor.getCandidate(index, size);
-      return center && isAllowed(center) ? center : null;
-    },
+    getCandidate: anchor.getCandidate,
+    isAllowed: (index, center) => anchor.isAllowed(index, center) && isAllowed(center),
   };
 }
 
@@ -140,6 +165,7 @@ export function createArcAnchor(arc: ScreenArc, gap: number): LabelAnchor {
       const normal = getUnitDirection(arc.center, foot);
       return movePoint(foot, normal, gap + getHalfExtent(size, normal));
     },
+    isAllowed: allowAll,
   };
 }
 
@@ -164,6 +190,7 @@ export function createAngleAnchor(angle: ScreenAngle, isImportant: boolean): Lab
       const isNearVertex = distance <= Math.max(maxDistance, isImportant ? 2 * nearestDistance : 0);
       return isNearVertex ? movePoint(vertex, bisector, distance) : null;
     },
+    isAllowed: allowAll,
   };
 }
 
@@ -179,6 +206,7 @@ export function createOuterAngleAnchor(angle: ScreenAngle): LabelAnchor {
       const foot = movePoint(angle.vertex, arm, angle.arcRadius + getHalfExtent(size, arm) / 2);
       return movePoint(foot, normal, 1.5 * ANGLE_GAP + getHalfExtent(size, normal));
     },
+    isAllowed: allowAll,
   };
 }
 

@@ -2,11 +2,9 @@ import type { AngleAnnotation, Annotation, LengthAnnotation, Point } from '../..
 import { getFigureMarks } from '../../figures/marks';
 import {
   getDistanceToSegment,
-  getDotProduct,
   getMidpoint,
   getUnitDirection,
   scalePoint,
-  subtractPoints,
 } from '../../figures/vector';
 import { projectArc } from '../outline';
 import { projectRealPoint } from '../scene-context';
@@ -65,13 +63,13 @@ function createSideAnchor(annotation: LengthAnnotation, frame: LabelFrame): Labe
     : normal;
   const hasTicks = getFigureMarks(frame.figure).tickCounts.has(annotation.key);
   const gap = getLabelGap(frame) + (hasTicks ? TICK_CLEARANCE : 0);
-  const anchor = createSegmentAnchor(start, end, outward, gap);
-  if (frame.figure.vertices.length < 3) return anchor;
   // Beyond the opposite side of a thin polygon, a label would seem to measure that side.
-  return restrictAnchor(
-    anchor,
-    (center) =>
-      getDotProduct(subtractPoints(center, start), outward) > 0 || isInsideFigure(frame, center),
+  return createSegmentAnchor(
+    start,
+    end,
+    outward,
+    gap,
+    (center) => frame.figure.vertices.length < 3 || isInsideFigure(frame, center),
   );
 }
 

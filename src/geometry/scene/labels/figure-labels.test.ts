@@ -20,7 +20,7 @@ import { buildFigureScenes } from '../figure-scenes';
 import { doRectanglesIntersect } from '../rectangle';
 import type { SceneContext } from '../scene-context';
 import type { LabelBox } from '../scene-node';
-import { doesCrossAnyLine, doesOverlapAny } from './obstacles';
+import { findObstacle } from './obstacles';
 
 const CONTEXT = createTestContext({ width: 800, height: 800 });
 const SIDES = { sideA: '7', sideB: '8', sideC: '9' };
@@ -44,14 +44,16 @@ function findCollisions(figures: readonly Figure[]): string[] {
   return boxes
     .filter(
       (box) =>
-        doesCrossAnyLine(box, lines) ||
+        findObstacle(box, lines) ||
         boxes.some((other) => other !== box && doRectanglesIntersect(box, other)),
     )
     .map(({ key }) => key);
 }
 
 function countTicks(figure: Figure): number {
-  const nodes = buildFigureScenes([figure], CONTEXT).flatMap((scene) => getPathNodes(scene.nodes));
+  const nodes = buildFigureScenes([figure], CONTEXT).flatMap((scene) =>
+    getPathNodes(scene.shapeNodes),
+  );
   const ticks = nodes.find(
     ({ stroke }) =>
       stroke?.color === DEFAULT_STYLE.strokeColor && stroke.width < DEFAULT_STYLE.strokeWidth,
@@ -123,7 +125,7 @@ describe('marks', () => {
       [createSolvedFigure('arc', { radius: '5', angle: '90' })],
       CONTEXT,
     );
-    expect(scenes.flatMap(({ nodes }) => getSceneTexts(nodes)).join('')).toContain('90°');
+    expect(scenes.flatMap(({ labelNodes }) => getSceneTexts(labelNodes)).join('')).toContain('90°');
   });
 
   test('equal sides have ticks', () => {
@@ -265,6 +267,6 @@ describe('positioning', () => {
     const sideBoxes = getLabelBoxes(createPolygonFigure('0,0 4,0 0,3'), {
       hasNumberedAxes: true,
     }).filter(({ key }) => key.startsWith('side'));
-    expect(sideBoxes.filter((box) => !doesOverlapAny(box, strips))).toHaveLength(3);
+    expect(sideBoxes.filter((box) => !findObstacle(box, strips))).toHaveLength(3);
   });
 });

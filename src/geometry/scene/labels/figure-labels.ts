@@ -1,47 +1,44 @@
 import { getAxisStrips } from '../axes';
 import { resolveColor } from '../colors';
 import type { FigureBody } from '../figure-body';
-import { expandRectangle } from '../rectangle';
-import { getClipRectangle } from '../scene-context';
 import type { SceneContext } from '../scene-context';
-import type { LabelBox, Rectangle, SceneNode } from '../scene-node';
+import type { LabelBox, SceneNode } from '../scene-node';
 import { projectOwnLines } from './annotation-geometry';
 import { buildAnnotationNodes } from './annotation-nodes';
 import { buildEqualityMarks } from './equality-marks';
-import { LABEL_REACH, buildLabelNodes, positionLabels } from './label-layout';
-import type { PositionedLabel } from './label-layout';
+import { createLabelObstacle, getLabelArea, positionLabels } from './label-layout';
+import type { LabelRequest, PositionedLabel } from './label-layout';
 import { requestCenterNames, requestExampleNote, requestVertexNames } from './name-labels';
-import { createLineObstacles } from './obstacles';
-import type { LineObstacle } from './obstacles';
+import { createLineObstacles, groupObstacles } from './obstacles';
+import type { Obstacle, Obstacles } from './obstacles';
 import { requestValueLabels } from './value-labels';
 
-export interface FigureLabels {
+/** A figure's marks and typeset labels: all of its labelling that no other figure affects. */
+export interface LabelPlan {
+  readonly shapeId: string;
   /** Dimension lines and marks, which go under the outline. */
   readonly markNodes: readonly SceneNode[];
-  readonly labelNodes: readonly SceneNode[];
-  readonly labels: readonly PositionedLabel[];
-  readonly labelBoxes: readonly LabelBox[];
+  /** The right-angle marks, which count as labels. */
+  readonly markBoxes: readonly LabelBox[];
+  readonly requests: readonly LabelRequest[];
+  readonly obstacles: Obstacles;
 }
 
-/** The lines and labels of nearby figures. */
-export interface NeighborObstacles {
-  readonly lines: readonly LineObstacle[];
-  readonly labels: readonly Rectangle[];
+export interface FigureLabels {
+  readonly labels: readonly PositionedLabel[];
+  readonly labelBoxes: readonly LabelBox[];
+  /** What the labels of other figures avoid. */
+  readonly labelObstacle: Obstacle;
 }
 
 export const NO_LABELS: FigureLabels = {
-  markNodes: [],
-  labelNodes: [],
   labels: [],
   labelBoxes: [],
+  labelObstacle: groupObstacles([]),
 };
 
-/** Labels a figure. Where labels collide, givens and names are kept, and derived angles are dropped first. */
-export function buildFigureLabels(
-  body: FigureBody,
-  neighborObstacles: NeighborObstacles,
-  context: SceneContext,
-): FigureLabels {
+/** Where labels collide, givens and names are kept, and derived angles are dropped first. */
+export function planLabels(body: FigureBody, context: SceneContext): LabelPlan {
   const { figure } = body;
   const { id: shapeId, style } = figure.shape;
   const frame = { figure, context };
@@ -49,22 +46,42 @@ export function buildFigureLabels(
   const { importantRequests, derivedRequests, dimensions } = requestValueLabels(frame);
   const dimensionLines = createLineObstacles(
     dimensions.flatMap((annotation) => projectOwnLines(annotation, frame)),
-    expandRectangle(getClipRectangle(context), LABEL_REACH),
+    getLabelArea(context),
   );
-  const requests = importantRequests.concat(
-    requestVertexNames(frame),
-    requestCenterNames(frame),
-    derivedRequests,
-    requestExampleNote(frame),
-  );
-  const obstacles = {
-    outline: body.getOutlineObstacles(),
-    labels: neighborObstacles.labels.concat(marks.labelBoxes),
-    lines: neighborObstacles.lines.concat(body.getOverlayObstacles(), dimensionLines),
-    strips: getAxisStrips(context),
+  const stroke = {
+    color: resolveColor(style.overlayColor, context.scheme),
+    width: 1.25 * style.annotationWidth,
   };
-  const positionedLabels = positionLabels(requests, obstacles, context);
-  const labelBoxes = positionedLabels.map(
+  return {
+    shapeId,
+    markNodes: body.overlayMarkNodes.concat(
+      marks.nodes,
+      dimensions.flatMap((annotation) => buildAnnotationNodes(annotation, frame, stroke)),
+    ),
+    markBoxes: marks.labelBoxes,
+    requests: importantRequests.concat(
+      requestVertexNames(frame),
+      requestCenterNames(frame),
+      derivedRequests,
+      requestExampleNote(frame),
+    ),
+    obstacles: {
+      hard: body.getOutlineObstacles().concat(marks.labelBoxes.map(createLabelObstacle)),
+      soft: body.getOverlayObstacles().concat(dimensionLines, getAxisStrips(context)),
+    },
+  };
+}
+
+/** Positions the labels of `plan` among the labels and lines of nearby figures. */
+export function positionFigureLabels(
+  { shapeId, markBoxes, requests, obstacles }: LabelPlan,
+  neighborObstacles: Obstacles,
+  context: SceneContext,
+): FigureLabels {
+  const hard = obstacles.hard.concat(neighborObstacles.hard);
+  const soft = obstacles.soft.concat(neighborObstacles.soft);
+  const labels = positionLabels(requests, { hard, soft }, context);
+  const labelBoxes = labels.map(
     ({ request, rectangle: { left, top, right, bottom } }): LabelBox => ({
       left,
       top,
@@ -75,17 +92,10 @@ export function buildFigureLabels(
       text: request.label.text,
     }),
   );
-  const stroke = {
-    color: resolveColor(style.overlayColor, context.scheme),
-    width: 1.25 * style.annotationWidth,
-  };
+  const labelObstacles = labels.map(({ obstacle }) => obstacle);
   return {
-    markNodes: body.overlayMarkNodes.concat(
-      marks.nodes,
-      dimensions.flatMap((annotation) => buildAnnotationNodes(annotation, frame, stroke)),
-    ),
-    labelNodes: buildLabelNodes(positionedLabels, context),
-    labels: positionedLabels,
-    labelBoxes: labelBoxes.concat(marks.labelBoxes),
+    labels,
+    labelBoxes: labelBoxes.concat(markBoxes),
+    labelObstacle: groupObstacles(labelObstacles.concat(markBoxes.map(createLabelObstacle))),
   };
 }

@@ -1,9 +1,10 @@
 import { isPointInsideContours } from '../../figures/containment';
 import type { Figure, Point, RealPoint } from '../../figures/figure';
 import { movePoint } from '../../figures/vector';
-import { unprojectPoint } from '../scene-context';
+import { isPointInRectangle } from '../rectangle';
+import { projectRealPoint, unprojectPoint } from '../scene-context';
 import type { SceneContext } from '../scene-context';
-import { LABEL_REACH } from './label-layout';
+import { getLabelArea } from './label-layout';
 
 /** A figure and the context in which it is labelled. */
 export interface LabelFrame {
@@ -21,13 +22,8 @@ export function getLabelGap({ figure }: LabelFrame): number {
 }
 
 /** True when a label at `point` could reach into the clip rectangle. */
-export function isInLabelReach({ context }: LabelFrame, { x, y }: RealPoint): boolean {
-  const { center, width, height, pointsPerUnit } = context.viewport;
-  const margin = context.overscan + LABEL_REACH;
-  return (
-    Math.abs(x.float - center.x) * pointsPerUnit <= width / 2 + margin &&
-    Math.abs(y.float - center.y) * pointsPerUnit <= height / 2 + margin
-  );
+export function isInLabelReach({ context }: LabelFrame, point: RealPoint): boolean {
+  return isPointInRectangle(projectRealPoint(context.viewport, point), getLabelArea(context));
 }
 
 export function isInsideFigure({ figure, context }: LabelFrame, point: Point): boolean {

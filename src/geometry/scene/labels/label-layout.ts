@@ -1,4 +1,5 @@
 import type { Point } from '../../figures/figure';
+import { memoizeByIdentity } from '../../figures/memoize';
 import { addPoints, getLength, interpolatePoints } from '../../figures/vector';
 import { clipPolyline, clipSegment } from '../clipping';
 import { appendMathNodes } from '../math-nodes';
@@ -15,8 +16,8 @@ import type { SceneContext } from '../scene-context';
 import type { Rectangle, SceneNode, Stroke } from '../scene-node';
 import type { LabelAnchor } from './anchors';
 import type { LabelText } from './label-text';
-import { doesCrossAnyLine, doesOverlapAny } from './obstacles';
-import type { Obstacles } from './obstacles';
+import { createAreaObstacle, findObstacle } from './obstacles';
+import type { Obstacle, Obstacles } from './obstacles';
 
 export interface LabelRequest {
   readonly key: string;
@@ -34,6 +35,8 @@ export interface LabelRequest {
 export interface PositionedLabel {
   readonly request: LabelRequest;
   readonly rectangle: Rectangle;
+  /** What other labels avoid. */
+  readonly obstacle: Obstacle;
   readonly coversLine: boolean;
 }
 
@@ -48,74 +51,87 @@ const LEADER_WIDTH = 0.75;
 /** Nearly opaque, so that an axis number below a label does not show through its digits. */
 const BACKING_OPACITY = 0.96;
 
+/** The area from which a label can reach into the clip rectangle. */
+export const getLabelArea = memoizeByIdentity((context: SceneContext): Rectangle =>
+  expandRectangle(getClipRectangle(context), LABEL_REACH),
+);
+
+/** Keeps other labels at their distance from the label at `rectangle`. */
+export function createLabelObstacle(rectangle: Rectangle): Obstacle {
+  return createAreaObstacle(rectangle, LABEL_CLEARANCE - LINE_CLEARANCE);
+}
+
 /** Positions `requests` in order, so a label is dropped only in favour of more important ones. */
 export function positionLabels(
   requests: readonly LabelRequest[],
-  obstacles: Obstacles,
+  { hard, soft }: Obstacles,
   context: SceneContext,
 ): PositionedLabel[] {
-  const visibleArea = expandRectangle(getClipRectangle(context), LABEL_REACH);
-  const occupied = obstacles.labels.slice();
+  const labelArea = getLabelArea(context);
+  const obstacles = { hard: hard.slice(), soft };
   const positionedLabels: PositionedLabel[] = [];
   for (const request of requests) {
     const { anchor, offset } = request;
     const position = offset ? addPoints(anchor.position, offset) : anchor.position;
-    if (!isPointInRectangle(position, visibleArea)) continue;
-    const positionedLabel = positionLabel(request, obstacles, occupied);
+    if (!isPointInRectangle(position, labelArea)) continue;
+    const positionedLabel = positionLabel(request, obstacles);
     if (!positionedLabel) continue;
     positionedLabels.push(positionedLabel);
-    // The figure’s own labels are the likeliest to block a candidate, so they are tested first.
-    occupied.unshift(positionedLabel.rectangle);
+    obstacles.hard.push(positionedLabel.obstacle);
   }
   return positionedLabels;
 }
 
 /** Takes the first free candidate, or else applies the request's fallback. */
-function positionLabel(
-  request: LabelRequest,
-  obstacles: Obstacles,
-  occupied: readonly Rectangle[],
-): PositionedLabel | null {
+function positionLabel(request: LabelRequest, { hard, soft }: Obstacles): PositionedLabel | null {
   const { anchor, label, fallback, offset } = request;
-  let firstCenter: Point | null = null;
+  const isAlwaysShown = fallback === 'show' || offset !== undefined;
+  const mayCoverLine = isAlwaysShown || fallback === 'coverLines';
+  // What has blocked one candidate is the likeliest to block the next, so it is tested first.
+  const blockers: Obstacle[] = [];
   let coveringCenter: Point | null = null;
   for (let index = 0; index < anchor.candidateCount; index++) {
     const center = anchor.getCandidate(index, label);
     if (!center) continue;
-    firstCenter ??= center;
     const area = createCenteredRectangle(center, label, LINE_CLEARANCE);
-    if (doesCrossAnyLine(area, obstacles.outline)) continue;
-    if (doesOverlapAny(area, occupied, LABEL_CLEARANCE - LINE_CLEARANCE)) continue;
-    if (!doesCoverLine(area, obstacles)) {
-      if (offset) return createPositionedLabel(request, center, obstacles);
-      return { request, rectangle: createCenteredRectangle(center, label), coversLine: false };
+    if (index > 0 && findObstacle(area, blockers)) continue;
+    const needsFreeArea = coveringCenter !== null || !mayCoverLine;
+    const blocker = (needsFreeArea && findObstacle(area, soft)) || findObstacle(area, hard);
+    if (blocker) {
+      blockers.push(blocker);
+    } else if (anchor.isAllowed(index, center)) {
+      const line = needsFreeArea ? null : findObstacle(area, soft);
+      if (!line) return createPositionedLabel(request, center, offset ? soft : []);
+      blockers.push(line);
+      coveringCenter = center;
     }
-    coveringCenter ??= center;
   }
-  if (fallback === 'show' || offset) {
-    return createPositionedLabel(
-      request,
-      coveringCenter ?? firstCenter ?? anchor.position,
-      obstacles,
-    );
-  }
-  return coveringCenter && fallback === 'coverLines'
-    ? createPositionedLabel(request, coveringCenter, obstacles)
-    : null;
+  const center = coveringCenter ?? (isAlwaysShown ? findFirstCandidate(anchor, label) : null);
+  return center && createPositionedLabel(request, center, soft);
 }
 
+function findFirstCandidate(anchor: LabelAnchor, label: LabelText): Point {
+  for (let index = 0; index < anchor.candidateCount; index++) {
+    const center = anchor.getCandidate(index, label);
+    if (center && anchor.isAllowed(index, center)) return center;
+  }
+  return anchor.position;
+}
+
+/** `lines` are those that the label may cover. */
 function createPositionedLabel(
   request: LabelRequest,
   center: Point,
-  obstacles: Obstacles,
+  lines: readonly Obstacle[],
 ): PositionedLabel {
   const { label, offset } = request;
   const rectangle = createCenteredRectangle(offset ? addPoints(center, offset) : center, label);
-  return { request, rectangle, coversLine: doesCoverLine(rectangle, obstacles) };
-}
-
-function doesCoverLine(rectangle: Rectangle, { lines, strips }: Obstacles): boolean {
-  return doesCrossAnyLine(rectangle, lines) || doesOverlapAny(rectangle, strips);
+  return {
+    request,
+    rectangle,
+    obstacle: createLabelObstacle(rectangle),
+    coversLine: findObstacle(rectangle, lines) !== null,
+  };
 }
 
 export function buildLabelNodes(

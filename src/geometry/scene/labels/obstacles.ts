@@ -3,40 +3,66 @@ import { getLength } from '../../figures/vector';
 import { flattenContour, isArc } from '../outline';
 import type { ScreenContour } from '../outline';
 import { FULL_TURN_RADIANS } from '../path-commands';
-import { createCenteredRectangle, doRectanglesIntersect } from '../rectangle';
+import { doRectanglesIntersect } from '../rectangle';
 import type { Rectangle } from '../scene-node';
 
-interface Segment extends Rectangle {
-  readonly start: Point;
-  readonly end: Point;
+/**
+ * What a label avoids, given by its bounding rectangle: all of its area, one of its diagonals, the
+ * circle inscribed in it, or a group of `members`. Every kind has the same properties, because
+ * Hermes reads objects of one shape much faster than mixed ones.
+ */
+export interface Obstacle extends Rectangle {
+  readonly kind: 'area' | 'descendingLine' | 'ascendingLine' | 'circle' | 'group';
+  readonly members: readonly Obstacle[];
 }
-
-interface Circle extends Rectangle {
-  readonly center: Point;
-  readonly radius: number;
-}
-
-/** A line segment or a whole circle, with its bounding rectangle. */
-export type LineObstacle = Segment | Circle;
 
 /** What the labels of one figure avoid. */
 export interface Obstacles {
-  /** A label never covers the figure's outline or another label. */
-  readonly outline: readonly LineObstacle[];
-  readonly labels: readonly Rectangle[];
-  /** An important label with no free position may cover overlays, other figures and the axes. */
-  readonly lines: readonly LineObstacle[];
-  readonly strips: readonly Rectangle[];
+  /** The figure's outline and other labels, which a label never covers. */
+  readonly hard: readonly Obstacle[];
+  /** Overlays, other figures and the axes, which an important label with no free position may cover. */
+  readonly soft: readonly Obstacle[];
 }
 
 const FLATNESS_TOLERANCE = 1;
+const NO_MEMBERS: readonly Obstacle[] = [];
+
+function createObstacle(
+  kind: Obstacle['kind'],
+  left: number,
+  top: number,
+  right: number,
+  bottom: number,
+  members = NO_MEMBERS,
+): Obstacle {
+  return { left, top, right, bottom, kind, members };
+}
+
+export function createAreaObstacle({ left, top, right, bottom }: Rectangle, margin = 0): Obstacle {
+  return createObstacle('area', left - margin, top - margin, right + margin, bottom + margin);
+}
+
+/** Lets one comparison rule out all of `members`. An empty group meets nothing. */
+export function groupObstacles(members: readonly Obstacle[]): Obstacle {
+  let left = Infinity;
+  let top = Infinity;
+  let right = -Infinity;
+  let bottom = -Infinity;
+  for (const member of members) {
+    if (member.left < left) left = member.left;
+    if (member.top < top) top = member.top;
+    if (member.right > right) right = member.right;
+    if (member.bottom > bottom) bottom = member.bottom;
+  }
+  return createObstacle('group', left, top, right, bottom, members);
+}
 
 /** The parts of `contours` that meet `area`. Every curve but a whole circle becomes segments. */
 export function createLineObstacles(
   contours: readonly ScreenContour[],
   area: Rectangle,
-): LineObstacle[] {
-  const obstacles: LineObstacle[] = [];
+): Obstacle[] {
+  const obstacles: Obstacle[] = [];
   for (const contour of contours) {
     const circle = findCircle(contour);
     if (circle) {
@@ -53,75 +79,63 @@ export function createLineObstacles(
   return obstacles;
 }
 
-function createSegment(start: Point, end: Point): Segment {
-  const isRightward = start.x < end.x;
-  const isDownward = start.y < end.y;
-  return {
-    left: isRightward ? start.x : end.x,
-    top: isDownward ? start.y : end.y,
-    right: isRightward ? end.x : start.x,
-    bottom: isDownward ? end.y : start.y,
-    start,
-    end,
-  };
+function createSegment(start: Point, end: Point): Obstacle {
+  const leftEnd = start.x < end.x ? start : end;
+  const rightEnd = leftEnd === start ? end : start;
+  return leftEnd.y < rightEnd.y
+    ? createObstacle('descendingLine', leftEnd.x, leftEnd.y, rightEnd.x, rightEnd.y)
+    : createObstacle('ascendingLine', leftEnd.x, rightEnd.y, rightEnd.x, leftEnd.y);
 }
 
-function findCircle({ steps }: ScreenContour): Circle | null {
+function findCircle({ steps }: ScreenContour): Obstacle | null {
   const arc = steps[0];
   if (!arc || !isArc(arc) || Math.abs(arc.sweepRadians) < FULL_TURN_RADIANS) return null;
   const radius = getLength(arc.xAxis);
   if (radius !== getLength(arc.yAxis)) return null;
-  const size = { width: 2 * radius, height: 2 * radius };
-  return { ...createCenteredRectangle(arc.center, size), center: arc.center, radius };
+  const { x, y } = arc.center;
+  return createObstacle('circle', x - radius, y - radius, x + radius, y + radius);
 }
 
-// The two tests below run for every candidate position, so they inline the rectangle comparison.
-
-export function doesCrossAnyLine(rectangle: Rectangle, lines: readonly LineObstacle[]): boolean {
-  const { left, top, right, bottom } = rectangle;
-  for (const line of lines) {
-    if (line.left > right || line.right < left || line.top > bottom || line.bottom < top) continue;
-    if ('start' in line ? doesCrossSegment(rectangle, line) : doesCrossCircle(rectangle, line))
-      return true;
-  }
-  return false;
-}
-
-export function doesOverlapAny(
+/**
+ * The first of `obstacles` that meets `rectangle`; for a group, the member that does. It runs for
+ * every candidate position of every label, so it inlines its comparisons.
+ */
+export function findObstacle(
   rectangle: Rectangle,
-  others: readonly Rectangle[],
-  margin = 0,
-): boolean {
-  const left = rectangle.left - margin;
-  const top = rectangle.top - margin;
-  const right = rectangle.right + margin;
-  const bottom = rectangle.bottom + margin;
-  for (const other of others) {
-    if (other.left <= right && other.right >= left && other.top <= bottom && other.bottom >= top)
-      return true;
+  obstacles: readonly Obstacle[],
+): Obstacle | null {
+  const { left, top, right, bottom } = rectangle;
+  for (const obstacle of obstacles) {
+    if (obstacle.left > right || obstacle.right < left) continue;
+    if (obstacle.top > bottom || obstacle.bottom < top) continue;
+    const { kind } = obstacle;
+    if (kind === 'area') return obstacle;
+    if (kind === 'group') {
+      const member = findObstacle(rectangle, obstacle.members);
+      if (member) return member;
+    } else if (kind === 'circle') {
+      if (doesCrossCircle(rectangle, obstacle)) return obstacle;
+    } else {
+      // The bounding rectangles overlap, so only the diagonal's own line can separate the two.
+      const width = obstacle.right - obstacle.left;
+      const height = obstacle.bottom - obstacle.top;
+      const offsetX = height * (left + right - obstacle.left - obstacle.right);
+      const offsetY = width * (top + bottom - obstacle.top - obstacle.bottom);
+      const offset = kind === 'descendingLine' ? offsetX - offsetY : offsetX + offsetY;
+      const reach = height * (right - left) + width * (bottom - top);
+      if (offset <= reach && offset >= -reach) return obstacle;
+    }
   }
-  return false;
-}
-
-/** The bounding rectangles overlap, so only the segment's own line can separate the two. */
-function doesCrossSegment({ left, top, right, bottom }: Rectangle, segment: Segment): boolean {
-  const { start, end } = segment;
-  const centerOffset =
-    (end.x - start.x) * (top + bottom - 2 * start.y) -
-    (end.y - start.y) * (left + right - 2 * start.x);
-  const reach =
-    (segment.right - segment.left) * (bottom - top) +
-    (segment.bottom - segment.top) * (right - left);
-  return centerOffset <= reach && centerOffset >= -reach;
+  return null;
 }
 
 /** The rectangle's nearest point is inside the circle, and its farthest point outside. */
-function doesCrossCircle(
-  { left, top, right, bottom }: Rectangle,
-  { center: { x, y }, radius }: Circle,
-): boolean {
-  const farX = Math.max(x - left, right - x);
-  const farY = Math.max(y - top, bottom - y);
+function doesCrossCircle({ left, top, right, bottom }: Rectangle, circle: Obstacle): boolean {
+  const radius = (circle.right - circle.left) / 2;
+  const x = circle.left + radius;
+  const y = circle.top + radius;
+  const farX = x - left > right - x ? x - left : right - x;
+  const farY = y - top > bottom - y ? y - top : bottom - y;
   if (farX * farX + farY * farY < radius * radius) return false;
   const nearX = Math.max(left - x, 0, x - right);
   const nearY = Math.max(top - y, 0, y - bottom);

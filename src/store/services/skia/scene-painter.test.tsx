@@ -7,7 +7,13 @@ import { createTestPainter } from '../../../../test/painting/test-painter';
 import type { Drawing } from '../../../geometry/model/drawing';
 import { DEFAULT_STYLE, SHAPE_TYPES } from '../../../geometry/model/shape';
 import type { ExportLayout } from '../../../geometry/scene/export/export-scene';
+import { getNodesRectangle } from '../../../geometry/scene/node-bounds';
 import { PALETTES } from '../../../geometry/scene/palette';
+import {
+  createCircleCommands,
+  createRectangleCommands,
+} from '../../../geometry/scene/path-commands';
+import type { SceneNode } from '../../../geometry/scene/scene-node';
 import type { FontKey } from '../../../geometry/scene/text-metrics';
 import { getShapeParameters } from '../../../geometry/shapes/definitions';
 
@@ -127,4 +133,24 @@ describe('fonts', () => {
       2 * painter.measureText('48.2°', 'sans', 12),
     );
   });
+});
+
+test.each([
+  ['an italic letter', { text: 'f', font: 'serifItalic' }],
+  ['an accented capital and a descender', { text: 'Åj', font: 'sans' }],
+] as const)('the rectangle of the nodes encloses %s and a wide curve', (_, fields) => {
+  const nodes: SceneNode[] = [
+    { kind: 'text', x: 30, y: 70, fontSize: 48, color: strokeColor, ...fields },
+    {
+      kind: 'path',
+      commands: createCircleCommands({ x: 120, y: 60 }, 20),
+      stroke: { color: strokeColor, width: 8 },
+    },
+  ];
+  const rectangle = getNodesRectangle(nodes, painter.measureText);
+  const commands = rectangle ? createRectangleCommands(rectangle) : [];
+  const cover: SceneNode = { kind: 'path', commands, fill: { color: canvasBackground } };
+  const renderNodes = (sceneNodes: SceneNode[]): Buffer =>
+    decodePng(painter.renderPng({ width: 180, height: 120, nodes: sceneNodes }, 1)).data;
+  expect(renderNodes([...nodes, cover]).equals(renderNodes([cover]))).toBe(true);
 });

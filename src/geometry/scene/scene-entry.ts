@@ -1,0 +1,128 @@
+import type { Figure } from '../figures/figure';
+import { areListsEqual } from '../figures/list-equality';
+import { memoizeByIdentity } from '../figures/memoize';
+import { buildFigureBody, getFigureReach } from './figure-body';
+import type { FigureBody } from './figure-body';
+import { NO_LABELS, planLabels, positionFigureLabels } from './labels/figure-labels';
+import type { FigureLabels, LabelPlan } from './labels/figure-labels';
+import { buildLabelNodes } from './labels/label-layout';
+import type { PositionedLabel } from './labels/label-layout';
+import type { Obstacle } from './labels/obstacles';
+import { getRectangleSize } from './rectangle';
+import type { SceneContext } from './scene-context';
+import type { Rectangle, SceneNode } from './scene-node';
+
+/** One figure as it is drawn, with its overlays and labels. */
+export interface FigureScene extends FigureLabels {
+  readonly figure: Figure;
+  readonly body: FigureBody;
+  /** The fill, overlays, marks and outline. */
+  readonly shapeNodes: readonly SceneNode[];
+  readonly labelNodes: readonly SceneNode[];
+}
+
+/** A figure near the one being labelled. It has a label obstacle once its own labels are positioned. */
+export interface Neighbor {
+  readonly body: FigureBody;
+  readonly rectangle: Rectangle;
+  labelObstacle: Obstacle;
+}
+
+/** In overscans. A larger figure is clipped to each window, and so is built again after a pan. */
+const MAX_WHOLE_FIGURE_SIZE = 2;
+
+/** By shape id, so that each frame of a drag replaces the one before. */
+const getEntries = memoizeByIdentity<SceneContext, Map<string, SceneEntry>>(() => new Map());
+
+/** The cached entry of `figure`, or null when the figure is out of reach of `context`. */
+export function getSceneEntry(
+  figure: Figure,
+  context: SceneContext,
+  isRegionPart: boolean,
+): SceneEntry | null {
+  const page = context.window?.page ?? context;
+  const entries = getEntries(page);
+  const cachedEntry = entries.get(figure.shape.id);
+  if (
+    cachedEntry?.body.figure === figure &&
+    cachedEntry.isRegionPart === isRegionPart &&
+    (cachedEntry.context === page || cachedEntry.context === context)
+  ) {
+    return cachedEntry;
+  }
+  const size = getRectangleSize(getFigureReach(figure, context.viewport));
+  const entryContext = size <= MAX_WHOLE_FIGURE_SIZE * context.overscan ? page : context;
+  const body = buildFigureBody(figure, entryContext, isRegionPart);
+  if (!body) return null;
+  const entry = new SceneEntry(body, entryContext, isRegionPart);
+  entries.set(figure.shape.id, entry);
+  return entry;
+}
+
+/** A figure's body with its latest scenes, which keep their identity until they look different. */
+export class SceneEntry {
+  private plan: LabelPlan | null = null;
+  private unlabeledScene: FigureScene | null = null;
+  private labeledScene: FigureScene | null = null;
+  /** The lines and labels of the neighbours that `labeledScene` was laid out among. */
+  private neighborLines: readonly Obstacle[] = [];
+  private neighborLabels: readonly Obstacle[] = [];
+
+  constructor(
+    readonly body: FigureBody,
+    readonly context: SceneContext,
+    readonly isRegionPart: boolean,
+  ) {}
+
+  getUnlabeledScene(): FigureScene {
+    return (this.unlabeledScene ??= this.createScene(NO_LABELS, this.listShapeNodes([])));
+  }
+
+  getLabeledScene(neighbors: readonly Neighbor[]): FigureScene {
+    const soft = neighbors.map(({ body }) => body.getLineObstacle());
+    const hard = neighbors
+      .map(({ labelObstacle }) => labelObstacle)
+      .filter(({ members }) => members.length > 0);
+    const previousScene = this.labeledScene;
+    if (
+      previousScene &&
+      areListsEqual(this.neighborLines, soft) &&
+      areListsEqual(this.neighborLabels, hard)
+    ) {
+      return previousScene;
+    }
+    this.neighborLines = soft;
+    this.neighborLabels = hard;
+    this.plan ??= planLabels(this.body, this.context);
+    const labels = positionFigureLabels(this.plan, { hard, soft }, this.context);
+    // Unmoved labels keep their scene, so that a change does not spread through the drawing.
+    if (previousScene && areListsEqual(previousScene.labels, labels.labels, isSameLabel)) {
+      return previousScene;
+    }
+    const shapeNodes = previousScene?.shapeNodes ?? this.listShapeNodes(this.plan.markNodes);
+    return (this.labeledScene = this.createScene(labels, shapeNodes));
+  }
+
+  private listShapeNodes(markNodes: readonly SceneNode[]): readonly SceneNode[] {
+    if (markNodes.length === 0 && this.unlabeledScene) return this.unlabeledScene.shapeNodes;
+    return this.body.interiorNodes.concat(markNodes, this.body.outlineNodes);
+  }
+
+  private createScene(
+    { labels, labelBoxes, labelObstacle }: FigureLabels,
+    shapeNodes: readonly SceneNode[],
+  ): FigureScene {
+    const { body } = this;
+    const labelNodes = buildLabelNodes(labels, this.context);
+    return { figure: body.figure, body, shapeNodes, labelNodes, labels, labelBoxes, labelObstacle };
+  }
+}
+
+function isSameLabel(first: PositionedLabel, second: PositionedLabel): boolean {
+  return (
+    first.request === second.request &&
+    first.rectangle.left === second.rectangle.left &&
+    first.rectangle.top === second.rectangle.top &&
+    first.coversLine === second.coversLine
+  );
+}
