@@ -60,12 +60,21 @@ export function getPathNodes(nodes: readonly SceneNode[]): PathNode[] {
   return nodes.filter((node) => node.kind === 'path');
 }
 
-/** The end point of every command of the paths in `nodes`. */
+/** The end point of every command of the paths in `nodes`; for an `R`, the middle of each side. */
 export function getPathPoints(nodes: readonly SceneNode[]): Point[] {
   return getPathNodes(nodes)
     .flatMap(({ commands }) => commands)
     .flatMap((command) => {
       if (command[0] === 'Z') return [];
+      if (command[0] === 'R') {
+        const [, left, top, width, height] = command;
+        return [
+          { x: left + width, y: top + height / 2 },
+          { x: left + width / 2, y: top + height },
+          { x: left, y: top + height / 2 },
+          { x: left + width / 2, y: top },
+        ];
+      }
       return command[0] === 'C'
         ? { x: command[5], y: command[6] }
         : { x: command[1], y: command[2] };

@@ -1,6 +1,6 @@
 import { useMemo, type ReactElement } from 'react';
 import { View } from 'react-native';
-import Svg, { G, Polyline, Text } from 'react-native-svg';
+import Svg, { Polyline, Text } from 'react-native-svg';
 import { layoutMathLines } from '../../geometry/notation/line-breaking';
 import { appendUnit } from '../../geometry/notation/math-builders';
 import type { MathNode } from '../../geometry/notation/math-node';
@@ -8,6 +8,7 @@ import { formatMathAsSpeech } from '../../geometry/notation/speech';
 import type { FontKey } from '../../geometry/scene/text-metrics';
 import { usePainter } from '../shell/app-context';
 import { FONT_FAMILIES } from '../ui/fonts';
+import { createSvgTranslation } from '../ui/svg-translation';
 import { useColors, type ColorName } from '../ui/theme';
 import { useFontScale } from '../ui/use-font-scale';
 
@@ -58,7 +59,7 @@ export function MathView({
   );
   const width = box.width + 2 * PADDING;
   const height = box.ascent + box.descent + 2 * PADDING;
-
+  const baseline = PADDING + box.ascent;
   const scale = Math.min(1, maxWidth / width);
   const getColor = (isEmphasized: boolean): string => colors[isEmphasized ? 'accent' : color];
 
@@ -70,30 +71,29 @@ export function MathView({
         viewBox={`0 0 ${width} ${height}`}
         pointerEvents="none"
       >
-        <G transform={`translate(${PADDING} ${PADDING + box.ascent})`}>
-          {box.runs.map((run, index) => (
-            <Text
-              key={index}
-              transform={`translate(${run.x} ${run.y})`}
-              fontFamily={FONT_FAMILIES[run.font]}
-              fontSize={run.fontSize}
-              fill={run.isMuted ? colors.textMuted : getColor(run.isEmphasized)}
-            >
-              {run.text.replaceAll(' ', NO_BREAK_SPACE)}
-            </Text>
-          ))}
-          {box.strokes.map((stroke, index) => (
-            <Polyline
-              key={index}
-              points={stroke.points.join(' ')}
-              fill="none"
-              stroke={getColor(stroke.isEmphasized)}
-              strokeWidth={stroke.width}
-              strokeLinecap="round"
-              strokeLinejoin="round"
-            />
-          ))}
-        </G>
+        {box.runs.map((run, index) => (
+          <Text
+            key={index}
+            transform={createSvgTranslation(PADDING + run.x, baseline + run.y)}
+            fontFamily={FONT_FAMILIES[run.font]}
+            fontSize={run.fontSize}
+            fill={run.isMuted ? colors.textMuted : getColor(run.isEmphasized)}
+          >
+            {run.text.replaceAll(' ', NO_BREAK_SPACE)}
+          </Text>
+        ))}
+        {box.strokes.map((stroke, index) => (
+          <Polyline
+            key={index}
+            transform={createSvgTranslation(PADDING, baseline)}
+            points={stroke.points.join(' ')}
+            fill="none"
+            stroke={getColor(stroke.isEmphasized)}
+            strokeWidth={stroke.width}
+            strokeLinecap="round"
+            strokeLinejoin="round"
+          />
+        ))}
       </Svg>
     </View>
   );

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import type { NumberFormat } from '../../geometry/model/display-options';
 import { usePreferences, useUpdatePreferences } from '../shell/app-context';
 import { SegmentedControl, type Option } from '../ui/segmented-control';
@@ -14,7 +14,9 @@ interface NumberFormatControlProps {
   readonly maxFontScale?: number;
 }
 
-export function NumberFormatControl(layoutProps: NumberFormatControlProps): ReactElement {
+export const NumberFormatControl = memo(function NumberFormatControl(
+  layoutProps: NumberFormatControlProps,
+): ReactElement {
   const updatePreferences = useUpdatePreferences();
   return (
     <SegmentedControl
@@ -25,4 +27,4 @@ export function NumberFormatControl(layoutProps: NumberFormatControlProps): Reac
       {...layoutProps}
     />
   );
-}
+});

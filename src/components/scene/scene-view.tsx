@@ -6,6 +6,7 @@ import Svg, { Path, Text } from 'react-native-svg';
 import { formatPathData } from '../../geometry/scene/scene-node';
 import type { PathNode, Scene, TextNode } from '../../geometry/scene/scene-node';
 import { FONT_FAMILIES } from '../ui/fonts';
+import { createSvgTranslation } from '../ui/svg-translation';
 
 interface SceneViewProps {
   readonly scene: Scene;
@@ -46,7 +47,7 @@ function renderText({ text, x, y, font, fontSize, color }: TextNode, index: numb
   return (
     <Text
       key={index}
-      transform={`translate(${x} ${y})`}
+      transform={createSvgTranslation(x, y)}
       fontFamily={FONT_FAMILIES[font]}
       fontSize={fontSize}
       fill={color}

@@ -36,6 +36,8 @@ export function getNodesRectangle(
     for (const command of node.commands) {
       if (command[0] === 'Z') continue;
       includePoint(command[1], command[2], margin);
+      if (command[0] === 'R')
+        includePoint(command[1] + command[3], command[2] + command[4], margin);
       if (command[0] !== 'C') continue;
       // A cubic curve lies within the hull of its control points.
       includePoint(command[3], command[4], margin);

@@ -14,8 +14,6 @@ export interface ScreenArc {
 export const FULL_TURN_RADIANS = 2 * Math.PI;
 /** A cubic curve is within 3·10⁻⁴ radii of a quarter circle, and 5·10⁻⁶ of an eighth. */
 const MAX_QUARTER_CURVE_RADIUS = 60;
-/** The distance in radii from an end of a quarter circle to its control point. */
-const QUARTER_CONTROL_SCALE = (4 / 3) * Math.tan(Math.PI / 8);
 
 /** Angles run clockwise on the screen, from the positive x axis. */
 export function createCircularArc(
@@ -70,17 +68,9 @@ export function createArcCommands(arc: ScreenArc): PathCommand[] {
   return commands;
 }
 
-/** For a handle or a dot: `radius` is at most `MAX_QUARTER_CURVE_RADIUS`. */
+/** For a handle or a dot. */
 export function createCircleCommands({ x, y }: Point, radius: number): PathCommand[] {
-  const offset = QUARTER_CONTROL_SCALE * radius;
-  return [
-    ['M', x + radius, y],
-    ['C', x + radius, y + offset, x + offset, y + radius, x, y + radius],
-    ['C', x - offset, y + radius, x - radius, y + offset, x - radius, y],
-    ['C', x - radius, y - offset, x - offset, y - radius, x, y - radius],
-    ['C', x + offset, y - radius, x + radius, y - offset, x + radius, y],
-    ['Z'],
-  ];
+  return [['R', x - radius, y - radius, 2 * radius, 2 * radius, radius]];
 }
 
 export function createPolylineCommands(points: readonly Point[]): PathCommand[] {
@@ -101,16 +91,5 @@ export function createRoundedRectangleCommands(
   { left, top, right, bottom }: Rectangle,
   radius: number,
 ): PathCommand[] {
-  const inset = (1 - QUARTER_CONTROL_SCALE) * radius;
-  return [
-    ['M', right, bottom - radius],
-    ['C', right, bottom - inset, right - inset, bottom, right - radius, bottom],
-    ['L', left + radius, bottom],
-    ['C', left + inset, bottom, left, bottom - inset, left, bottom - radius],
-    ['L', left, top + radius],
-    ['C', left, top + inset, left + inset, top, left + radius, top],
-    ['L', right - radius, top],
-    ['C', right - inset, top, right, top + inset, right, top + radius],
-    ['Z'],
-  ];
+  return [['R', left, top, right - left, bottom - top, radius]];
 }

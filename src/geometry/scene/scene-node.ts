@@ -1,10 +1,14 @@
 import type { FontKey } from './text-metrics';
 import type { Size } from './viewport';
 
-/** An SVG path command in absolute screen points. */
+/**
+ * An SVG path command in absolute screen points. `R` is not SVG's: it is a whole rounded rectangle
+ * or circle, which the GPU draws much faster than the same curves.
+ */
 export type PathCommand =
   | readonly ['M' | 'L', x: number, y: number]
   | readonly ['C', x1: number, y1: number, x2: number, y2: number, x: number, y: number]
+  | readonly ['R', left: number, top: number, width: number, height: number, radius: number]
   | readonly ['Z'];
 
 export interface Fill {
@@ -64,9 +68,24 @@ export interface LabelBox extends Rectangle {
 
 /** Returns the value of an SVG `d` attribute, rounded to 0.01 points. */
 export function formatPathData(commands: readonly PathCommand[]): string {
-  return commands
-    .map(([verb, ...coordinates]) => verb + coordinates.map(roundCoordinate).join(' '))
-    .join('');
+  return commands.map(formatCommand).join('');
+}
+
+function formatCommand(command: PathCommand): string {
+  if (command[0] !== 'R') {
+    const [verb, ...coordinates] = command;
+    return verb + coordinates.map(roundCoordinate).join(' ');
+  }
+  const [, left, top, width, height, radius] = command;
+  const sideX = roundCoordinate(width - 2 * radius);
+  const sideY = roundCoordinate(height - 2 * radius);
+  const r = roundCoordinate(radius);
+  const arc = `a${r} ${r} 0 0 1 `;
+  return (
+    formatCommand(['M', left + radius, top]) +
+    `h${sideX}${arc}${r} ${r}v${sideY}${arc}${-r} ${r}` +
+    `h${-sideX}${arc}${-r} ${-r}v${-sideY}${arc}${r} ${-r}Z`
+  );
 }
 
 export function roundCoordinate(value: number): number {

@@ -1,5 +1,5 @@
 import { FillType, PaintStyle, Skia, StrokeCap, StrokeJoin } from '@shopify/react-native-skia';
-import type { SkCanvas, SkPaint, SkPath } from '@shopify/react-native-skia';
+import type { SkCanvas, SkPaint, SkPath, SkRRect } from '@shopify/react-native-skia';
 
 import type { Fill, PathCommand, PathNode, Stroke } from '../../../geometry/scene/scene-node';
 
@@ -19,6 +19,7 @@ export function createPathPainter(): PathPainter {
   const emptyPath = Skia.PathBuilder.Make().setFillType(FillType.EvenOdd).detach();
   const setFillColor = createColorSetter(fillPaint);
   const setStrokeColor = createColorSetter(strokePaint);
+  let isStrokeDashed = false;
 
   function getFillPaint(fill: Fill): SkPaint {
     setFillColor(fill);
@@ -28,15 +29,25 @@ export function createPathPainter(): PathPainter {
   function getStrokePaint(stroke: Stroke): SkPaint {
     setStrokeColor(stroke);
     strokePaint.setStrokeWidth(stroke.width);
-    const dashEffect = stroke.dash ? Skia.PathEffect.MakeDash([...stroke.dash]) : null;
-    strokePaint.setPathEffect(dashEffect);
-    dashEffect?.dispose();
+    if (stroke.dash || isStrokeDashed) {
+      const dashEffect = stroke.dash ? Skia.PathEffect.MakeDash([...stroke.dash]) : null;
+      strokePaint.setPathEffect(dashEffect);
+      dashEffect?.dispose();
+      isStrokeDashed = dashEffect !== null;
+    }
     return strokePaint;
   }
 
   function drawPath(canvas: SkCanvas, { commands, fill, stroke }: PathNode): void {
     if (stroke && stroke.opacity === undefined && !fill && isLineList(commands)) {
       drawLines(canvas, commands, getStrokePaint(stroke));
+      return;
+    }
+    const [command] = commands;
+    if (command?.[0] === 'R' && commands.length === 1) {
+      const rectangle = toSkiaRectangle(command);
+      if (fill) canvas.drawRRect(rectangle, getFillPaint(fill));
+      if (stroke) canvas.drawRRect(rectangle, getStrokePaint(stroke));
       return;
     }
     const path = extendPath(emptyPath, commands);
@@ -76,6 +87,11 @@ function drawLines(canvas: SkCanvas, commands: readonly PathCommand[], paint: Sk
   }
 }
 
+function toSkiaRectangle(command: Extract<PathCommand, { 0: 'R' }>): SkRRect {
+  const [, x, y, width, height, radius] = command;
+  return { rect: { x, y, width, height }, rx: radius, ry: radius };
+}
+
 function extendPath(basePath: SkPath, commands: readonly PathCommand[]): SkPath {
   const builder = Skia.PathBuilder.MakeFromPath(basePath);
   for (const command of commands) {
@@ -88,6 +104,9 @@ function extendPath(basePath: SkPath, commands: readonly PathCommand[]): SkPath 
         break;
       case 'C':
         builder.cubicTo(command[1], command[2], command[3], command[4], command[5], command[6]);
+        break;
+      case 'R':
+        builder.addRRect(toSkiaRectangle(command));
         break;
       case 'Z':
         builder.close();

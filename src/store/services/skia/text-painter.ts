@@ -16,21 +16,18 @@ export interface TextPainter {
   readonly drawText: (canvas: SkCanvas, node: TextNode, paint: SkPaint) => void;
 }
 
-interface TextMetrics {
-  readonly widthEm: number;
-  /** True when the font lacks a glyph, which a plain Skia font would draw as an empty box. */
-  readonly needsFallback: boolean;
-}
-
 const MEASUREMENT_FONT_SIZE = 100;
-const MAX_CACHED_TEXT_COUNT = 5000;
+const MAX_CACHED_TEXT_COUNT = 1000;
 const UNLIMITED_WIDTH = 1e6;
 const MISSING_GLYPH_ID = 0;
 
 export function createTextPainter(fontFiles: FontFiles): TextPainter {
   const typefaces = mapFonts((fontKey) => createTypeface(fontFiles[fontKey], fontKey));
   const fonts = mapFonts((fontKey) => createFont(typefaces[fontKey]));
-  const caches = mapFonts(() => new Map<string, TextMetrics>());
+  /** In em, by character. NaN marks a glyph that the font lacks. */
+  const advances = mapFonts(() => new Map<string, number>());
+  /** In em, by text, for the texts that need a fallback font. */
+  const paragraphWidths = mapFonts(() => new Map<string, number>());
   const fontProvider = Skia.TypefaceFontProvider.Make();
   for (const [fontKey, typeface] of Object.entries(typefaces)) {
     fontProvider.registerFont(typeface, fontKey);
@@ -49,33 +46,46 @@ export function createTextPainter(fontFiles: FontFiles): TextPainter {
     return paragraph;
   }
 
-  function computeMetrics(text: string, fontKey: FontKey): TextMetrics {
+  function measureAdvance(character: string, fontKey: FontKey): number {
     const font = fonts[fontKey];
-    const fontSize = MEASUREMENT_FONT_SIZE;
-    const glyphIds = font.getGlyphIDs(text);
-    if (!glyphIds.includes(MISSING_GLYPH_ID)) {
-      font.setSize(fontSize);
-      const width = font.getGlyphWidths(glyphIds).reduce((sum, advance) => sum + advance, 0);
-      return { widthEm: width / fontSize, needsFallback: false };
-    }
-    const paragraph = createParagraph({ text, font: fontKey, fontSize, color: '#000000' });
-    const widthEm = paragraph.getMaxIntrinsicWidth() / fontSize;
-    paragraph.dispose();
-    return { widthEm, needsFallback: true };
+    font.setSize(MEASUREMENT_FONT_SIZE);
+    const glyphIds = font.getGlyphIDs(character);
+    const width = glyphIds.includes(MISSING_GLYPH_ID) ? NaN : font.getGlyphWidths(glyphIds)[0];
+    const advance = (width ?? 0) / MEASUREMENT_FONT_SIZE;
+    advances[fontKey].set(character, advance);
+    return advance;
   }
 
-  function getMetrics(text: string, fontKey: FontKey): TextMetrics {
-    const cache = caches[fontKey];
-    const cachedMetrics = cache.get(text);
-    if (cachedMetrics) return cachedMetrics;
+  /** A plain font does not kern. NaN when it lacks a glyph, which it would draw as an empty box. */
+  function sumAdvances(text: string, fontKey: FontKey): number {
+    const fontAdvances = advances[fontKey];
+    let width = 0;
+    for (const character of text) {
+      width += fontAdvances.get(character) ?? measureAdvance(character, fontKey);
+    }
+    return width;
+  }
+
+  function measureParagraph(text: string, fontKey: FontKey): number {
+    const cache = paragraphWidths[fontKey];
+    const cachedWidth = cache.get(text);
+    if (cachedWidth !== undefined) return cachedWidth;
+    const fontSize = MEASUREMENT_FONT_SIZE;
+    const paragraph = createParagraph({ text, font: fontKey, fontSize, color: '#000000' });
+    const width = paragraph.getMaxIntrinsicWidth() / fontSize;
+    paragraph.dispose();
     if (cache.size >= MAX_CACHED_TEXT_COUNT) cache.clear();
-    const metrics = computeMetrics(text, fontKey);
-    cache.set(text, metrics);
-    return metrics;
+    cache.set(text, width);
+    return width;
+  }
+
+  function measureText(text: string, fontKey: FontKey, fontSize: number): number {
+    const width = sumAdvances(text, fontKey);
+    return (Number.isNaN(width) ? measureParagraph(text, fontKey) : width) * fontSize;
   }
 
   function drawText(canvas: SkCanvas, node: TextNode, paint: SkPaint): void {
-    if (getMetrics(node.text, node.font).needsFallback) {
+    if (Number.isNaN(sumAdvances(node.text, node.font))) {
       const paragraph = createParagraph(node);
       paragraph.paint(canvas, node.x, node.y - (paragraph.getLineMetrics()[0]?.baseline ?? 0));
       paragraph.dispose();
@@ -85,10 +95,7 @@ export function createTextPainter(fontFiles: FontFiles): TextPainter {
     }
   }
 
-  return {
-    measureText: (text, fontKey, fontSize) => getMetrics(text, fontKey).widthEm * fontSize,
-    drawText,
-  };
+  return { measureText, drawText };
 }
 
 function createTypeface(bytes: Uint8Array, fontKey: FontKey): SkTypeface {
