@@ -1,3 +1,4 @@
+import { getDecimalScale, isScalingExact } from './decimal-scale';
 import {
   addExact,
   createExact,
@@ -15,8 +16,9 @@ import {
   evaluateSine,
   type ExactEvaluator,
 } from './exact-trigonometry';
-import { evaluateBottomUp, type Expression } from './expression';
-import { RATIONAL_ONE, convertFloatToRational } from './rational';
+import { evaluateBottomUp, type Expression, type Operation } from './expression';
+import { RATIONAL_ONE, convertFloatToRational, createSafeRational } from './rational';
+import { findNearbySpecialAngle } from './special-angles';
 import { createTermSum } from './term-sum';
 import { attemptExactForm } from './work-budget';
 
@@ -39,12 +41,33 @@ export function evaluateExact(expression: Expression): Exact | null {
   return expression.exactCache ?? null;
 }
 
+/** True when `evaluateExact` would return null for this result, whatever its operands' forms are. */
+export function isKnownInexact(
+  operation: Operation,
+  hasInexactOperand: boolean,
+  float: number,
+  error: number,
+): boolean {
+  if (operation === 'direction') return findNearbySpecialAngle(float, error) === null;
+  if (!hasInexactOperand || operation === 'square' || operation === 'sine') return false;
+  const isSum = operation === 'add' || operation === 'subtract';
+  return !isSum || findNearbySpecialAngle(float, error) === null;
+}
+
+/** True when the exact form follows from the float alone, without the operands. */
+export function isDeterminedByFloat({ float, error, decimalCount }: Expression): boolean {
+  return isScalingExact(float < 0 ? -float : float, error, getDecimalScale(decimalCount));
+}
+
 /** Squares and trigonometric functions evaluate only the operands that they need. */
-function findPendingOperand({ operation, left, right }: Expression): Expression | null {
+function findPendingOperand(node: Expression): Expression | null {
+  const { operation, left, right } = node;
   if (left === null || operation === 'square' || operation === 'sine') return null;
   if (operation === 'direction' || left.exactCache === null) return null;
-  if (left.exactCache === undefined) return left;
-  return right !== null && right.exactCache === undefined ? right : null;
+  const operand = left.exactCache === undefined ? left : right;
+  return operand === null || operand.exactCache !== undefined || isDeterminedByFloat(node)
+    ? null
+    : operand;
 }
 
 function cacheExactForm(node: Expression): void {
@@ -54,9 +77,12 @@ function cacheExactForm(node: Expression): void {
 function evaluateNode(node: Expression): Exact | null {
   const { operation, left, right } = node;
   if (operation === 'pi') return EXACT_PI;
-  if (operation === 'constant' || left === null) {
-    return createRationalExact(convertFloatToRational(node.float));
+  if (operation === 'constant') return createRationalExact(convertFloatToRational(node.float));
+  if (isDeterminedByFloat(node)) {
+    const scale = getDecimalScale(node.decimalCount);
+    return createRationalExact(createSafeRational(Math.round(node.float * scale), scale));
   }
+  if (left === null) return node.expand ? evaluateExact(node.expand()) : null;
   const a = left.exactCache ?? null;
   const b = right?.exactCache ?? null;
   switch (operation) {
@@ -73,8 +99,11 @@ function evaluateNode(node: Expression): Exact | null {
     case 'add':
     case 'subtract':
       return a && b ? BINARY_FUNCTIONS[operation](a, b) : evaluateAngleSum(node, EVALUATOR);
-    default:
+    case 'multiply':
+    case 'divide':
       return a && b && BINARY_FUNCTIONS[operation](a, b);
+    default:
+      return null;
   }
 }
 

@@ -1,5 +1,6 @@
 import { RADIANS_PER_DEGREE } from './angle-units';
 import { getDirectionError, getProductError, getQuotientError, getRootError } from './error-bounds';
+import { evaluateExact, isDeterminedByFloat } from './evaluate-exact';
 import { getExactAsRational } from './exact';
 import { evaluateBottomUp, type Expression, type PreciseValue } from './expression';
 import {
@@ -15,8 +16,9 @@ import {
   multiplyFixed,
   type FixedPoint,
 } from './fixed-point';
+import type { Rational } from './rational';
 
-const ABSENT_OPERAND: PreciseValue = { value: 0n, error: 0 };
+const ABSENT_OPERAND: PreciseValue = { value: 0n, float: 0, error: 0 };
 
 /** Evaluates a defined `expression` to about 90 decimal places. Approximate inputs count as exact. */
 export function evaluatePrecise(expression: Expression): PreciseValue {
@@ -28,30 +30,36 @@ export function evaluatePrecise(expression: Expression): PreciseValue {
   return expression.preciseCache ?? ABSENT_OPERAND;
 }
 
-function findRationalValue(node: Expression): FixedPoint | null {
-  const rational = getExactAsRational(node.exactCache ?? null);
-  return rational === null ? null : convertRationalToFixed(rational);
+/** The value of `node` when it is a rational that costs no evaluation of its operands. */
+function findKnownRational(node: Expression): Rational | null {
+  const exact = isDeterminedByFloat(node) ? evaluateExact(node) : node.exactCache;
+  return getExactAsRational(exact ?? null);
 }
 
 function findPendingOperand(node: Expression): Expression | null {
-  if (getExactAsRational(node.exactCache ?? null) !== null) return null;
+  if (findKnownRational(node) !== null) return null;
   if (node.left !== null && node.left.preciseCache === undefined) return node.left;
   return node.right !== null && node.right.preciseCache === undefined ? node.right : null;
 }
 
 function createResult(value: FixedPoint, propagatedError: number): PreciseValue {
-  return { value, error: propagatedError + FIXED_ROUNDING_ERROR };
+  return {
+    value,
+    float: convertFixedToFloat(value),
+    error: propagatedError + FIXED_ROUNDING_ERROR,
+  };
 }
 
 function evaluateNode(node: Expression): PreciseValue {
-  const rationalValue = findRationalValue(node);
-  if (rationalValue !== null) return createResult(rationalValue, 0);
-  const { value: a, error: errorA } = node.left?.preciseCache ?? ABSENT_OPERAND;
-  const { value: b, error: errorB } = node.right?.preciseCache ?? ABSENT_OPERAND;
-  const floatA = convertFixedToFloat(a);
-  const floatB = convertFixedToFloat(b);
+  const rational = findKnownRational(node);
+  if (rational !== null) return createResult(convertRationalToFixed(rational), 0);
+  if (node.expand) return evaluatePrecise(node.expand());
+  const { value: a, float: floatA, error: errorA } = node.left?.preciseCache ?? ABSENT_OPERAND;
+  const { value: b, float: floatB, error: errorB } = node.right?.preciseCache ?? ABSENT_OPERAND;
   switch (node.operation) {
     case 'constant':
+    case 'decimal':
+    case 'deferred':
       return createResult(convertFloatToFixed(node.float), 0);
     case 'pi':
       return createResult(FIXED_PI, 0);

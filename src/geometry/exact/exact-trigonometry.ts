@@ -10,7 +10,7 @@ import {
   subtractExact,
   type Exact,
 } from './exact';
-import type { Expression } from './expression';
+import type { Expression, UnitVector } from './expression';
 import {
   RATIONAL_HALF,
   RATIONAL_ONE,
@@ -24,16 +24,11 @@ import {
   type Rational,
 } from './rational';
 import { findNearbySpecialAngle, findSpecialSine } from './special-angles';
+import { attemptExactForm } from './work-budget';
 
 export interface ExactEvaluator {
   readonly evaluate: (expression: Expression) => Exact | null;
   readonly evaluateSquare: (expression: Expression) => Exact | null;
-}
-
-/** The point of the unit circle at an angle. */
-interface UnitVector {
-  readonly cosine: Exact;
-  readonly sine: Exact;
 }
 
 const MAX_ANGLE_DEPTH = 8;
@@ -112,7 +107,12 @@ function findUnitVector(
       return findScaled(left, divisor && invertRational(divisor));
     }
     case 'direction': {
-      const vector = findNormalizedVector(evaluator.evaluate(right), evaluator.evaluate(left));
+      if (angle.unitVectorCache === undefined) {
+        angle.unitVectorCache = attemptExactForm(() =>
+          findNormalizedVector(evaluator.evaluate(right), evaluator.evaluate(left)),
+        );
+      }
+      const vector = angle.unitVectorCache;
       return vector && scaleAngle(vector, angle.float, convertRationalToFloat(scale));
     }
     default:

@@ -1,4 +1,10 @@
-import { convertIntegerToFloat, getGcd, getSafeIntegerGcd, isSafeInteger } from './integer';
+import {
+  convertIntegerToFloat,
+  divideExactly,
+  getGcd,
+  getSafeIntegerGcd,
+  isSafeInteger,
+} from './integer';
 import { MAX_INTEGER, NoExactFormError } from './work-budget';
 
 /** A reduced fraction with a positive denominator. */
@@ -16,14 +22,25 @@ export const RATIONAL_HALF: Rational = { numerator: 1n, denominator: 2n };
 /** `denominator` must not be zero. */
 export function createRational(numerator: bigint, denominator = 1n): Rational {
   if (denominator < 0n) return createRational(-numerator, -denominator);
+  requireSizeLimit(numerator, denominator);
+  if (denominator === 1n) return { numerator, denominator };
   if (isSafeInteger(numerator) && isSafeInteger(denominator)) {
     return reduceSafeFraction(numerator, denominator);
   }
+  return divideBoth(numerator, denominator, getGcd(numerator, denominator));
+}
+
+function requireSizeLimit(numerator: bigint, denominator: bigint): void {
   if (numerator > MAX_INTEGER || numerator < MIN_INTEGER || denominator > MAX_INTEGER) {
     throw new NoExactFormError('The numerator or denominator is too large.');
   }
-  const divisor = getGcd(numerator, denominator);
-  return { numerator: numerator / divisor, denominator: denominator / divisor };
+}
+
+function divideBoth(numerator: bigint, denominator: bigint, divisor: bigint): Rational {
+  return {
+    numerator: divideExactly(numerator, divisor),
+    denominator: divideExactly(denominator, divisor),
+  };
 }
 
 /** Divides floats, because a BigInt division takes ten times as long on Hermes. */
@@ -37,6 +54,12 @@ function reduceSafeFraction(numerator: bigint, denominator: bigint): Rational {
         numerator: BigInt(floatNumerator / divisor),
         denominator: BigInt(floatDenominator / divisor),
       };
+}
+
+/** Both must be safe integers, and `denominator` positive. */
+export function createSafeRational(numerator: number, denominator: number): Rational {
+  const divisor = getSafeIntegerGcd(Math.abs(numerator), denominator);
+  return { numerator: BigInt(numerator / divisor), denominator: BigInt(denominator / divisor) };
 }
 
 /** The exact value of a finite float, whose denominator is a power of two. */
@@ -61,7 +84,15 @@ export function addRationals(a: Rational, b: Rational): Rational {
 }
 
 export function multiplyRationals(a: Rational, b: Rational): Rational {
-  return createRational(a.numerator * b.numerator, a.denominator * b.denominator);
+  const numerator = a.numerator * b.numerator;
+  const denominator = a.denominator * b.denominator;
+  if (denominator === 1n || (isSafeInteger(numerator) && isSafeInteger(denominator))) {
+    return createRational(numerator, denominator);
+  }
+  requireSizeLimit(numerator, denominator);
+  // Both fractions are reduced, so only these two smaller pairs can have common divisors.
+  const divisor = getGcd(a.numerator, b.denominator) * getGcd(b.numerator, a.denominator);
+  return divideBoth(numerator, denominator, divisor);
 }
 
 export function negateRational(value: Rational): Rational {
@@ -69,5 +100,8 @@ export function negateRational(value: Rational): Rational {
 }
 
 export function invertRational(value: Rational): Rational {
-  return createRational(value.denominator, value.numerator);
+  const { numerator, denominator } = value;
+  return numerator < 0n
+    ? { numerator: -denominator, denominator: -numerator }
+    : { numerator: denominator, denominator: numerator };
 }

@@ -1,17 +1,21 @@
+import { UNKNOWN_DECIMAL_COUNT, getDecimalScale } from './decimal-scale';
 import { getProductError, getQuotientError, getRootError } from './error-bounds';
-import { evaluateExact } from './evaluate-exact';
+import { evaluateExact, isDeterminedByFloat, isKnownInexact } from './evaluate-exact';
 import { evaluatePrecise } from './evaluate-precise';
 import { createRationalExact, getExactAsRational, type Exact } from './exact';
 import type { Expression, Operation, PreciseValue } from './expression';
-import { convertFixedToFloat } from './fixed-point';
-import { convertIntegerToFloat, getNumericSign, type Sign } from './integer';
+import { convertIntegerToFloat, getNumericSign, getPowerOfTen, type Sign } from './integer';
 import { convertRationalToFloat, createRational } from './rational';
 import { getSumSign } from './term-sum';
+
+// Reading a member of a global costs as much as a call on Hermes, so the arithmetic uses these.
+const { EPSILON, MIN_VALUE, isFinite, isInteger } = Number;
+const { abs, fround } = Math;
 
 /** Approximate values that differ by less than this fraction are equal. */
 const APPROXIMATE_TOLERANCE = 1e-9;
 /** The relative error assumed for an approximate input. */
-const INPUT_ERROR = 16 * Number.EPSILON;
+const INPUT_ERROR = 16 * EPSILON;
 /**
  * An approximate value up to this many times its error bound reads 0. The bound is too low after
  * several transforms, because a stored value does not record the error that it came with.
@@ -31,11 +35,12 @@ export class Real implements Expression {
   static readonly ZERO = Real.fromInteger(0);
   static readonly ONE = Real.fromInteger(1);
   static readonly TWO = Real.fromInteger(2);
-  static readonly PI = new Real('pi', null, null, Math.PI, Number.EPSILON, false);
+  static readonly PI = new Real('pi', null, null, Math.PI, EPSILON, false, UNKNOWN_DECIMAL_COUNT);
   static readonly UNDEFINED = Real.fromFloat(NaN);
 
   /** True when π occurs in the expression outside the arguments of trigonometric functions. */
   readonly hasPi: boolean;
+  expand?: () => Real;
   exactCache: Exact | null | undefined;
   preciseCache: PreciseValue | undefined;
 
@@ -46,7 +51,9 @@ export class Real implements Expression {
     readonly float: number,
     readonly error: number,
     readonly isApproximate: boolean,
+    readonly decimalCount: number,
   ) {
+    this.exactCache = undefined;
     this.hasPi =
       left === null
         ? operation === 'pi'
@@ -57,9 +64,41 @@ export class Real implements Expression {
 
   static fromInteger(value: number | bigint): Real {
     const float = typeof value === 'number' ? value : convertIntegerToFloat(value);
-    if (Number.isSafeInteger(float)) return new Real('constant', null, null, float + 0, 0, false);
-    const real = new Real('constant', null, null, float, getRoundingError(float), false);
+    if (Number.isSafeInteger(float))
+      return new Real('constant', null, null, float + 0, 0, false, 0);
+    const real = new Real('constant', null, null, float, getRoundingError(float), false, 0);
     real.exactCache = createRationalExact(createRational(BigInt(value)));
+    return real;
+  }
+
+  /** digits · 10^−decimalCount, for an integer `digits`. */
+  static fromDecimal(digits: number | bigint, decimalCount: number): Real {
+    if (decimalCount === 0) return Real.fromInteger(digits);
+    const integer = typeof digits === 'number' ? digits : convertIntegerToFloat(digits);
+    const scale = getDecimalScale(decimalCount);
+    const float = integer / scale + 0;
+    const isExact = integer === 0 || (areShortFloats(float, scale) && float * scale === integer);
+    const error = isExact ? 0 : getRoundingError(float);
+    const operation = isExact ? 'constant' : 'decimal';
+    const real = new Real(operation, null, null, float, error, false, decimalCount);
+    return isDeterminedByFloat(real) ? real : Real.fromRatio(digits, getPowerOfTen(decimalCount));
+  }
+
+  /**
+   * The value of `expand()`, which is called only when `float` and its positive `error` do not
+   * suffice. That value must be defined and contain no π. `expand` must cache it.
+   */
+  static defer(float: number, error: number, isApproximate: boolean, expand: () => Real): Real {
+    const real = new Real(
+      'deferred',
+      null,
+      null,
+      float,
+      error,
+      isApproximate,
+      UNKNOWN_DECIMAL_COUNT,
+    );
+    real.expand = expand;
     return real;
   }
 
@@ -69,7 +108,15 @@ export class Real implements Expression {
 
   /** An approximate value. Everything computed from it is approximate too. */
   static fromFloat(value: number): Real {
-    return new Real('constant', null, null, value, Math.abs(value) * INPUT_ERROR, true);
+    return new Real(
+      'constant',
+      null,
+      null,
+      value,
+      abs(value) * INPUT_ERROR,
+      true,
+      UNKNOWN_DECIMAL_COUNT,
+    );
   }
 
   /** The result of `operation`. One that `float` represents without error becomes a constant. */
@@ -79,13 +126,19 @@ export class Real implements Expression {
     right: Real | null,
     float: number,
     error: number,
+    decimalCount = UNKNOWN_DECIMAL_COUNT,
   ): Real {
-    if (!Number.isFinite(float)) return Real.UNDEFINED;
+    if (!isFinite(float)) return Real.UNDEFINED;
     const isApproximate = left.isApproximate || right?.isApproximate === true;
     // Adding zero turns −0 into 0.
-    return error === 0
-      ? new Real('constant', null, null, float + 0, 0, isApproximate)
-      : new Real(operation, left, right, float + 0, error, isApproximate);
+    if (error === 0) {
+      const leastDecimalCount = !isApproximate && isInteger(float) ? 0 : decimalCount;
+      return new Real('constant', null, null, float + 0, 0, isApproximate, leastDecimalCount);
+    }
+    const real = new Real(operation, left, right, float + 0, error, isApproximate, decimalCount);
+    const hasInexactOperand = left.exactCache === null || right?.exactCache === null;
+    if (isKnownInexact(operation, hasInexactOperand, real.float, error)) real.exactCache = null;
+    return real;
   }
 
   static sum(values: readonly Real[]): Real {
@@ -125,11 +178,12 @@ export class Real implements Expression {
     const error =
       getQuotientError(this.float, this.error, divisor.float, divisor.error) +
       (isExact || this.float === 0 ? 0 : getRoundingError(quotient));
-    return Real.fromOperation('divide', this, other, quotient, error);
+    const decimalCount = other.isConstant(2) ? this.decimalCount + 1 : UNKNOWN_DECIMAL_COUNT;
+    return Real.fromOperation('divide', this, other, quotient, error, decimalCount);
   }
 
   negate(): Real {
-    return Real.fromOperation('negate', this, null, -this.float, this.error);
+    return Real.fromOperation('negate', this, null, -this.float, this.error, this.decimalCount);
   }
 
   abs(): Real {
@@ -151,19 +205,22 @@ export class Real implements Expression {
   }
 
   isDefined(): boolean {
-    return Number.isFinite(this.float);
+    return isFinite(this.float);
   }
 
   /** Zero for an undefined value. */
   getSign(): Sign {
     if (this.isApproximate) {
-      return Math.abs(this.float) > this.getTolerance() ? getNumericSign(this.float) : 0;
+      return abs(this.float) > this.getTolerance() ? getNumericSign(this.float) : 0;
     }
-    if (Math.abs(this.float) > this.error || this.error === 0) return getNumericSign(this.float);
+    if (abs(this.float) > this.error || this.error === 0) return getNumericSign(this.float);
+    if (isDeterminedByFloat(this)) return 0;
+    if (this.exactCache?.nestedRoots.length === 0) return getSumSign(this.exactCache.terms);
+    // More digits cost the same for any operands, and an exact form of large ones costs far more.
+    const { float, error } = evaluatePrecise(this);
+    if (abs(float) > error) return getNumericSign(float);
     const exact = evaluateExact(this);
-    if (exact?.nestedRoots.length === 0) return getSumSign(exact.terms);
-    const { value, error } = evaluatePrecise(this);
-    return Math.abs(convertFixedToFloat(value)) > error ? getNumericSign(value) : 0;
+    return exact?.nestedRoots.length === 0 ? getSumSign(exact.terms) : 0;
   }
 
   isZero(): boolean {
@@ -172,8 +229,8 @@ export class Real implements Expression {
 
   compareTo(other: Real): Sign {
     const difference = this.float - other.float;
-    const margin = APPROXIMATE_TOLERANCE * (Math.abs(this.float) + Math.abs(other.float));
-    if (Math.abs(difference) > this.error + other.error + margin) return getNumericSign(difference);
+    const margin = APPROXIMATE_TOLERANCE * (abs(this.float) + abs(other.float));
+    if (abs(difference) > this.error + other.error + margin) return getNumericSign(difference);
     return this.subtract(other).getSign();
   }
 
@@ -183,20 +240,18 @@ export class Real implements Expression {
 
   /** The value to at least 13 significant digits, however much `float` lost to cancellation. */
   toNumber(): number {
-    if (this.error <= Math.abs(this.float) * MAX_RESULT_ERROR || !this.isDefined())
-      return this.float;
+    if (this.error <= abs(this.float) * MAX_RESULT_ERROR || !this.isDefined()) return this.float;
     return this.toNearestNumber();
   }
 
   /** The value to the last bit or two of a float. It is slower than `toNumber`. */
   toNearestNumber(): number {
     if (this.operation === 'constant' || !this.isDefined()) return this.float;
-    if (this.isApproximate ? Math.abs(this.float) <= NOISE_FACTOR * this.error : this.isZero())
-      return 0;
+    if (this.isApproximate ? abs(this.float) <= NOISE_FACTOR * this.error : this.isZero()) return 0;
     const rational = getExactAsRational(this.exactCache ?? null);
     if (rational !== null) return convertRationalToFloat(rational);
     const precise = evaluatePrecise(this);
-    return precise.error < this.error ? convertFixedToFloat(precise.value) : this.float;
+    return precise.error < this.error ? precise.float : this.float;
   }
 
   toInteger(): number | null {
@@ -210,7 +265,7 @@ export class Real implements Expression {
 
   /** A float and error bound that are accurate enough to divide by or to take the root of. */
   getEstimate(): { readonly float: number; readonly error: number } {
-    if (this.isApproximate || this.error <= Math.abs(this.float) * MAX_OPERAND_ERROR) return this;
+    if (this.isApproximate || this.error <= abs(this.float) * MAX_OPERAND_ERROR) return this;
     const float = this.toNumber();
     return { float, error: 2 * getRoundingError(float) };
   }
@@ -222,7 +277,7 @@ export class Real implements Expression {
   /** The magnitude up to which an approximate value counts as zero. */
   private getTolerance(): number {
     const isSum = this.operation === 'add' || this.operation === 'subtract';
-    const operandMagnitude = isSum && this.left !== null ? Math.abs(this.left.float) : 0;
+    const operandMagnitude = isSum && this.left !== null ? abs(this.left.float) : 0;
     return Math.max(this.error, operandMagnitude * APPROXIMATE_TOLERANCE);
   }
 
@@ -231,8 +286,10 @@ export class Real implements Expression {
     const sum = this.float + addend;
     const roundedAddend = sum - this.float;
     const roundingError = this.float - (sum - roundedAddend) + (addend - roundedAddend);
-    const error = (this.error + other.error + Math.abs(roundingError)) * (1 + 4 * Number.EPSILON);
-    return Real.fromOperation(operation, this, other, sum, error);
+    const error = (this.error + other.error + abs(roundingError)) * (1 + 4 * EPSILON);
+    const decimalCount =
+      this.decimalCount > other.decimalCount ? this.decimalCount : other.decimalCount;
+    return Real.fromOperation(operation, this, other, sum, error, decimalCount);
   }
 
   private createProduct(operation: Operation, right: Real | null, factor: Real): Real {
@@ -242,16 +299,17 @@ export class Real implements Expression {
     const error =
       getProductError(this.float, this.error, factor.float, factor.error) +
       (isExact ? 0 : getRoundingError(product));
-    return Real.fromOperation(operation, this, right, product, error);
+    const decimalCount = this.decimalCount + factor.decimalCount;
+    return Real.fromOperation(operation, this, right, product, error, decimalCount);
   }
 }
 
 /** Twice the error of rounding to `value`; the excess covers the rounding of the bounds themselves. */
 export function getRoundingError(value: number): number {
-  return Math.abs(value) * Number.EPSILON + Number.MIN_VALUE;
+  return abs(value) * EPSILON + MIN_VALUE;
 }
 
 /** True when both have at most 24 significant bits, so that their product is exact. */
 function areShortFloats(a: number, b: number): boolean {
-  return Math.fround(a) === a && Math.fround(b) === b;
+  return fround(a) === a && fround(b) === b;
 }

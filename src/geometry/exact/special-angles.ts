@@ -43,8 +43,8 @@ export function reduceSineArgument(degrees: number): number {
 /** The only special angle that can lie within `error` of `degrees`, or null. */
 export function findNearbySpecialAngle(degrees: number, error: number): number | null {
   const candidate = Math.round(degrees / ANGLE_RESOLUTION) * ANGLE_RESOLUTION;
-  const isSpecial = SINE_SQUARES.has(Math.abs(reduceSineArgument(candidate)));
-  return isSpecial && Math.abs(degrees - candidate) <= error ? candidate : null;
+  const isNear = Math.abs(degrees - candidate) <= error;
+  return isNear && SINE_SQUARES.has(Math.abs(reduceSineArgument(candidate))) ? candidate : null;
 }
 
 /** The sine of a multiple of 15°, 18° or 22.5°; null for any other angle. */

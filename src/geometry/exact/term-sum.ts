@@ -6,7 +6,15 @@ import {
   multiplyFixed,
   type FixedPoint,
 } from './fixed-point';
-import { convertIntegerToFloat, getGcd, getNumericSign, isSafeInteger, type Sign } from './integer';
+import {
+  convertIntegerToFloat,
+  divideExactly,
+  getGcd,
+  getLcm,
+  getNumericSign,
+  isSafeInteger,
+  type Sign,
+} from './integer';
 import {
   RATIONAL_ONE,
   RATIONAL_ZERO,
@@ -100,11 +108,16 @@ function multiplyTerms(a: Term, b: Term): Term {
   if (a.radicand === 1n) return { coefficient, radicand: b.radicand, piPower };
   if (b.radicand === 1n) return { coefficient, radicand: a.radicand, piPower };
   const commonFactor = getGcd(a.radicand, b.radicand);
+  if (commonFactor === 1n) return { coefficient, radicand: a.radicand * b.radicand, piPower };
   return {
     coefficient: multiplyRationals(coefficient, createRational(commonFactor)),
-    radicand: (a.radicand / commonFactor) * (b.radicand / commonFactor),
+    radicand: divideExactly(a.radicand * b.radicand, commonFactor * commonFactor),
     piPower,
   };
+}
+
+function multiplyByTerm(sum: TermSum, factor: Term): Term[] {
+  return sum.map((term) => multiplyTerms(term, factor));
 }
 
 /** Each product of terms with large coefficients needs a greatest common divisor of BigInts. */
@@ -122,12 +135,37 @@ export function multiplySums(a: TermSum, b: TermSum): TermSum {
   if (a === SUM_ONE) return b;
   if (b === SUM_ONE) return a;
   if (a.length === 1 && b.length === 1 && a[0] && b[0]) return [multiplyTerms(a[0], b[0])];
+  // A factor without a root keeps the order of the terms.
+  if (b.length === 1 && b[0]?.radicand === 1n) return multiplyByTerm(a, b[0]);
+  if (a.length === 1 && a[0]?.radicand === 1n) return multiplyByTerm(b, a[0]);
   if (isProductTooCostly(a, b))
     throw new NoExactFormError('The factors of the product are too large.');
+  if (a.length * b.length <= MAX_LARGE_PRODUCT_COUNT || a.length === 1 || b.length === 1) {
+    return expandProduct(a, b);
+  }
+  // With integer coefficients, a fraction is reduced once for each term and not for each pair.
+  const denominatorA = getCommonDenominator(a);
+  const denominatorB = getCommonDenominator(b);
+  const product = expandProduct(scaleToIntegers(a, denominatorA), scaleToIntegers(b, denominatorB));
+  return scaleSum(product, { numerator: 1n, denominator: denominatorA * denominatorB });
+}
+
+function getCommonDenominator(sum: TermSum): bigint {
+  return sum.reduce((multiple, { coefficient }) => getLcm(multiple, coefficient.denominator), 1n);
+}
+
+function scaleToIntegers(sum: TermSum, commonDenominator: bigint): TermSum {
+  return sum.map((term) => {
+    const { numerator, denominator } = term.coefficient;
+    const integer = numerator * divideExactly(commonDenominator, denominator);
+    return replaceCoefficient(term, { numerator: integer, denominator: 1n });
+  });
+}
+
+function expandProduct(a: TermSum, b: TermSum): TermSum {
   let product: TermSum = [];
   for (const termA of a) {
-    const terms: Term[] = [];
-    for (const termB of b) terms.push(multiplyTerms(termA, termB));
+    const terms = multiplyByTerm(b, termA);
     // Multiplying by one term keeps unlike terms unlike, but can change their order.
     product = mergeSums(product, terms.length > 1 ? terms.sort(compareTerms) : terms);
   }
@@ -149,11 +187,9 @@ export function getSumSign(sum: TermSum): Sign {
   }
   if (Math.abs(total) >= magnitude * SIGN_FILTER_TOLERANCE) return getNumericSign(total);
   // Integer coefficients keep the fixed-point error relative to the terms, however small they are.
-  const multiple = sum.reduce((product, term) => product * term.coefficient.denominator, 1n);
   let scaledTotal = 0n;
-  for (const term of sum) {
-    const { numerator, denominator } = term.coefficient;
-    scaledTotal += numerator * (multiple / denominator) * evaluateIrrationalFactor(term);
+  for (const term of scaleToIntegers(sum, getCommonDenominator(sum))) {
+    scaledTotal += term.coefficient.numerator * evaluateIrrationalFactor(term);
   }
   return getNumericSign(scaledTotal);
 }

@@ -3,7 +3,7 @@ import { roundToStoredValue } from '../input/stored-value';
 import type { StoredValue } from '../model/shape';
 import { getQuantity } from './compile-system';
 import type { CompiledSystem } from './compile-system';
-import { findFigures, getVariable } from './find-figures';
+import { findDrawableFigures, findFigures, getVariable } from './find-figures';
 import { createGivens, indexGivens } from './givens';
 import type { Given } from './givens';
 import type { Problem } from './propagation';
@@ -49,7 +49,7 @@ export function findExample(
   ): Example | null => {
     if (attemptCount++ >= MAX_ATTEMPT_COUNT) return null;
     const allGivens = indexGivens([...createGivens(problem, assumedValues), ...givens]);
-    const { figures, partialBranches } = findFigures(problem, allGivens);
+    const { figures, partialBranches } = findDrawableFigures(problem, allGivens);
     if (figures[0]) return { assumedValues, figure: figures[0] };
     if (remainingCount === 0 || partialBranches.length === 0) return null;
 

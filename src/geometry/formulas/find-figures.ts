@@ -3,7 +3,7 @@ import { MAX_LENGTH } from '../model/limits';
 import type { Failure } from './branch';
 import type { CompiledSystem } from './compile-system';
 import { propagateGivens } from './propagation';
-import type { Problem } from './propagation';
+import type { Problem, Propagation } from './propagation';
 import type { GetValue } from './shape-parameters';
 import type { Variable, Variables } from './variable';
 
@@ -27,8 +27,28 @@ const SIGNATURE_TOLERANCE = 1e-9;
 
 /** Finds the figures that have all of `givens`. */
 export function findFigures(problem: Problem, givens: Variables): FigureSearch {
+  return selectFigures(problem, givens, propagateGivens(problem, givens));
+}
+
+/** Like `findFigures`, but abandons a branch as soon as it is invalid or too large. */
+export function findDrawableFigures(
+  problem: Problem,
+  givens: Variables,
+): Pick<FigureSearch, 'figures' | 'partialBranches'> {
+  const propagation = propagateGivens(
+    problem,
+    givens,
+    ({ violation, variables }) => !violation && isWithinLengthLimit(problem.system, variables),
+  );
+  return selectFigures(problem, givens, propagation);
+}
+
+function selectFigures(
+  problem: Problem,
+  givens: Variables,
+  { branches, failure }: Propagation,
+): FigureSearch {
   const { system } = problem;
-  const { branches, failure } = propagateGivens(problem, givens);
   const completeBranches = branches.filter((branch) => isComplete(system, branch));
   const consistentBranches = completeBranches.filter((branch) =>
     isConsistent(problem, givens, branch),
@@ -97,7 +117,7 @@ function isWithinLengthLimit(
   variables: Variables,
 ): boolean {
   return definingQuantities.every(
-    ({ symbol }) => getVariable(variables, symbol).value.float <= MAX_DERIVED_LENGTH,
+    ({ symbol }) => (variables[symbol]?.value.float ?? 0) <= MAX_DERIVED_LENGTH,
   );
 }
 

@@ -22,8 +22,15 @@ export interface Propagation {
   readonly failure: Failure | null;
 }
 
-/** Applies formulas to `givens` until nothing new follows, each value by its cheapest route. */
-export function propagateGivens(problem: Problem, givens: Variables): Propagation {
+/**
+ * Applies formulas to `givens` until nothing new follows, each value by its cheapest route. A branch
+ * is dropped, without a failure, as soon as it fails `isViable`.
+ */
+export function propagateGivens(
+  problem: Problem,
+  givens: Variables,
+  isViable?: (branch: Branch) => boolean,
+): Propagation {
   const { system } = problem;
   const root = createRootBranch(system, givens);
   const branches: Variables[] = [];
@@ -31,6 +38,7 @@ export function propagateGivens(problem: Problem, givens: Variables): Propagatio
 
   const pendingBranches = failure ? [] : [root];
   for (let branch = pendingBranches.pop(); branch; branch = pendingBranches.pop()) {
+    if (isViable?.(branch) === false) continue;
     const choice = chooseFormula(branch);
     if (!choice) {
       if (branch.violation) failure ??= branch.violation;

@@ -10,9 +10,7 @@ const INEXACT_ROUTE_COST = 2;
 export function chooseFormula(branch: Branch): Choice | null {
   updateChoices(branch);
   while (branch.choices.length > 0) {
-    const best = branch.choices.reduce((first, second) =>
-      isPreferred(second, first) ? second : first,
-    );
+    const best = branch.choices.reduce(getPreferredChoice);
     const { condition } = best.formula;
     if (!condition || isConditionMet(condition, branch.variables)) return best;
     branch.choices = branch.choices.filter(({ formula }) => formula.condition !== condition);
@@ -36,12 +34,12 @@ function updateChoices(branch: Branch): void {
   branch.choices = choices;
 }
 
-function isPreferred(choice: Choice, other: Choice): boolean {
+function getPreferredChoice(choice: Choice, other: Choice): Choice {
   const difference =
     choice.formula.expressions.length - other.formula.expressions.length ||
     choice.routeCost - other.routeCost ||
     choice.formula.index - other.formula.index;
-  return difference < 0;
+  return difference < 0 ? choice : other;
 }
 
 function createChoice(branch: Branch, formula: CompiledFormula): Choice {

@@ -1,3 +1,4 @@
+import { IdentityCache } from '../figures/identity-cache';
 import type { Shape } from '../model/shape';
 import { getTypicalFigure } from './assumptions';
 import { getSystem } from './compile-system';
@@ -20,7 +21,38 @@ export interface SolvedInput {
   readonly resolution: Resolution;
 }
 
+const solutionsByGivens = new IdentityCache<
+  SolveInput['givens'],
+  { readonly input: SolveInput; readonly solvedInput: SolvedInput }
+>();
+
+/** `parameters` are those of `input.type`. A form and the figures of its solutions share one search. */
 export function solveInput(parameters: ShapeParameters, input: SolveInput): SolvedInput {
+  const entry = solutionsByGivens.get(input.givens);
+  if (entry && hasSameResolution(input, entry.input, entry.solvedInput.resolution)) {
+    return entry.solvedInput;
+  }
+  const solvedInput = findResolution(parameters, input);
+  solutionsByGivens.set(input.givens, { input, solvedInput });
+  return solvedInput;
+}
+
+/** `input` has the givens of `other`, which resolved to `resolution`. */
+function hasSameResolution(input: SolveInput, other: SolveInput, resolution: Resolution): boolean {
+  const hasSameExample =
+    resolution.kind === 'underdetermined'
+      ? input.assumedValues === resolution.example.assumedValues
+      : resolution.kind !== 'noExample';
+  return (
+    hasSameExample &&
+    input.type === other.type &&
+    input.variant === other.variant &&
+    input.convertedInputs === other.convertedInputs &&
+    input.vertexNames === other.vertexNames
+  );
+}
+
+function findResolution(parameters: ShapeParameters, input: SolveInput): SolvedInput {
   const problem: Problem = {
     system: getSystem(parameters, input.variant ?? null),
     getSymbolNode: createSymbolFormatter(parameters, input.vertexNames),

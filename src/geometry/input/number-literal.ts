@@ -1,4 +1,3 @@
-import { getPowerOfTen } from '../exact/integer';
 import { Real } from '../exact/real';
 import type { DecimalSeparator } from '../model/display-options';
 import { InputError } from './input-error';
@@ -40,9 +39,8 @@ export function parseDecimalLiteral(text: string): Real {
   const pointIndex = text.indexOf('.');
   const decimalCount = pointIndex < 0 ? 0 : text.length - pointIndex - 1;
   const digits = pointIndex < 0 ? text : text.slice(0, pointIndex) + text.slice(pointIndex + 1);
-  return digits.length <= MAX_SAFE_DIGIT_COUNT
-    ? Real.fromRatio(Number(digits), Math.round(Math.pow(10, decimalCount)))
-    : Real.fromRatio(BigInt(digits), getPowerOfTen(decimalCount));
+  const isSafe = digits.length <= MAX_SAFE_DIGIT_COUNT;
+  return Real.fromDecimal(isSafe ? Number(digits) : BigInt(digits), decimalCount);
 }
 
 /** Multiplies an unsigned decimal literal by 10^exponent: ("1.5", −3) gives "0.0015". */
