@@ -1,5 +1,5 @@
-import type { Bounds, Point } from './figure';
-import { isDirectionOnArc } from './float-edge';
+import type { Bounds, Edge, Point } from './figure';
+import { isDirectionOnArc, toFloatEdge } from './float-edge';
 import type { FloatEdge } from './float-edge';
 import { addPoints, getLength, getPolarPoint, rotateVector, subtractPoints } from './vector';
 
@@ -23,7 +23,7 @@ export function getPointsBounds(points: readonly Point[]): Bounds {
 }
 
 /** Points whose bounds are the bounds of `edge`. */
-export function getExtremePoints(edge: FloatEdge): Point[] {
+function getExtremePoints(edge: FloatEdge): Point[] {
   switch (edge.kind) {
     case 'line':
       return [edge.start, edge.end];
@@ -43,8 +43,18 @@ export function getExtremePoints(edge: FloatEdge): Point[] {
   }
 }
 
-export function getEdgeBounds(edge: FloatEdge): Bounds {
-  return getPointsBounds(getExtremePoints(edge));
+export function getEdgeBounds(edge: Edge): Bounds {
+  if (edge.kind !== 'line') return getPointsBounds(getExtremePoints(toFloatEdge(edge)));
+  const startX = edge.start.x.float;
+  const startY = edge.start.y.float;
+  const endX = edge.end.x.float;
+  const endY = edge.end.y.float;
+  return {
+    minX: startX < endX ? startX : endX,
+    minY: startY < endY ? startY : endY,
+    maxX: startX < endX ? endX : startX,
+    maxY: startY < endY ? endY : startY,
+  };
 }
 
 export function mergeBounds(a: Bounds, b: Bounds): Bounds {
@@ -57,7 +67,16 @@ export function mergeBounds(a: Bounds, b: Bounds): Bounds {
 }
 
 export function mergeAllBounds(boundsList: readonly Bounds[]): Bounds | null {
-  return boundsList.length === 0 ? null : boundsList.reduce(mergeBounds);
+  const [first] = boundsList;
+  if (first === undefined) return null;
+  let { minX, minY, maxX, maxY } = first;
+  for (const bounds of boundsList) {
+    if (bounds.minX < minX) minX = bounds.minX;
+    if (bounds.minY < minY) minY = bounds.minY;
+    if (bounds.maxX > maxX) maxX = bounds.maxX;
+    if (bounds.maxY > maxY) maxY = bounds.maxY;
+  }
+  return { minX, minY, maxX, maxY };
 }
 
 export function expandBounds(bounds: Bounds, margin: number): Bounds {

@@ -35,7 +35,9 @@ export function createCircleContour(center: RealPoint, radius: Real): Contour {
 
 export function createPolygonContour(points: readonly RealPoint[]): Contour {
   return {
-    edges: points.map((point, index) => createLineEdge(point, getCyclicItem(points, index + 1))),
+    edges: points.map((point, index) =>
+      createLineEdge(point, points[index + 1] ?? getCyclicItem(points, 0)),
+    ),
     isClosed: true,
   };
 }

@@ -1,6 +1,6 @@
 import { isRegion } from '../model/shape';
 import { classifyPolygon } from '../polygons/classification';
-import { getCorners, getPolygonRing } from '../polygons/polygon-outline';
+import { getPolygonRing } from '../polygons/polygon-outline';
 import { getShapeDefinition } from '../shapes/definitions';
 import type { Figure, ShapeGeometry } from './figure';
 import { memoizeByIdentity } from './memoize';
@@ -18,7 +18,8 @@ export function getFigureClassification({ shape, localGeometry, isExample }: Fig
 }
 
 const classifyOutline = memoizeByIdentity((geometry: ShapeGeometry): string | null => {
-  switch (getPolygonRing(geometry)?.kind) {
+  const ring = getPolygonRing(geometry);
+  switch (ring?.kind) {
     case undefined:
       return null;
     case 'collinear':
@@ -26,6 +27,6 @@ const classifyOutline = memoizeByIdentity((geometry: ShapeGeometry): string | nu
     case 'selfIntersecting':
       return 'Self-intersecting polygon';
     case 'simple':
-      return classifyPolygon(getCorners(geometry));
+      return classifyPolygon(geometry, ring);
   }
 });

@@ -3,6 +3,7 @@ import { RIGHT_ANGLE, cosDegrees, sinDegrees } from '../exact/trigonometry';
 import { parseStoredValue } from '../input/stored-value';
 import type { ShapeTransform } from '../model/shape';
 import type { ArcEdge, Edge, LineEdge, RealPoint } from './figure';
+import { IdentityCache } from './identity-cache';
 import { memoizeByIdentity } from './memoize';
 import { addRealPoints, parseStoredPoint, subtractRealPoints } from './real-vector';
 
@@ -13,6 +14,16 @@ interface ParsedTransform {
   readonly translation: RealPoint | null;
   readonly rotation: { readonly cosine: Real; readonly sine: Real } | null;
 }
+
+/** A local point under the transform that last mapped it. */
+interface MappedPoint {
+  transform: ShapeTransform;
+  /** Reflected and rotated, but not translated. */
+  orientedPoint: RealPoint;
+  worldPoint: RealPoint;
+}
+
+const mappedPoints = new IdentityCache<RealPoint, MappedPoint>();
 
 const parseTransform = memoizeByIdentity((transform: ShapeTransform): ParsedTransform => {
   const position = parseStoredPoint(transform.position);
@@ -34,9 +45,46 @@ export function countQuarterTurns(degrees: Real): number | null {
 }
 
 export function toWorldPoint(transform: ShapeTransform, localPoint: RealPoint): RealPoint {
-  const { translation, rotation } = parseTransform(transform);
-  let point = transform.isReflected ? reflectPoint(localPoint) : localPoint;
-  if (rotation) point = rotatePoint(point, rotation.cosine, rotation.sine);
+  const parsedTransform = parseTransform(transform);
+  return translatePoint(parsedTransform, orientPoint(transform, parsedTransform, localPoint));
+}
+
+/**
+ * `toWorldPoint` with a cache. A vertex is mapped once for its edges, annotations and handle, keeps
+ * its world point while another vertex is dragged, and is not rotated again while its shape moves.
+ */
+export function createPointMapper(transform: ShapeTransform): PointMapper {
+  const parsedTransform = parseTransform(transform);
+  return (localPoint) => {
+    const entry = mappedPoints.get(localPoint);
+    if (entry?.transform === transform) return entry.worldPoint;
+    const hasSameOrientation =
+      entry?.transform.rotation === transform.rotation &&
+      entry.transform.isReflected === transform.isReflected;
+    const orientedPoint = hasSameOrientation
+      ? entry.orientedPoint
+      : orientPoint(transform, parsedTransform, localPoint);
+    const worldPoint = translatePoint(parsedTransform, orientedPoint);
+    if (entry === undefined) mappedPoints.set(localPoint, { transform, orientedPoint, worldPoint });
+    else {
+      entry.transform = transform;
+      entry.orientedPoint = orientedPoint;
+      entry.worldPoint = worldPoint;
+    }
+    return worldPoint;
+  };
+}
+
+function orientPoint(
+  { isReflected }: ShapeTransform,
+  { rotation }: ParsedTransform,
+  localPoint: RealPoint,
+): RealPoint {
+  const point = isReflected ? reflectPoint(localPoint) : localPoint;
+  return rotation ? rotatePoint(point, rotation.cosine, rotation.sine) : point;
+}
+
+function translatePoint({ translation }: ParsedTransform, point: RealPoint): RealPoint {
   return translation ? addRealPoints(point, translation) : point;
 }
 

@@ -26,9 +26,7 @@ export function findUnusedVertexNames(usedNames: readonly string[], count: numbe
 }
 
 /** The key of a vertex's handle and of its label. */
-export function getVertexKey(index: number): string {
-  return `${VERTEX_KEY_PREFIX}${index}`;
-}
+export const getVertexKey = memoizeByIndex((index) => `${VERTEX_KEY_PREFIX}${index}`);
 
 /** The index in a key from `getVertexKey`, or null for any other key. */
 export function parseVertexKey(key: string): number | null {

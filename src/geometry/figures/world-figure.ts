@@ -1,6 +1,6 @@
 import type { Shape, ShapeTransform } from '../model/shape';
 import type { Measurement } from '../results/measurement';
-import { getExtremePoints, getPointsBounds } from './bounds';
+import { getEdgeBounds, getPointsBounds, mergeAllBounds } from './bounds';
 import type {
   Annotation,
   Bounds,
@@ -12,9 +12,9 @@ import type {
   ShapeGeometry,
   Vertex,
 } from './figure';
-import { toFloatEdge } from './float-edge';
 import { toApproximatePoint, toPoint } from './real-vector';
 import {
+  createPointMapper,
   isIdentityTransform,
   toWorldArc,
   toWorldEdge,
@@ -55,6 +55,7 @@ export class WorldFigure implements Figure {
   }
 
   get vertices(): readonly Vertex[] {
+    if (this.isIdentity && this.shape.vertexNames === null) return this.localGeometry.vertices;
     return (this.worldVertices ??= this.localGeometry.vertices.map((vertex, index) => ({
       name: this.shape.vertexNames?.[index] ?? vertex.name,
       position: this.mapPoint(vertex.position),
@@ -74,6 +75,7 @@ export class WorldFigure implements Figure {
   }
 
   get handles(): readonly Handle[] {
+    if (this.isIdentity) return this.localGeometry.handles;
     return (this.worldHandles ??= this.localGeometry.handles.map(({ key, kind, position }) => ({
       key,
       kind,
@@ -92,19 +94,6 @@ export class WorldFigure implements Figure {
   }
 
   readonly getMeasurements = (): readonly Measurement[] => this.localGeometry.getMeasurements();
-}
-
-/** A vertex recurs in edges, annotations and handles, and is transformed once for all of them. */
-function createPointMapper(transform: ShapeTransform): PointMapper {
-  const worldPoints = new Map<RealPoint, RealPoint>();
-  return (localPoint) => {
-    let worldPoint = worldPoints.get(localPoint);
-    if (worldPoint === undefined) {
-      worldPoint = toWorldPoint(transform, localPoint);
-      worldPoints.set(localPoint, worldPoint);
-    }
-    return worldPoint;
-  };
 }
 
 function toWorldAnnotation(
@@ -135,15 +124,11 @@ function toWorldAnnotation(
 }
 
 function getFigureBounds(figure: Figure): Bounds {
-  if (figure.contours.length === 0) {
-    return getPointsBounds(figure.vertices.map(({ position }) => toPoint(position)));
-  }
-  const points: Point[] = [];
-  for (const { edges } of figure.contours) {
-    for (const edge of edges) {
-      if (edge.kind === 'line') points.push(toPoint(edge.start), toPoint(edge.end));
-      else points.push(...getExtremePoints(toFloatEdge(edge)));
-    }
-  }
-  return getPointsBounds(points);
+  const contourBounds = figure.contours.flatMap(
+    ({ edges }) => mergeAllBounds(edges.map(getEdgeBounds)) ?? [],
+  );
+  return (
+    mergeAllBounds(contourBounds) ??
+    getPointsBounds(figure.vertices.map(({ position }) => toPoint(position)))
+  );
 }

@@ -7,7 +7,6 @@ import {
   sinDegrees,
   tanDegrees,
 } from '../exact/trigonometry';
-import { sumInBlocks } from '../figures/long-sum';
 import type { Variable } from './variable';
 
 export const FUNCTIONS = {
@@ -31,6 +30,9 @@ export interface Constant {
   /** The value is known as a fraction, like sin(30°) or 90°/360°, and is never written as a decimal. */
   readonly isFraction?: boolean;
 }
+
+/** The steps do not write out a sum with more terms. */
+export const MAX_WRITTEN_TERM_COUNT = 24;
 
 export interface Sum {
   readonly kind: 'sum';
@@ -150,8 +152,6 @@ export function evaluateExpression(expression: Expression, inputs: Inputs = {}):
 }
 
 function evaluateSum({ terms, isSubtracted }: Sum, inputs: Inputs): Real {
-  if (isSubtracted.length === 0)
-    return sumInBlocks(terms.map((term) => evaluateExpression(term, inputs)));
   return terms.reduce((sum, term, index) => {
     const value = evaluateExpression(term, inputs);
     return isSubtracted[index] ? sum.subtract(value) : sum.add(value);

@@ -6,7 +6,7 @@ import type { Step } from '../results/measurement';
 import { formatPi } from '../results/value-format';
 import { createChain } from './equation-chain';
 import type { ChainLink } from './equation-chain';
-import { bindNames, evaluateExpression, listNodes } from './expression';
+import { MAX_WRITTEN_TERM_COUNT, bindNames, evaluateExpression, listNodes } from './expression';
 import type { Expression } from './expression';
 import { createExpressionNode } from './expression-notation';
 import { formatAngleNode, formatExactly, formatWithGuardDigits, isCompact } from './number-style';
@@ -17,8 +17,6 @@ import { createValueLinks } from './value-links';
 import { getBoundExpression } from './variable';
 import type { FormulaSource, Premise, Variable } from './variable';
 
-/** A longer sum is not written out. */
-const MAX_TERM_COUNT = 24;
 const MAX_SIMPLIFICATION_COUNT = 3;
 /** Bounds the search for a square factor. */
 const MAX_FACTORED_RADICAND = 1e8;
@@ -72,7 +70,7 @@ function createIntermediateLinks(
 ): IntermediateLinks {
   const substitution = substituteValues(source, options);
   const isTooLong = listNodes(substitution).some(
-    (node) => node.kind === 'sum' && node.terms.length > MAX_TERM_COUNT,
+    (node) => node.kind === 'sum' && node.terms.length > MAX_WRITTEN_TERM_COUNT,
   );
   const generalForm = isTooLong ? source.generalForm : getGeneralForm(source, style);
   const links: ChainLink[] = generalForm

@@ -1,3 +1,4 @@
+import { createLazy } from '../figures/memoize';
 import { parseInput } from '../input/parse-input';
 import { formatStoredValue } from '../input/stored-value';
 import { getUnitText } from '../input/units';
@@ -74,13 +75,22 @@ function createVariableSteps(variable: Variable, context: StepContext): Step[] {
       return createGivenSteps(variable, source, context);
     case 'result': {
       const equation = createChain(variable.symbol, createOwnValueLinks(variable, context));
-      return [{ title: source.title, equation, substeps: source.result.getSteps(context.options) }];
+      const getSubsteps = createLazy(() => source.result.getSteps(context.options));
+      const step = {
+        title: source.title,
+        equation,
+        get substeps() {
+          return getSubsteps();
+        },
+      };
+      return [step];
     }
   }
 }
 
 function createGivenSteps(variable: Variable, source: GivenSource, context: StepContext): Step[] {
   const { options, isResult } = context;
+  if (!isResult && options.piValue === 'pi' && source.convertedInput === undefined) return [];
   const truePiContext: StepContext = {
     ...context,
     options: { ...options, piValue: 'pi' },

@@ -80,7 +80,8 @@ export function formatStoredValue(value: StoredValue, decimalSeparator: DecimalS
 
 /** The point of an abbreviation such as "ft." is not a decimal separator. */
 function localizeText(text: string, decimalSeparator: DecimalSeparator): string {
-  return text.replace(/(^|[^a-z])\./gi, `$1${decimalSeparator}`).replace(/-/g, '−');
+  const signedText = text.includes('-') ? text.replace(/-/g, '−') : text;
+  return decimalSeparator === '.' ? signedText : signedText.replace(/(^|[^a-z])\./gi, '$1,');
 }
 
 /** Converts exactly, unless `value` is approximate. */

@@ -26,6 +26,12 @@ const DEFINITE_SEPARATORS = [/\s*[\t;|]\s*/, /,\s+/];
 /** A comma can also be a decimal separator, and a space part of a mixed number or a sum. */
 const POSSIBLE_SEPARATORS = { '.': [/,/, /\s+/], ',': [/\s+/, /,/] };
 
+/** Two decimals below 10⁶ in the region's own notation, which have only one reading. */
+const PLAIN_PAIR_PATTERNS = {
+  '.': /^(-?\d{1,6}(?:\.\d{1,20})?)(?:[,;] ?|[\t ])(-?\d{1,6}(?:\.\d{1,20})?)$/,
+  ',': /^(-?\d{1,6}(?:,\d{1,20})?)(?:; ?|, |[\t ])(-?\d{1,6}(?:,\d{1,20})?)$/,
+};
+
 /** Reads coordinate pairs in brackets, in lines, or in one line as SVG and WKT write them. */
 export function parseVertexList(
   text: string,
@@ -52,6 +58,8 @@ export function parseVertexList(
 }
 
 function parseVertex(entry: VertexEntry, index: number, context: ListContext): StoredPoint {
+  const plainVertex = parsePlainPair(entry.text, context);
+  if (plainVertex !== null) return plainVertex;
   const text = removeQuotes(entry.text.replace(AXIS_LABEL_PATTERN, ''));
   const definiteSeparator = DEFINITE_SEPARATORS.find((separator) => separator.test(text));
   const separators = definiteSeparator
@@ -70,6 +78,15 @@ function parseVertex(entry: VertexEntry, index: number, context: ListContext): S
   }
   const fallback = 'Give two coordinates, such as (1.5, 2) or (1,5; 2)';
   throw new InputError(`Point ${entry.name ?? index + 1}: ${message ?? fallback}`);
+}
+
+/** A long list is nearly always of such pairs, which need no tokens or notation. */
+function parsePlainPair(text: string, { decimalSeparator }: ListContext): StoredPoint | null {
+  const match = PLAIN_PAIR_PATTERNS[decimalSeparator].exec(text);
+  const x = match?.[1];
+  const y = match?.[2];
+  if (x === undefined || y === undefined) return null;
+  return decimalSeparator === '.' ? { x, y } : { x: x.replace(',', '.'), y: y.replace(',', '.') };
 }
 
 function removeQuotes(text: string): string {

@@ -1,15 +1,18 @@
 import type { Real } from '../exact/real';
 import { getCyclicItem } from '../figures/cyclic-list';
+import type { ShapeGeometry } from '../figures/figure';
 import { getRealCrossProduct } from '../figures/real-vector';
 import { capitalizeText } from '../format/capitalization';
 import { getEqualityClasses } from './equality-classes';
 import {
   compareToRightAngle,
   getCornerDotProduct,
+  getCorners,
   getSideVector,
   getSquaredSideLength,
 } from './polygon-outline';
 import type { Corner } from './polygon-outline';
+import type { SimpleRing } from './polygon-ring';
 
 const POLYGON_NAMES = new Map([
   [4, 'quadrilateral'],
@@ -23,11 +26,18 @@ const POLYGON_NAMES = new Map([
   [12, 'dodecagon'],
 ]);
 
-/** The most specific name of the simple polygon with `corners`. */
-export function classifyPolygon(corners: readonly Corner[]): string {
-  if (corners.length === 3) return classifyTriangle(corners);
-  const name = POLYGON_NAMES.get(corners.length) ?? `${corners.length}-gon`;
-  if (corners.some(({ isReflex }) => isReflex)) return `Concave ${name}`;
+/** The most specific name of the polygon `geometry`, whose ring is `ring`. */
+export function classifyPolygon(geometry: ShapeGeometry, ring: SimpleRing): string {
+  let cornerCount = 0;
+  let isConcave = false;
+  for (const { turn } of ring.vertices) {
+    if (turn !== 0) cornerCount++;
+    if (turn === -ring.winding) isConcave = true;
+  }
+  if (cornerCount === 3) return classifyTriangle(getCorners(geometry));
+  const name = POLYGON_NAMES.get(cornerCount) ?? `${cornerCount}-gon`;
+  if (isConcave) return `Concave ${name}`;
+  const corners = getCorners(geometry);
   if (corners.length === 4) return classifyConvexQuadrilateral(corners);
   return isRegular(corners) ? `Regular ${name}` : capitalizeText(name);
 }

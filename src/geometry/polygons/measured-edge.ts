@@ -73,7 +73,7 @@ export const getUnnamedVertex = memoizeByIdentity((position: RealPoint): Vertex 
 
 export function getMeasuredEdges(vertices: readonly Vertex[]): MeasuredEdge[] {
   return vertices.map((vertex, index) =>
-    getMeasuredEdge(vertex, getCyclicItem(vertices, index + 1)),
+    getMeasuredEdge(vertex, vertices[index + 1] ?? getCyclicItem(vertices, 0)),
   );
 }
 

@@ -1,9 +1,9 @@
 import { getPairInputs } from '../coordinates/point-formulas';
 import { Real } from '../exact/real';
 import { getCyclicItem } from '../figures/cyclic-list';
-import { sumInBlocks } from '../figures/long-sum';
 import { REAL_ORIGIN, subtractRealPoints } from '../figures/real-vector';
 import { createConstant, createSum } from '../formulas/expression';
+import type { Expression } from '../formulas/expression';
 import { createGivenVariable, deriveVariable } from '../formulas/variable';
 import type { Variable } from '../formulas/variable';
 import {
@@ -47,12 +47,22 @@ export function deriveShoelaceArea(edges: readonly MeasuredEdge[]): Variable {
   const terms = (isTranslated ? translateToOrigin(edges) : edges).map((edge) =>
     isAbridged ? edge.shoelaceValue : edge.shoelaceTerm,
   );
+  return deriveArea('1/2 · |S|', createSum(terms), isTranslated);
+}
+
+/** The area of a polygon whose terms are too many to write out. */
+export function deriveLongShoelaceArea(shoelaceSum: Real): Variable {
+  const area = createConstant(shoelaceSum.abs().divide(Real.TWO));
+  return deriveArea('S', area, shoelaceSum.isApproximate);
+}
+
+function deriveArea(formula: string, input: Expression, isTranslated: boolean): Variable {
   return deriveVariable({
     title: `Use the shoelace formula${isTranslated ? ', with the first vertex as the origin' : ''}`,
     symbol: createText('Area'),
     dimension: 'area',
-    formula: '1/2 · |S|',
-    inputs: { S: createSum(terms) },
+    formula,
+    inputs: { S: input },
     generalForm: SHOELACE_GENERAL_FORM,
   });
 }
@@ -60,7 +70,7 @@ export function deriveShoelaceArea(edges: readonly MeasuredEdge[]): Variable {
 /** Twice the area: positive for a counterclockwise polygon, and negative for a clockwise one. */
 export function getShoelaceSum(edges: readonly MeasuredEdge[]): Real {
   const summedEdges = needsTranslation(edges) ? translateToOrigin(edges) : edges;
-  return sumInBlocks(summedEdges.map((edge) => edge.shoelaceValue.value));
+  return Real.sum(summedEdges.map((edge) => edge.shoelaceValue.value));
 }
 
 /** Far from the origin, products of approximate coordinates lose precision to cancellation. */
@@ -85,12 +95,22 @@ export function derivePerimeter(edges: readonly MeasuredEdge[]): Variable {
   const terms = edges.map((edge) =>
     isAbridged ? createConstant(edge.length) : edge.lengthVariable,
   );
+  return deriveSideSum(edges.length, createSum(terms));
+}
+
+/** The perimeter of a polygon whose sides are too many to write out. */
+export function deriveLongPerimeter(sideCount: number, perimeter: Real): Variable {
+  return deriveSideSum(sideCount, createConstant(perimeter));
+}
+
+function deriveSideSum(sideCount: number, sum: Expression): Variable {
+  const isAbridged = sideCount > MAX_DERIVED_EDGE_COUNT;
   return deriveVariable({
-    title: isAbridged ? `Add the ${edges.length} sides listed in the results` : 'Add the sides',
+    title: isAbridged ? `Add the ${sideCount} sides listed in the results` : 'Add the sides',
     symbol: createSymbol('P'),
     dimension: 'length',
     formula: 'S',
-    inputs: { S: createSum(terms) },
+    inputs: { S: sum },
     generalForm: isAbridged ? null : undefined,
   });
 }

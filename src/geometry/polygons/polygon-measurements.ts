@@ -1,11 +1,12 @@
 import { Real } from '../exact/real';
 import { FULL_ANGLE, arctan2Degrees } from '../exact/trigonometry';
 import { getCyclicItem } from '../figures/cyclic-list';
-import type { Vertex } from '../figures/figure';
-import { sumInBlocks } from '../figures/long-sum';
-import { createLazy, memoizeByIndex } from '../figures/memoize';
+import type { RealPoint, Vertex } from '../figures/figure';
+import { IdentityCache } from '../figures/identity-cache';
+import { memoizeByIndex } from '../figures/memoize';
 import { getRealCrossProduct, getRealDotProduct } from '../figures/real-vector';
 import { getDefaultVertexName } from '../figures/vertex-names';
+import { MAX_WRITTEN_TERM_COUNT } from '../formulas/expression';
 import { createKnownResult } from '../formulas/known-result';
 import type { Variable } from '../formulas/variable';
 import { createDeferredResult } from '../results/deferred-result';
@@ -14,8 +15,11 @@ import type { KnownResult, Measurement } from '../results/measurement';
 import { createUnavailableResult } from '../results/unavailable-result';
 import { getMeasuredEdges } from './measured-edge';
 import type { MeasuredEdge } from './measured-edge';
+import { getRingLength, getRingShoelaceSum } from './path-sums';
 import {
   deriveInteriorAngle,
+  deriveLongPerimeter,
+  deriveLongShoelaceArea,
   derivePerimeter,
   deriveShoelaceArea,
   getShoelaceSum,
@@ -28,6 +32,21 @@ export const SELF_INTERSECTION_REASON = 'not defined for self-intersecting polyg
 
 const UNDEFINED_AREA = createUnavailableResult(SELF_INTERSECTION_REASON);
 const UNDEFINED_ANGLE = createUnavailableResult('—');
+
+/** An interior angle is undefined at a merged vertex, and in a polygon that is not simple. */
+type AngleKind = 'convex' | 'reflex' | undefined;
+
+/** The side that an edge is and the angle at its start, with everything else that they depend on. */
+interface EdgeMeasurements {
+  readonly index: number;
+  readonly edgeCount: number;
+  readonly incoming: MeasuredEdge;
+  readonly angleKind: AngleKind;
+  readonly side: Measurement;
+  readonly angle: Measurement;
+}
+
+const measurementsByEdge = new IdentityCache<MeasuredEdge, EdgeMeasurements>();
 
 export const getAngleKey = memoizeByIndex((index) => `angle${getDefaultVertexName(index)}`);
 
@@ -48,16 +67,23 @@ export function measurePolygon(
 ): readonly Measurement[] {
   const edges = getMeasuredEdges(vertices);
   const area = new LazyMeasurement('area', 'Area', 'area', () =>
-    ring.kind === 'selfIntersecting'
-      ? UNDEFINED_AREA
-      : deferDerivation(getShoelaceSum(edges).abs().divide(Real.TWO), () =>
-          deriveShoelaceArea(edges),
-        ),
+    ring.kind === 'selfIntersecting' ? UNDEFINED_AREA : measureArea(edges),
   );
   const perimeter = new LazyMeasurement('perimeter', 'Perimeter', 'length', () =>
-    deferDerivation(sumInBlocks(edges.map(({ length }) => length)), () => derivePerimeter(edges)),
+    measurePerimeter(edges),
   );
-  const measurements = [area, perimeter].concat(measureSides(edges), measureAngles(edges, ring));
+  const angleKinds = findAngleKinds(ring, edges.length);
+  const measurements = new Array<Measurement>(2 + 2 * edges.length);
+  measurements[0] = area;
+  measurements[1] = perimeter;
+  let incoming = getCyclicItem(edges, -1);
+  let index = 0;
+  for (const edge of edges) {
+    const { side, angle } = measureEdge(edge, index, edges.length, incoming, angleKinds[index]);
+    measurements[2 + index] = side;
+    measurements[2 + edges.length + index++] = angle;
+    incoming = edge;
+  }
   const isTriangle = edges.length === 3 && ring.kind === 'simple';
   return isTriangle ? measureTriangle(edges, measurements) : measurements;
 }
@@ -66,25 +92,51 @@ function deferDerivation(value: Real, derive: () => Variable): KnownResult {
   return createDeferredResult(value, () => createKnownResult(derive()));
 }
 
-function measureSides(edges: readonly MeasuredEdge[]): LazyMeasurement[] {
-  return edges.map((edge, index) => {
-    const label = `Side ${edge.startVertex.name}${edge.endVertex.name}`;
-    return new LazyMeasurement(getSideKey(index, edges.length), label, 'length', () =>
-      deferDerivation(edge.length, () => edge.lengthVariable),
-    );
-  });
+function listStartPoints(edges: readonly MeasuredEdge[]): RealPoint[] {
+  return edges.map(({ startVertex }) => startVertex.position);
 }
 
-function measureAngles(edges: readonly MeasuredEdge[], ring: PolygonRing): LazyMeasurement[] {
-  const getReflexFlags = createLazy(() => findReflexFlags(ring));
-  return edges.map(
-    (edge, index) =>
-      new LazyMeasurement(getAngleKey(index), `Angle ${edge.startVertex.name}`, 'angle', () => {
-        const isReflex = getReflexFlags().get(index);
-        if (isReflex === undefined) return UNDEFINED_ANGLE;
-        return measureInteriorAngle(getCyclicItem(edges, index - 1), edge, isReflex);
-      }),
+function measureArea(edges: readonly MeasuredEdge[]): KnownResult | Variable {
+  if (edges.length > MAX_WRITTEN_TERM_COUNT) {
+    return deriveLongShoelaceArea(getRingShoelaceSum(listStartPoints(edges)));
+  }
+  const area = getShoelaceSum(edges).abs().divide(Real.TWO);
+  return deferDerivation(area, () => deriveShoelaceArea(edges));
+}
+
+function measurePerimeter(edges: readonly MeasuredEdge[]): KnownResult | Variable {
+  if (edges.length > MAX_WRITTEN_TERM_COUNT) {
+    return deriveLongPerimeter(edges.length, getRingLength(listStartPoints(edges)));
+  }
+  return deferDerivation(Real.sum(edges.map(({ length }) => length)), () => derivePerimeter(edges));
+}
+
+/** A drag frame creates only the measurements next to the dragged vertex. */
+function measureEdge(
+  edge: MeasuredEdge,
+  index: number,
+  edgeCount: number,
+  incoming: MeasuredEdge,
+  angleKind: AngleKind,
+): EdgeMeasurements {
+  const cached = measurementsByEdge.get(edge);
+  const isUnchanged =
+    cached?.index === index &&
+    cached.edgeCount === edgeCount &&
+    cached.incoming === incoming &&
+    cached.angleKind === angleKind;
+  if (isUnchanged) return cached;
+  const { name } = edge.startVertex;
+  const sideLabel = `Side ${name}${edge.endVertex.name}`;
+  const side = new LazyMeasurement(getSideKey(index, edgeCount), sideLabel, 'length', () =>
+    deferDerivation(edge.length, () => edge.lengthVariable),
   );
+  const angle = new LazyMeasurement(getAngleKey(index), `Angle ${name}`, 'angle', () =>
+    angleKind ? measureInteriorAngle(incoming, edge, angleKind === 'reflex') : UNDEFINED_ANGLE,
+  );
+  const measurements = { index, edgeCount, incoming, angleKind, side, angle };
+  measurementsByEdge.set(edge, measurements);
+  return measurements;
 }
 
 /** The arctangent is accurate near 0° and 180°, where the arccosine that the steps show is not. */
@@ -104,12 +156,11 @@ function measureInteriorAngle(
   }));
 }
 
-/** Vertex index to whether its angle is reflex, for the vertices that have an angle. */
-function findReflexFlags(ring: PolygonRing): Map<number, boolean> {
-  const flags = new Map<number, boolean>();
-  if (ring.kind !== 'simple') return flags;
+function findAngleKinds(ring: PolygonRing, vertexCount: number): AngleKind[] {
+  const kinds = new Array<AngleKind>(vertexCount);
+  if (ring.kind !== 'simple') return kinds;
   for (const { index, isMerged, turn } of ring.vertices) {
-    if (!isMerged) flags.set(index, turn === -ring.winding);
+    if (!isMerged) kinds[index] = turn === -ring.winding ? 'reflex' : 'convex';
   }
-  return flags;
+  return kinds;
 }

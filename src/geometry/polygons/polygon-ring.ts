@@ -1,13 +1,10 @@
 import { Real } from '../exact/real';
 import { getCyclicItem } from '../figures/cyclic-list';
 import type { Point, RealPoint } from '../figures/figure';
-import {
-  areRealPointsEqual,
-  getOrientation,
-  getRealCrossProduct,
-  subtractRealPoints,
-} from '../figures/real-vector';
-import { findSelfIntersection } from './self-intersection';
+import { getRealCrossProduct, subtractRealPoints } from '../figures/real-vector';
+import { sweepRing } from './self-intersection';
+import { compareVertices, createSweepRing, getTurn } from './sweep-ring';
+import type { SweepRing, SweepVertex } from './sweep-ring';
 
 /** A vertex of the outline after merged neighbours are reduced to one. */
 interface RingVertex {
@@ -32,13 +29,21 @@ export interface SimpleRing {
 }
 
 export function analyzePolygon(points: readonly RealPoint[]): PolygonRing {
-  const vertices = getRingVertices(points);
+  if (points.length === 0) return { kind: 'collinear' };
+  const fullRing = createSweepRing(points);
+  const distinctVertices = fullRing.vertices.filter(
+    (vertex) => compareVertices(fullRing, vertex, vertex.previous) !== 0,
+  );
+  if (distinctVertices.length === 0) return { kind: 'collinear' };
+  const ring =
+    distinctVertices.length === points.length
+      ? fullRing
+      : createSweepRing(distinctVertices.map(({ point }) => point));
+  const vertices = getRingVertices(ring, distinctVertices, points.length);
   if (vertices.every(({ turn }) => turn === 0)) return { kind: 'collinear' };
-  const intersection = canSelfIntersect(vertices)
-    ? findSelfIntersection(vertices.map(({ position }) => position))
-    : null;
+  const intersection = canSelfIntersect(vertices) ? sweepRing(ring) : null;
   if (intersection) return { kind: 'selfIntersecting', intersection };
-  return { kind: 'simple', vertices, winding: getWinding(vertices) };
+  return { kind: 'simple', vertices, winding: getWinding(ring) };
 }
 
 /** The area-weighted centre of a simple polygon, and the mean of the vertices of any other. */
@@ -75,36 +80,35 @@ function getMeanPoint(points: readonly RealPoint[]): RealPoint {
   };
 }
 
-function getRingVertices(points: readonly RealPoint[]): RingVertex[] {
-  const indexes: number[] = [];
-  points.forEach((point, index) => {
-    if (!areRealPointsEqual(point, getCyclicItem(points, index - 1))) indexes.push(index);
-  });
-  const positions = indexes.map((index) => getCyclicItem(points, index));
-  return positions.map((position, ringIndex) => {
-    const index = getCyclicItem(indexes, ringIndex);
-    const previous = getCyclicItem(positions, ringIndex - 1);
+/** `sources` has, for each vertex of `ring`, the same one in the ring of all `pointCount` points. */
+function getRingVertices(
+  ring: SweepRing,
+  sources: readonly SweepVertex[],
+  pointCount: number,
+): RingVertex[] {
+  const hasMergedVertices = sources.length < pointCount;
+  return ring.vertices.map((vertex) => {
+    const source = hasMergedVertices ? getCyclicItem(sources, vertex.index) : vertex;
     return {
-      index,
-      position,
-      isMerged: getCyclicItem(indexes, ringIndex + 1) !== (index + 1) % points.length,
-      turn: getOrientation(position, getCyclicItem(positions, ringIndex + 1), previous),
+      index: source.index,
+      position: vertex.point,
+      isMerged: hasMergedVertices && source.next !== sources[vertex.next.index],
+      turn: getTurn(ring, vertex, vertex.next, vertex.previous),
     };
   });
 }
 
 /** A triangle is simple, and so is a quadrilateral whose turns all have the same direction. */
 function canSelfIntersect(vertices: readonly RingVertex[]): boolean {
-  const turnSum = vertices.reduce((sum, { turn }) => sum + turn, 0);
-  return vertices.length > 4 || Math.abs(turnSum) !== vertices.length;
+  if (vertices.length > 4) return true;
+  return Math.abs(vertices.reduce((sum, { turn }) => sum + turn, 0)) !== vertices.length;
 }
 
 /** The lowest of the leftmost vertices of a simple polygon is convex, so it turns as the ring does. */
-function getWinding(vertices: readonly RingVertex[]): number {
-  return vertices.reduce((extreme, vertex) => {
-    const order =
-      vertex.position.x.compareTo(extreme.position.x) ||
-      vertex.position.y.compareTo(extreme.position.y);
-    return order < 0 ? vertex : extreme;
-  }).turn;
+function getWinding(ring: SweepRing): number {
+  let extreme = getCyclicItem(ring.vertices, 0);
+  for (const vertex of ring.vertices) {
+    if (compareVertices(ring, vertex, extreme) < 0) extreme = vertex;
+  }
+  return getTurn(ring, extreme, extreme.next, extreme.previous);
 }

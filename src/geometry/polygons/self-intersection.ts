@@ -1,24 +1,40 @@
 import type { Point, RealPoint } from '../figures/figure';
 import { getCrossProduct, interpolatePoints, subtractPoints } from '../figures/vector';
-import { createSweepRing } from './sweep-ring';
+import { ActiveEdges } from './active-edges';
+import type { SweepEdge } from './active-edges';
+import { sortVertices } from './sweep-order';
+import { compareVertices, createSweepRing, getTurn } from './sweep-ring';
 import type { SweepRing, SweepVertex } from './sweep-ring';
-
-/** An edge is identified by the vertex at which it starts in ring order. */
-type SweepEdge = SweepVertex;
 
 /**
  * A point where two edges of the ring cross, touch or overlap, or null for a simple polygon.
  * Consecutive `points` must differ.
- *
+ */
+export function findSelfIntersection(points: readonly RealPoint[]): Point | null {
+  return sweepRing(createSweepRing(points));
+}
+
+/**
  * A line sweeps the vertices from left to right and keeps the edges that it cuts in bottom-to-top
  * order. Edges are straight, so that order holds throughout if and only if every vertex lies
  * strictly between the edges that are next to its own.
  */
-export function findSelfIntersection(points: readonly RealPoint[]): Point | null {
-  const ring = createSweepRing(points);
-  if (ring.repeatedVertex) return copyPoint(ring.repeatedVertex);
-  const activeEdges: SweepEdge[] = [];
-  for (const vertex of ring.sortedVertices) {
+export function sweepRing(ring: SweepRing): Point | null {
+  const sortedVertices = sortVertices(ring);
+  let repeatedVertex: SweepVertex | null = null;
+  let precedingVertex: SweepVertex | null = null;
+  let rank = 0;
+  for (const vertex of sortedVertices) {
+    vertex.rank = rank++;
+    if (precedingVertex && compareVertices(ring, precedingVertex, vertex) === 0) {
+      repeatedVertex = vertex;
+    }
+    precedingVertex = vertex;
+  }
+  if (repeatedVertex) return copyPoint(repeatedVertex);
+
+  const activeEdges = new ActiveEdges(ring.vertices);
+  for (const vertex of sortedVertices) {
     const isPreviousSwept = vertex.previous.rank < vertex.rank;
     const isNextSwept = vertex.next.rank < vertex.rank;
     let intersection: Point | null;
@@ -30,40 +46,46 @@ export function findSelfIntersection(points: readonly RealPoint[]): Point | null
   return null;
 }
 
+/** 1 when `vertex` is above `edge`, −1 when it is below, and 0 when it is on its line. */
+function getSide(ring: SweepRing, vertex: SweepVertex, edge: SweepEdge): number {
+  const turn = getTurn(ring, edge, edge.next, vertex);
+  return edge.rank < edge.next.rank ? turn : -turn;
+}
+
 /** Both edges of `vertex` begin at it. */
-function insertEdges(ring: SweepRing, activeEdges: SweepEdge[], vertex: SweepVertex): Point | null {
+function insertEdges(ring: SweepRing, activeEdges: ActiveEdges, vertex: SweepVertex): Point | null {
   let lowIndex = 0;
-  let highIndex = activeEdges.length;
+  let highIndex = activeEdges.count;
   while (lowIndex < highIndex) {
     const middleIndex = (lowIndex + highIndex) >> 1;
-    const side = ring.getSide(vertex, activeEdges[middleIndex] ?? vertex);
+    const side = getSide(ring, vertex, activeEdges.get(middleIndex) ?? vertex);
     if (side === 0) return vertex;
     if (side > 0) lowIndex = middleIndex + 1;
     else highIndex = middleIndex;
   }
   const { previous, next } = vertex;
-  const previousSide = ring.getSide(previous, vertex);
+  const previousSide = getSide(ring, previous, vertex);
   if (previousSide === 0) return previous.rank < next.rank ? previous : next;
-  if (previousSide > 0) activeEdges.splice(lowIndex, 0, vertex, previous);
-  else activeEdges.splice(lowIndex, 0, previous, vertex);
+  if (previousSide > 0) activeEdges.insertPair(lowIndex, vertex, previous);
+  else activeEdges.insertPair(lowIndex, previous, vertex);
   return null;
 }
 
 /** One edge of `vertex` ends at it and the other begins. */
-function replaceEdge(ring: SweepRing, activeEdges: SweepEdge[], vertex: SweepVertex): Point | null {
+function replaceEdge(ring: SweepRing, activeEdges: ActiveEdges, vertex: SweepVertex): Point | null {
   const isForward = vertex.previous.rank < vertex.rank;
-  const index = activeEdges.indexOf(isForward ? vertex.previous : vertex);
+  const index = activeEdges.findPosition(isForward ? vertex.previous : vertex);
   const intersection =
     findCrossing(ring, activeEdges, vertex, index, -1) ??
     findCrossing(ring, activeEdges, vertex, index, 1);
-  activeEdges[index] = isForward ? vertex : vertex.previous;
+  activeEdges.replace(index, isForward ? vertex : vertex.previous);
   return intersection;
 }
 
 /** Both edges of `vertex` end at it. */
-function removeEdges(ring: SweepRing, activeEdges: SweepEdge[], vertex: SweepVertex): Point | null {
-  const firstIndex = activeEdges.indexOf(vertex);
-  const secondIndex = activeEdges.indexOf(vertex.previous);
+function removeEdges(ring: SweepRing, activeEdges: ActiveEdges, vertex: SweepVertex): Point | null {
+  const firstIndex = activeEdges.findPosition(vertex);
+  const secondIndex = activeEdges.findPosition(vertex.previous);
   const lowIndex = Math.min(firstIndex, secondIndex);
   const highIndex = Math.max(firstIndex, secondIndex);
   if (highIndex > lowIndex + 1) {
@@ -72,14 +94,14 @@ function removeEdges(ring: SweepRing, activeEdges: SweepEdge[], vertex: SweepVer
   const intersection =
     findCrossing(ring, activeEdges, vertex, lowIndex, -1) ??
     findCrossing(ring, activeEdges, vertex, highIndex, 1);
-  activeEdges.splice(lowIndex, 2);
+  activeEdges.removePair(lowIndex);
   return intersection;
 }
 
 /** The edges at `lowIndex` and `highIndex` meet at `vertex`, so an edge between them crosses a neighbour. */
 function findEnclosedCrossing(
   ring: SweepRing,
-  activeEdges: readonly SweepEdge[],
+  activeEdges: ActiveEdges,
   vertex: SweepVertex,
   lowIndex: number,
   highIndex: number,
@@ -97,17 +119,17 @@ function findEnclosedCrossing(
  */
 function findCrossing(
   ring: SweepRing,
-  activeEdges: readonly SweepEdge[],
+  activeEdges: ActiveEdges,
   vertex: SweepVertex,
   index: number,
   direction: number,
 ): Point | null {
-  const edge = activeEdges[index];
-  const neighbor = index + direction < 0 ? undefined : activeEdges[index + direction];
-  if (edge === undefined || neighbor === undefined) return null;
-  const side = ring.getSide(vertex, neighbor);
+  const neighbor = activeEdges.get(index + direction);
+  if (neighbor === undefined) return null;
+  const side = getSide(ring, vertex, neighbor);
   if (side === -direction) return null;
-  return side === 0 ? vertex : intersectEdges(edge, neighbor);
+  const edge = activeEdges.get(index);
+  return side === 0 || edge === undefined ? vertex : intersectEdges(edge, neighbor);
 }
 
 function intersectEdges(a: SweepEdge, b: SweepEdge): Point {

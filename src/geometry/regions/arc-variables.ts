@@ -1,6 +1,6 @@
 import type { Real } from '../exact/real';
 import type { ArcEdge, RealPoint } from '../figures/figure';
-import { memoizeByIdentity } from '../figures/memoize';
+import { createLazy, memoizeByIdentity } from '../figures/memoize';
 import { getRealSquaredDistance } from '../figures/real-vector';
 import { createGivenVariable, deriveVariable, type Variable } from '../formulas/variable';
 import { createSymbol } from '../notation/math-builders';
@@ -9,7 +9,6 @@ import type { MathNode } from '../notation/math-node';
 /** Congruent arcs of a region's boundary that bulge the same way. */
 export interface ArcGroup {
   readonly arc: ArcEdge;
-  readonly squaredChord: Real;
   count: number;
 }
 
@@ -19,20 +18,24 @@ export type ArcInputs = Readonly<Record<'r' | 'θ', Variable>>;
 /** Arcs whose sweeps differ by more degrees are not compared exactly. */
 const MAX_SWEEP_DIFFERENCE = 1e-6;
 
+const getSquaredChord = memoizeByIdentity(({ start, end }: ArcEdge) =>
+  getRealSquaredDistance(start, end),
+);
+
 export function groupArcs(arcs: readonly ArcEdge[], isGroupedBySide: boolean): ArcGroup[] {
-  const groups: ArcGroup[] = [];
+  const groups: (ArcGroup & { readonly sweep: number })[] = [];
   const getSweep = (arc: ArcEdge): number =>
     isGroupedBySide ? arc.sweepDegrees.float : Math.abs(arc.sweepDegrees.float);
   for (const arc of arcs) {
-    const squaredChord = getRealSquaredDistance(arc.start, arc.end);
+    const sweep = getSweep(arc);
     const group = groups.find(
       (other) =>
-        Math.abs(getSweep(other.arc) - getSweep(arc)) < MAX_SWEEP_DIFFERENCE &&
+        Math.abs(other.sweep - sweep) < MAX_SWEEP_DIFFERENCE &&
         other.arc.radius.equals(arc.radius) &&
-        other.squaredChord.equals(squaredChord),
+        getSquaredChord(other.arc).equals(getSquaredChord(arc)),
     );
     if (group) group.count++;
-    else groups.push({ arc, squaredChord, count: 1 });
+    else groups.push({ arc, count: 1, sweep });
   }
   return groups;
 }
@@ -47,15 +50,27 @@ export const getArcInputs = memoizeByIdentity((arc: ArcEdge): ArcInputs => {
   // A constant sweep is a part's own angle, or a multiple of 45° that the figure shows.
   if (value.operation === 'constant')
     return { r, θ: createGivenVariable(createSymbol('θ'), 'angle', value) };
-  const angle = deriveVariable({
-    title: 'Find the central angle from the chord',
-    symbol: createSymbol('θ'),
-    dimension: 'angle',
-    formula: value.float > 180 ? '360° − 2 arcsin(c/(2r))' : '2 arcsin(c/(2r))',
-    inputs: { r, c: deriveLength(arc.start, arc.end, createSymbol('c'), 'Find the chord') },
-  });
+  const symbol = createSymbol('θ');
+  const getDerivation = createLazy(() =>
+    deriveVariable({
+      title: 'Find the central angle from the chord',
+      symbol,
+      dimension: 'angle',
+      formula: value.float > 180 ? '360° − 2 arcsin(c/(2r))' : '2 arcsin(c/(2r))',
+      inputs: { r, c: deriveLength(arc.start, arc.end, createSymbol('c'), 'Find the chord') },
+    }),
+  );
   // The sweep is the same angle, but it is exact at 15° and 75°, whose halves are not special.
-  return { r, θ: { ...angle, value } };
+  const θ: Variable = {
+    kind: 'variable',
+    symbol,
+    dimension: 'angle',
+    value,
+    get source() {
+      return getDerivation().source;
+    },
+  };
+  return { r, θ };
 });
 
 /** A horizontal or vertical length is read off the figure, and any other is a hypotenuse. */

@@ -1,6 +1,6 @@
-import { doBoundsIntersect, expandBounds, isPointInBounds } from '../figures/bounds';
+import { doBoundsIntersect, expandBounds, getPointsBounds } from '../figures/bounds';
 import { getCyclicItem } from '../figures/cyclic-list';
-import type { Edge, EllipseEdge } from '../figures/figure';
+import type { Edge, EllipseEdge, RealPoint } from '../figures/figure';
 import { appendToGroup } from '../figures/groups';
 import { toPoint } from '../figures/real-vector';
 import { getEllipseRelation, isEllipseInsidePart } from './ellipse-relation';
@@ -58,8 +58,9 @@ export function buildArrangement(
   if (loops === null) return 'tooComplex';
 
   const fragmentsByEnds = new Map<number, Fragment[]>();
-  for (const fragment of loops.flat())
-    appendToGroup(fragmentsByEnds, getEndsKey(fragment), fragment);
+  for (const fragment of loops.flat()) {
+    if (canBeShared(fragment)) appendToGroup(fragmentsByEnds, getEndsKey(fragment), fragment);
+  }
   const loopMasks = ellipseMasksByPart
     .filter((_, index) => outlines[index]?.ellipse === null)
     .flat();
@@ -154,11 +155,17 @@ function getEndsKey({ start, end }: Fragment): number {
   return Math.min(start.index, end.index) * JUNCTION_KEY_BASE + Math.max(start.index, end.index);
 }
 
+/** True when another part's boundary passes through both ends of `fragment`. */
+function canBeShared({ start, end, source }: Fragment): boolean {
+  return (start.partMask & end.partMask) !== 1 << source.partIndex;
+}
+
 /** The parts whose boundaries run along `fragment`, by the side that their interior is on. */
 function findOwners(
   fragment: Fragment,
   { fragmentsByEnds, junctions }: ClassificationContext,
 ): Sides {
+  if (!canBeShared(fragment)) return { leftMask: 1 << fragment.source.partIndex, rightMask: 0 };
   let leftMask = 0;
   let rightMask = 0;
   for (const other of fragmentsByEnds.get(getEndsKey(fragment)) ?? []) {
@@ -187,13 +194,20 @@ function findContainingParts(
   { outlines, junctions }: ClassificationContext,
 ): number {
   if (candidateMask === 0) return 0;
-  const midpoint = getFragmentMidpoint(fragment);
-  const floatMidpoint = toPoint(midpoint);
+  const point = getProbePoint(fragment, junctions);
+  const area = expandBounds(getPointsBounds([toPoint(point)]), junctions.floatMargin);
   return outlines.reduce((mask, outline, index) => {
     const isInside =
       (candidateMask & (1 << index)) !== 0 &&
-      isPointInBounds(floatMidpoint, expandBounds(outline.bounds, junctions.floatMargin)) &&
-      isPointInsideLoops(midpoint, outline, junctions.floatMargin);
+      doBoundsIntersect(area, outline.bounds) &&
+      isPointInsideLoops(point, outline, junctions.floatMargin);
     return isInside ? mask | (1 << index) : mask;
   }, 0);
+}
+
+/** A point of `fragment` that is on no other part's boundary. Its start serves where that is certain. */
+function getProbePoint(fragment: Fragment, junctions: JunctionSet): RealPoint {
+  const { start, source } = fragment;
+  const isStartClear = start.partMask === 1 << source.partIndex && !junctions.hasApproximatePoint;
+  return isStartClear ? start.position : getFragmentMidpoint(fragment);
 }

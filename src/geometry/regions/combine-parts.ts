@@ -1,3 +1,4 @@
+import type { ArcEdge, LineEdge } from '../figures/figure';
 import type { RegionOperation } from '../model/shape';
 import {
   buildArrangement,
@@ -6,14 +7,14 @@ import {
   type Sides,
 } from './arrangement';
 import { traceLoops, type DirectedFragment } from './boundary-loops';
-import { getPartOutline, type Curve, type ResolvedPart } from './part-outline';
+import { getPartOutline, listArcs, listSides, type Curve, type ResolvedPart } from './part-outline';
 
 interface BoundaryEllipse extends ClassifiedEllipse {
   readonly isHole: boolean;
 }
 
 /** Bit i is set when part i has that operation. */
-interface OperationMasks {
+export interface OperationMasks {
   readonly addMask: number;
   readonly intersectMask: number;
 }
@@ -24,6 +25,9 @@ export interface Region {
   /** The boundary: closed loops with the region on their left, and whole ellipses. */
   readonly loops: readonly (readonly Curve[])[];
   readonly ellipses: readonly BoundaryEllipse[];
+  /** The curves of `loops`, by kind. */
+  readonly arcs: readonly ArcEdge[];
+  readonly sides: readonly LineEdge[];
   /** The sides of every boundary of every part, whether or not it bounds the region. */
   readonly partBoundaries: readonly Sides[];
 }
@@ -42,7 +46,15 @@ const FAILURE_REASONS: Readonly<Record<ArrangementFailure | 'openLoop', string>>
 /** Applies the parts' operations in order, starting from the empty set. No part has a rejection reason. */
 export function combineParts(parts: readonly ResolvedPart[]): Region | UnsupportedRegion {
   if (parts.length === 0)
-    return { kind: 'region', parts, loops: [], ellipses: [], partBoundaries: [] };
+    return {
+      kind: 'region',
+      parts,
+      loops: [],
+      ellipses: [],
+      arcs: [],
+      sides: [],
+      partBoundaries: [],
+    };
   const arrangement = buildArrangement(parts.map(({ figure }) => getPartOutline(figure)));
   if (typeof arrangement === 'string')
     return { kind: 'unsupported', reason: FAILURE_REASONS[arrangement] };
@@ -62,7 +74,10 @@ export function combineParts(parts: readonly ResolvedPart[]): Region | Unsupport
     return direction === 0 ? [] : [{ ...ellipse, isHole: direction < 0 }];
   });
   const partBoundaries = [...arrangement.fragments, ...arrangement.ellipses];
-  return { kind: 'region', parts, loops, ellipses, partBoundaries };
+  const curves = new Array<Curve>().concat(...loops);
+  const arcs = listArcs(curves);
+  const sides = listSides(curves);
+  return { kind: 'region', parts, loops, ellipses, arcs, sides, partBoundaries };
 }
 
 export function isRegionEmpty({ loops, ellipses }: Region): boolean {

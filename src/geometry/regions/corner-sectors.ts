@@ -1,12 +1,13 @@
 import { getCyclicItem } from '../figures/cyclic-list';
-import type { ArcEdge, RealPoint } from '../figures/figure';
+import type { ArcEdge, Figure, RealPoint } from '../figures/figure';
+import { memoizeByIdentity } from '../figures/memoize';
 import { areRealPointsEqual, getOrientation } from '../figures/real-vector';
 import { createSymbol } from '../notation/math-builders';
 import { getCornerVertices } from '../overlays/figure-triangle';
 import { deriveAngleSum } from '../polygons/polygon-formulas';
 import { createRadiusVariable, type ArcInputs } from './arc-variables';
 import type { Region } from './combine-parts';
-import { getSweepSign, listArcs, type Curve } from './part-outline';
+import { getSweepSign, type Curve } from './part-outline';
 
 /** The sectors that were cut from the first part, a polygon, at its corners or along its sides. */
 export interface CornerSectors {
@@ -16,15 +17,26 @@ export interface CornerSectors {
 }
 
 /** Returns null unless the region is its first part without such sectors. */
-export function findCornerSectors({ parts, loops, ellipses }: Region): CornerSectors | null {
-  const [loop] = loops;
-  if (loop === undefined || loops.length > 1 || ellipses.length > 0) return null;
-  const arcs = listArcs(loop);
-  if (arcs.length === 0 || arcs.some((arc) => getSweepSign(arc) > 0)) return null;
-  const { figure } = getCyclicItem(parts, 0);
-  const corners = getCornerVertices(figure).map(({ position }) => position);
-  if (!areSamePolygon(restoreCorners(loop), corners)) return null;
-  return { arcs, joinedInputs: joinSectors(arcs, corners) };
+export const findCornerSectors = memoizeByIdentity(
+  ({ parts, loops, ellipses, arcs }: Region): CornerSectors | null => {
+    const [loop] = loops;
+    const [firstArc] = arcs;
+    if (loop === undefined || loops.length > 1 || ellipses.length > 0) return null;
+    if (firstArc === undefined || arcs.some((arc) => getSweepSign(arc) > 0)) return null;
+    const { figure } = getCyclicItem(parts, 0);
+    if (!canBeCornerSector(firstArc, figure)) return null;
+    const corners = getCornerVertices(figure).map(({ position }) => position);
+    if (!areSamePolygon(restoreCorners(loop), corners)) return null;
+    return { arcs, joinedInputs: joinSectors(arcs, corners) };
+  },
+);
+
+/** Radii that are not in line meet at a corner. This rules out most regions without a pass over their loop. */
+function canBeCornerSector({ start, center, end }: ArcEdge, { vertices }: Figure): boolean {
+  return (
+    getOrientation(start, center, end) === 0 ||
+    vertices.some(({ position }) => areRealPointsEqual(position, center))
+  );
 }
 
 /** The corners of the outline that runs along the two radii of each arc. */

@@ -19,13 +19,16 @@ import {
   normalizeDegrees,
   subtractPoints,
 } from '../figures/vector';
+import { groupIntoRuns, type OutlinePiece } from './curve-runs';
 import { findContacts } from './intersections';
 import type { Junction, JunctionSet } from './junctions';
-import { getSweepSign, type BoundedCurve, type Curve, type PartOutline } from './part-outline';
+import { getSweepSign, type Curve, type PartOutline } from './part-outline';
 
-/** One curve of a part's outline. */
+/** One piece of a part's outline. */
 interface SourceCurve {
   readonly curve: Curve;
+  /** The sides that begin with `curve` and are treated as one, because nothing cuts them. */
+  readonly run: readonly Curve[] | null;
   readonly partIndex: number;
   readonly start: Junction;
   readonly end: Junction;
@@ -61,22 +64,30 @@ export function splitIntoFragments(
   junctions: JunctionSet,
 ): CutFragment[][] | null {
   const loops = outlines.flatMap((outline, partIndex) =>
-    outline.loops.map((loop) => createSourceCurves(loop, partIndex, junctions)),
+    outline.loops.map((loop) =>
+      createSourceCurves(
+        groupIntoRuns(loop, partIndex, outlines, junctions.floatMargin),
+        partIndex,
+        junctions,
+      ),
+    ),
   );
-  if (!recordCuts(loops.flat(), junctions)) return null;
+  const singleCurves = loops.flat().filter(({ run }) => run === null);
+  if (!recordCuts(singleCurves, junctions)) return null;
   return loops.map((loop) =>
     loop.flatMap((source) => splitSourceCurve(source, junctions.floatMargin)),
   );
 }
 
 function createSourceCurves(
-  loop: readonly BoundedCurve[],
+  loop: readonly OutlinePiece[],
   partIndex: number,
   junctions: JunctionSet,
 ): SourceCurve[] {
   const starts = loop.map(({ curve }) => junctions.addPoint(curve.start, 1 << partIndex));
-  return loop.map(({ curve, bounds }, index) => ({
+  return loop.map(({ curve, bounds, run = null }, index) => ({
     curve,
+    run,
     partIndex,
     start: getCyclicItem(starts, index),
     end: getCyclicItem(starts, index + 1),
@@ -130,14 +141,15 @@ function splitSourceCurve(source: SourceCurve, floatMargin: number): CutFragment
   const { curve, start, end, cuts } = source;
   if (curve.kind === 'line' && start === end) return [];
   if (cuts.length === 0) return [{ source, start, end, crossedMask: 0 }];
-  return [{ junction: start, crossedMask: 0 }, ...sortCuts(source, floatMargin)].map(
-    ({ junction, crossedMask }, index, starts) => ({
-      source,
-      start: junction,
-      end: starts[index + 1]?.junction ?? end,
-      crossedMask,
-    }),
+  const starts = [{ junction: start, crossedMask: 0 }].concat(
+    cuts.length === 1 ? cuts : sortCuts(source, floatMargin),
   );
+  return starts.map(({ junction, crossedMask }, index) => ({
+    source,
+    start: junction,
+    end: starts[index + 1]?.junction ?? end,
+    crossedMask,
+  }));
 }
 
 /** Floating-point distances along the curve order the cuts, unless they are too close to decide. */

@@ -9,9 +9,8 @@ import {
   getRealDotProduct,
   scaleRealPoint,
   subtractRealPoints,
-  toPoint,
 } from '../figures/real-vector';
-import { getDistance, getDistanceToSegment } from '../figures/vector';
+import { areCurvesSeparate } from './curve-separation';
 import type { JunctionSet } from './junctions';
 import { getSweepSign, type Curve } from './part-outline';
 
@@ -21,14 +20,13 @@ export interface Contacts {
   readonly isTangent: boolean;
 }
 
-const RADIUS_MARGIN = 1e-9;
 const NO_CONTACTS: Contacts = { points: [], isTangent: false };
 
 /** During a drag, only the curves of the dragged part are new. */
 const getContactCache = memoizeByIdentity<Curve, WeakMap<Curve, Contacts>>(() => new WeakMap());
 
 export function findContacts(a: Curve, b: Curve, junctions: JunctionSet): Contacts {
-  if (isClearOfCircle(a, b, junctions) || isClearOfCircle(b, a, junctions)) return NO_CONTACTS;
+  if (areCurvesSeparate(a, b, junctions.floatMargin)) return NO_CONTACTS;
   const cache = getContactCache(a);
   let contacts = cache.get(b);
   if (contacts === undefined) {
@@ -42,21 +40,6 @@ export function findContacts(a: Curve, b: Curve, junctions: JunctionSet): Contac
     cache.set(b, contacts);
   }
   return contacts;
-}
-
-/** True when floats prove that the side `line` lies wholly inside or outside the circle of `arc`. */
-function isClearOfCircle(line: Curve, arc: Curve, { floatMargin }: JunctionSet): boolean {
-  if (line.kind !== 'line' || arc.kind !== 'arc') return false;
-  const center = toPoint(arc.center);
-  const start = toPoint(line.start);
-  const end = toPoint(line.end);
-  const radius = arc.radius.float;
-  // The centre of a flat arc lies far outside the region, where floats are less accurate.
-  const margin = floatMargin + RADIUS_MARGIN * radius;
-  return (
-    Math.max(getDistance(center, start), getDistance(center, end)) < radius - margin ||
-    getDistanceToSegment(center, start, end) > radius + margin
-  );
 }
 
 /** Points on the lines or circles of both curves that include all of their contact points. */

@@ -21,6 +21,7 @@ const COLUMN_COUNT = 256;
 export class JunctionSet {
   /** Exceeds the floating-point error of any coordinate in the region. */
   readonly floatMargin: number;
+  hasApproximatePoint = false;
   private readonly tolerance: number;
   private readonly columnWidth: number;
   private readonly columns = new Map<number, Junction[]>();
@@ -37,9 +38,12 @@ export class JunctionSet {
   /** Returns the junction at `position`, which is created if there is none. */
   addPoint(position: RealPoint, partMask: number): Junction {
     const x = position.x.float;
+    this.hasApproximatePoint ||= position.x.isApproximate || position.y.isApproximate;
+    const leftColumn = this.getColumn(x - this.floatMargin);
+    const rightColumn = this.getColumn(x + this.floatMargin);
     const junction =
-      this.findInColumn(x - this.floatMargin, position) ??
-      this.findInColumn(x + this.floatMargin, position) ??
+      this.findInColumn(leftColumn, position) ??
+      (rightColumn === leftColumn ? undefined : this.findInColumn(rightColumn, position)) ??
       this.createJunction(position);
     junction.partMask |= partMask;
     return junction;
@@ -63,14 +67,19 @@ export class JunctionSet {
     return a.isApproximate || b.isApproximate || a.equals(b);
   }
 
-  private findInColumn(x: number, position: RealPoint): Junction | undefined {
-    const column = this.columns.get(Math.floor(x / this.columnWidth));
-    return column?.find((junction) => this.arePointsEqual(junction.position, position));
+  private getColumn(x: number): number {
+    return Math.floor(x / this.columnWidth);
+  }
+
+  private findInColumn(column: number, position: RealPoint): Junction | undefined {
+    return this.columns
+      .get(column)
+      ?.find((junction) => this.arePointsEqual(junction.position, position));
   }
 
   private createJunction(position: RealPoint): Junction {
     const junction = { index: this.junctionCount++, position, partMask: 0 };
-    appendToGroup(this.columns, Math.floor(position.x.float / this.columnWidth), junction);
+    appendToGroup(this.columns, this.getColumn(position.x.float), junction);
     return junction;
   }
 }

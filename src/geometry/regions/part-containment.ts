@@ -31,6 +31,7 @@ export function isPointInsideLoops(
 
 /** The ray leaves `point` in the positive x direction. */
 function doesRayCrossChord(point: RealPoint, curve: Curve): boolean {
+  if (curve.start === curve.end) return false;
   const isStartAbove = isAbove(curve.start.y, point.y);
   const isEndAbove = isAbove(curve.end.y, point.y);
   return isStartAbove !== isEndAbove && getChordSide(point, curve) > 0 === isEndAbove;

@@ -11,10 +11,10 @@ import type {
   Figure,
   LineEdge,
 } from '../figures/figure';
-import { toFloatEdge } from '../figures/float-edge';
 import { memoizeByIdentity } from '../figures/memoize';
-import { areRealPointsEqual, getPolygonWinding } from '../figures/real-vector';
+import { areRealPointsEqual } from '../figures/real-vector';
 import type { RegionOperation } from '../model/shape';
+import { getPolygonRing } from '../polygons/polygon-outline';
 
 export interface ResolvedPart {
   readonly figure: Figure;
@@ -36,28 +36,30 @@ export interface PartOutline {
 }
 
 /** `figure` must have no `getPartRejectionReason`. */
-export const getPartOutline = memoizeByIdentity(({ contours, bounds }: Figure): PartOutline => {
+export const getPartOutline = memoizeByIdentity((figure: Figure): PartOutline => {
+  const { contours, bounds } = figure;
   const firstEdge = contours[0]?.edges[0];
-  if (firstEdge?.kind !== 'ellipse') return { loops: orientLoops(contours), ellipse: null, bounds };
+  if (firstEdge?.kind !== 'ellipse')
+    return { loops: orientLoops(contours, figure), ellipse: null, bounds };
   if (!firstEdge.semiAxisX.equals(firstEdge.semiAxisY))
     return { loops: [], ellipse: firstEdge, bounds };
   const circle = createCircleContour(firstEdge.center, firstEdge.semiAxisX);
-  return { loops: orientLoops([circle]), ellipse: null, bounds };
+  return { loops: orientLoops([circle], figure), ellipse: null, bounds };
 });
 
 /** An outline runs counterclockwise. A hole, which is the smaller of two circles, runs clockwise. */
-function orientLoops(contours: readonly Contour[]): BoundedCurve[][] {
+function orientLoops(contours: readonly Contour[], figure: Figure): BoundedCurve[][] {
   const radii = contours.map(({ edges }) => edges.find(isArc)?.radius ?? Real.ZERO);
   return contours.map(({ edges }, index) => {
     const isHole = radii.some((radius) => radius.compareTo(getCyclicItem(radii, index)) > 0);
     const curves = edges.filter(isProperCurve);
     const orientedCurves =
-      isCounterclockwise(curves) === isHole
-        ? curves.map(reverseEdge).filter(isProperCurve).reverse()
+      isCounterclockwise(curves, figure) === isHole
+        ? curves.map(reverseEdge).filter(isCurve).reverse()
         : curves;
     return joinCurves(orientedCurves).map((curve) => ({
       curve,
-      bounds: getEdgeBounds(toFloatEdge(curve)),
+      bounds: getEdgeBounds(curve),
     }));
   });
 }
@@ -65,7 +67,7 @@ function orientLoops(contours: readonly Contour[]): BoundedCurve[][] {
 /** Makes neighbours share one point, so that rounding cannot put a corner on two sides of a ray. */
 function joinCurves(loop: readonly Curve[]): Curve[] {
   return loop.map((curve, index) => {
-    const end = getCyclicItem(loop, index + 1).start;
+    const end = (loop[index + 1] ?? getCyclicItem(loop, 0)).start;
     return curve.end === end ? curve : { ...curve, end };
   });
 }
@@ -74,15 +76,20 @@ function isArc(edge: Edge): edge is ArcEdge {
   return edge.kind === 'arc';
 }
 
+function isCurve(edge: Edge): edge is Curve {
+  return edge.kind !== 'ellipse';
+}
+
 /** Excludes the side between two merged vertices. */
 function isProperCurve(edge: Edge): edge is Curve {
   return isArc(edge) || (edge.kind === 'line' && !areRealPointsEqual(edge.start, edge.end));
 }
 
 /** Every arc of a part's loop bulges outward, so it turns the same way as the loop. */
-function isCounterclockwise(loop: readonly Curve[]): boolean {
-  const arc = loop.find(isArc);
-  return (arc ? getSweepSign(arc) : getPolygonWinding(loop.map(({ start }) => start))) > 0;
+function isCounterclockwise(loop: readonly Curve[], { localGeometry, shape }: Figure): boolean {
+  const ring = getPolygonRing(localGeometry);
+  if (ring?.kind === 'simple') return ring.winding > 0 !== shape.transform.isReflected;
+  return loop.some((curve) => getSweepSign(curve) > 0);
 }
 
 export function listArcs(curves: readonly Curve[]): ArcEdge[] {

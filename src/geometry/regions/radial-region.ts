@@ -3,7 +3,7 @@ import { FULL_ANGLE } from '../exact/trigonometry';
 import type { ArcEdge, LineEdge, RealPoint } from '../figures/figure';
 import { getOrientation, getRealDistance } from '../figures/real-vector';
 import type { Region } from './combine-parts';
-import { getPartOutline, getSweepSign, listArcs, listSides } from './part-outline';
+import { getPartOutline, getSweepSign, listArcs } from './part-outline';
 
 /**
  * A boundary of concentric arcs and of sides along their radii, as that of a ring sector. It is
@@ -14,9 +14,7 @@ export interface RadialBoundary {
   readonly sideLengths: readonly Real[];
 }
 
-export function findRadialBoundary({ loops, parts }: Region): RadialBoundary | null {
-  const arcs = listArcs(loops.flat());
-  const sides = listSides(loops.flat());
+export function findRadialBoundary({ arcs, sides, parts }: Region): RadialBoundary | null {
   const center = arcs[0]?.center;
   const isRadial =
     center !== undefined &&

@@ -2,17 +2,22 @@ import { getCyclicItem } from '../figures/cyclic-list';
 import { isFullCircle, isSemicircle } from '../figures/edges';
 import type { ArcEdge, RealPoint } from '../figures/figure';
 import { getRealDotProduct, subtractRealPoints } from '../figures/real-vector';
-import type { Inputs } from '../formulas/expression';
+import { MAX_WRITTEN_TERM_COUNT, type Inputs } from '../formulas/expression';
 import { deriveVariable, type Variable } from '../formulas/variable';
 import { createSymbol, createText } from '../notation/math-builders';
 import { getMeasuredEdges, getUnnamedVertex } from '../polygons/measured-edge';
-import { deriveShoelaceArea, getShoelaceSum } from '../polygons/polygon-formulas';
+import { getRingShoelaceSum } from '../polygons/path-sums';
+import {
+  deriveLongShoelaceArea,
+  deriveShoelaceArea,
+  getShoelaceSum,
+} from '../polygons/polygon-formulas';
 import type { KnownResult } from '../results/measurement';
 import { deriveLength, getArcInputs, groupArcs, type ArcGroup } from './arc-variables';
 import { isRegionEmpty, type Region } from './combine-parts';
 import { findCornerSectors } from './corner-sectors';
 import { findRadialBoundary } from './radial-region';
-import { getSweepSign, listArcs, type Curve } from './part-outline';
+import { getSweepSign, type Curve } from './part-outline';
 import {
   EMPTY_REGION_TITLE,
   createEllipseSummands,
@@ -75,7 +80,7 @@ function subtractCornerSectors(region: Region): Summand[] | null {
 
 function splitIntoPieces(region: Region): Summand[] {
   const radialBoundary = findRadialBoundary(region);
-  const arcGroups = groupArcs(radialBoundary?.arcs ?? listArcs(region.loops.flat()), true);
+  const arcGroups = groupArcs(radialBoundary?.arcs ?? region.arcs, true);
   return [
     ...(radialBoundary ? [] : region.loops.flatMap(createPolygonSummands)),
     ...arcGroups.map((group) => createArcSummand(group, radialBoundary ? 'sector' : 'segment')),
@@ -86,6 +91,11 @@ function splitIntoPieces(region: Region): Summand[] {
 /** The polygon that remains when each arc of `loop` is replaced by its chord, if it has an area. */
 function createPolygonSummands(loop: readonly Curve[]): Summand[] {
   const points = loop.map(({ start }) => start);
+  if (points.length > MAX_WRITTEN_TERM_COUNT) {
+    const sum = getRingShoelaceSum(points);
+    const sign = sum.getSign();
+    return sign === 0 ? [] : [createSummand('polygon', deriveLongShoelaceArea(sum), sign < 0)];
+  }
   const edges = getMeasuredEdges(points.map(getUnnamedVertex));
   const winding = points.length < 3 ? 0 : getShoelaceSum(edges).getSign();
   if (winding === 0) return [];

@@ -1,10 +1,14 @@
+import { Real } from '../exact/real';
 import { isFullCircle } from '../figures/edges';
-import type { LineEdge } from '../figures/figure';
-import { createSum } from '../formulas/expression';
+import type { LineEdge, RealPoint } from '../figures/figure';
+import { MAX_WRITTEN_TERM_COUNT, createSum } from '../formulas/expression';
+import { createKnownResult } from '../formulas/known-result';
 import { createGivenVariable, deriveVariable, type Variable } from '../formulas/variable';
 import { createSymbol } from '../notation/math-builders';
 import type { MathNode } from '../notation/math-node';
 import { getMeasuredEdge, getUnnamedVertex } from '../polygons/measured-edge';
+import { getPathLength } from '../polygons/path-sums';
+import { createDeferredResult } from '../results/deferred-result';
 import type { KnownResult } from '../results/measurement';
 import {
   deriveLength,
@@ -15,8 +19,7 @@ import {
 } from './arc-variables';
 import { isRegionEmpty, type Region } from './combine-parts';
 import { findCornerSectors } from './corner-sectors';
-import { listArcs, listSides } from './part-outline';
-import { findRadialBoundary } from './radial-region';
+import { findRadialBoundary, type RadialBoundary } from './radial-region';
 import {
   EMPTY_REGION_TITLE,
   createEllipseSummands,
@@ -41,21 +44,48 @@ export function deriveRegionPerimeter(region: Region): KnownResult {
 }
 
 function listBoundaryPieces(region: Region): Summand[] {
-  const curves = region.loops.flat();
   const radialBoundary = findRadialBoundary(region);
-  const sideLengths =
-    radialBoundary?.sideLengths.map((length, index) =>
-      createGivenVariable(createSideSymbol(index), 'length', length),
-    ) ?? deriveSideLengths(listSides(curves));
   const joinedInputs = findCornerSectors(region)?.joinedInputs;
   const arcSummands = joinedInputs
     ? [createSummand('arcs', deriveArcLength(joinedInputs, false))]
-    : groupArcs(radialBoundary?.arcs ?? listArcs(curves), false).map(createArcSummand);
+    : groupArcs(radialBoundary?.arcs ?? region.arcs, false).map(createArcSummand);
   return [
-    ...(sideLengths.length > 0 ? [createSidesSummand(sideLengths)] : []),
+    ...(region.sides.length > 0 ? [measureSides(region.sides, radialBoundary)] : []),
     ...arcSummands,
     ...createEllipseSummands(region, 'length'),
   ];
+}
+
+function measureSides(sides: readonly LineEdge[], radialBoundary: RadialBoundary | null): Summand {
+  if (radialBoundary === null && sides.length > MAX_WRITTEN_TERM_COUNT) {
+    const value = Real.sum(joinIntoPaths(sides).map(getPathLength));
+    const result = createDeferredResult(value, () =>
+      createKnownResult({ ...deriveSideSum(deriveSideLengths(sides)), value }),
+    );
+    return { name: 'straight sides', quantity: 'Length', result, isSubtracted: false, count: 1 };
+  }
+  const lengths =
+    radialBoundary?.sideLengths.map((length, index) =>
+      createGivenVariable(createSideSymbol(index), 'length', length),
+    ) ?? deriveSideLengths(sides);
+  const [firstLength] = lengths;
+  return firstLength && lengths.length === 1
+    ? createSummand('straight side', firstLength)
+    : createSummand('straight sides', deriveSideSum(lengths));
+}
+
+/** The points of each stretch of sides that start where the previous one ends. */
+function joinIntoPaths(sides: readonly LineEdge[]): RealPoint[][] {
+  const starts = sides.map(({ start }) => start);
+  const paths: RealPoint[][] = [];
+  let startIndex = 0;
+  let nextIndex = 0;
+  for (const { end } of sides) {
+    if (end === starts[++nextIndex]) continue;
+    paths.push(starts.slice(startIndex, nextIndex).concat(end));
+    startIndex = nextIndex;
+  }
+  return paths;
 }
 
 function createSideSymbol(index: number): MathNode {
@@ -74,10 +104,8 @@ function deriveSideLengths(sides: readonly LineEdge[]): Variable[] {
   );
 }
 
-function createSidesSummand(lengths: readonly Variable[]): Summand {
-  const [firstLength] = lengths;
-  if (firstLength && lengths.length === 1) return createSummand('straight side', firstLength);
-  const total = deriveVariable({
+function deriveSideSum(lengths: readonly Variable[]): Variable {
+  return deriveVariable({
     title: 'Add the straight sides',
     symbol: LENGTH_SYMBOL,
     dimension: 'length',
@@ -85,7 +113,6 @@ function createSidesSummand(lengths: readonly Variable[]): Summand {
     inputs: { S: createSum(lengths) },
     generalForm: null,
   });
-  return createSummand('straight sides', total);
 }
 
 function createArcSummand({ arc, count }: ArcGroup): Summand {

@@ -8,7 +8,7 @@ import { createResultVariable, deriveVariable, type Variable } from '../formulas
 import { createText } from '../notation/math-builders';
 import type { MathNode } from '../notation/math-node';
 import { classifyPolygon } from '../polygons/classification';
-import { getCorners } from '../polygons/polygon-outline';
+import { getPolygonRing } from '../polygons/polygon-outline';
 import type { KnownResult } from '../results/measurement';
 import type { Region } from './combine-parts';
 import type { ResolvedPart } from './part-outline';
@@ -97,8 +97,8 @@ export function createEllipseSummands(
 /** The type of a curved shape is also its name. */
 function getPartName({ shape, localGeometry, contours }: Figure): string {
   if (shape.label !== null) return shape.label;
-  const corners = getCorners(localGeometry);
-  if (corners.length > 0) return classifyPolygon(corners).toLowerCase();
+  const ring = getPolygonRing(localGeometry);
+  if (ring?.kind === 'simple') return classifyPolygon(localGeometry, ring).toLowerCase();
   return contours[0]?.edges.some(isSemicircle) ? 'semicircle' : shape.type;
 }
 

@@ -3,6 +3,7 @@ import {
   getBoundaryDirection,
   getOperationMasks,
   isFaceInRegion,
+  type OperationMasks,
   type Region,
 } from './combine-parts';
 
@@ -24,16 +25,20 @@ export function findAreaTerms({ parts, partBoundaries }: Region): PartTerm[] | n
   const faceSet = new Set<number>();
   for (const { leftMask, rightMask } of partBoundaries) faceSet.add(leftMask).add(rightMask);
   const faces = Array.from(faceSet);
+  const masks = getOperationMasks(parts);
   return parts.reduce<PartTerm[] | null>(
     (terms, { operation }, partIndex) =>
-      extendTerms(terms, partIndex, operation, getOverlap(faces, parts, partIndex)),
+      extendTerms(terms, partIndex, operation, getOverlap(faces, masks, partIndex)),
     [],
   );
 }
 
-function getOverlap(faces: readonly number[], parts: Region['parts'], partIndex: number): Overlap {
+function getOverlap(faces: readonly number[], masks: OperationMasks, partIndex: number): Overlap {
   const partBit = 1 << partIndex;
-  const earlierMasks = getOperationMasks(parts.slice(0, partIndex));
+  const earlierMasks = {
+    addMask: masks.addMask & (partBit - 1),
+    intersectMask: masks.intersectMask & (partBit - 1),
+  };
   const overlap = { isDisjoint: true, isPartInRegion: true, isRegionInPart: true };
   for (const face of faces) {
     const isInPart = (face & partBit) !== 0;
@@ -41,6 +46,7 @@ function getOverlap(faces: readonly number[], parts: Region['parts'], partIndex:
     if (isInPart && isInRegion) overlap.isDisjoint = false;
     else if (isInPart) overlap.isPartInRegion = false;
     else if (isInRegion) overlap.isRegionInPart = false;
+    if (!overlap.isDisjoint && !overlap.isPartInRegion && !overlap.isRegionInPart) break;
   }
   return overlap;
 }
