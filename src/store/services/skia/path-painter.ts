@@ -1,13 +1,18 @@
 import { FillType, PaintStyle, Skia, StrokeCap, StrokeJoin } from '@shopify/react-native-skia';
 import type { SkCanvas, SkPaint, SkPath, SkRRect } from '@shopify/react-native-skia';
 
+import { memoizeByText } from '../../../geometry/figures/memoize';
 import type { Fill, PathCommand, PathNode, Stroke } from '../../../geometry/scene/scene-node';
 
 export interface PathPainter {
+  /** Keeps the path for the next node, which often strokes what this one fills. */
   readonly drawPath: (canvas: SkCanvas, node: PathNode) => void;
   /** Returns the shared fill paint, which is valid until the next call. */
   readonly getFillPaint: (fill: Fill) => SkPaint;
 }
+
+/** Users pick few colours, so the cache stays small. */
+const parseColor = memoizeByText((color) => Skia.Color(color));
 
 export function createPathPainter(): PathPainter {
   const fillPaint = Skia.Paint();
@@ -20,6 +25,8 @@ export function createPathPainter(): PathPainter {
   const setFillColor = createColorSetter(fillPaint);
   const setStrokeColor = createColorSetter(strokePaint);
   let isStrokeDashed = false;
+  let lastCommands: readonly PathCommand[] = [];
+  let lastPath = extendPath(emptyPath, lastCommands);
 
   function getFillPaint(fill: Fill): SkPaint {
     setFillColor(fill);
@@ -50,10 +57,13 @@ export function createPathPainter(): PathPainter {
       if (stroke) canvas.drawRRect(rectangle, getStrokePaint(stroke));
       return;
     }
-    const path = extendPath(emptyPath, commands);
-    if (fill) canvas.drawPath(path, getFillPaint(fill));
-    if (stroke) canvas.drawPath(path, getStrokePaint(stroke));
-    path.dispose();
+    if (commands !== lastCommands) {
+      lastPath.dispose();
+      lastPath = extendPath(emptyPath, commands);
+      lastCommands = commands;
+    }
+    if (fill) canvas.drawPath(lastPath, getFillPaint(fill));
+    if (stroke) canvas.drawPath(lastPath, getStrokePaint(stroke));
   }
 
   return { drawPath, getFillPaint };
@@ -65,8 +75,8 @@ function createColorSetter(paint: SkPaint): (fill: Fill) => void {
   let currentOpacity = 1;
   return ({ color, opacity = 1 }) => {
     if (color === currentColor && opacity === currentOpacity) return;
-    paint.setColor(Skia.Color(color));
-    paint.setAlphaf(opacity);
+    paint.setColor(parseColor(color));
+    if (opacity !== 1) paint.setAlphaf(opacity);
     currentColor = color;
     currentOpacity = opacity;
   };

@@ -24,6 +24,7 @@ const MISSING_GLYPH_ID = 0;
 export function createTextPainter(fontFiles: FontFiles): TextPainter {
   const typefaces = mapFonts((fontKey) => createTypeface(fontFiles[fontKey], fontKey));
   const fonts = mapFonts((fontKey) => createFont(typefaces[fontKey]));
+  const fontSizes: Record<FontKey, number> = mapFonts(() => MEASUREMENT_FONT_SIZE);
   /** In em, by character. NaN marks a glyph that the font lacks. */
   const advances = mapFonts(() => new Map<string, number>());
   /** In em, by text, for the texts that need a fallback font. */
@@ -46,9 +47,15 @@ export function createTextPainter(fontFiles: FontFiles): TextPainter {
     return paragraph;
   }
 
+  /** The shared font, which is valid until the next call. */
+  function getFont(fontKey: FontKey, fontSize: number): SkFont {
+    if (fontSizes[fontKey] !== fontSize) fonts[fontKey].setSize(fontSize);
+    fontSizes[fontKey] = fontSize;
+    return fonts[fontKey];
+  }
+
   function measureAdvance(character: string, fontKey: FontKey): number {
-    const font = fonts[fontKey];
-    font.setSize(MEASUREMENT_FONT_SIZE);
+    const font = getFont(fontKey, MEASUREMENT_FONT_SIZE);
     const glyphIds = font.getGlyphIDs(character);
     const width = glyphIds.includes(MISSING_GLYPH_ID) ? NaN : font.getGlyphWidths(glyphIds)[0];
     const advance = (width ?? 0) / MEASUREMENT_FONT_SIZE;
@@ -90,8 +97,7 @@ export function createTextPainter(fontFiles: FontFiles): TextPainter {
       paragraph.paint(canvas, node.x, node.y - (paragraph.getLineMetrics()[0]?.baseline ?? 0));
       paragraph.dispose();
     } else {
-      fonts[node.font].setSize(node.fontSize);
-      canvas.drawText(node.text, node.x, node.y, paint, fonts[node.font]);
+      canvas.drawText(node.text, node.x, node.y, paint, getFont(node.font, node.fontSize));
     }
   }
 
