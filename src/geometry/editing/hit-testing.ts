@@ -64,7 +64,11 @@ export function findNearestIndex(
   point: Point,
   radius: number,
 ): number | null {
-  return findMinimumIndex(items, ({ position }) => getDistance(toPoint(position), point), radius);
+  const getItemDistance = ({ position }: { readonly position: RealPoint }): number => {
+    const deltaX = position.x.float - point.x;
+    return deltaX > radius || deltaX < -radius ? Infinity : getDistance(toPoint(position), point);
+  };
+  return findMinimumIndex(items, getItemDistance, radius);
 }
 
 export function findNearestItem<Item extends { readonly position: RealPoint }>(
@@ -83,12 +87,14 @@ export function findMinimumIndex<Item>(
 ): number | null {
   let minimumIndex: number | null = null;
   let minimum = limit;
-  items.forEach((item, index) => {
+  let index = 0;
+  for (const item of items) {
     const value = getValue(item);
     if (value < minimum || (value === minimum && minimumIndex === null)) {
       minimumIndex = index;
       minimum = value;
     }
-  });
+    index++;
+  }
   return minimumIndex;
 }

@@ -229,8 +229,10 @@ export class Real implements Expression {
 
   compareTo(other: Real): Sign {
     const difference = this.float - other.float;
-    const margin = APPROXIMATE_TOLERANCE * (abs(this.float) + abs(other.float));
-    if (abs(difference) > this.error + other.error + margin) return getNumericSign(difference);
+    const tolerance = APPROXIMATE_TOLERANCE * (abs(this.float) + abs(other.float));
+    const margin = this.error + other.error + tolerance;
+    if (difference > margin) return 1;
+    if (difference < -margin) return -1;
     return this.subtract(other).getSign();
   }
 

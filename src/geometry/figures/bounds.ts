@@ -1,4 +1,5 @@
-import type { Bounds, Edge, Point } from './figure';
+import { getCyclicItem } from './cyclic-list';
+import type { Bounds, Contour, Edge, Point } from './figure';
 import { isDirectionOnArc, toFloatEdge } from './float-edge';
 import type { FloatEdge } from './float-edge';
 import { addPoints, getLength, getPolarPoint, rotateVector, subtractPoints } from './vector';
@@ -55,6 +56,26 @@ export function getEdgeBounds(edge: Edge): Bounds {
     maxX: startX < endX ? endX : startX,
     maxY: startY < endY ? endY : startY,
   };
+}
+
+/** The bounds of `contour`, which must have an edge. */
+export function getContourBounds({ edges }: Contour): Bounds {
+  // Every edge but the last ends where the next one starts.
+  const lastBounds = getEdgeBounds(getCyclicItem(edges, -1));
+  if (edges.length === 1) return lastBounds;
+  let { minX, minY, maxX, maxY } = lastBounds;
+  const curveBounds: Bounds[] = [];
+  for (const edge of edges) {
+    if (edge.kind === 'line') {
+      const x = edge.start.x.float;
+      const y = edge.start.y.float;
+      if (x < minX) minX = x;
+      if (y < minY) minY = y;
+      if (x > maxX) maxX = x;
+      if (y > maxY) maxY = y;
+    } else curveBounds.push(getEdgeBounds(edge));
+  }
+  return curveBounds.reduce(mergeBounds, { minX, minY, maxX, maxY });
 }
 
 export function mergeBounds(a: Bounds, b: Bounds): Bounds {

@@ -1,6 +1,6 @@
 import type { Shape, ShapeTransform } from '../model/shape';
 import type { Measurement } from '../results/measurement';
-import { getEdgeBounds, getPointsBounds, mergeAllBounds } from './bounds';
+import { getContourBounds, getPointsBounds, mergeAllBounds } from './bounds';
 import type {
   Annotation,
   Bounds,
@@ -124,11 +124,8 @@ function toWorldAnnotation(
 }
 
 function getFigureBounds(figure: Figure): Bounds {
-  const contourBounds = figure.contours.flatMap(
-    ({ edges }) => mergeAllBounds(edges.map(getEdgeBounds)) ?? [],
-  );
   return (
-    mergeAllBounds(contourBounds) ??
+    mergeAllBounds(figure.contours.map(getContourBounds)) ??
     getPointsBounds(figure.vertices.map(({ position }) => toPoint(position)))
   );
 }

@@ -1,6 +1,8 @@
+import { UNKNOWN_DECIMAL_COUNT } from '../exact/decimal-scale';
+import { getExactAsRational } from '../exact/exact';
 import type { Real } from '../exact/real';
 import { getPiReal } from '../exact/substitute-pi';
-import { formatDecimal } from '../format/decimal';
+import { formatDecimal, formatTerminatingDecimal, isNearDecimal } from '../format/decimal';
 import { createExactNode, createLiteralNode } from '../format/exact-form';
 import type { DisplayOptions } from '../model/display-options';
 import { createNumber, createParentheses } from '../notation/math-builders';
@@ -67,12 +69,21 @@ export function isCompact({ value, isAngle }: Constant, style: NumberStyle): boo
 }
 
 export function formatWithGuardDigits(value: Real, { options }: NumberStyle): MathNode {
-  const magnitude = value.isZero() ? 0 : Math.floor(Math.log10(Math.abs(value.toNumber())));
+  const magnitude = value.isZero() ? 0 : getDecimalExponent(value);
   const precision = Math.max(
     options.precision + GUARD_DIGIT_COUNT,
     MIN_SIGNIFICANT_DIGIT_COUNT - 1 - magnitude,
   );
   return createNumber(formatDecimal(value, { ...options, precision }).text);
+}
+
+/** The float decides, unless a power of ten lies within its error. */
+function getDecimalExponent(value: Real): number {
+  const getExponent = (magnitude: number): number => Math.floor(Math.log10(magnitude));
+  const exponent = getExponent(Math.abs(value.float) + value.error);
+  return exponent === getExponent(Math.abs(value.float) - value.error)
+    ? exponent
+    : getExponent(Math.abs(value.toNumber()));
 }
 
 /** Writes an angle as 60° or (360/π)°, and returns another value as it is. */
@@ -90,6 +101,11 @@ function isDecimal(node: MathNode): boolean {
 }
 
 function hasDecimalPlaces(value: Real): boolean {
-  const node = createLiteralNode(value, '.');
-  return node !== null && isDecimal(node) && value.toInteger() === null;
+  // A root that terminates has half the decimal places of its radicand.
+  const radicandDecimalCount = value.operation === 'root' ? value.left?.decimalCount : undefined;
+  const decimalCount = Math.ceil((radicandDecimalCount ?? UNKNOWN_DECIMAL_COUNT) / 2);
+  if (decimalCount !== UNKNOWN_DECIMAL_COUNT && !isNearDecimal(value, decimalCount)) return false;
+  const rational = getExactAsRational(value.getExact());
+  if (rational === null || rational.denominator === 1n) return false;
+  return formatTerminatingDecimal(rational, '.') !== null;
 }

@@ -1,23 +1,12 @@
-import { getDecimalScale, isScalingExact } from '../exact/decimal-scale';
+import { isDeterminedByFloat } from '../exact/evaluate-exact';
 import { Real, getRoundingError } from '../exact/real';
 import { getCyclicItem } from '../figures/cyclic-list';
 import type { Point, RealPoint } from '../figures/figure';
 import { createLazy } from '../figures/memoize';
 import { getRealCrossProduct, getRealDistance } from '../figures/real-vector';
+import { scalePath, type ScaledPath } from './scaled-path';
 
-const { abs, round, sqrt } = Math;
-
-/** A path's floats times `scale`, relative to its first point. Decimals become exact integers. */
-interface ScaledPath {
-  readonly offsets: readonly Point[];
-  readonly scale: number;
-  /** The exponent of `scale`, or null when the offsets are not exact integers. */
-  readonly decimalCount: number | null;
-  /** Bounds the error of a coordinate of an offset. */
-  readonly error: number;
-  readonly isApproximate: boolean;
-  readonly hasPi: boolean;
-}
+const { abs, sqrt } = Math;
 
 /**
  * Consecutive points of a long path. Its sums are computed in plain floats, and a `Real` is built
@@ -42,44 +31,6 @@ export class PathBlock {
   }
 }
 
-function scalePath(points: readonly RealPoint[]): ScaledPath {
-  let decimalCount = 0;
-  let magnitude = 0;
-  let error = 0;
-  let isApproximate = false;
-  let hasPi = false;
-  const includeCoordinate = (coordinate: Real): void => {
-    if (coordinate.decimalCount > decimalCount) decimalCount = coordinate.decimalCount;
-    if (coordinate.error > error) error = coordinate.error;
-    if (coordinate.float > magnitude || coordinate.float < -magnitude) {
-      magnitude = abs(coordinate.float);
-    }
-    isApproximate ||= coordinate.isApproximate;
-    hasPi ||= coordinate.hasPi;
-  };
-  for (const { x, y } of points) {
-    includeCoordinate(x);
-    includeCoordinate(y);
-  }
-  const isDecimal = isScalingExact(magnitude, error, getDecimalScale(decimalCount));
-  const scale = isDecimal ? getDecimalScale(decimalCount) : 1;
-  const scaleCoordinate = ({ float }: Real): number => (isDecimal ? round(float * scale) : float);
-  const origin = getCyclicItem(points, 0);
-  const originX = scaleCoordinate(origin.x);
-  const originY = scaleCoordinate(origin.y);
-  return {
-    offsets: points.map(({ x, y }) => ({
-      x: scaleCoordinate(x) - originX,
-      y: scaleCoordinate(y) - originY,
-    })),
-    scale,
-    decimalCount: isDecimal ? decimalCount : null,
-    error: isDecimal ? 0 : 2 * error + getRoundingError(magnitude),
-    isApproximate,
-    hasPi,
-  };
-}
-
 function measureLength(points: readonly RealPoint[], path: ScaledPath): Real {
   let length = 0;
   let previous = getCyclicItem(path.offsets, 0);
@@ -90,8 +41,9 @@ function measureLength(points: readonly RealPoint[], path: ScaledPath): Real {
     previous = offset;
   }
   length /= path.scale;
-  // Both ends of an edge can be off by √2 times the error of a coordinate.
-  const error = points.length * 3 * path.error + getSumRoundingError(points.length, length);
+  // A coordinate moves the two edges at its point. An offset is no longer than the path.
+  const offsetError = 2 * points.length * getRoundingError(length);
+  const error = 2 * path.totalError + offsetError + getSumRoundingError(points.length, length);
   return deferSum(length, error, path, () =>
     points.slice(1).map((end, index) => getRealDistance(getCyclicItem(points, index), end)),
   );
@@ -117,9 +69,39 @@ function measureShoelaceSum(points: readonly RealPoint[], path: ScaledPath): Rea
   // Each coordinate is a factor of two products.
   const error =
     2 * offsetMagnitude * path.error + getSumRoundingError(points.length, productMagnitude);
-  return deferSum(sum, error, path, () =>
-    points.map((start, index) => getRealCrossProduct(start, getCyclicItem(points, index + 1))),
-  );
+  return deferSum(sum, error, path, () => listShoelaceTerms(points));
+}
+
+/** A stretch of decimal points counts as its chord, plus its own sum in integers. */
+function listShoelaceTerms(points: readonly RealPoint[]): Real[] {
+  const terms: Real[] = [];
+  for (let startIndex = 0; startIndex < points.length;) {
+    const stretch = findDecimalStretch(points, startIndex);
+    const endIndex = startIndex + (stretch ? stretch.points.length - 1 : 1);
+    terms.push(
+      getRealCrossProduct(getCyclicItem(points, startIndex), getCyclicItem(points, endIndex)),
+    );
+    if (stretch) terms.push(measureShoelaceSum(stretch.points, stretch.path));
+    startIndex = endIndex;
+  }
+  return terms;
+}
+
+/** The three or more points from `startIndex` on that scale to integers, or null. */
+function findDecimalStretch(
+  points: readonly RealPoint[],
+  startIndex: number,
+): { readonly points: readonly RealPoint[]; readonly path: ScaledPath } | null {
+  let endIndex = startIndex;
+  while (isDecimalPoint(points[endIndex])) endIndex++;
+  if (endIndex - startIndex < 3) return null;
+  const stretch = points.slice(startIndex, endIndex);
+  const path = scalePath(stretch);
+  return path.decimalCount === null ? null : { points: stretch, path };
+}
+
+function isDecimalPoint(point: RealPoint | undefined): boolean {
+  return point !== undefined && isDeterminedByFloat(point.x) && isDeterminedByFloat(point.y);
 }
 
 function sumIntegerProducts(offsets: readonly Point[]): bigint {

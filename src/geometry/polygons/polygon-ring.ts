@@ -1,7 +1,5 @@
-import { Real } from '../exact/real';
 import { getCyclicItem } from '../figures/cyclic-list';
 import type { Point, RealPoint } from '../figures/figure';
-import { getRealCrossProduct, subtractRealPoints } from '../figures/real-vector';
 import { sweepRing } from './self-intersection';
 import { compareVertices, createSweepRing, getTurn } from './sweep-ring';
 import type { SweepRing, SweepVertex } from './sweep-ring';
@@ -44,40 +42,6 @@ export function analyzePolygon(points: readonly RealPoint[]): PolygonRing {
   const intersection = canSelfIntersect(vertices) ? sweepRing(ring) : null;
   if (intersection) return { kind: 'selfIntersecting', intersection };
   return { kind: 'simple', vertices, winding: getWinding(ring) };
-}
-
-/** The area-weighted centre of a simple polygon, and the mean of the vertices of any other. */
-export function getPolygonCentroid(
-  points: readonly RealPoint[],
-  ring = analyzePolygon(points),
-): RealPoint {
-  if (ring.kind !== 'simple' || points.length === 3) return getMeanPoint(points);
-  // Triangles fan out from the first vertex, which keeps the floats accurate far from the origin.
-  const origin = getCyclicItem(points, 0);
-  const weights: Real[] = [];
-  const momentsX: Real[] = [];
-  const momentsY: Real[] = [];
-  for (let index = 1; index < points.length - 1; index++) {
-    const a = subtractRealPoints(getCyclicItem(points, index), origin);
-    const b = subtractRealPoints(getCyclicItem(points, index + 1), origin);
-    const weight = getRealCrossProduct(a, b);
-    weights.push(weight);
-    momentsX.push(a.x.add(b.x).multiply(weight));
-    momentsY.push(a.y.add(b.y).multiply(weight));
-  }
-  const divisor = Real.sum(weights).multiply(Real.fromInteger(3));
-  return {
-    x: origin.x.add(Real.sum(momentsX).divide(divisor)),
-    y: origin.y.add(Real.sum(momentsY).divide(divisor)),
-  };
-}
-
-function getMeanPoint(points: readonly RealPoint[]): RealPoint {
-  const count = Real.fromInteger(points.length);
-  return {
-    x: Real.sum(points.map(({ x }) => x)).divide(count),
-    y: Real.sum(points.map(({ y }) => y)).divide(count),
-  };
 }
 
 /** `sources` has, for each vertex of `ring`, the same one in the ring of all `pointCount` points. */

@@ -1,4 +1,4 @@
-import { doBoundsIntersect } from '../figures/bounds';
+import { doBoundsIntersect, expandBounds, getBoundsSize, getEdgeBounds } from '../figures/bounds';
 import { isPointInsideContours } from '../figures/containment';
 import type { Edge, EllipseEdge } from '../figures/figure';
 import {
@@ -21,6 +21,8 @@ const SAMPLE_COUNT = 24;
 const TOUCH_TOLERANCE = 1e-12;
 /** Irregular, so that the points do not all fall where a symmetric figure touches the ellipse. */
 const PROBE_PARAMETERS = [0.071, 0.193, 0.337, 0.419, 0.563, 0.701, 0.887];
+/** Relative to the ellipse's size, the distance beyond which an edge is clear of every probe. */
+const PROBE_REACH = 0.1;
 
 export function getEllipseRelation(loop: readonly Edge[], edge: EllipseEdge): EllipseRelation {
   const ellipse = toFloatEllipse(edge);
@@ -29,7 +31,14 @@ export function getEllipseRelation(loop: readonly Edge[], edge: EllipseEdge): El
   const tolerance = TOUCH_TOLERANCE + (16 * Number.EPSILON * extent) / leastSemiAxis;
   let hasInnerPoint = false;
   let hasOuterPoint = false;
-  for (const floatEdge of loop.map((curve) => toFloatEdge(curve))) {
+  const reach = expandBounds(getEdgeBounds(edge), 2 * tolerance * extent);
+  for (const curve of loop) {
+    if (hasInnerPoint && hasOuterPoint) break;
+    if (!doBoundsIntersect(getEdgeBounds(curve), reach)) {
+      hasOuterPoint = true;
+      continue;
+    }
+    const floatEdge = toFloatEdge(curve);
     const getExcess = (parameter: number): number => getRadialExcess(floatEdge, parameter, ellipse);
     const sampleCount = floatEdge.kind === 'line' ? 2 : SAMPLE_COUNT;
     hasInnerPoint ||= hasValueBelow(getExcess, -tolerance, sampleCount);
@@ -57,7 +66,9 @@ export function isEllipseInsidePart(part: PartOutline, outline: PartOutline): bo
   if (part.ellipse === null || !doBoundsIntersect(part.bounds, outline.bounds)) return false;
   const ellipse = toFloatEdge(part.ellipse);
   const edges = listEdgeLoops(outline).flat();
-  const floatEdges = edges.map((edge) => toFloatEdge(edge));
+  const reach = expandBounds(part.bounds, PROBE_REACH * getBoundsSize(part.bounds));
+  const nearEdges = edges.filter((edge) => doBoundsIntersect(getEdgeBounds(edge), reach));
+  const floatEdges = nearEdges.map((edge) => toFloatEdge(edge));
   const probes = PROBE_PARAMETERS.map((parameter) => {
     const point = getEdgePoint(ellipse, parameter);
     return {

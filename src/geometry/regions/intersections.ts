@@ -4,6 +4,7 @@ import type { ArcEdge, LineEdge, RealPoint } from '../figures/figure';
 import { memoizeByIdentity } from '../figures/memoize';
 import {
   addRealPoints,
+  getCosineSign,
   getOrientation,
   getRealCrossProduct,
   getRealDotProduct,
@@ -55,14 +56,7 @@ function findCandidates(a: Curve, b: Curve, junctions: JunctionSet): RealPoint[]
 function isWithinCurve(point: RealPoint, curve: Curve, junctions: JunctionSet): boolean {
   const { start, end } = curve;
   if (junctions.arePointsEqual(point, start) || junctions.arePointsEqual(point, end)) return true;
-  if (curve.kind === 'line') {
-    return (
-      getRealDotProduct(
-        subtractRealPoints(point, start),
-        subtractRealPoints(point, end),
-      ).getSign() < 0
-    );
-  }
+  if (curve.kind === 'line') return getCosineSign(point, start, end) < 0;
   return isFullCircle(curve) || getOrientation(start, point, end) === getSweepSign(curve);
 }
 

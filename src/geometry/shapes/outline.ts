@@ -2,7 +2,7 @@ import { getCyclicItem } from '../figures/cyclic-list';
 import { createLineEdge, createPolygonContour } from '../figures/edges';
 import type { Annotation, ArcEdge, Contour, Handle, RealPoint } from '../figures/figure';
 import { getDefaultVertexName, getVertexKey } from '../figures/vertex-names';
-import { getPolygonCentroid } from '../polygons/polygon-ring';
+import { getPolygonCentroid } from '../polygons/centroid';
 
 type WithoutLabel<Member> = Member extends unknown ? Omit<Member, 'symbol' | 'isPrimary'> : never;
 

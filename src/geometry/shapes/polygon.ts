@@ -10,10 +10,10 @@ import type {
   Vertex,
 } from '../figures/figure';
 import { areRealPointsEqual } from '../figures/real-vector';
+import { getPolygonCentroid } from '../polygons/centroid';
 import { annotatePolygon } from '../polygons/polygon-annotations';
 import { measurePolygon } from '../polygons/polygon-measurements';
 import { getPolygonRing } from '../polygons/polygon-outline';
-import { getPolygonCentroid } from '../polygons/polygon-ring';
 import type { PolygonRing } from '../polygons/polygon-ring';
 import type { Measurement } from '../results/measurement';
 import type { ShapeDefinition } from './shape-definition';
