@@ -34,8 +34,13 @@ export function createExactNode(value: Real): MathNode | null {
 
 /** Like `createExactNode`, but a rational is a decimal when that terminates: 2.5, not 5/2. */
 export function createLiteralNode(value: Real, separator: DecimalSeparator): MathNode | null {
+  return createDecimalNode(value, separator) ?? createExactNode(value);
+}
+
+/** All digits of a rational whose decimal expansion terminates; otherwise null. */
+export function createDecimalNode(value: Real, separator: DecimalSeparator): MathNode | null {
   const decimalText = findDecimalText(value.getExact(), separator);
-  return decimalText === null ? createExactNode(value) : createNumber(decimalText);
+  return decimalText === null ? null : createNumber(decimalText);
 }
 
 /** Any exact form as text that the expression parser reads back, or null when there is none. */

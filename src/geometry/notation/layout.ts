@@ -1,5 +1,5 @@
 import type { FontKey, MeasureText } from '../scene/text-metrics';
-import { concatenateBoxes, createSpaceBox, mergeBoxes } from './math-box';
+import { concatenateBoxes, mergeBoxes } from './math-box';
 import type { MathBox, MathStroke } from './math-box';
 import type { MathNode } from './math-node';
 
@@ -32,6 +32,7 @@ const PARENTHESIS_SEGMENT_COUNT = 12;
 
 /** STIX Two Text lacks these glyphs. */
 const SANS_ONLY_PATTERN = /[≈√]/;
+const NO_STROKES: readonly MathStroke[] = [];
 
 /** Typesets `node` on one line. */
 export function layoutMath(node: MathNode, style: MathStyle): MathBox {
@@ -77,29 +78,29 @@ function layoutRow(children: readonly MathNode[], style: MathStyle): MathBox {
   );
 }
 
-function layoutText(text: string, style: MathStyle): MathBox {
-  const { fontSize, measureText, font: requestedFont = 'serif', isEmphasized = false } = style;
+function layoutText(text: string, style: MathStyle, requestedFont = style.font ?? 'serif'): MathBox {
+  const { fontSize, measureText, isEmphasized = false } = style;
   const font = requestedFont === 'serif' && SANS_ONLY_PATTERN.test(text) ? 'sans' : requestedFont;
   return {
     width: measureText(text, font, fontSize),
     ascent: TEXT_ASCENT * fontSize,
     descent: TEXT_DESCENT * fontSize,
-    runs: [{ text, x: 0, y: 0, font, fontSize, isEmphasized }],
-    strokes: [],
+    runs: [{ text, x: 0, y: 0, font, fontSize, isEmphasized, isMuted: false }],
+    strokes: NO_STROKES,
   };
 }
 
 function layoutUnit(text: string, style: MathStyle): MathBox {
-  const box = layoutText(text, { ...scaleStyle(style, UNIT_SCALE), font: 'sans' });
+  const box = layoutText(text, scaleStyle(style, UNIT_SCALE), 'sans');
   const runs = box.runs.map((run) => ({ ...run, isMuted: true }));
   return padBox({ ...box, runs }, OPERATOR_SPACE, 0, style);
 }
 
 function layoutSymbol(name: string, subscript: string | undefined, style: MathStyle): MathBox {
-  const base = layoutText(name, { ...style, font: 'serifItalic' });
+  const base = layoutText(name, style, 'serifItalic');
   if (subscript === undefined) return base;
   const font = /^\d+$/.test(subscript) ? 'serif' : 'serifItalic';
-  const script = layoutText(subscript, { ...scaleStyle(style, SCRIPT_SCALE), font });
+  const script = layoutText(subscript, scaleStyle(style, SCRIPT_SCALE), font);
   return mergeBoxes([
     { box: base, x: 0, y: 0 },
     { box: script, x: base.width, y: 0.18 * style.fontSize },
@@ -217,11 +218,9 @@ function createStrokeBox(width: number, points: MathStroke['points'], style: Mat
 }
 
 function padBox(box: MathBox, leftEm: number, rightEm: number, { fontSize }: MathStyle): MathBox {
-  return concatenateBoxes([
-    createSpaceBox(leftEm * fontSize),
-    box,
-    createSpaceBox(rightEm * fontSize),
-  ]);
+  const { width, ascent, descent, runs, strokes } =
+    leftEm === 0 ? box : mergeBoxes([{ box, x: leftEm * fontSize, y: 0 }]);
+  return { width: width + rightEm * fontSize, ascent, descent, runs, strokes };
 }
 
 function scaleStyle(style: MathStyle, factor: number): MathStyle {

@@ -8,7 +8,7 @@ interface MathRun {
   readonly font: FontKey;
   readonly fontSize: number;
   readonly isEmphasized: boolean;
-  readonly isMuted?: boolean;
+  readonly isMuted: boolean;
 }
 
 /** A polyline with round joins: a fraction bar, a radical or a tall delimiter. */
@@ -33,10 +33,6 @@ export interface PositionedBox {
   readonly y: number;
 }
 
-export function createSpaceBox(width: number): MathBox {
-  return { width, ascent: 0, descent: 0, runs: [], strokes: [] };
-}
-
 /** Returns the box that encloses `items`, each translated to its position. */
 export function mergeBoxes(items: readonly PositionedBox[]): MathBox {
   const runs: MathRun[] = [];
@@ -48,7 +44,7 @@ export function mergeBoxes(items: readonly PositionedBox[]): MathBox {
     width = Math.max(width, x + box.width);
     ascent = Math.max(ascent, box.ascent - y);
     descent = Math.max(descent, box.descent + y);
-    for (const run of box.runs) runs.push({ ...run, x: run.x + x, y: run.y + y });
+    for (const run of box.runs) runs.push(x === 0 && y === 0 ? run : translateRun(run, x, y));
     for (const stroke of box.strokes) {
       strokes.push({
         ...stroke,
@@ -57,6 +53,11 @@ export function mergeBoxes(items: readonly PositionedBox[]): MathBox {
     }
   }
   return { width, ascent, descent, runs, strokes };
+}
+
+function translateRun(run: MathRun, x: number, y: number): MathRun {
+  const { text, font, fontSize, isEmphasized, isMuted } = run;
+  return { text, x: run.x + x, y: run.y + y, font, fontSize, isEmphasized, isMuted };
 }
 
 /** Sets `boxes` side by side on one baseline. */

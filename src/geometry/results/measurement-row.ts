@@ -1,6 +1,6 @@
 import type { Real } from '../exact/real';
 import { createLazy } from '../figures/memoize';
-import { createExactNode, createLiteralNode } from '../format/exact-form';
+import { createDecimalNode, createExactNode } from '../format/exact-form';
 import {
   createRadiansNode,
   createSixteenthsNode,
@@ -102,7 +102,7 @@ function formatExactForm(
   if (!decimal.isRounded) return isShort && !haveSameText(exact, decimal) ? exact : null;
   if (isShort || options.numberFormat === 'fraction') return exact;
   // 7855.507632 is easier to read than 490969227/62500.
-  return { node: createLiteralNode(value, options.decimalSeparator) ?? node, isRounded: false };
+  return { node: createDecimalNode(value, options.decimalSeparator) ?? node, isRounded: false };
 }
 
 function haveSameText(a: FormattedValue, b: FormattedValue): boolean {

@@ -1,4 +1,3 @@
-import { getCyclicItem } from '../../figures/cyclic-list';
 import type { Point } from '../../figures/figure';
 import {
   getPerpendicular,
@@ -37,9 +36,10 @@ export interface ScreenAngle {
   readonly rightAngleSize: number;
 }
 
+const X_AXIS: Point = { x: 1, y: 0 };
 /** The cosine and sine of each rotation, as x and y. */
 const POINT_ROTATIONS = [0, 30, -30, 60, -60, 95, -95, 135, -135, 180].map((degrees) =>
-  rotateVector({ x: 1, y: 0 }, degrees),
+  rotateVector(X_AXIS, degrees),
 );
 /** Points added to the gap for the second ring of candidates around a point. */
 const OUTER_RING_GAP = 7;
@@ -66,7 +66,7 @@ export function createPointAnchor(
 ): LabelAnchor {
   const rotationCount = POINT_ROTATIONS.length;
   const getDirection = (index: number): Point => {
-    const { x: cosine, y: sine } = getCyclicItem(POINT_ROTATIONS, index);
+    const { x: cosine, y: sine } = POINT_ROTATIONS[index % rotationCount] ?? X_AXIS;
     return {
       x: direction.x * cosine - direction.y * sine,
       y: direction.x * sine + direction.y * cosine,
@@ -229,6 +229,6 @@ export function getUpwardNormal(direction: Point): Point {
 }
 
 /** How far a rectangle of `size` reaches from its centre along the unit `direction`. */
-function getHalfExtent({ width, height }: Size, direction: Point): number {
-  return (Math.abs(direction.x) * width + Math.abs(direction.y) * height) / 2;
+function getHalfExtent({ width, height }: Size, { x, y }: Point): number {
+  return ((x < 0 ? -x : x) * width + (y < 0 ? -y : y) * height) / 2;
 }

@@ -17,6 +17,7 @@ import type { FontKey, MeasureText } from '../text-metrics';
 export interface LabelText {
   readonly text: string;
   readonly box: MathBox;
+  readonly fontSize: number;
   readonly width: number;
   readonly height: number;
 }
@@ -25,10 +26,11 @@ export interface LabelText {
 export const SERIF_SCALE = 1.25;
 
 const INLINE_SYMBOL_SCALE = 1.15;
-const MAX_CACHED_LABEL_COUNT = 4000;
+const MAX_CACHED_LABEL_COUNT = 1000;
 /** Most of a line's descent is empty under digits. */
 const IGNORED_DESCENT_EM = 0.16;
 
+/** By font, kind and text. A label of another font size replaces the cached one. */
 const getLabelCache = memoizeByIdentity<MeasureText, Map<string, LabelText>>(() => new Map());
 
 export function typesetLabel(
@@ -39,12 +41,12 @@ export function typesetLabel(
 ): LabelText {
   const cache = getLabelCache(measureText);
   const text = formatMathAsText(content);
-  const cacheKey = `${font} ${fontSize} ${content.kind} ${text}`;
+  const cacheKey = font + content.kind + text;
   const cachedLabel = cache.get(cacheKey);
-  if (cachedLabel) return cachedLabel;
+  if (cachedLabel?.fontSize === fontSize) return cachedLabel;
   const box = layoutLabel(content, { font, fontSize, measureText });
   const height = box.ascent + box.descent - IGNORED_DESCENT_EM * fontSize;
-  const label = { text, box, width: box.width, height };
+  const label = { text, box, fontSize, width: box.width, height };
   if (cache.size >= MAX_CACHED_LABEL_COUNT) cache.clear();
   cache.set(cacheKey, label);
   return label;
@@ -53,10 +55,9 @@ export function typesetLabel(
 /** Enlarges the serif symbols of a sans-serif label, such as the r of "r = 4", to match its digits. */
 function layoutLabel(content: MathNode, style: MathStyle): MathBox {
   if (style.font === 'serif' || content.kind !== 'row') return layoutMath(content, style);
-  const symbolStyle = { ...style, fontSize: INLINE_SYMBOL_SCALE * style.fontSize };
   return concatenateBoxes(
     content.children.map((child) =>
-      layoutLabel(child, child.kind === 'symbol' ? symbolStyle : style),
+      layoutLabel(child, child.kind === 'symbol' ? { ...style, fontSize: INLINE_SYMBOL_SCALE * style.fontSize } : style),
     ),
   );
 }

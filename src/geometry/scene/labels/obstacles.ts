@@ -98,15 +98,18 @@ function findCircle({ steps }: ScreenContour): Obstacle | null {
 
 /**
  * The first of `obstacles` that meets `rectangle`; for a group, the member that does. It runs for
- * every candidate position of every label, so it inlines its comparisons.
+ * every candidate position of every label, so it inlines its comparisons and avoids `for…of`, which
+ * keeps Hermes from optimizing a function.
  */
 export function findObstacle(
   rectangle: Rectangle,
   obstacles: readonly Obstacle[],
 ): Obstacle | null {
   const { left, top, right, bottom } = rectangle;
-  for (const obstacle of obstacles) {
-    if (obstacle.left > right || obstacle.right < left) continue;
+  const count = obstacles.length;
+  for (let index = 0; index < count; index++) {
+    const obstacle = obstacles[index];
+    if (!obstacle || obstacle.left > right || obstacle.right < left) continue;
     if (obstacle.top > bottom || obstacle.bottom < top) continue;
     const { kind } = obstacle;
     if (kind === 'area') return obstacle;
