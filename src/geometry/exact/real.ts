@@ -35,7 +35,7 @@ export class Real implements Expression {
   static readonly ZERO = Real.fromInteger(0);
   static readonly ONE = Real.fromInteger(1);
   static readonly TWO = Real.fromInteger(2);
-  static readonly PI = new Real('pi', null, null, Math.PI, EPSILON, false, UNKNOWN_DECIMAL_COUNT);
+  static readonly PI = new Real('pi', null, null, Math.PI, EPSILON, false);
   static readonly UNDEFINED = Real.fromFloat(NaN);
 
   /** True when π occurs in the expression outside the arguments of trigonometric functions. */
@@ -51,7 +51,7 @@ export class Real implements Expression {
     readonly float: number,
     readonly error: number,
     readonly isApproximate: boolean,
-    readonly decimalCount: number,
+    readonly decimalCount = UNKNOWN_DECIMAL_COUNT,
   ) {
     this.exactCache = undefined;
     this.hasPi =
@@ -89,15 +89,7 @@ export class Real implements Expression {
    * suffice. That value must be defined and contain no π. `expand` must cache it.
    */
   static defer(float: number, error: number, isApproximate: boolean, expand: () => Real): Real {
-    const real = new Real(
-      'deferred',
-      null,
-      null,
-      float,
-      error,
-      isApproximate,
-      UNKNOWN_DECIMAL_COUNT,
-    );
+    const real = new Real('deferred', null, null, float, error, isApproximate);
     real.expand = expand;
     return real;
   }
@@ -108,15 +100,7 @@ export class Real implements Expression {
 
   /** An approximate value. Everything computed from it is approximate too. */
   static fromFloat(value: number): Real {
-    return new Real(
-      'constant',
-      null,
-      null,
-      value,
-      abs(value) * INPUT_ERROR,
-      true,
-      UNKNOWN_DECIMAL_COUNT,
-    );
+    return new Real('constant', null, null, value, abs(value) * INPUT_ERROR, true);
   }
 
   /** The result of `operation`. One that `float` represents without error becomes a constant. */

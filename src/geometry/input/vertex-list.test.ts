@@ -1,3 +1,5 @@
+import * as fc from 'fast-check';
+
 import type { DecimalSeparator } from '../model/display-options';
 import { parseVertexList } from './vertex-list';
 
@@ -75,4 +77,16 @@ test('refuses a long text that is not a list', () => {
 test('refuses 1,001 vertices', () => {
   const text = Array.from({ length: 1001 }, (_, index) => `(${index}, 1)`).join(', ');
   expect(parseList(text)).toMatchObject({ message: 'A polygon can have at most 1,000 vertices' });
+});
+
+test('a plain pair reads as it does with axis labels, which take the general parser', () => {
+  const number = fc.stringMatching(/^-?\d{1,7}([.,]\d{1,4})?$/);
+  const delimiter = fc.constantFrom(',', ', ', ';', '; ', ' ', '\t');
+  const separator = fc.constantFrom<DecimalSeparator>('.', ',');
+  const property = fc.property(number, delimiter, number, separator, (x, text, y, region) => {
+    expect(parseList(`(${x}${text}${y})`, region)).toEqual(
+      parseList(`(x=${x}${text}${y})`, region),
+    );
+  });
+  fc.assert(property, { seed: 7, numRuns: 1000 });
 });
