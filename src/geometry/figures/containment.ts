@@ -4,16 +4,21 @@ import type { FloatArc, FloatEdge } from './float-edge';
 import { memoizeByIdentity } from './memoize';
 import { getDistance } from './vector';
 
-const getFloatEdges = memoizeByIdentity((contour: Contour) => contour.edges.map(toFloatEdge));
+/** The edges of the closed contours, in one list. */
+const getClosedEdges = memoizeByIdentity((contours: readonly Contour[]) =>
+  contours.flatMap(({ edges, isClosed }) => (isClosed ? edges.map(toFloatEdge) : [])),
+);
 
 /** Applies the even-odd rule to the closed contours. A point on an edge may fall on either side. */
 export function isPointInsideContours(point: Point, contours: readonly Contour[]): boolean {
+  const edges = getClosedEdges(contours);
+  const { y } = point;
   let isInside = false;
-  for (const contour of contours) {
-    if (!contour.isClosed) continue;
-    for (const edge of getFloatEdges(contour)) {
-      if (doesEdgeToggleParity(point, edge)) isInside = !isInside;
-    }
+  for (let index = 0; index < edges.length; index++) {
+    const edge = edges[index];
+    // Most lines lie wholly above or below the ray, which needs no call to find.
+    if (!edge || (edge.kind === 'line' && edge.start.y > y === edge.end.y > y)) continue;
+    if (doesEdgeToggleParity(point, edge)) isInside = !isInside;
   }
   return isInside;
 }

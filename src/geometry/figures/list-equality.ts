@@ -4,6 +4,7 @@ export function areListsEqual<Item extends object>(
   second: readonly Item[],
   isEqual: (first: Item, second: Item) => boolean = Object.is,
 ): boolean {
+  if (first === second) return true;
   return (
     first.length === second.length &&
     first.every((item, index) => {

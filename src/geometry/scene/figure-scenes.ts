@@ -1,24 +1,26 @@
 import type { Figure } from '../figures/figure';
 import { IdentityCache } from '../figures/identity-cache';
 import { isRegion } from '../model/shape';
-import { getSceneEntry } from './scene-entry';
-import type { FigureScene, Neighbor, SceneEntry } from './scene-entry';
-import { NO_LABELS } from './labels/figure-labels';
-import { LABEL_REACH } from './labels/label-layout';
-import { doRectanglesIntersect, expandRectangle } from './rectangle';
+import type { FigureBody } from './figure-body';
+import type { Obstacle, Obstacles } from './labels/obstacles';
+import { Neighborhood, getNeighborhood } from './neighborhood';
+import type { Neighbors } from './neighborhood';
+import { doRectanglesIntersect } from './rectangle';
 import { getClipRectangle, getScreenRectangle } from './scene-context';
 import type { SceneContext } from './scene-context';
+import { getSceneEntry } from './scene-entry';
+import type { FigureScene, SceneEntry } from './scene-entry';
 import type { SceneNode } from './scene-node';
-import { SpatialIndex } from './spatial-index';
 
+/** Scenes that are already laid out, and that other labels avoid. */
 interface StaticLayer {
-  readonly index: SpatialIndex<Neighbor>;
+  readonly scenes: readonly FigureScene[];
+  readonly neighborhood: Neighborhood;
   readonly regionPartIds: ReadonlySet<string>;
 }
 
-/** Bounds the cost of labelling a figure that many others overlap. */
-const MAX_NEIGHBOR_COUNT = 12;
 const NO_SCENES: readonly FigureScene[] = [];
+const NO_OBSTACLES: Obstacles = { hard: [], soft: [] };
 
 const staticLayers = new IdentityCache<readonly FigureScene[], StaticLayer>();
 
@@ -32,40 +34,47 @@ export function buildFigureScenes(
   staticScenes: readonly FigureScene[] = NO_SCENES,
 ): FigureScene[] {
   const staticLayer = staticScenes.length > 0 ? getStaticLayer(staticScenes, context) : null;
+  const entries = listVisibleEntries(figures, context, staticLayer);
+  const bodies = entries.map(({ body }) => body);
+  const neighborhood = bodies.length > 1 ? getNeighborhood(bodies, context) : null;
+  const labeledArea = getScreenRectangle(context, context.window?.labelOverscan ?? context.overscan);
+  const scenes: FigureScene[] = [];
+  const findObstacles = (body: FigureBody): Obstacles => {
+    const own = neighborhood ? toObstacles(neighborhood.getNeighbors(body), scenes) : NO_OBSTACLES;
+    if (!staticLayer) return own;
+    const other = toObstacles(staticLayer.neighborhood.findNeighbors(body), staticLayer.scenes);
+    return { hard: own.hard.concat(other.hard), soft: own.soft.concat(other.soft) };
+  };
+  for (const entry of entries) {
+    const { body } = entry;
+    const isLabeled = doRectanglesIntersect(body.reach, labeledArea) && body.canFitLabels();
+    scenes.push(isLabeled ? entry.getLabeledScene(findObstacles(body)) : entry.getUnlabeledScene());
+  }
+  return scenes;
+}
+
+function listVisibleEntries(
+  figures: readonly Figure[],
+  context: SceneContext,
+  staticLayer: StaticLayer | null,
+): SceneEntry[] {
   const regionPartIds = getRegionPartIds(figures);
   const clip = getClipRectangle(context);
-  const labeledArea = context.window
-    ? getScreenRectangle(context, context.window.labelOverscan)
-    : clip;
-  const items: (Neighbor & { readonly entry: SceneEntry })[] = [];
-  for (const figure of sortRegionsFirst(figures)) {
-    const { id } = figure.shape;
-    const isRegionPart = regionPartIds.has(id) || staticLayer?.regionPartIds.has(id) === true;
-    const entry = getSceneEntry(figure, context, isRegionPart);
-    if (entry && doRectanglesIntersect(entry.body.reach, clip)) {
-      const { body } = entry;
-      items.push({
-        body,
-        rectangle: body.rectangle,
-        labelObstacle: NO_LABELS.labelObstacle,
-        entry,
-      });
-    }
-  }
-  const index = items.length > 1 ? indexNeighbors(items, context) : null;
-  return items.map((item) => {
-    const { body, entry } = item;
-    if (!doRectanglesIntersect(body.reach, labeledArea) || !body.canFitLabels()) {
-      return entry.getUnlabeledScene();
-    }
-    const area = expandRectangle(body.rectangle, LABEL_REACH);
-    const neighbors = (index?.findItems(area, MAX_NEIGHBOR_COUNT) ?? [])
-      .filter((neighbor) => neighbor !== item)
-      .concat(staticLayer?.index.findItems(area, MAX_NEIGHBOR_COUNT) ?? []);
-    const scene = entry.getLabeledScene(neighbors);
-    item.labelObstacle = scene.labelObstacle;
-    return scene;
-  });
+  return sortRegionsFirst(figures)
+    .map((figure) => {
+      const { id } = figure.shape;
+      const isRegionPart = regionPartIds.has(id) || staticLayer?.regionPartIds.has(id) === true;
+      return getSceneEntry(figure, context, isRegionPart);
+    })
+    .filter((entry): entry is SceneEntry => !!entry && doRectanglesIntersect(entry.body.reach, clip));
+}
+
+/** A neighbour that is not in `scenes` yet has no labels to avoid. */
+function toObstacles({ indexes, lineObstacles }: Neighbors, scenes: readonly FigureScene[]): Obstacles {
+  const hard = indexes
+    .map((index) => (index < scenes.length ? scenes[index]?.labelObstacle : undefined))
+    .filter((obstacle): obstacle is Obstacle => obstacle !== undefined && obstacle.members.length > 0);
+  return { hard, soft: lineObstacles };
 }
 
 /** The node lists of `scenes` in painting order. Labels come last, so that no outline crosses one. */
@@ -79,26 +88,13 @@ export function listNodeGroups(scenes: readonly FigureScene[]): (readonly SceneN
 function getStaticLayer(scenes: readonly FigureScene[], context: SceneContext): StaticLayer {
   const cachedLayer = staticLayers.get(scenes);
   if (cachedLayer) return cachedLayer;
-  const neighbors = scenes.map(({ body, labelObstacle }) => ({
-    body,
-    rectangle: body.rectangle,
-    labelObstacle,
-  }));
   const layer = {
-    index: indexNeighbors(neighbors, context),
+    scenes,
+    neighborhood: new Neighborhood(scenes.map(({ body }) => body), context),
     regionPartIds: getRegionPartIds(scenes.map(({ figure }) => figure)),
   };
   staticLayers.set(scenes, layer);
   return layer;
-}
-
-/** A region has no lines or labels besides those of its parts, so its changes move no label. */
-function indexNeighbors(
-  neighbors: readonly Neighbor[],
-  context: SceneContext,
-): SpatialIndex<Neighbor> {
-  const obstructing = neighbors.filter(({ body }) => !isRegion(body.figure.shape));
-  return new SpatialIndex(getClipRectangle(context), obstructing);
 }
 
 /** A region's shading lies under the outlines and labels of its parts. */

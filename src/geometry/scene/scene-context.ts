@@ -36,6 +36,11 @@ export interface PageWindow {
   readonly labelOverscan: number;
 }
 
+/** The context that caches are keyed by: the page of a window, and otherwise `context` itself. */
+export function getPage(context: SceneContext): SceneContext {
+  return context.window?.page ?? context;
+}
+
 /** The area that the screen shows, extended by `margin` points. */
 export function getScreenRectangle({ viewport, window }: SceneContext, margin = 0): Rectangle {
   const x = window?.offset.x ?? 0;

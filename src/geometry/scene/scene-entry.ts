@@ -7,10 +7,11 @@ import { NO_LABELS, planLabels, positionFigureLabels } from './labels/figure-lab
 import type { FigureLabels, LabelPlan } from './labels/figure-labels';
 import { buildLabelNodes } from './labels/label-layout';
 import type { PositionedLabel } from './labels/label-layout';
-import type { Obstacle } from './labels/obstacles';
+import type { Obstacles } from './labels/obstacles';
 import { getRectangleSize } from './rectangle';
+import { getPage } from './scene-context';
 import type { SceneContext } from './scene-context';
-import type { Rectangle, SceneNode } from './scene-node';
+import type { SceneNode } from './scene-node';
 
 /** One figure as it is drawn, with its overlays and labels. */
 export interface FigureScene extends FigureLabels {
@@ -19,13 +20,6 @@ export interface FigureScene extends FigureLabels {
   /** The fill, overlays, marks and outline. */
   readonly shapeNodes: readonly SceneNode[];
   readonly labelNodes: readonly SceneNode[];
-}
-
-/** A figure near the one being labelled. It has a label obstacle once its own labels are positioned. */
-export interface Neighbor {
-  readonly body: FigureBody;
-  readonly rectangle: Rectangle;
-  labelObstacle: Obstacle;
 }
 
 /** In overscans. A larger figure is clipped to each window, and so is built again after a pan. */
@@ -40,7 +34,7 @@ export function getSceneEntry(
   context: SceneContext,
   isRegionPart: boolean,
 ): SceneEntry | null {
-  const page = context.window?.page ?? context;
+  const page = getPage(context);
   const entries = getEntries(page);
   const cachedEntry = entries.get(figure.shape.id);
   if (
@@ -65,8 +59,7 @@ export class SceneEntry {
   private unlabeledScene: FigureScene | null = null;
   private labeledScene: FigureScene | null = null;
   /** The lines and labels of the neighbours that `labeledScene` was laid out among. */
-  private neighborLines: readonly Obstacle[] = [];
-  private neighborLabels: readonly Obstacle[] = [];
+  private neighborObstacles: Obstacles | null = null;
 
   constructor(
     readonly body: FigureBody,
@@ -78,23 +71,14 @@ export class SceneEntry {
     return (this.unlabeledScene ??= this.createScene(NO_LABELS, this.listShapeNodes([])));
   }
 
-  getLabeledScene(neighbors: readonly Neighbor[]): FigureScene {
-    const soft = neighbors.map(({ body }) => body.getLineObstacle());
-    const hard = neighbors
-      .map(({ labelObstacle }) => labelObstacle)
-      .filter(({ members }) => members.length > 0);
-    const previousScene = this.labeledScene;
-    if (
-      previousScene &&
-      areListsEqual(this.neighborLines, soft) &&
-      areListsEqual(this.neighborLabels, hard)
-    ) {
+  getLabeledScene(neighborObstacles: Obstacles): FigureScene {
+    const { labeledScene: previousScene, neighborObstacles: previousObstacles } = this;
+    this.neighborObstacles = neighborObstacles;
+    if (previousScene && previousObstacles && areSameObstacles(previousObstacles, neighborObstacles)) {
       return previousScene;
     }
-    this.neighborLines = soft;
-    this.neighborLabels = hard;
     this.plan ??= planLabels(this.body, this.context);
-    const labels = positionFigureLabels(this.plan, { hard, soft }, this.context);
+    const labels = positionFigureLabels(this.plan, neighborObstacles, this.context);
     // Unmoved labels keep their scene, so that a change does not spread through the drawing.
     if (previousScene && areListsEqual(previousScene.labels, labels.labels, isSameLabel)) {
       return previousScene;
@@ -116,6 +100,10 @@ export class SceneEntry {
     const labelNodes = buildLabelNodes(labels, this.context);
     return { figure: body.figure, body, shapeNodes, labelNodes, labels, labelBoxes, labelObstacle };
   }
+}
+
+function areSameObstacles(first: Obstacles, second: Obstacles): boolean {
+  return areListsEqual(first.soft, second.soft) && areListsEqual(first.hard, second.hard);
 }
 
 function isSameLabel(first: PositionedLabel, second: PositionedLabel): boolean {
