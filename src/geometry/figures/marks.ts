@@ -10,8 +10,12 @@ import type {
 } from './figure';
 import { appendToGroup } from './groups';
 import { memoizeByIdentity } from './memoize';
-import { getCosineSign, getOrientation, getRealSquaredDistance, toPoint } from './real-vector';
-import { getDistance } from './vector';
+import {
+  getCosineSign,
+  getFloatDistance,
+  getOrientation,
+  getRealSquaredDistance,
+} from './real-vector';
 
 /** Both members refer to annotations by key. */
 export interface FigureMarks {
@@ -26,11 +30,12 @@ const MAX_TICK_COUNT = 3;
 const MAX_TICKED_SIDE_COUNT = 12;
 /** Far above the float error of a length between coordinates within the limits. */
 const NEAR_EQUALITY_TOLERANCE = 1e-6;
+const NO_TICKS: ReadonlyMap<string, number> = new Map();
 
 const getLocalMarks = memoizeByIdentity((geometry: ShapeGeometry): FigureMarks => {
-  const annotations = geometry.annotations.filter((annotation) =>
-    isDetermined(annotation, geometry),
-  );
+  const annotations = geometry.isExample
+    ? geometry.annotations.filter(({ key }) => findKnownValue(geometry, key) !== null)
+    : geometry.annotations;
   return {
     tickCounts: getTickCounts(geometry.vertices.length > MAX_TICKED_SIDE_COUNT ? [] : annotations),
     rightAngleKeys: new Set(
@@ -46,10 +51,6 @@ export function getFigureMarks(figure: Figure): FigureMarks {
   return getLocalMarks(figure.localGeometry);
 }
 
-function isDetermined({ key }: Annotation, geometry: ShapeGeometry): boolean {
-  return !geometry.isExample || findKnownValue(geometry, key) !== null;
-}
-
 function isRightAngle({ vertex, from, to }: AngleAnnotation): boolean {
   return getCosineSign(vertex, from, to) === 0 && getOrientation(vertex, from, to) > 0;
 }
@@ -59,7 +60,7 @@ function findNearlyEqualSides(annotations: readonly Annotation[]): LengthAnnotat
   const sides = annotations.filter(
     (annotation): annotation is LengthAnnotation => annotation.kind === 'side',
   );
-  const lengths = sides.map(({ start, end }) => getDistance(toPoint(start), toPoint(end)));
+  const lengths = sides.map(({ start, end }) => getFloatDistance(start, end));
   return sides.filter((_, index) => {
     const length = getCyclicItem(lengths, index);
     const tolerance = NEAR_EQUALITY_TOLERANCE * (1 + length);
@@ -69,8 +70,10 @@ function findNearlyEqualSides(annotations: readonly Annotation[]): LengthAnnotat
   });
 }
 
-function getTickCounts(annotations: readonly Annotation[]): Map<string, number> {
-  const sides = findNearlyEqualSides(annotations)
+function getTickCounts(annotations: readonly Annotation[]): ReadonlyMap<string, number> {
+  const candidates = findNearlyEqualSides(annotations);
+  if (candidates.length === 0) return NO_TICKS;
+  const sides = candidates
     .map(({ key, start, end }) => ({ key, squaredLength: getRealSquaredDistance(start, end) }))
     .filter(({ squaredLength }) => !squaredLength.isZero());
   const classes = getEqualityClasses(sides.map(({ squaredLength }) => squaredLength));

@@ -77,6 +77,12 @@ function isSignCertain(estimate: number, a: RealPoint, b: RealPoint, c: RealPoin
   return Math.abs(estimate) > size * (2 * error + size * PRODUCT_MARGIN);
 }
 
+export function getFloatDistance(a: RealPoint, b: RealPoint): number {
+  const deltaX = a.x.float - b.x.float;
+  const deltaY = a.y.float - b.y.float;
+  return Math.sqrt(deltaX * deltaX + deltaY * deltaY);
+}
+
 export function getRealSquaredDistance(a: RealPoint, b: RealPoint): Real {
   return b.x.subtract(a.x).square().add(b.y.subtract(a.y).square());
 }

@@ -60,7 +60,8 @@ export function normalizeVector(vector: Point): Point {
 
 /** The unit vector from `start` towards `end`, or the zero vector when they are equal. */
 export function getUnitDirection(start: Point, end: Point): Point {
-  return normalizeVector(subtractPoints(end, start));
+  const length = getDistance(start, end) || 1;
+  return { x: (end.x - start.x) / length, y: (end.y - start.y) / length };
 }
 
 /** `vector` rotated by 90° counterclockwise. */

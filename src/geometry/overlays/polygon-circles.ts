@@ -6,6 +6,7 @@ import {
   addRealPoints,
   areRealPointsEqual,
   getRealCrossProduct,
+  getFloatDistance,
   getRealDistance,
   getRealUnitDirection,
   scaleRealPoint,
@@ -43,9 +44,7 @@ export const findCircumcircle = memoizeByIdentity((figure: Figure): RealCircle |
   const radius = getRealDistance(center, getCyclicItem(vertices, 0).position);
   const isCyclic =
     vertices.length === 3 ||
-    vertices.every(({ position }) =>
-      isWithinTolerance(getDistance(toPoint(center), toPoint(position)), radius),
-    );
+    vertices.every(({ position }) => isWithinTolerance(getFloatDistance(center, position), radius));
   return isCyclic ? { center, radius } : null;
 });
 

@@ -21,7 +21,7 @@ import { createCircularArc } from './path-commands';
 import { isPointInRectangle } from './rectangle';
 import { getClipRectangle, projectPoint } from './scene-context';
 import type { SceneContext } from './scene-context';
-import type { SceneNode, Stroke } from './scene-node';
+import type { PathCommand, SceneNode, Stroke } from './scene-node';
 
 export interface OverlayScene {
   readonly lineNodes: readonly SceneNode[];
@@ -65,21 +65,23 @@ export function buildOverlayScene(figure: Figure, context: SceneContext): Overla
   const { style } = figure.shape;
   const clip = getClipRectangle(context);
   const color = resolveColor(style.overlayColor, scheme);
-  const extensionStroke = createDashedStroke(color, style.overlayWidth * 0.7, EXTENSION_PATTERN);
-  const lineNodes: SceneNode[] = [];
-  const markNodes: SceneNode[] = [];
-  const contours: ScreenContour[] = [];
-  for (const overlay of getOverlayGeometry(figure)) {
-    const lines = projectOverlay(overlay, figure, context);
-    const extensions = overlay.extensions.map((segment) => projectSegment(viewport, segment));
-    lineNodes.push(
-      ...buildOutlineNodes(extensions, { stroke: extensionStroke }, clip),
-      ...buildOutlineNodes(lines, { stroke: createStroke(overlay.key, color, style) }, clip),
-    );
-    markNodes.push(...buildMarks(overlay, color, style, context));
-    contours.push(...lines, ...extensions);
-  }
-  return { lineNodes, markNodes, contours };
+  const overlays = getOverlayGeometry(figure);
+  let lineNodes: readonly SceneNode[] = [];
+  let contours: readonly ScreenContour[] = [];
+  const addContours = (addedContours: readonly ScreenContour[], stroke: Stroke): void => {
+    lineNodes = lineNodes.concat(buildOutlineNodes(addedContours, { stroke }, clip));
+    contours = contours.concat(addedContours);
+  };
+  overlays.forEach((overlay) => {
+    if (overlay.extensions.length > 0) {
+      addContours(
+        overlay.extensions.map((segment) => projectSegment(viewport, segment)),
+        createDashedStroke(color, style.overlayWidth * 0.7, EXTENSION_PATTERN),
+      );
+    }
+    addContours(projectOverlay(overlay, figure, context), createStroke(overlay.key, color, style));
+  });
+  return { lineNodes, markNodes: buildMarks(overlays, color, style, context), contours };
 }
 
 function createStroke(key: OverlayKey, color: string, { overlayWidth }: ShapeStyle): Stroke {
@@ -105,7 +107,7 @@ function projectOverlay(
     ),
   );
   const segments = overlay.segments.map((segment) => projectSegment(viewport, segment));
-  return [...segments, ...lines, ...circles];
+  return segments.concat(lines, circles);
 }
 
 /** The part of `line` that crosses the figure and reaches the overlay's centres, in world units. */
@@ -145,22 +147,30 @@ function findCrossings({ point, direction }: Line, polylines: readonly Point[][]
 }
 
 function buildMarks(
-  overlay: OverlayGeometry,
+  overlays: readonly OverlayGeometry[],
   color: string,
   { overlayWidth }: ShapeStyle,
   context: SceneContext,
 ): SceneNode[] {
+  const { viewport } = context;
   const clip = getClipRectangle(context);
-  const commands = overlay.rightAngles.flatMap(({ vertex, firstDirection, secondDirection }) => {
-    const position = projectPoint(context.viewport, vertex);
-    if (!isPointInRectangle(position, clip)) return [];
-    const size = RIGHT_ANGLE_SIZE - 3 + overlayWidth;
-    return createRightAngleCommands(position, flipY(firstDirection), flipY(secondDirection), size);
-  });
-  const dots = overlay.centers
-    .map(({ position }) => projectPoint(context.viewport, position))
-    .filter((position) => isPointInRectangle(position, clip))
-    .map((position) => createDotNode(position, 2.25 + overlayWidth * 0.7, color));
+  const size = RIGHT_ANGLE_SIZE - 3 + overlayWidth;
+  let commands: readonly PathCommand[] = [];
+  const dots: SceneNode[] = [];
+  for (const { rightAngles, centers } of overlays) {
+    for (const { vertex, firstDirection, secondDirection } of rightAngles) {
+      const position = projectPoint(viewport, vertex);
+      if (!isPointInRectangle(position, clip)) continue;
+      commands = commands.concat(
+        createRightAngleCommands(position, flipY(firstDirection), flipY(secondDirection), size),
+      );
+    }
+    for (const center of centers) {
+      const position = projectPoint(viewport, center.position);
+      if (isPointInRectangle(position, clip))
+        dots.push(createDotNode(position, 2.25 + overlayWidth * 0.7, color));
+    }
+  }
   const stroke = { color, width: overlayWidth * 0.7 };
   return commands.length > 0 ? [{ kind: 'path', commands, stroke }, ...dots] : dots;
 }

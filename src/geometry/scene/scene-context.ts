@@ -32,7 +32,7 @@ export interface PageWindow {
   readonly page: SceneContext;
   /** The top left corner of the screen, in scene coordinates. */
   readonly offset: Point;
-  /** Figures within this many points of the screen are labelled. At most the overscan. */
+  /** Figures whose labels can reach within this many points of the screen are labelled. At most the overscan. */
   readonly labelOverscan: number;
 }
 

@@ -1,5 +1,6 @@
 import type { Point } from '../figures/figure';
 import { getDistance } from '../figures/vector';
+import { LABEL_REACH } from './labels/label-layout';
 import { projectPoint } from './scene-context';
 import type { PageWindow, SceneContext } from './scene-context';
 
@@ -14,14 +15,16 @@ const MAX_SCROLL_DISTANCE = 8192;
 const PAGE_MARGIN = 4;
 /** A drawing with more shapes is labelled on screen first, and in the overscan step by step. */
 const MAX_UNSTAGED_SHAPE_COUNT = 60;
-const LABEL_STAGE_COUNT = 4;
+/** The width in points of the band that each stage adds. */
+const LABEL_STAGE_WIDTH = 128;
 const NO_OFFSET: Point = { x: 0, y: 0 };
 
 /** Starts a page at the viewport of `context`, for a drawing of `shapeCount` shapes. */
 export function createWindowContext(context: SceneContext, shapeCount: number): WindowContext {
   const { overscan } = context;
   const page = { ...context, overscan: MAX_SCROLL_DISTANCE + PAGE_MARGIN * overscan };
-  const labelOverscan = shapeCount > MAX_UNSTAGED_SHAPE_COUNT ? 0 : overscan;
+  // The first stage labels just the figures whose own lines are on screen.
+  const labelOverscan = shapeCount > MAX_UNSTAGED_SHAPE_COUNT ? -LABEL_REACH : overscan;
   return { ...context, window: { page, offset: NO_OFFSET, labelOverscan } };
 }
 
@@ -61,6 +64,6 @@ export function isFullyLabeled({ window, overscan }: WindowContext): boolean {
 /** Labels one more band of the overscan. */
 export function extendLabelArea(context: WindowContext): WindowContext {
   const { window, overscan } = context;
-  const labelOverscan = Math.min(overscan, window.labelOverscan + overscan / LABEL_STAGE_COUNT);
+  const labelOverscan = Math.min(overscan, window.labelOverscan + LABEL_STAGE_WIDTH);
   return { ...context, window: { ...window, labelOverscan } };
 }

@@ -65,26 +65,21 @@ export function createPointAnchor(
   isDirectionAllowed: (direction: Point) => boolean = allowAll,
 ): LabelAnchor {
   const rotationCount = POINT_ROTATIONS.length;
-  const getDirection = (index: number): Point => {
-    const { x: cosine, y: sine } = POINT_ROTATIONS[index % rotationCount] ?? X_AXIS;
-    return {
-      x: direction.x * cosine - direction.y * sine,
-      y: direction.x * sine + direction.y * cosine,
-    };
-  };
+  const { x, y } = direction;
   return {
     position,
     candidateCount: 2 * rotationCount,
     getCandidate: (index, size) => {
       const ringGap = index < rotationCount ? gap : gap + OUTER_RING_GAP;
-      const outward = getDirection(index);
+      const { x: cosine, y: sine } = POINT_ROTATIONS[index % rotationCount] ?? X_AXIS;
       // The label's inscribed ellipse touches the circle of radius `ringGap`.
       return {
-        x: position.x + outward.x * (ringGap + size.width / 2),
-        y: position.y + outward.y * (ringGap + size.height / 2),
+        x: position.x + (x * cosine - y * sine) * (ringGap + size.width / 2),
+        y: position.y + (x * sine + y * cosine) * (ringGap + size.height / 2),
       };
     },
-    isAllowed: (index) => index % rotationCount === 0 || isDirectionAllowed(getDirection(index)),
+    isAllowed: (index, center) =>
+      index % rotationCount === 0 || isDirectionAllowed(getUnitDirection(position, center)),
   };
 }
 

@@ -2,7 +2,7 @@ import { getPointsBounds, mergeBounds } from '../../figures/bounds';
 import { clampNumber } from '../../figures/clamp';
 import type { AngleAnnotation, Annotation, Bounds, Figure, RealPoint } from '../../figures/figure';
 import { getFigureMarks } from '../../figures/marks';
-import { toPoint } from '../../figures/real-vector';
+import { getFloatDistance, toPoint } from '../../figures/real-vector';
 import { getDistance, getDistanceToSegment, getUnitDirection } from '../../figures/vector';
 import { RIGHT_ANGLE_SIZE } from '../marks';
 import { createArcContour, createSegmentContour, projectArc } from '../outline';
@@ -83,7 +83,7 @@ function getOwnArmEnds({ vertex, from, to }: AngleAnnotation, figure: Figure): R
   // Every angle of a polygon from coordinates lies between two of its sides.
   if (figure.shape.vertices.length > 0) return [];
   const edges = figure.contours[0]?.edges ?? [];
-  const tolerance = COINCIDENCE_TOLERANCE * getDistance(toPoint(vertex), toPoint(from));
+  const tolerance = COINCIDENCE_TOLERANCE * getFloatDistance(vertex, from);
   const isNear = (a: RealPoint, b: RealPoint): boolean =>
     Math.abs(a.x.float - b.x.float) + Math.abs(a.y.float - b.y.float) <= tolerance;
   const isSide = (end: RealPoint): boolean =>

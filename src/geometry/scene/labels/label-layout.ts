@@ -16,7 +16,7 @@ import type { SceneContext } from '../scene-context';
 import type { Rectangle, SceneNode, Stroke } from '../scene-node';
 import type { LabelAnchor } from './anchors';
 import type { LabelText } from './label-text';
-import { createAreaObstacle, findObstacle } from './obstacles';
+import { createAreaObstacle, findObstacle, findObstacleWithin } from './obstacles';
 import type { Obstacle, Obstacles } from './obstacles';
 
 export interface LabelRequest {
@@ -89,18 +89,26 @@ function positionLabel(request: LabelRequest, { hard, soft }: Obstacles): Positi
   const mayCoverLine = isAlwaysShown || fallback === 'coverLines';
   // What has blocked one candidate is the likeliest to block the next, so it is tested first.
   const blockers: Obstacle[] = [];
+  const halfWidth = label.width / 2 + LINE_CLEARANCE;
+  const halfHeight = label.height / 2 + LINE_CLEARANCE;
+  const { candidateCount, getCandidate } = anchor;
   let coveringCenter: Point | null = null;
-  for (let index = 0; index < anchor.candidateCount; index++) {
-    const center = anchor.getCandidate(index, label);
+  for (let index = 0; index < candidateCount; index++) {
+    const center = getCandidate(index, label);
     if (!center) continue;
-    const area = createCenteredRectangle(center, label, LINE_CLEARANCE);
-    if (index > 0 && findObstacle(area, blockers)) continue;
+    const left = center.x - halfWidth;
+    const top = center.y - halfHeight;
+    const right = center.x + halfWidth;
+    const bottom = center.y + halfHeight;
+    if (index > 0 && findObstacleWithin(left, top, right, bottom, blockers)) continue;
     const needsFreeArea = coveringCenter !== null || !mayCoverLine;
-    const blocker = (needsFreeArea && findObstacle(area, soft)) || findObstacle(area, hard);
+    const blocker =
+      (needsFreeArea && findObstacleWithin(left, top, right, bottom, soft)) ||
+      findObstacleWithin(left, top, right, bottom, hard);
     if (blocker) {
       blockers.push(blocker);
     } else if (anchor.isAllowed(index, center)) {
-      const line = needsFreeArea ? null : findObstacle(area, soft);
+      const line = needsFreeArea ? null : findObstacleWithin(left, top, right, bottom, soft);
       if (!line) return createPositionedLabel(request, center, offset ? soft : []);
       blockers.push(line);
       coveringCenter = center;

@@ -17,11 +17,13 @@ import type { MathNode } from '../../notation/math-node';
 import { getOverlayGeometry } from '../../overlays/overlay-geometry';
 import { resolveColor } from '../colors';
 import { PALETTES } from '../palette';
+import { isPointInRectangle } from '../rectangle';
 import { projectPoint, projectRealPoint } from '../scene-context';
 import { createPointAnchor } from './anchors';
 import type { LabelAnchor } from './anchors';
-import { getLabelGap, isInLabelReach, isInward } from './label-frame';
+import { getLabelGap, isInward } from './label-frame';
 import type { LabelFrame } from './label-frame';
+import { getLabelArea } from './label-layout';
 import type { LabelRequest } from './label-layout';
 import { SERIF_SCALE, createNameContent, createTypedContent, typesetLabel } from './label-text';
 
@@ -45,22 +47,24 @@ export function requestVertexNames(frame: LabelFrame): LabelRequest[] {
   const { annotationColor, annotationSize } = shape.style;
   const color = resolveColor(annotationColor, context.scheme);
   const isSimple = vertices.length <= MAX_SIMPLE_VERTEX_COUNT;
-  const minSideLength = isSimple ? 0 : MIN_SIDE_LENGTH_EM * annotationSize;
+  const minSideLength = MIN_SIDE_LENGTH_EM * annotationSize;
   const gap = getLabelGap(frame) + HANDLE_CLEARANCE;
-  const projectVertex = (index: number): Point =>
-    projectRealPoint(context.viewport, getCyclicItem(vertices, index).position);
+  const positions = vertices.map(({ position }) => projectRealPoint(context.viewport, position));
+  const labelArea = getLabelArea(context);
   const requests: LabelRequest[] = [];
-  vertices.forEach((vertex, index) => {
-    if (!isSimple && !isInLabelReach(frame, vertex.position)) return;
-    const previous = projectVertex(index - 1);
-    const position = projectVertex(index);
-    const next = projectVertex(index + 1);
-    if (Math.min(getDistance(position, previous), getDistance(position, next)) < minSideLength)
+  positions.forEach((position, index) => {
+    if (!isSimple && !isPointInRectangle(position, labelArea)) return;
+    const previous = getCyclicItem(positions, index - 1);
+    const next = getCyclicItem(positions, index + 1);
+    if (
+      !isSimple &&
+      Math.min(getDistance(position, previous), getDistance(position, next)) < minSideLength
+    )
       return;
     const direction = getOutwardDirection(frame, previous, position, next);
     const request = requestName(frame, {
       key: getVertexKey(index),
-      content: createNameContent(vertex.name),
+      content: createNameContent(getCyclicItem(vertices, index).name),
       anchor: createPointAnchor(
         position,
         direction,

@@ -96,16 +96,25 @@ function findCircle({ steps }: ScreenContour): Obstacle | null {
   return createObstacle('circle', x - radius, y - radius, x + radius, y + radius);
 }
 
-/**
- * The first of `obstacles` that meets `rectangle`; for a group, the member that does. It runs for
- * every candidate position of every label, so it inlines its comparisons and avoids `for…of`, which
- * keeps Hermes from optimizing a function.
- */
+/** The first of `obstacles` that meets the rectangle; for a group, the member that does. */
 export function findObstacle(
-  rectangle: Rectangle,
+  { left, top, right, bottom }: Rectangle,
   obstacles: readonly Obstacle[],
 ): Obstacle | null {
-  const { left, top, right, bottom } = rectangle;
+  return findObstacleWithin(left, top, right, bottom, obstacles);
+}
+
+/**
+ * `findObstacle` for every candidate position of every label. It allocates nothing, inlines its
+ * comparisons, and avoids `for…of`, which keeps Hermes from optimizing a function.
+ */
+export function findObstacleWithin(
+  left: number,
+  top: number,
+  right: number,
+  bottom: number,
+  obstacles: readonly Obstacle[],
+): Obstacle | null {
   const count = obstacles.length;
   for (let index = 0; index < count; index++) {
     const obstacle = obstacles[index];
@@ -114,10 +123,10 @@ export function findObstacle(
     const { kind } = obstacle;
     if (kind === 'area') return obstacle;
     if (kind === 'group') {
-      const member = findObstacle(rectangle, obstacle.members);
+      const member = findObstacleWithin(left, top, right, bottom, obstacle.members);
       if (member) return member;
     } else if (kind === 'circle') {
-      if (doesCrossCircle(rectangle, obstacle)) return obstacle;
+      if (doesCrossCircle({ left, top, right, bottom }, obstacle)) return obstacle;
     } else {
       // The bounding rectangles overlap, so only the diagonal's own line can separate the two.
       const width = obstacle.right - obstacle.left;

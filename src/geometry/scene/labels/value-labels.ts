@@ -1,6 +1,5 @@
 import type { Annotation, RealPoint } from '../../figures/figure';
-import { toPoint } from '../../figures/real-vector';
-import { getDistance } from '../../figures/vector';
+import { getFloatDistance } from '../../figures/real-vector';
 import { resolveColor } from '../colors';
 import { createAnnotationAnchor } from './annotation-anchors';
 import { hasOwnLines, isCrossedSide } from './annotation-geometry';
@@ -91,8 +90,8 @@ function isLongEnough(
   { figure, context }: LabelFrame,
   minLengthEm = MIN_SIDE_LENGTH_EM,
 ): boolean {
-  const length = getDistance(toPoint(start), toPoint(end)) * context.viewport.pointsPerUnit;
-  return length >= minLengthEm * figure.shape.style.annotationSize;
+  const minLength = minLengthEm * figure.shape.style.annotationSize;
+  return getFloatDistance(start, end) * context.viewport.pointsPerUnit >= minLength;
 }
 
 function createRequest(
