@@ -21,6 +21,10 @@ export class PathBlock {
     this.path = scalePath(points);
   }
 
+  get hasCachedLength(): boolean {
+    return this.cachedLength !== undefined;
+  }
+
   get length(): Real {
     return (this.cachedLength ??= measureLength(this.points, this.path));
   }

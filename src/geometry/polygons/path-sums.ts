@@ -11,7 +11,13 @@ const blocksByFirstPoint = new IdentityCache<RealPoint, PathBlock>();
 
 /** The length of the open path through `points`. */
 export function getPathLength(points: readonly RealPoint[]): Real {
-  return Real.sum(splitIntoBlocks(points).map(({ length }) => length));
+  // Exact evaluation stops at the first block that has no exact form, and a reused one remembers that.
+  const reusedLengths: Real[] = [];
+  const newLengths: Real[] = [];
+  for (const block of splitIntoBlocks(points)) {
+    (block.hasCachedLength ? reusedLengths : newLengths).push(block.length);
+  }
+  return Real.sum(reusedLengths.concat(newLengths));
 }
 
 export function getRingLength(points: readonly RealPoint[]): Real {

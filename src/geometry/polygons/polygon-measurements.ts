@@ -63,14 +63,15 @@ export function getSideKey(index: number, vertexCount: number): string {
 
 export function measurePolygon(
   vertices: readonly Vertex[],
-  ring = analyzePolygon(vertices.map(({ position }) => position)),
+  points: readonly RealPoint[] = vertices.map(({ position }) => position),
+  ring = analyzePolygon(points),
 ): readonly Measurement[] {
   const edges = getMeasuredEdges(vertices);
   const area = new LazyMeasurement('area', 'Area', 'area', () =>
-    ring.kind === 'selfIntersecting' ? UNDEFINED_AREA : measureArea(edges),
+    ring.kind === 'selfIntersecting' ? UNDEFINED_AREA : measureArea(edges, points),
   );
   const perimeter = new LazyMeasurement('perimeter', 'Perimeter', 'length', () =>
-    measurePerimeter(edges),
+    measurePerimeter(edges, points),
   );
   const angleKinds = findAngleKinds(ring, edges.length);
   const measurements = new Array<Measurement>(2 + 2 * edges.length);
@@ -92,21 +93,23 @@ function deferDerivation(value: Real, derive: () => Variable): KnownResult {
   return createDeferredResult(value, () => createKnownResult(derive()));
 }
 
-function listStartPoints(edges: readonly MeasuredEdge[]): RealPoint[] {
-  return edges.map(({ startVertex }) => startVertex.position);
-}
-
-function measureArea(edges: readonly MeasuredEdge[]): KnownResult | Variable {
+function measureArea(
+  edges: readonly MeasuredEdge[],
+  points: readonly RealPoint[],
+): KnownResult | Variable {
   if (edges.length > MAX_WRITTEN_TERM_COUNT) {
-    return deriveLongShoelaceArea(getRingShoelaceSum(listStartPoints(edges)));
+    return deriveLongShoelaceArea(getRingShoelaceSum(points));
   }
   const area = getShoelaceSum(edges).abs().divide(Real.TWO);
   return deferDerivation(area, () => deriveShoelaceArea(edges));
 }
 
-function measurePerimeter(edges: readonly MeasuredEdge[]): KnownResult | Variable {
+function measurePerimeter(
+  edges: readonly MeasuredEdge[],
+  points: readonly RealPoint[],
+): KnownResult | Variable {
   if (edges.length > MAX_WRITTEN_TERM_COUNT) {
-    return deriveLongPerimeter(edges.length, getRingLength(listStartPoints(edges)));
+    return deriveLongPerimeter(edges.length, getRingLength(points));
   }
   return deferDerivation(Real.sum(edges.map(({ length }) => length)), () => derivePerimeter(edges));
 }

@@ -9,8 +9,8 @@ import {
   subtractRealPoints,
 } from '../figures/real-vector';
 import { getEqualityClasses } from './equality-classes';
-import { analyzePolygon } from './polygon-ring';
 import type { PolygonRing, SimpleRing } from './polygon-ring';
+import { analyzeEditedPolygon } from './ring-update';
 
 /** A vertex at which the outline changes direction. Its side leads to the next corner. */
 export interface Corner {
@@ -31,7 +31,7 @@ export const getPolygonRing = memoizeByIdentity((geometry: ShapeGeometry): Polyg
     contour?.isClosed === true &&
     contour.edges.length === vertices.length &&
     contour.edges.every((edge) => edge.kind === 'line');
-  return isPolygon ? analyzePolygon(vertices.map(({ position }) => position)) : null;
+  return isPolygon ? analyzeEditedPolygon(vertices.map(({ position }) => position)) : null;
 });
 
 /** The corners of a simple polygon in outline order; none for any other figure. */

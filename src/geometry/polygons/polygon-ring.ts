@@ -24,14 +24,14 @@ export interface SimpleRing {
   readonly vertices: readonly RingVertex[];
   /** 1 for counterclockwise, −1 for clockwise. */
   readonly winding: number;
+  /** The index in `vertices` of the lowest of the leftmost ones. It is convex, so it turns as the ring does. */
+  readonly extremeIndex: number;
 }
 
 export function analyzePolygon(points: readonly RealPoint[]): PolygonRing {
   if (points.length === 0) return { kind: 'collinear' };
   const fullRing = createSweepRing(points);
-  const distinctVertices = fullRing.vertices.filter(
-    (vertex) => compareVertices(fullRing, vertex, vertex.previous) !== 0,
-  );
+  const distinctVertices = omitMergedVertices(fullRing);
   if (distinctVertices.length === 0) return { kind: 'collinear' };
   const ring =
     distinctVertices.length === points.length
@@ -41,7 +41,18 @@ export function analyzePolygon(points: readonly RealPoint[]): PolygonRing {
   if (vertices.every(({ turn }) => turn === 0)) return { kind: 'collinear' };
   const intersection = canSelfIntersect(vertices) ? sweepRing(ring) : null;
   if (intersection) return { kind: 'selfIntersecting', intersection };
-  return { kind: 'simple', vertices, winding: getWinding(ring) };
+  const extremeIndex = findExtremeIndex(ring);
+  const winding = getCyclicItem(vertices, extremeIndex).turn;
+  return { kind: 'simple', vertices, winding, extremeIndex };
+}
+
+/** Keeps the first of each run of equal vertices. */
+function omitMergedVertices(ring: SweepRing): readonly SweepVertex[] {
+  for (const vertex of ring.vertices) {
+    if (compareVertices(ring, vertex, vertex.previous) !== 0) continue;
+    return ring.vertices.filter((other) => compareVertices(ring, other, other.previous) !== 0);
+  }
+  return ring.vertices;
 }
 
 /** `sources` has, for each vertex of `ring`, the same one in the ring of all `pointCount` points. */
@@ -68,11 +79,10 @@ function canSelfIntersect(vertices: readonly RingVertex[]): boolean {
   return Math.abs(vertices.reduce((sum, { turn }) => sum + turn, 0)) !== vertices.length;
 }
 
-/** The lowest of the leftmost vertices of a simple polygon is convex, so it turns as the ring does. */
-function getWinding(ring: SweepRing): number {
+function findExtremeIndex(ring: SweepRing): number {
   let extreme = getCyclicItem(ring.vertices, 0);
   for (const vertex of ring.vertices) {
     if (compareVertices(ring, vertex, extreme) < 0) extreme = vertex;
   }
-  return getTurn(ring, extreme, extreme.next, extreme.previous);
+  return extreme.index;
 }

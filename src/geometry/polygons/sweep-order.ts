@@ -2,10 +2,8 @@ import { getCyclicItem } from '../figures/cyclic-list';
 import { compareVertices } from './sweep-ring';
 import type { SweepRing, SweepVertex } from './sweep-ring';
 
-/** A column's number and a vertex's index fit into the 53 bits of one sort key. */
-const COLUMN_COUNT = 2 ** 32;
-
-const { floor } = Math;
+/** A sort key holds a column and an index. The remainder of a small one is quick to compute. */
+const COLUMN_COUNT = 2 ** 21;
 
 /**
  * The vertices in the order of `compareVertices`. A typed array sorts them into narrow columns five
@@ -14,29 +12,27 @@ const { floor } = Math;
 export function sortVertices(ring: SweepRing): SweepVertex[] {
   const { vertices, bounds, differenceError } = ring;
   const columnWidth = (bounds.maxX - bounds.minX) / COLUMN_COUNT + Number.MIN_VALUE;
-  const keys = new Float64Array(vertices.length);
+  const count = vertices.length;
+  const keys = new Float64Array(count);
   for (const { x, index } of vertices) {
-    keys[index] = floor((x - bounds.minX) / columnWidth) * vertices.length + index;
+    keys[index] = Math.floor((x - bounds.minX) / columnWidth) * count + index;
   }
   keys.sort();
-  const sorted = vertices.map((_, rank) => {
-    const key = keys[rank] ?? 0;
-    return getCyclicItem(vertices, key - floor(key / vertices.length) * vertices.length);
-  });
 
+  const sorted = vertices.slice();
   const clusterGap = 3 * columnWidth + differenceError;
   let startRank = 0;
-  let rank = 0;
   let previousX = -Infinity;
-  for (const { x } of sorted) {
-    if (x - previousX > clusterGap) {
+  for (let rank = 0; rank < count; rank++) {
+    const vertex = getCyclicItem(vertices, (keys[rank] ?? 0) % count);
+    sorted[rank] = vertex;
+    if (vertex.x - previousX > clusterGap) {
       if (rank - startRank > 1) sortRange(ring, sorted, startRank, rank);
       startRank = rank;
     }
-    previousX = x;
-    rank++;
+    previousX = vertex.x;
   }
-  sortRange(ring, sorted, startRank, rank);
+  sortRange(ring, sorted, startRank, count);
   return sorted;
 }
 

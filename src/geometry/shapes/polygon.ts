@@ -61,7 +61,7 @@ class PolygonGeometry implements ShapeGeometry {
   }
 
   readonly getMeasurements = (): readonly Measurement[] =>
-    (this.cachedMeasurements ??= measurePolygon(this.vertices, this.ring));
+    (this.cachedMeasurements ??= measurePolygon(this.vertices, this.points, this.ring));
 
   private get ring(): PolygonRing {
     return getPolygonRing(this) ?? { kind: 'collinear' };
