@@ -107,16 +107,24 @@ function evaluateNode(node: Expression): Exact | null {
   }
 }
 
-/** Squares a product factor by factor, so that its roots need not be simplified first. */
+/**
+ * Squares a product factor by factor, so that its roots need not be simplified first. A known form
+ * of several terms comes second, because its square can exceed the work budget where theirs do not.
+ */
 function evaluateSquare(node: Expression, depth = 0): Exact | null {
   const { operation, left, right } = node;
   if (left !== null && operation === 'root') return evaluateExact(left);
-  if (left !== null && !node.exactCache && depth < MAX_SQUARE_DEPTH) {
+  const isSingleTerm =
+    node.exactCache?.nestedRoots.length === 0 && node.exactCache.terms.length < 2;
+  if (left !== null && !isSingleTerm && depth < MAX_SQUARE_DEPTH) {
     if (operation === 'negate') return evaluateSquare(left, depth + 1);
     if (right !== null && (operation === 'multiply' || operation === 'divide')) {
-      const a = evaluateSquare(left, depth + 1);
-      const b = a && evaluateSquare(right, depth + 1);
-      return a && b && BINARY_FUNCTIONS[operation](a, b);
+      const square = attemptExactForm(() => {
+        const a = evaluateSquare(left, depth + 1);
+        const b = a && evaluateSquare(right, depth + 1);
+        return a && b && BINARY_FUNCTIONS[operation](a, b);
+      });
+      if (square !== null || !node.exactCache) return square;
     }
   }
   const value = evaluateExact(node);
