@@ -109,9 +109,7 @@ const SummaryCell = memo(function SummaryCell({
       onPress={() => onPress(row.key)}
       style={[styles.cell, { width }]}
     >
-      <AppText variant="caption" color="textMuted">
-        {row.label}
-      </AppText>
+      <CellCaption text={row.label} />
       {display.kind === 'reason' ? (
         <ResultReason display={display} />
       ) : (
@@ -130,6 +128,15 @@ const SummaryCell = memo(function SummaryCell({
         </View>
       )}
     </Touchable>
+  );
+});
+
+/** A drag frame changes the value beside it, but not the caption. */
+const CellCaption = memo(function CellCaption({ text }: { readonly text: string }): ReactElement {
+  return (
+    <AppText variant="caption" color="textMuted">
+      {text}
+    </AppText>
   );
 });
 
