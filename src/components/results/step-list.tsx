@@ -54,14 +54,13 @@ interface StepContentProps {
 function StepContent({ step, width }: StepContentProps): ReactElement {
   const styles = useStyles();
   const [isExpanded, setIsExpanded] = useState(false);
-  const substeps = step.substeps ?? [];
   return (
     <View style={styles.content}>
       <AppText variant="caption" color="textMuted">
         {step.title}
       </AppText>
       <MathView node={step.equation} fontSize={18} maxWidth={width} />
-      {substeps.length > 0 && (
+      {step.getSubsteps && (
         <TextButton
           label={isExpanded ? 'Hide working' : 'Show working'}
           icon={isExpanded ? ChevronUp : ChevronDown}
@@ -71,7 +70,7 @@ function StepContent({ step, width }: StepContentProps): ReactElement {
       )}
       {isExpanded && (
         <View style={[styles.list, styles.substeps]}>
-          {substeps.map((substep, index) => (
+          {step.getSubsteps?.().map((substep, index) => (
             <StepContent key={index} step={substep} width={width - SUBSTEP_INDENT} />
           ))}
         </View>

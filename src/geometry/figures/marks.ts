@@ -1,6 +1,5 @@
-import { getEqualityClasses } from '../polygons/equality-classes';
+import { getLengthClasses } from '../polygons/equality-classes';
 import { findKnownValue } from '../results/measurement-index';
-import { getCyclicItem } from './cyclic-list';
 import type {
   AngleAnnotation,
   Annotation,
@@ -10,12 +9,7 @@ import type {
 } from './figure';
 import { appendToGroup } from './groups';
 import { memoizeByIdentity } from './memoize';
-import {
-  getCosineSign,
-  getFloatDistance,
-  getOrientation,
-  getRealSquaredDistance,
-} from './real-vector';
+import { areRealPointsEqual, getCosineSign, getOrientation } from './real-vector';
 
 /** Both members refer to annotations by key. */
 export interface FigureMarks {
@@ -28,8 +22,6 @@ export interface FigureMarks {
 const MAX_TICK_COUNT = 3;
 /** A polygon with more sides has no ticks. */
 const MAX_TICKED_SIDE_COUNT = 12;
-/** Far above the float error of a length between coordinates within the limits. */
-const NEAR_EQUALITY_TOLERANCE = 1e-6;
 const NO_TICKS: ReadonlyMap<string, number> = new Map();
 
 const getLocalMarks = memoizeByIdentity((geometry: ShapeGeometry): FigureMarks => {
@@ -55,28 +47,13 @@ function isRightAngle({ vertex, from, to }: AngleAnnotation): boolean {
   return getCosineSign(vertex, from, to) === 0 && getOrientation(vertex, from, to) > 0;
 }
 
-/** Floats rule out most sides, so that only these need an exact comparison. */
-function findNearlyEqualSides(annotations: readonly Annotation[]): LengthAnnotation[] {
-  const sides = annotations.filter(
-    (annotation): annotation is LengthAnnotation => annotation.kind === 'side',
-  );
-  const lengths = sides.map(({ start, end }) => getFloatDistance(start, end));
-  return sides.filter((_, index) => {
-    const length = getCyclicItem(lengths, index);
-    const tolerance = NEAR_EQUALITY_TOLERANCE * (1 + length);
-    return lengths.some(
-      (other, otherIndex) => otherIndex !== index && Math.abs(other - length) <= tolerance,
-    );
-  });
-}
-
 function getTickCounts(annotations: readonly Annotation[]): ReadonlyMap<string, number> {
-  const candidates = findNearlyEqualSides(annotations);
-  if (candidates.length === 0) return NO_TICKS;
-  const sides = candidates
-    .map(({ key, start, end }) => ({ key, squaredLength: getRealSquaredDistance(start, end) }))
-    .filter(({ squaredLength }) => !squaredLength.isZero());
-  const classes = getEqualityClasses(sides.map(({ squaredLength }) => squaredLength));
+  const sides = annotations.filter(
+    (annotation): annotation is LengthAnnotation =>
+      annotation.kind === 'side' && !areRealPointsEqual(annotation.start, annotation.end),
+  );
+  const classes = getLengthClasses(sides);
+  if (classes.every((lengthClass, index) => lengthClass === index)) return NO_TICKS;
   const keysByClass = new Map<number | undefined, string[]>();
   sides.forEach(({ key }, index) => appendToGroup(keysByClass, classes[index], key));
   const groups = Array.from(keysByClass.values()).filter((keys) => keys.length > 1);

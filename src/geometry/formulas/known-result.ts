@@ -76,14 +76,7 @@ function createVariableSteps(variable: Variable, context: StepContext): Step[] {
     case 'result': {
       const equation = createChain(variable.symbol, createOwnValueLinks(variable, context));
       const getSubsteps = createLazy(() => source.result.getSteps(context.options));
-      const step = {
-        title: source.title,
-        equation,
-        get substeps() {
-          return getSubsteps();
-        },
-      };
-      return [step];
+      return [{ title: source.title, equation, getSubsteps }];
     }
   }
 }

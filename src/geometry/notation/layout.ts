@@ -78,7 +78,11 @@ function layoutRow(children: readonly MathNode[], style: MathStyle): MathBox {
   );
 }
 
-function layoutText(text: string, style: MathStyle, requestedFont = style.font ?? 'serif'): MathBox {
+function layoutText(
+  text: string,
+  style: MathStyle,
+  requestedFont = style.font ?? 'serif',
+): MathBox {
   const { fontSize, measureText, isEmphasized = false } = style;
   const font = requestedFont === 'serif' && SANS_ONLY_PATTERN.test(text) ? 'sans' : requestedFont;
   return {

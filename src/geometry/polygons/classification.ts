@@ -3,11 +3,11 @@ import { getCyclicItem } from '../figures/cyclic-list';
 import type { ShapeGeometry } from '../figures/figure';
 import { getRealCrossProduct } from '../figures/real-vector';
 import { capitalizeText } from '../format/capitalization';
-import { getEqualityClasses } from './equality-classes';
 import {
   compareToRightAngle,
   getCornerDotProduct,
   getCorners,
+  getSideClasses,
   getSideVector,
   getSquaredSideLength,
 } from './polygon-outline';
@@ -34,11 +34,11 @@ export function classifyPolygon(geometry: ShapeGeometry, ring: SimpleRing): stri
     if (turn !== 0) cornerCount++;
     if (turn === -ring.winding) isConcave = true;
   }
-  if (cornerCount === 3) return classifyTriangle(getCorners(geometry));
+  if (cornerCount === 3) return classifyTriangle(geometry);
   const name = POLYGON_NAMES.get(cornerCount) ?? `${cornerCount}-gon`;
   if (isConcave) return `Concave ${name}`;
   const corners = getCorners(geometry);
-  if (corners.length === 4) return classifyConvexQuadrilateral(corners);
+  if (corners.length === 4) return classifyConvexQuadrilateral(geometry);
   return isRegular(corners) ? `Regular ${name}` : capitalizeText(name);
 }
 
@@ -55,8 +55,9 @@ function isRightAngle(corner: Corner): boolean {
   return compareToRightAngle(corner) === 0;
 }
 
-function classifyTriangle(corners: readonly Corner[]): string {
-  const lengthCount = new Set(getEqualityClasses(corners.map(getSquaredSideLength))).size;
+function classifyTriangle(geometry: ShapeGeometry): string {
+  const corners = getCorners(geometry);
+  const lengthCount = new Set(getSideClasses(geometry)).size;
   if (lengthCount === 1) return 'Equilateral triangle';
   const isIsosceles = lengthCount === 2;
   if (corners.some(isRightAngle))
@@ -65,8 +66,9 @@ function classifyTriangle(corners: readonly Corner[]): string {
   return `${isObtuse ? 'Obtuse' : 'Acute'} ${isIsosceles ? 'isosceles' : 'scalene'} triangle`;
 }
 
-function classifyConvexQuadrilateral(corners: readonly Corner[]): string {
-  const sideClasses = getEqualityClasses(corners.map(getSquaredSideLength));
+function classifyConvexQuadrilateral(geometry: ShapeGeometry): string {
+  const corners = getCorners(geometry);
+  const sideClasses = getSideClasses(geometry);
   const areSidesEqual = (a: number, b: number): boolean =>
     getCyclicItem(sideClasses, a) === getCyclicItem(sideClasses, b);
   const baseIndexes = [0, 1].filter((index) =>

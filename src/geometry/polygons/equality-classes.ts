@@ -1,4 +1,23 @@
 import type { Real } from '../exact/real';
+import type { LineEdge } from '../figures/figure';
+import { getFloatDistance, getRealSquaredDistance } from '../figures/real-vector';
+
+/** Far above the float error of a length between coordinates within the limits. */
+const NEAR_EQUALITY_TOLERANCE = 1e-6;
+
+/** `getEqualityClasses` of the lengths. Where the floats all differ, no exact value is needed. */
+export function getLengthClasses(segments: readonly Pick<LineEdge, 'start' | 'end'>[]): number[] {
+  const lengths = segments
+    .map(({ start, end }) => getFloatDistance(start, end))
+    .sort((a, b) => a - b);
+  const areDistinct = lengths.every(
+    (length, index) =>
+      index === 0 || length - (lengths[index - 1] ?? 0) > NEAR_EQUALITY_TOLERANCE * (1 + length),
+  );
+  return areDistinct
+    ? segments.map((_, index) => index)
+    : getEqualityClasses(segments.map(({ start, end }) => getRealSquaredDistance(start, end)));
+}
 
 /** For each of `values`, a number that exactly the values equal to it share. */
 export function getEqualityClasses(values: readonly Real[]): number[] {

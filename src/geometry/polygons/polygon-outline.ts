@@ -8,7 +8,7 @@ import {
   getRealSquaredDistance,
   subtractRealPoints,
 } from '../figures/real-vector';
-import { getEqualityClasses } from './equality-classes';
+import { getLengthClasses } from './equality-classes';
 import type { PolygonRing, SimpleRing } from './polygon-ring';
 import { analyzeEditedPolygon } from './ring-update';
 
@@ -42,7 +42,9 @@ export const getCorners = memoizeByIdentity((geometry: ShapeGeometry): readonly 
 
 /** For each corner, a number that exactly the corners with an equally long side share. */
 export const getSideClasses = memoizeByIdentity((geometry: ShapeGeometry): readonly number[] =>
-  getEqualityClasses(getCorners(geometry).map(getSquaredSideLength)),
+  getLengthClasses(
+    getCorners(geometry).map(({ position, next }) => ({ start: position, end: next })),
+  ),
 );
 
 export function getSideVector({ position, next }: Corner): RealPoint {

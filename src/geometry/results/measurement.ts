@@ -9,7 +9,7 @@ export interface Step {
   /** One equation chain: a row whose `=` and `≈` operators are direct children. */
   readonly equation: MathNode;
   /** An expandable derivation of a value in `equation`, such as the area of a region's part. */
-  readonly substeps?: readonly Step[];
+  readonly getSubsteps?: () => readonly Step[];
 }
 
 export interface KnownResult {

@@ -52,11 +52,13 @@ function formatResult(row: ResultRow, writtenEquations: Set<string>): string[] {
 }
 
 function formatSteps(steps: readonly Step[], writtenEquations: Set<string>): string[] {
-  return steps.flatMap(({ title, equation, substeps = [] }) => {
+  return steps.flatMap(({ title, equation, getSubsteps }) => {
     const equationText = formatMathAsText(equation);
     if (writtenEquations.has(equationText)) return [];
     writtenEquations.add(equationText);
-    const substepLines = formatSteps(substeps, writtenEquations).map((line) => INDENT + line);
+    const substepLines = formatSteps(getSubsteps?.() ?? [], writtenEquations).map(
+      (line) => INDENT + line,
+    );
     return [`${title}: ${equationText}`, ...substepLines];
   });
 }

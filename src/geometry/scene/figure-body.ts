@@ -7,10 +7,10 @@ import { isRegion } from '../model/shape';
 import { getOverlayBounds } from '../overlays/overlay-geometry';
 import { FILL_OPACITY, resolveColor } from './colors';
 import { LABEL_REACH, getLabelArea } from './labels/label-layout';
-import { createLineObstacles, groupObstacles } from './labels/obstacles';
+import { countObstacles, createLineObstacles, groupObstacles } from './labels/obstacles';
 import type { Obstacle } from './labels/obstacles';
 import { createDashedStroke, createDotNode } from './marks';
-import { buildOutlineNodes, isArc, projectContour } from './outline';
+import { buildOutlineNodes, getScreenContours, isArc } from './outline';
 import type { ScreenContour } from './outline';
 import { buildOverlayScene } from './overlay-nodes';
 import {
@@ -69,7 +69,7 @@ export function buildFigureBody(
   const outlineRectangle = projectBounds(viewport, figure.bounds);
   const rectangle = projectBounds(viewport, getBodyBounds(figure));
   const size = getRectangleSize(rectangle);
-  const contours = figure.contours.map((contour) => projectContour(viewport, contour));
+  const contours = getScreenContours(figure, viewport);
   const overlays = buildOverlayScene(figure, context);
   const fill = isRegionPart ? undefined : getFill(figure, context);
   // The same array lets the fill and the stroke share their path commands.
@@ -91,7 +91,7 @@ export function buildFigureBody(
       (isPoint || size >= (isHole ? MIN_LABELED_HOLE_SIZE : MIN_DETAILED_SIZE)) &&
       (figure.vertices.length <= MAX_LABELED_EDGE_COUNT ||
         (!hasManyVerticesIn(labelArea, contours) &&
-          getOutlineObstacles().length <= MAX_LABELED_EDGE_COUNT)),
+          countObstacles(getOutlineObstacles()) <= MAX_LABELED_EDGE_COUNT)),
     getOutlineObstacles,
     getOverlayObstacles,
     getLineObstacle: createLazy(() =>

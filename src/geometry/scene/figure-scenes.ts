@@ -2,6 +2,7 @@ import type { Figure } from '../figures/figure';
 import { IdentityCache } from '../figures/identity-cache';
 import { isRegion } from '../model/shape';
 import type { FigureBody } from './figure-body';
+import { NO_LABELS } from './labels/figure-labels';
 import type { Obstacle, Obstacles } from './labels/obstacles';
 import { Neighborhood, getNeighborhood } from './neighborhood';
 import type { Neighbors } from './neighborhood';
@@ -37,7 +38,10 @@ export function buildFigureScenes(
   const entries = listVisibleEntries(figures, context, staticLayer);
   const bodies = entries.map(({ body }) => body);
   const neighborhood = bodies.length > 1 ? getNeighborhood(bodies, context) : null;
-  const labeledArea = getScreenRectangle(context, context.window?.labelOverscan ?? context.overscan);
+  const labeledArea = getScreenRectangle(
+    context,
+    context.window?.labelOverscan ?? context.overscan,
+  );
   const scenes: FigureScene[] = [];
   const findObstacles = (body: FigureBody): Obstacles => {
     const own = neighborhood ? toObstacles(neighborhood.getNeighbors(body), scenes) : NO_OBSTACLES;
@@ -66,14 +70,22 @@ function listVisibleEntries(
       const isRegionPart = regionPartIds.has(id) || staticLayer?.regionPartIds.has(id) === true;
       return getSceneEntry(figure, context, isRegionPart);
     })
-    .filter((entry): entry is SceneEntry => !!entry && doRectanglesIntersect(entry.body.reach, clip));
+    .filter(
+      (entry): entry is SceneEntry => !!entry && doRectanglesIntersect(entry.body.reach, clip),
+    );
 }
 
 /** A neighbour that is not in `scenes` yet has no labels to avoid. */
-function toObstacles({ indexes, lineObstacles }: Neighbors, scenes: readonly FigureScene[]): Obstacles {
+function toObstacles(
+  { indexes, lineObstacles }: Neighbors,
+  scenes: readonly FigureScene[],
+): Obstacles {
   const hard = indexes
     .map((index) => (index < scenes.length ? scenes[index]?.labelObstacle : undefined))
-    .filter((obstacle): obstacle is Obstacle => obstacle !== undefined && obstacle.members.length > 0);
+    .filter(
+      (obstacle): obstacle is Obstacle =>
+        obstacle !== undefined && obstacle !== NO_LABELS.labelObstacle,
+    );
   return { hard, soft: lineObstacles };
 }
 
@@ -90,7 +102,10 @@ function getStaticLayer(scenes: readonly FigureScene[], context: SceneContext): 
   if (cachedLayer) return cachedLayer;
   const layer = {
     scenes,
-    neighborhood: new Neighborhood(scenes.map(({ body }) => body), context),
+    neighborhood: new Neighborhood(
+      scenes.map(({ body }) => body),
+      context,
+    ),
     regionPartIds: getRegionPartIds(scenes.map(({ figure }) => figure)),
   };
   staticLayers.set(scenes, layer);

@@ -10,7 +10,7 @@ import type { LabelFrame } from './labels/label-frame';
 import { buildLabelNodes, positionLabels } from './labels/label-layout';
 import { createLineObstacles, findObstacle } from './labels/obstacles';
 import { typesetMeasurement } from './labels/value-text';
-import { buildOutlineNodes, projectContour, projectSegment } from './outline';
+import { buildOutlineNodes, getScreenContours, projectSegment } from './outline';
 import type { OutlineStyle, ScreenContour } from './outline';
 import { PALETTES } from './palette';
 import { getClipRectangle } from './scene-context';
@@ -61,9 +61,12 @@ export function buildEmphasis(frame: LabelFrame, key: string, color: string): Sc
 }
 
 /** The outline for a perimeter, or the line of an overlay's measurement. */
-function projectUnannotatedLength({ figure, context }: LabelFrame, key: string): ScreenContour[] {
+function projectUnannotatedLength(
+  { figure, context }: LabelFrame,
+  key: string,
+): readonly ScreenContour[] {
   if (OUTLINE_KEYS.includes(key)) {
-    return figure.contours.map((contour) => projectContour(context.viewport, contour));
+    return getScreenContours(figure, context.viewport);
   }
   const segment = findOverlayHighlight(figure, key);
   return segment ? [projectSegment(context.viewport, segment)] : [];
@@ -107,8 +110,11 @@ export function buildContourNodes(
   { figure, context }: LabelFrame,
   style: OutlineStyle,
 ): SceneNode[] {
-  const contours = figure.contours.map((contour) => projectContour(context.viewport, contour));
-  return buildOutlineNodes(contours, style, getClipRectangle(context));
+  return buildOutlineNodes(
+    getScreenContours(figure, context.viewport),
+    style,
+    getClipRectangle(context),
+  );
 }
 
 export function createGlowStroke(color: string, lineWidth: number): Stroke {

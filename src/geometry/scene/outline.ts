@@ -1,9 +1,11 @@
 import { RADIANS_PER_DEGREE } from '../exact/angle-units';
-import type { Contour, Edge, Point } from '../figures/figure';
+import type { Contour, Edge, Figure, Point } from '../figures/figure';
+import { IdentityCache } from '../figures/identity-cache';
 import { memoizeByIdentity } from '../figures/memoize';
 import { rotateVector } from '../figures/vector';
 import type { Segment } from '../overlays/overlay';
 import { clipPolygon, clipPolyline } from './clipping';
+import { getCommandsRectangle } from './node-bounds';
 import {
   FULL_TURN_RADIANS,
   appendArc,
@@ -17,7 +19,7 @@ import {
   doRectanglesIntersect,
   expandRectangle,
   getSegmentRectangle,
-  isPointInRectangle,
+  isRectangleInside,
 } from './rectangle';
 import { projectPoint, projectRealPoint } from './scene-context';
 import type { Fill, PathCommand, PathNode, Rectangle, Stroke } from './scene-node';
@@ -28,6 +30,11 @@ export interface ScreenContour {
   readonly start: Point;
   readonly steps: readonly (Point | ScreenArc)[];
   readonly isClosed: boolean;
+}
+
+interface ProjectedFigure {
+  readonly viewport: Viewport;
+  readonly contours: readonly ScreenContour[];
 }
 
 export interface OutlineStyle {
@@ -43,7 +50,21 @@ const FLATNESS_TOLERANCE = 0.02;
 const MAX_SUBDIVISION_DEPTH = 40;
 
 /** A figure's fill, stroke and selection glow have the same path. */
-const getContourCommands = memoizeByIdentity(createContourCommands);
+const getContourPath = memoizeByIdentity((contours: readonly ScreenContour[]) => {
+  const commands = createContourCommands(contours);
+  return { commands, rectangle: getCommandsRectangle(commands) };
+});
+
+const screenContours = new IdentityCache<Figure, ProjectedFigure>();
+
+/** The same array for the figure's body and for its highlights, so that they share one path. */
+export function getScreenContours(figure: Figure, viewport: Viewport): readonly ScreenContour[] {
+  const cached = screenContours.get(figure);
+  if (cached?.viewport === viewport) return cached.contours;
+  const contours = figure.contours.map((contour) => projectContour(viewport, contour));
+  screenContours.set(figure, { viewport, contours });
+  return contours;
+}
 
 export function projectContour(viewport: Viewport, { edges, isClosed }: Contour): ScreenContour {
   const steps = edges.map((edge) =>
@@ -107,36 +128,25 @@ export function buildOutlineNodes(
   clip: Rectangle,
 ): PathNode[] {
   if (contours.length === 0) return [];
-  const unclippedArea = expandRectangle(clip, UNCLIPPED_MARGIN);
-  if (contours.every((contour) => isContourInside(contour, unclippedArea))) {
-    return [{ kind: 'path', commands: getContourCommands(contours), fill, stroke }];
+  const { rectangle, commands } = getContourPath(contours);
+  if (isRectangleInside(rectangle, expandRectangle(clip, UNCLIPPED_MARGIN))) {
+    return [{ kind: 'path', commands, fill, stroke }];
   }
   const area = expandRectangle(clip, STROKE_MARGIN);
   const polylines = contours.map((contour) => flattenContour(contour, area, FLATNESS_TOLERANCE));
   const nodes: PathNode[] = [];
   if (fill) {
-    const commands = polylines.flatMap((points) =>
+    const clippedCommands = polylines.flatMap((points) =>
       createPolygonCommands(clipPolygon(points, area)),
     );
-    nodes.push({ kind: 'path', commands, fill });
+    nodes.push({ kind: 'path', commands: clippedCommands, fill });
   }
   if (stroke) {
     const dashPeriod = stroke.dash?.reduce((sum, length) => sum + length, 0);
-    const commands = polylines.flatMap((points) => clipPolyline(points, area, dashPeriod));
-    nodes.push({ kind: 'path', commands, stroke });
+    const clippedCommands = polylines.flatMap((points) => clipPolyline(points, area, dashPeriod));
+    nodes.push({ kind: 'path', commands: clippedCommands, stroke });
   }
   return nodes.filter((node) => node.commands.length > 0);
-}
-
-function isContourInside({ start, steps }: ScreenContour, area: Rectangle): boolean {
-  return (
-    isPointInRectangle(start, area) &&
-    steps.every((step) =>
-      isArc(step)
-        ? isPointInRectangle(step.center, expandRectangle(area, -getMaxRadius(step)))
-        : isPointInRectangle(step, area),
-    )
-  );
 }
 
 function createContourCommands(contours: readonly ScreenContour[]): PathCommand[] {

@@ -74,7 +74,11 @@ export class SceneEntry {
   getLabeledScene(neighborObstacles: Obstacles): FigureScene {
     const { labeledScene: previousScene, neighborObstacles: previousObstacles } = this;
     this.neighborObstacles = neighborObstacles;
-    if (previousScene && previousObstacles && areSameObstacles(previousObstacles, neighborObstacles)) {
+    if (
+      previousScene &&
+      previousObstacles &&
+      areSameObstacles(previousObstacles, neighborObstacles)
+    ) {
       return previousScene;
     }
     this.plan ??= planLabels(this.body, this.context);

@@ -38,7 +38,7 @@ describe('steps', () => {
     const steps = getKnownResult(resolveRegionFigure(SQUARE_MINUS_INCIRCLE), 'area').getSteps(
       DEFAULT_DISPLAY_OPTIONS,
     );
-    expect(steps[1]?.substeps?.map(({ equation }) => formatMathAsText(equation))).toEqual([
+    expect(steps[1]?.getSubsteps?.().map(({ equation }) => formatMathAsText(equation))).toEqual([
       expect.stringContaining('πr²'),
     ]);
   });

@@ -57,7 +57,12 @@ function layoutLabel(content: MathNode, style: MathStyle): MathBox {
   if (style.font === 'serif' || content.kind !== 'row') return layoutMath(content, style);
   return concatenateBoxes(
     content.children.map((child) =>
-      layoutLabel(child, child.kind === 'symbol' ? { ...style, fontSize: INLINE_SYMBOL_SCALE * style.fontSize } : style),
+      layoutLabel(
+        child,
+        child.kind === 'symbol'
+          ? { ...style, fontSize: INLINE_SYMBOL_SCALE * style.fontSize }
+          : style,
+      ),
     ),
   );
 }

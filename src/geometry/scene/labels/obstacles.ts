@@ -1,4 +1,6 @@
+import { getPointsBounds } from '../../figures/bounds';
 import type { Point } from '../../figures/figure';
+import { createLazy } from '../../figures/memoize';
 import { getLength } from '../../figures/vector';
 import { flattenContour, isArc } from '../outline';
 import type { ScreenContour } from '../outline';
@@ -8,12 +10,12 @@ import type { Rectangle } from '../scene-node';
 
 /**
  * What a label avoids, given by its bounding rectangle: all of its area, one of its diagonals, the
- * circle inscribed in it, or a group of `members`. Every kind has the same properties, because
+ * circle inscribed in it, or a group of members. Every kind has the same properties, because
  * Hermes reads objects of one shape much faster than mixed ones.
  */
 export interface Obstacle extends Rectangle {
   readonly kind: 'area' | 'descendingLine' | 'ascendingLine' | 'circle' | 'group';
-  readonly members: readonly Obstacle[];
+  readonly getMembers: () => readonly Obstacle[];
 }
 
 /** What the labels of one figure avoid. */
@@ -25,7 +27,10 @@ export interface Obstacles {
 }
 
 const FLATNESS_TOLERANCE = 1;
-const NO_MEMBERS: readonly Obstacle[] = [];
+/** A longer polyline is split into groups of this many segments. */
+const GROUP_SEGMENT_COUNT = 24;
+
+const getNoMembers = (): readonly Obstacle[] => [];
 
 function createObstacle(
   kind: Obstacle['kind'],
@@ -33,9 +38,9 @@ function createObstacle(
   top: number,
   right: number,
   bottom: number,
-  members = NO_MEMBERS,
+  getMembers = getNoMembers,
 ): Obstacle {
-  return { left, top, right, bottom, kind, members };
+  return { left, top, right, bottom, kind, getMembers };
 }
 
 export function createAreaObstacle({ left, top, right, bottom }: Rectangle, margin = 0): Obstacle {
@@ -54,7 +59,7 @@ export function groupObstacles(members: readonly Obstacle[]): Obstacle {
     if (member.right > right) right = member.right;
     if (member.bottom > bottom) bottom = member.bottom;
   }
-  return createObstacle('group', left, top, right, bottom, members);
+  return createObstacle('group', left, top, right, bottom, () => members);
 }
 
 /** The parts of `contours` that meet `area`. Every curve but a whole circle becomes segments. */
@@ -69,14 +74,47 @@ export function createLineObstacles(
       obstacles.push(circle);
       continue;
     }
-    let start: Point | null = null;
-    for (const end of flattenContour(contour, area, FLATNESS_TOLERANCE)) {
-      const segment = start && createSegment(start, end);
-      if (segment && doRectanglesIntersect(segment, area)) obstacles.push(segment);
-      start = end;
-    }
+    const points = flattenContour(contour, area, FLATNESS_TOLERANCE);
+    if (points.length <= GROUP_SEGMENT_COUNT) appendSegments(obstacles, points, area);
+    else appendSegmentGroups(obstacles, points, area);
   }
   return obstacles;
+}
+
+function appendSegments(obstacles: Obstacle[], points: readonly Point[], area: Rectangle): void {
+  let start: Point | null = null;
+  for (const end of points) {
+    const segment = start && createSegment(start, end);
+    if (segment && doRectanglesIntersect(segment, area)) obstacles.push(segment);
+    start = end;
+  }
+}
+
+/** A group creates its segments only when a label comes near it. */
+function appendSegmentGroups(
+  obstacles: Obstacle[],
+  points: readonly Point[],
+  area: Rectangle,
+): void {
+  for (let index = 0; index < points.length - 1; index += GROUP_SEGMENT_COUNT) {
+    const groupPoints = points.slice(index, index + GROUP_SEGMENT_COUNT + 1);
+    const { minX, minY, maxX, maxY } = getPointsBounds(groupPoints);
+    const getSegments = createLazy(() => {
+      const segments: Obstacle[] = [];
+      appendSegments(segments, groupPoints, area);
+      return segments;
+    });
+    const group = createObstacle('group', minX, minY, maxX, maxY, getSegments);
+    if (doRectanglesIntersect(group, area)) obstacles.push(group);
+  }
+}
+
+/** The number of `obstacles`, with each group counted by its members. */
+export function countObstacles(obstacles: readonly Obstacle[]): number {
+  return obstacles.reduce(
+    (count, { kind, getMembers }) => count + (kind === 'group' ? getMembers().length : 1),
+    0,
+  );
 }
 
 function createSegment(start: Point, end: Point): Obstacle {
@@ -123,7 +161,7 @@ export function findObstacleWithin(
     const { kind } = obstacle;
     if (kind === 'area') return obstacle;
     if (kind === 'group') {
-      const member = findObstacleWithin(left, top, right, bottom, obstacle.members);
+      const member = findObstacleWithin(left, top, right, bottom, obstacle.getMembers());
       if (member) return member;
     } else if (kind === 'circle') {
       if (doesCrossCircle({ left, top, right, bottom }, obstacle)) return obstacle;
