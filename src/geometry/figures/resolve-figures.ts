@@ -1,10 +1,17 @@
 import { IDENTITY_TRANSFORM } from '../model/shape';
 import type { Shape } from '../model/shape';
-import type { Figure } from './figure';
+import { haveSameFields } from './equality';
+import type { Figure, RealPoint } from './figure';
 import { getLocalGeometry } from './geometry-cache';
 import { appendToGroup } from './groups';
 import { IdentityCache } from './identity-cache';
 import { memoizeByIdentity } from './memoize';
+import {
+  areRealPointsEqual,
+  parseStoredPoint,
+  subtractRealPoints,
+  toStoredPoint,
+} from './real-vector';
 import { WorldFigure } from './world-figure';
 
 interface ShapeIndex {
@@ -66,7 +73,47 @@ export function resolveDraftFigures(
   for (const region of draftShapes.flatMap(({ id }) => dependentsById.get(id) ?? [])) {
     if (!changedShapes.has(region.id)) changedShapes.set(region.id, region);
   }
-  return Array.from(changedShapes.values(), (shape) => resolveFigure(shape, shapes, draftShapes));
+  return Array.from(
+    changedShapes.values(),
+    (shape) =>
+      resolveMovedRegion(shape, shapes, changedShapes) ?? resolveFigure(shape, shapes, draftShapes),
+  );
+}
+
+/** A region whose parts all move by one offset keeps its boundary and measurements. Otherwise null. */
+function resolveMovedRegion(
+  region: Shape,
+  shapes: readonly Shape[],
+  changedShapes: ReadonlyMap<string, Shape>,
+): Figure | null {
+  const { shapesById } = getShapeIndex(shapes);
+  if (region.parts.length === 0 || shapesById.get(region.id) !== region) return null;
+  const [offset, ...otherOffsets] = region.parts.map(({ shapeId }) =>
+    findTranslation(shapesById.get(shapeId), changedShapes.get(shapeId)),
+  );
+  const figure = findFigure(shapes, region.id);
+  if (
+    !figure ||
+    !offset ||
+    !otherOffsets.every((other) => other && areRealPointsEqual(other, offset))
+  )
+    return null;
+  const transform = { ...IDENTITY_TRANSFORM, position: toStoredPoint(offset) };
+  return new WorldFigure(region, figure.localGeometry, transform);
+}
+
+/** The offset from `shape` to `draft`, or null when they differ in more than their position. */
+function findTranslation(shape: Shape | undefined, draft: Shape | undefined): RealPoint | null {
+  if (!shape || !draft) return null;
+  const isTranslation =
+    haveSameFields(shape, draft, 'transform') &&
+    haveSameFields(shape.transform, draft.transform, 'position');
+  return isTranslation
+    ? subtractRealPoints(
+        parseStoredPoint(draft.transform.position),
+        parseStoredPoint(shape.transform.position),
+      )
+    : null;
 }
 
 /** A region is built from world figures, so its own transform does not apply. */

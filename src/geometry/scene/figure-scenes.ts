@@ -32,7 +32,7 @@ const staticLayers = new IdentityCache<readonly FigureScene[], StaticLayer>();
 export function buildFigureScenes(
   figures: readonly Figure[],
   context: SceneContext,
-  staticScenes: readonly FigureScene[] = NO_SCENES,
+  staticScenes = NO_SCENES,
 ): FigureScene[] {
   const staticLayer = staticScenes.length > 0 ? getStaticLayer(staticScenes, context) : null;
   const entries = listVisibleEntries(figures, context, staticLayer);

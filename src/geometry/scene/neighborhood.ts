@@ -1,5 +1,5 @@
 import { IdentityCache } from '../figures/identity-cache';
-import { areListsEqual } from '../figures/list-equality';
+import { areListsEqual } from '../figures/equality';
 import { isRegion } from '../model/shape';
 import type { FigureBody } from './figure-body';
 import { LABEL_REACH } from './labels/label-layout';

@@ -66,7 +66,7 @@ export function getScreenContours(figure: Figure, viewport: Viewport): readonly 
   return contours;
 }
 
-export function projectContour(viewport: Viewport, { edges, isClosed }: Contour): ScreenContour {
+function projectContour(viewport: Viewport, { edges, isClosed }: Contour): ScreenContour {
   const steps = edges.map((edge) =>
     edge.kind === 'line' ? projectRealPoint(viewport, edge.end) : projectArc(viewport, edge),
   );

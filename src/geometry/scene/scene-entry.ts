@@ -1,5 +1,5 @@
 import type { Figure } from '../figures/figure';
-import { areListsEqual } from '../figures/list-equality';
+import { areListsEqual } from '../figures/equality';
 import { memoizeByIdentity } from '../figures/memoize';
 import { buildFigureBody, getFigureReach } from './figure-body';
 import type { FigureBody } from './figure-body';

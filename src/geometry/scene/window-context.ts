@@ -1,3 +1,4 @@
+import { haveSameFields } from '../figures/equality';
 import type { Point } from '../figures/figure';
 import { getDistance } from '../figures/vector';
 import { LABEL_REACH } from './labels/label-layout';
@@ -45,16 +46,6 @@ export function followContext(
   return isPan
     ? { ...context, window: { ...window, offset } }
     : createWindowContext(target, shapeCount);
-}
-
-/** True when `second` has every field of `first` but `ignoredKey`, with the same value. */
-function haveSameFields<Value extends object>(
-  first: Value,
-  second: Value,
-  ignoredKey: keyof Value,
-): boolean {
-  const keys = Object.keys(first) as (keyof Value)[];
-  return keys.every((key) => key === ignoredKey || first[key] === second[key]);
 }
 
 export function isFullyLabeled({ window, overscan }: WindowContext): boolean {

@@ -1,5 +1,5 @@
 import type { Figure } from '../../geometry/figures/figure';
-import { areListsEqual } from '../../geometry/figures/list-equality';
+import { areListsEqual } from '../../geometry/figures/equality';
 import { buildFigureScenes } from '../../geometry/scene/figure-scenes';
 import type { FigureScene } from '../../geometry/scene/scene-entry';
 import { getScreenRectangle, type SceneContext } from '../../geometry/scene/scene-context';

@@ -213,3 +213,20 @@ test('a shape cannot take the assumed centre of an example figure', () => {
   const editor = new TestEditor([example, createParametricShape('circle', { radius: '1' })]);
   expect(centerShapeOn(editor.store, 'circle', example.id).status).toBe('refused');
 });
+
+describe('while a whole region is dragged', () => {
+  function dragSquareWithHole(): TestEditor {
+    const editor = createSquareWithHole();
+    closePanel(editor.store);
+    editor.dragWithoutRelease([2.5, 2], [4.5, 3]);
+    return editor;
+  }
+
+  test('its shading moves with its parts', () => {
+    expect(dragSquareWithHole().figure.bounds).toEqual({ minX: -2, minY: -3, maxX: 6, maxY: 5 });
+  });
+
+  test('its area stays the same', () => {
+    expect(dragSquareWithHole().results.area).toBe('64 − π');
+  });
+});

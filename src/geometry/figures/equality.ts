@@ -13,3 +13,13 @@ export function areListsEqual<Item extends object>(
     })
   );
 }
+
+/** True when `second` has every field of `first` but `ignoredKey`, with the same value. */
+export function haveSameFields<Value extends object>(
+  first: Value,
+  second: Value,
+  ignoredKey: keyof Value,
+): boolean {
+  const keys = Object.keys(first) as (keyof Value)[];
+  return keys.every((key) => key === ignoredKey || first[key] === second[key]);
+}
