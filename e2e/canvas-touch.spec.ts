@@ -59,3 +59,16 @@ test('a pinch zooms in, and Reset view returns to 100%', async () => {
   await resetButton.tap();
   await expect(resetButton).toHaveText('100%');
 });
+
+test('the Results panel keeps its height while fractions come and go in a drag', async ({
+  page,
+}) => {
+  await page.getByRole('radio', { name: 'Fraction' }).tap();
+  await canvas.touchscreen.press(canvas.toTouchPoint(4, 0));
+  const heights = [];
+  for (const x of [2, 3, 2.5]) {
+    await canvas.touchscreen.moveTo(canvas.toTouchPoint(x, 0));
+    heights.push((await canvas.getButton(/^Area/).boundingBox())?.height);
+  }
+  expect(new Set(heights).size).toBe(1);
+});

@@ -201,6 +201,7 @@ export const SCENARIOS: Readonly<Record<string, Scenario>> = {
         waitForText('Delete vertex'),
       ],
       edge: [tapCanvas(-80, -96), waitForText('Insert vertex')],
+      label: [tapCanvas(-148, 0), waitForText('Hide')],
     },
   },
   editing: {

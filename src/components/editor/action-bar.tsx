@@ -14,6 +14,7 @@ import { FloatingCard } from './floating-card';
 /** Six actions lose padding below the first width, and their captions below the second. */
 const MIN_PADDED_WIDTH = 344;
 const MIN_CAPTIONED_WIDTH = 296;
+const MAX_ALWAYS_PADDED_COUNT = 3;
 /** The same with and without captions, because a change of height would shift the view. */
 const ACTION_HEIGHT = 48;
 
@@ -36,7 +37,7 @@ export function ActionBar({ label, actions }: ActionBarProps): ReactElement {
   const [width, handleLayout] = useLayoutWidth(useWindowDimensions().width);
   const fontScale = useFontScale(MAX_BAR_FONT_SCALE);
   const scaledWidth = width / fontScale;
-  const isNarrow = scaledWidth < MIN_PADDED_WIDTH;
+  const isNarrow = actions.length > MAX_ALWAYS_PADDED_COUNT && scaledWidth < MIN_PADDED_WIDTH;
   const hasCaptions = scaledWidth >= MIN_CAPTIONED_WIDTH;
   return (
     <View onLayout={handleLayout} style={[styles.area, isDragging && styles.hidden]}>

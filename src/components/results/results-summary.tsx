@@ -3,7 +3,7 @@ import { Fragment, memo, type ReactElement } from 'react';
 import { View } from 'react-native';
 import type { ResultRow } from '../../geometry/results/result-row';
 import { getSummaryRows } from '../../geometry/results/result-rows';
-import { useDisplayOptions, useSelectedFigure } from '../canvas/editor-context';
+import { useDisplayOptions, useEditor, useSelectedFigure } from '../canvas/editor-context';
 import { MathView } from '../math/math-view';
 import { usePainter } from '../shell/app-context';
 import { AppText } from '../ui/app-text';
@@ -22,8 +22,10 @@ const MIN_CELLS_WIDTH = 228;
 const CELL_GAP = SPACING.md;
 /** Two cells share a line down to this width at the default font scale. */
 const MIN_SIDE_BY_SIDE_WIDTH = 180;
-/** Fits a label, a value and its other form, so that the panel keeps its height during a drag. */
-const MIN_CELL_HEIGHT = 76;
+/** Fits a label, a decimal and its fraction, so that the panel keeps its height during a drag. */
+const MIN_CELL_HEIGHT = 80;
+/** The same for the fraction format, whose taller cells are reserved only while a shape changes. */
+const FRACTION_CELL_HEIGHT = 94;
 
 interface ResultsSummaryProps {
   /** Receives the key of the result whose steps to show. */
@@ -39,6 +41,9 @@ export function ResultsSummary({ onExpand }: ResultsSummaryProps): ReactElement 
   const rows = figure ? getSummaryRows(figure, options) : [];
   const { measureText } = usePainter();
   const fontScale = useFontScale();
+  const isReshaping = useEditor((state) => state.drag?.kind === 'handle');
+  const isTall = isReshaping && options.numberFormat === 'fraction';
+  const minHeight = isTall ? FRACTION_CELL_HEIGHT * fontScale : MIN_CELL_HEIGHT;
   const [firstWidth = 0, secondWidth] = rows.map(
     (row) => measureCell(row, measureText) * fontScale,
   );
@@ -48,7 +53,10 @@ export function ResultsSummary({ onExpand }: ResultsSummaryProps): ReactElement 
     : [];
   return (
     <View style={styles.summary}>
-      <View onLayout={handleLayout} style={[styles.cells, isSideBySide && styles.sideBySide]}>
+      <View
+        onLayout={handleLayout}
+        style={[styles.cells, isSideBySide && styles.sideBySide, { minHeight }]}
+      >
         {rows.map((row, index) => (
           <Fragment key={row.key}>
             {isSideBySide && index > 0 && <View style={styles.divider} />}
@@ -148,7 +156,7 @@ const useStyles = createThemedStyles((colors) => ({
     paddingRight: SPACING.lg,
     paddingBottom: SPACING.sm,
   },
-  cells: { flex: 1, gap: CELL_GAP, minHeight: MIN_CELL_HEIGHT },
+  cells: { flex: 1, gap: CELL_GAP },
   sideBySide: { flexDirection: 'row' },
   divider: { width: 1, marginVertical: SPACING.xs, backgroundColor: colors.border },
   cell: { flexShrink: 1, justifyContent: 'flex-start', gap: 2 },
