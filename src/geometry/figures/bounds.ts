@@ -100,6 +100,10 @@ export function mergeAllBounds(boundsList: readonly Bounds[]): Bounds | null {
   return { minX, minY, maxX, maxY };
 }
 
+export function translateBounds({ minX, minY, maxX, maxY }: Bounds, { x, y }: Point): Bounds {
+  return { minX: minX + x, minY: minY + y, maxX: maxX + x, maxY: maxY + y };
+}
+
 export function expandBounds(bounds: Bounds, margin: number): Bounds {
   return {
     minX: bounds.minX - margin,

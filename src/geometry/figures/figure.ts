@@ -115,6 +115,8 @@ export interface Figure extends ShapeGeometry {
   readonly shape: Shape;
   /** The geometry before the transform. It keeps its identity when the shape moves. */
   readonly localGeometry: ShapeGeometry;
+  /** The offset from `localGeometry`, or null when the figure is also rotated or reflected. */
+  readonly translation: Point | null;
   readonly bounds: Bounds;
 }
 

@@ -2,10 +2,10 @@ import { Real } from '../exact/real';
 import { RIGHT_ANGLE, cosDegrees, sinDegrees } from '../exact/trigonometry';
 import { parseStoredValue } from '../input/stored-value';
 import type { ShapeTransform } from '../model/shape';
-import type { ArcEdge, Edge, LineEdge, RealPoint } from './figure';
+import type { ArcEdge, Edge, LineEdge, Point, RealPoint } from './figure';
 import { IdentityCache } from './identity-cache';
 import { memoizeByIdentity } from './memoize';
-import { addRealPoints, parseStoredPoint, subtractRealPoints } from './real-vector';
+import { addRealPoints, parseStoredPoint, subtractRealPoints, toPoint } from './real-vector';
 
 export type PointMapper = (point: RealPoint) => RealPoint;
 
@@ -37,6 +37,13 @@ const parseTransform = memoizeByIdentity((transform: ShapeTransform): ParsedTran
 export function isIdentityTransform(transform: ShapeTransform): boolean {
   const { translation, rotation } = parseTransform(transform);
   return translation === null && rotation === null && !transform.isReflected;
+}
+
+/** The offset of a transform that neither rotates nor reflects; otherwise null. */
+export function findPureTranslation(transform: ShapeTransform): Point | null {
+  const { translation, rotation } = parseTransform(transform);
+  if (rotation !== null || transform.isReflected) return null;
+  return translation ? toPoint(translation) : { x: 0, y: 0 };
 }
 
 /** The number of right angles in `degrees`, or null when it is not a whole number. */

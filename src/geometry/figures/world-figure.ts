@@ -1,6 +1,6 @@
 import type { Shape, ShapeTransform } from '../model/shape';
 import type { Measurement } from '../results/measurement';
-import { getContourBounds, getPointsBounds, mergeAllBounds } from './bounds';
+import { getContourBounds, getPointsBounds, mergeAllBounds, translateBounds } from './bounds';
 import type {
   Annotation,
   Bounds,
@@ -12,9 +12,11 @@ import type {
   ShapeGeometry,
   Vertex,
 } from './figure';
+import { memoizeByIdentity } from './memoize';
 import { toApproximatePoint, toPoint } from './real-vector';
 import {
   createPointMapper,
+  findPureTranslation,
   isIdentityTransform,
   toWorldArc,
   toWorldEdge,
@@ -23,8 +25,11 @@ import {
 } from './transform';
 import type { PointMapper } from './transform';
 
+const getLocalBounds = memoizeByIdentity(getGeometryBounds);
+
 /** Maps each member of a local geometry to world coordinates when that member is first read. */
 export class WorldFigure implements Figure {
+  readonly translation: Point | null;
   private readonly isIdentity: boolean;
   private readonly mapPoint: PointMapper;
   private worldContours?: readonly Contour[];
@@ -38,6 +43,7 @@ export class WorldFigure implements Figure {
     readonly localGeometry: ShapeGeometry,
     private readonly transform: ShapeTransform,
   ) {
+    this.translation = findPureTranslation(transform);
     this.isIdentity = isIdentityTransform(transform);
     this.mapPoint = this.isIdentity ? (point) => point : createPointMapper(transform);
   }
@@ -90,7 +96,9 @@ export class WorldFigure implements Figure {
   }
 
   get bounds(): Bounds {
-    return (this.worldBounds ??= getFigureBounds(this));
+    return (this.worldBounds ??= this.translation
+      ? translateBounds(getLocalBounds(this.localGeometry), this.translation)
+      : getGeometryBounds(this));
   }
 
   readonly getMeasurements = (): readonly Measurement[] => this.localGeometry.getMeasurements();
@@ -123,9 +131,9 @@ function toWorldAnnotation(
   }
 }
 
-function getFigureBounds(figure: Figure): Bounds {
+function getGeometryBounds({ contours, vertices }: ShapeGeometry): Bounds {
   return (
-    mergeAllBounds(figure.contours.map(getContourBounds)) ??
-    getPointsBounds(figure.vertices.map(({ position }) => toPoint(position)))
+    mergeAllBounds(contours.map(getContourBounds)) ??
+    getPointsBounds(vertices.map(({ position }) => toPoint(position)))
   );
 }

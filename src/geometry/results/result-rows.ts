@@ -48,10 +48,12 @@ export function getSummaryRows(figure: Figure, options: DisplayOptions): readonl
       }
     }
   }
-  return (summary.length > 0 ? summary : measurements)
-    .map((measurement) => getSummaryRow(measurement, options))
-    .concat(getVertexRows(figure, options))
-    .slice(0, SUMMARY_ROW_COUNT);
+  const rows = (summary.length > 0 ? summary : measurements)
+    .slice(0, SUMMARY_ROW_COUNT)
+    .map((measurement) => getSummaryRow(measurement, options));
+  return rows.length < SUMMARY_ROW_COUNT
+    ? rows.concat(getVertexRows(figure, options)).slice(0, SUMMARY_ROW_COUNT)
+    : rows;
 }
 
 function getSummaryRow(measurement: Measurement, options: DisplayOptions): ResultRow {

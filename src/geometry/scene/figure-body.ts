@@ -1,6 +1,6 @@
 import { getPointsBounds, mergeBounds } from '../figures/bounds';
 import { isFullCircle } from '../figures/edges';
-import type { Bounds, Figure } from '../figures/figure';
+import type { Bounds, Figure, ShapeGeometry } from '../figures/figure';
 import { createLazy, memoizeByIdentity } from '../figures/memoize';
 import { toPoint } from '../figures/real-vector';
 import { isRegion } from '../model/shape';
@@ -77,8 +77,9 @@ export function buildFigureBody(
   const fillNodes: SceneNode[] = fill ? buildOutlineNodes(closedContours, { fill }, clip) : [];
   const getOutlineObstacles = createLazy(() => createLineObstacles(contours, labelArea));
   const getOverlayObstacles = createLazy(() => createLineObstacles(overlays.contours, labelArea));
-  const isPoint = contours.length === 0 && figure.vertices.length === 1;
-  const isHole = isRegionPart && isCircle(figure);
+  const vertexCount = figure.localGeometry.vertices.length;
+  const isPoint = contours.length === 0 && vertexCount === 1;
+  const isHole = isRegionPart && isCircle(figure.localGeometry);
   return {
     figure,
     rectangle,
@@ -89,7 +90,7 @@ export function buildFigureBody(
     outlineNodes: buildStrokeNodes(figure, contours, outlineRectangle, context),
     canFitLabels: () =>
       (isPoint || size >= (isHole ? MIN_LABELED_HOLE_SIZE : MIN_DETAILED_SIZE)) &&
-      (figure.vertices.length <= MAX_LABELED_EDGE_COUNT ||
+      (vertexCount <= MAX_LABELED_EDGE_COUNT ||
         (!hasManyVerticesIn(labelArea, contours) &&
           countObstacles(getOutlineObstacles()) <= MAX_LABELED_EDGE_COUNT)),
     getOutlineObstacles,
@@ -106,7 +107,7 @@ export function getFigureReach(figure: Figure, viewport: Viewport): Rectangle {
   return expandRectangle(rectangle, LABEL_REACH + getMaxLabelOffset(figure));
 }
 
-function isCircle({ contours }: Figure): boolean {
+function isCircle({ contours }: ShapeGeometry): boolean {
   return contours.length === 1 && contours.every(({ edges }) => edges.every(isFullCircle));
 }
 
@@ -128,7 +129,7 @@ function hasManyVerticesIn(area: Rectangle, contours: readonly ScreenContour[]):
 /** The centre of an arc or segment lies outside its outline, and its radius is drawn from there. */
 const getBodyBounds = memoizeByIdentity((figure: Figure): Bounds => {
   const bounds = getOverlayBounds(figure);
-  const center = figure.vertices.length === 2 ? figure.center : null;
+  const center = figure.localGeometry.vertices.length === 2 ? figure.center : null;
   return center ? mergeBounds(bounds, getPointsBounds([toPoint(center)])) : bounds;
 });
 

@@ -176,3 +176,10 @@ describe('caching', () => {
     expect(after?.labelBoxes).not.toEqual(before?.labelBoxes);
   });
 });
+
+test('a moved polygon is drawn where the same polygon is typed', () => {
+  const transform = createTransform('1.5', '-2');
+  expect(buildNodes(createPolygonFigure('0,0 4,0 1,3', { transform }))).toEqual(
+    buildNodes(createPolygonFigure('1.5,-2 5.5,-2 2.5,1')),
+  );
+});

@@ -98,19 +98,26 @@ export function buildInteractionScene(
   ].flat();
 }
 
-/** Of very many markers, those that do not overlap the one before. One without a position stays. */
+/**
+ * Of very many markers, those that do not overlap the one before, and at most one in each cell of a
+ * grid. One without a position stays.
+ */
 function decimateMarkers<Marker>(
   markers: readonly Marker[],
   getPosition: (marker: Marker) => Point | null,
   { viewport }: SceneContext,
 ): readonly Marker[] {
   if (markers.length <= MAX_UNDECIMATED_MARKER_COUNT) return markers;
+  const spacing = MIN_MARKER_SPACING / viewport.pointsPerUnit;
+  const occupiedCells = new Set<string>();
   let previousPosition: Point | null = null;
   return markers.filter((marker) => {
     const position = getPosition(marker);
     if (!position) return true;
-    const distance = previousPosition ? getDistance(position, previousPosition) : Infinity;
-    if (distance * viewport.pointsPerUnit < MIN_MARKER_SPACING) return false;
+    if (previousPosition && getDistance(position, previousPosition) < spacing) return false;
+    const cell = `${Math.floor(position.x / spacing)} ${Math.floor(position.y / spacing)}`;
+    if (occupiedCells.has(cell)) return false;
+    occupiedCells.add(cell);
     previousPosition = position;
     return true;
   });
@@ -129,8 +136,8 @@ function buildSelection(interaction: Interaction, context: SceneContext): SceneN
     { stroke: glow },
     getClipRectangle(context),
   );
-  const [vertex] = figure.vertices;
-  if (vertex && figure.contours.length === 0) {
+  const vertex = scene.body.contours.length === 0 ? figure.vertices[0] : undefined;
+  if (vertex) {
     const dot = createDotNode(
       projectRealPoint(context.viewport, vertex.position),
       glow.width,

@@ -2,7 +2,7 @@ import { RADIANS_PER_DEGREE } from '../exact/angle-units';
 import type { Contour, Edge, Figure, Point } from '../figures/figure';
 import { IdentityCache } from '../figures/identity-cache';
 import { memoizeByIdentity } from '../figures/memoize';
-import { rotateVector } from '../figures/vector';
+import { rotateVector, subtractPoints } from '../figures/vector';
 import type { Segment } from '../overlays/overlay';
 import { clipPolygon, clipPolyline } from './clipping';
 import { getCommandsRectangle } from './node-bounds';
@@ -61,7 +61,13 @@ const screenContours = new IdentityCache<Figure, ProjectedFigure>();
 export function getScreenContours(figure: Figure, viewport: Viewport): readonly ScreenContour[] {
   const cached = screenContours.get(figure);
   if (cached?.viewport === viewport) return cached.contours;
-  const contours = figure.contours.map((contour) => projectContour(viewport, contour));
+  // Shifting the view instead of a moving figure spares an exact sum for each of its coordinates.
+  const { translation } = figure;
+  const geometry = translation ? figure.localGeometry : figure;
+  const center = translation ? subtractPoints(viewport.center, translation) : viewport.center;
+  const contours = geometry.contours.map((contour) =>
+    projectContour({ ...viewport, center }, contour),
+  );
   screenContours.set(figure, { viewport, contours });
   return contours;
 }
