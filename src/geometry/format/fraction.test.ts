@@ -1,3 +1,4 @@
+import { sinDegrees } from '../exact/trigonometry';
 import { parseStoredValue } from '../input/stored-value';
 import { DEFAULT_DISPLAY_OPTIONS } from '../model/display-options';
 import { formatMathAsText } from '../notation/plain-text';
@@ -19,10 +20,22 @@ test.each([
   [-0.3333333, '≈ −1/3'],
   [7.0000001, '≈ 7'],
   [0.00012, '≈ 0.0001'],
+  [0.0007, '≈ 1/1000'],
+  [2.9999, '≈ 3'],
+  [0.5, '≈ 1/2'],
 ])('%s as a fraction is %s', (value, expected) => {
   expect(formatAsText(formatFraction(parseStoredValue(value), DEFAULT_DISPLAY_OPTIONS))).toBe(
     expected,
   );
+});
+
+test.each([
+  ['62500000000', '≈ 37387758313321/994'],
+  ['-62500000000', '≈ −37387758313321/994'],
+  ['1000000000000000', '≈ 601815023152048'],
+])('%s sin 37°, whose float has too few decimal places, is %s', (factor, expected) => {
+  const value = parseStoredValue(factor).multiply(sinDegrees(parseStoredValue('37')));
+  expect(formatAsText(formatFraction(value, DEFAULT_DISPLAY_OPTIONS))).toBe(expected);
 });
 
 test.each([
