@@ -3,7 +3,7 @@ import { Real, getRoundingError } from '../exact/real';
 import { getCyclicItem } from '../figures/cyclic-list';
 import type { Point, RealPoint } from '../figures/figure';
 import { createLazy } from '../figures/memoize';
-import { getRealCrossProduct, getRealDistance } from '../figures/real-vector';
+import { getRealCrossProduct, getRealDistance, subtractRealPoints } from '../figures/real-vector';
 import { scalePath, type ScaledPath } from './scaled-path';
 
 const { abs, sqrt } = Math;
@@ -56,24 +56,46 @@ function measureLength(points: readonly RealPoint[], path: ScaledPath): Real {
 function measureShoelaceSum(points: readonly RealPoint[], path: ScaledPath): Real {
   let sum = 0;
   let productMagnitude = 0;
-  let offsetMagnitude = 0;
   let previous = getCyclicItem(path.offsets, 0);
   for (const offset of path.offsets) {
     const firstProduct = previous.x * offset.y;
     const secondProduct = previous.y * offset.x;
     sum += firstProduct - secondProduct;
     productMagnitude += abs(firstProduct) + abs(secondProduct);
-    if (path.error > 0) offsetMagnitude += abs(offset.x) + abs(offset.y) + path.error;
     previous = offset;
   }
   if (path.decimalCount !== null) {
     const isSafe = productMagnitude <= Number.MAX_SAFE_INTEGER;
     return Real.fromDecimal(isSafe ? sum : sumIntegerProducts(path.offsets), 2 * path.decimalCount);
   }
-  // Each coordinate is a factor of two products.
-  const error =
-    2 * offsetMagnitude * path.error + getSumRoundingError(points.length, productMagnitude);
-  return deferSum(sum, error, path, () => listShoelaceTerms(points));
+  const error = getShoelaceError(points) + getSumRoundingError(points.length, productMagnitude);
+  // A sum with π has the error bound of its terms, whose products are large far from the origin.
+  return deferSum(sum, error, path, () =>
+    listShoelaceTerms(path.hasPi ? translateToOrigin(points) : points),
+  );
+}
+
+/**
+ * How far the coordinates' errors can move the sum: an error in x times the heights of the two edges
+ * at its point, and one in y times their widths. A looser bound makes a thin approximate area read 0.
+ */
+function getShoelaceError(points: readonly RealPoint[]): number {
+  let error = 0;
+  let start = getCyclicItem(points, -1);
+  for (const end of points) {
+    const errorX = start.x.error + end.x.error;
+    const errorY = start.y.error + end.y.error;
+    const width = abs(end.x.float - start.x.float);
+    const height = abs(end.y.float - start.y.float);
+    error += errorX * (height + errorY) + errorY * width;
+    start = end;
+  }
+  return error;
+}
+
+function translateToOrigin(points: readonly RealPoint[]): RealPoint[] {
+  const origin = getCyclicItem(points, 0);
+  return points.map((point) => subtractRealPoints(point, origin));
 }
 
 /** A stretch of decimal points counts as its chord, plus its own sum in integers. */

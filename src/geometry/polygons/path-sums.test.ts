@@ -70,3 +70,22 @@ test('one approximate point makes both sums approximate', () => {
     null,
   ]);
 });
+
+describe('an approximate ring far from the origin keeps its area', () => {
+  /** A rectangle of width 40, with a point at each integer of its lower side. */
+  function createStrip(y: number, height: number): RealPoint[] {
+    const lowerSide = Array.from({ length: 41 }, (_, index) => ({ x: 999_000 + index, y }));
+    const upperSide = [999_040, 999_000].map((x) => ({ x, y: y + height }));
+    return lowerSide.concat(upperSide).map(toApproximatePoint);
+  }
+
+  test('when it is thin', () => {
+    expect(getRingShoelaceSum(createStrip(0, 1e-6)).toNumber()).toBeCloseTo(80e-6, 15);
+  });
+
+  test('when a coordinate has π', () => {
+    const points = createStrip(999_000, 0.5);
+    points.splice(4, 0, ...parseRealPoints('999000+π,999000'));
+    expect(getRingShoelaceSum(points).toNumber()).toBeCloseTo(40, 9);
+  });
+});

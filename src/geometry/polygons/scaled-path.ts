@@ -1,5 +1,5 @@
 import { getDecimalScale, isScalingExact } from '../exact/decimal-scale';
-import { getRoundingError, type Real } from '../exact/real';
+import type { Real } from '../exact/real';
 import { getCyclicItem } from '../figures/cyclic-list';
 import type { Point, RealPoint } from '../figures/figure';
 
@@ -11,8 +11,6 @@ export interface ScaledPath {
   readonly scale: number;
   /** The exponent of `scale`, or null when the offsets are not exact integers. */
   readonly decimalCount: number | null;
-  /** Bounds the error of a coordinate of an offset. */
-  readonly error: number;
   /** Bounds the sum of the errors of the points' coordinates. */
   readonly totalError: number;
   readonly isApproximate: boolean;
@@ -23,13 +21,13 @@ export interface ScaledPath {
 export function scalePath(points: readonly RealPoint[]): ScaledPath {
   let decimalCount = 0;
   let magnitude = 0;
-  let error = 0;
+  let maxError = 0;
   let totalError = 0;
   let isApproximate = false;
   let hasPi = false;
   const includeCoordinate = (coordinate: Real): void => {
     if (coordinate.decimalCount > decimalCount) decimalCount = coordinate.decimalCount;
-    if (coordinate.error > error) error = coordinate.error;
+    if (coordinate.error > maxError) maxError = coordinate.error;
     totalError += coordinate.error;
     if (coordinate.float > magnitude || coordinate.float < -magnitude) {
       magnitude = abs(coordinate.float);
@@ -41,7 +39,7 @@ export function scalePath(points: readonly RealPoint[]): ScaledPath {
     includeCoordinate(x);
     includeCoordinate(y);
   }
-  const isDecimal = isScalingExact(magnitude, error, getDecimalScale(decimalCount));
+  const isDecimal = isScalingExact(magnitude, maxError, getDecimalScale(decimalCount));
   const scale = isDecimal ? getDecimalScale(decimalCount) : 1;
   const scaleCoordinate = ({ float }: Real): number => (isDecimal ? round(float * scale) : float);
   const origin = getCyclicItem(points, 0);
@@ -54,7 +52,6 @@ export function scalePath(points: readonly RealPoint[]): ScaledPath {
     })),
     scale,
     decimalCount: isDecimal ? decimalCount : null,
-    error: isDecimal ? 0 : 2 * error + getRoundingError(magnitude),
     totalError: isDecimal ? 0 : totalError,
     isApproximate,
     hasPi,
