@@ -65,9 +65,8 @@ function findPendingOperand(node: Expression): Expression | null {
   if (left === null || operation === 'square' || operation === 'sine') return null;
   if (operation === 'direction' || left.exactCache === null) return null;
   const operand = left.exactCache === undefined ? left : right;
-  return operand === null || operand.exactCache !== undefined || isDeterminedByFloat(node)
-    ? null
-    : operand;
+  const isPending = operand !== null && operand.exactCache === undefined;
+  return isPending && !isDeterminedByFloat(node) ? operand : null;
 }
 
 function cacheExactForm(node: Expression): void {

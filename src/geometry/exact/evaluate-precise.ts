@@ -58,9 +58,10 @@ function evaluateNode(node: Expression): PreciseValue {
   const { value: b, float: floatB, error: errorB } = node.right?.preciseCache ?? ABSENT_OPERAND;
   switch (node.operation) {
     case 'constant':
+      return createResult(convertFloatToFixed(node.float), 0);
     case 'decimal':
     case 'deferred':
-      return createResult(convertFloatToFixed(node.float), 0);
+      throw new Error(`A ${node.operation} node has neither a rational value nor \`expand\`.`);
     case 'pi':
       return createResult(FIXED_PI, 0);
     case 'add':

@@ -198,6 +198,7 @@ export class Real implements Expression {
       return abs(this.float) > this.getTolerance() ? getNumericSign(this.float) : 0;
     }
     if (abs(this.float) > this.error || this.error === 0) return getNumericSign(this.float);
+    // Zero is within the error bound, which has room for only one such decimal.
     if (isDeterminedByFloat(this)) return 0;
     if (this.exactCache?.nestedRoots.length === 0) return getSumSign(this.exactCache.terms);
     // More digits cost the same for any operands, and an exact form of large ones costs far more.

@@ -74,6 +74,7 @@ export function measurePolygon(
     measurePerimeter(edges, points),
   );
   const angleKinds = findAngleKinds(ring, edges.length);
+  // The area and perimeter, then every side, then every angle.
   const measurements = new Array<Measurement>(2 + 2 * edges.length);
   measurements[0] = area;
   measurements[1] = perimeter;
@@ -82,8 +83,9 @@ export function measurePolygon(
   for (const edge of edges) {
     const { side, angle } = measureEdge(edge, index, edges.length, incoming, angleKinds[index]);
     measurements[2 + index] = side;
-    measurements[2 + edges.length + index++] = angle;
+    measurements[2 + edges.length + index] = angle;
     incoming = edge;
+    index++;
   }
   const isTriangle = edges.length === 3 && ring.kind === 'simple';
   return isTriangle ? measureTriangle(edges, measurements) : measurements;

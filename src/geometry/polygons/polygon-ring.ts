@@ -1,6 +1,6 @@
 import { getCyclicItem } from '../figures/cyclic-list';
 import type { Point, RealPoint } from '../figures/figure';
-import { sweepRing } from './self-intersection';
+import { findRingIntersection } from './self-intersection';
 import { compareVertices, createSweepRing, getTurn } from './sweep-ring';
 import type { SweepRing, SweepVertex } from './sweep-ring';
 
@@ -39,7 +39,7 @@ export function analyzePolygon(points: readonly RealPoint[]): PolygonRing {
       : createSweepRing(distinctVertices.map(({ point }) => point));
   const vertices = getRingVertices(ring, distinctVertices, points.length);
   if (vertices.every(({ turn }) => turn === 0)) return { kind: 'collinear' };
-  const intersection = canSelfIntersect(vertices) ? sweepRing(ring) : null;
+  const intersection = canSelfIntersect(vertices) ? findRingIntersection(ring) : null;
   if (intersection) return { kind: 'selfIntersecting', intersection };
   const extremeIndex = findExtremeIndex(ring);
   const winding = getCyclicItem(vertices, extremeIndex).turn;

@@ -54,3 +54,12 @@ test('every frame of a vertex drag has the ring that an analysis from scratch gi
   );
   fc.assert(property, { seed: 7, numRuns: 500 });
 });
+
+test('a ring with merged vertices is not reused for a shorter list of points', () => {
+  const teeth = Array.from({ length: TOOTH_COUNT }, (_, index) => `${index},${1 + (index % 2)}`);
+  const saw = parseRealPoints([...teeth, '33,0', '0,0', '0,0'].join(' '));
+  analyzeEditedPolygon(saw);
+  const points = saw.slice(0, -1);
+  points.splice(10, 1, ...parseRealPoints('10,5'));
+  expect(describeRing(analyzeEditedPolygon(points))).toEqual(describeRing(analyzePolygon(points)));
+});

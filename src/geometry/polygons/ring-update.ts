@@ -14,7 +14,7 @@ const BOUNDS_MARGIN = 1e-8;
 /** A ring is stored on its first two points, one of which outlasts the drag of a vertex. */
 const simpleRingsByPoint = new IdentityCache<RealPoint, SimpleRing>();
 
-/** The result of `analyzePolygon`, without a sweep where one vertex of a simple polygon has moved freely. */
+/** The result of `analyzePolygon`, without a sweep where one vertex has moved clear of the other edges. */
 export function analyzeEditedPolygon(points: readonly RealPoint[]): PolygonRing {
   if (points.length < MIN_VERTEX_COUNT) return analyzePolygon(points);
   const keys = points.slice(0, 2);
@@ -54,6 +54,7 @@ function findMovedIndex({ vertices }: SimpleRing, points: readonly RealPoint[]):
   if (vertices.length !== points.length) return null;
   let movedIndex: number | null = null;
   for (const { index, position, isMerged } of vertices) {
+    // The ring of a longer list has as many vertices when some of its points are merged.
     if (isMerged) return null;
     if (position === points[index]) continue;
     if (movedIndex !== null) return null;

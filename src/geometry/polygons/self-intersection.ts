@@ -11,7 +11,7 @@ import type { SweepRing, SweepVertex } from './sweep-ring';
  * Consecutive `points` must differ.
  */
 export function findSelfIntersection(points: readonly RealPoint[]): Point | null {
-  return sweepRing(createSweepRing(points));
+  return findRingIntersection(createSweepRing(points));
 }
 
 /**
@@ -19,7 +19,7 @@ export function findSelfIntersection(points: readonly RealPoint[]): Point | null
  * order. Edges are straight, so that order holds throughout if and only if every vertex lies
  * strictly between the edges that are next to its own.
  */
-export function sweepRing(ring: SweepRing): Point | null {
+export function findRingIntersection(ring: SweepRing): Point | null {
   const sortedVertices = sortVertices(ring);
   let repeatedVertex: SweepVertex | null = null;
   let precedingVertex: SweepVertex | null = null;

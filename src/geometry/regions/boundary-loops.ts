@@ -12,7 +12,7 @@ import {
 } from '../figures/real-vector';
 import type { Fragment } from './fragments';
 import { type Junction, type JunctionSet } from './junctions';
-import { getSweepSign, type Curve } from './part-outline';
+import { flattenCurves, getSweepSign, type Curve } from './part-outline';
 
 /** A fragment of the region's boundary, with the region on its left. */
 export interface DirectedFragment extends Fragment {
@@ -69,8 +69,7 @@ function mergeFragments(loop: readonly DirectedFragment[], junctions: JunctionSe
       ? run
       : run.map(({ start, end }) => createLineEdge(end, start)).reverse();
   });
-  // `concat` copies a run in a twentieth of the time of `flat` on Hermes.
-  return new Array<Curve>().concat(...pieces);
+  return flattenCurves(pieces);
 }
 
 function getTurnSign({ source, direction }: DirectedFragment): number {

@@ -7,7 +7,14 @@ import {
   type Sides,
 } from './arrangement';
 import { traceLoops, type DirectedFragment } from './boundary-loops';
-import { getPartOutline, listArcs, listSides, type Curve, type ResolvedPart } from './part-outline';
+import {
+  flattenCurves,
+  getPartOutline,
+  listArcs,
+  listSides,
+  type Curve,
+  type ResolvedPart,
+} from './part-outline';
 
 interface BoundaryEllipse extends ClassifiedEllipse {
   readonly isHole: boolean;
@@ -74,7 +81,7 @@ export function combineParts(parts: readonly ResolvedPart[]): Region | Unsupport
     return direction === 0 ? [] : [{ ...ellipse, isHole: direction < 0 }];
   });
   const partBoundaries = [...arrangement.fragments, ...arrangement.ellipses];
-  const curves = new Array<Curve>().concat(...loops);
+  const curves = flattenCurves(loops);
   const arcs = listArcs(curves);
   const sides = listSides(curves);
   return { kind: 'region', parts, loops, ellipses, arcs, sides, partBoundaries };

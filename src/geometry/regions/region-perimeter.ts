@@ -81,7 +81,8 @@ function joinIntoPaths(sides: readonly LineEdge[]): RealPoint[][] {
   let startIndex = 0;
   let nextIndex = 0;
   for (const { end } of sides) {
-    if (end === starts[++nextIndex]) continue;
+    nextIndex++;
+    if (end === starts[nextIndex]) continue;
     paths.push(starts.slice(startIndex, nextIndex).concat(end));
     startIndex = nextIndex;
   }
