@@ -201,7 +201,13 @@ export const SCENARIOS: Readonly<Record<string, Scenario>> = {
         waitForText('Delete vertex'),
       ],
       edge: [tapCanvas(-80, -96), waitForText('Insert vertex')],
-      label: [tapCanvas(-148, 0), waitForText('Hide')],
+    },
+  },
+  label: {
+    url: '/drawing/sample-desk?samples',
+    skippedDevices: ['landscape', 'short-landscape'],
+    states: {
+      selected: [...selectShape(/agon/), 'Reset view', tapCanvas(0, -112), waitForText('Hide')],
     },
   },
   editing: {
