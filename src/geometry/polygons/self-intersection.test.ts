@@ -2,9 +2,14 @@ import * as fc from 'fast-check';
 
 import { parseRealPoints } from '../../../test/geometry/figure-fixtures';
 import { getCyclicItem } from '../figures/cyclic-list';
-import type { Point } from '../figures/figure';
+import type { Point, RealPoint } from '../figures/figure';
 import { getCrossProduct, getDistanceToSegment, subtractPoints } from '../figures/vector';
-import { findSelfIntersection } from './self-intersection';
+import { findRingIntersection } from './self-intersection';
+import { createSweepRing } from './sweep-ring';
+
+function findSelfIntersection(points: readonly RealPoint[]): Point | null {
+  return findRingIntersection(createSweepRing(points));
+}
 
 function getTurn(a: Point, b: Point, c: Point): number {
   return Math.sign(getCrossProduct(subtractPoints(b, a), subtractPoints(c, a)));
@@ -52,7 +57,7 @@ const ringArbitrary = fc
   )
   .filter((points) => points.length >= 4);
 
-describe('findSelfIntersection', () => {
+describe('findRingIntersection', () => {
   test.each([
     ['crossing edges', '0,0 2,2 2,0 0,2', { x: 1, y: 1 }],
     ['a vertex on an edge', '0,0 4,0 4,4 2,0 0,4', { x: 2, y: 0 }],

@@ -1,20 +1,15 @@
-import type { Point, RealPoint } from '../figures/figure';
+import type { Point } from '../figures/figure';
 import { getCrossProduct, interpolatePoints, subtractPoints } from '../figures/vector';
 import { ActiveEdges } from './active-edges';
 import type { SweepEdge } from './active-edges';
 import { sortVertices } from './sweep-order';
-import { compareVertices, createSweepRing, getTurn } from './sweep-ring';
+import { compareVertices, getTurn } from './sweep-ring';
 import type { SweepRing, SweepVertex } from './sweep-ring';
 
 /**
- * A point where two edges of the ring cross, touch or overlap, or null for a simple polygon.
- * Consecutive `points` must differ.
- */
-export function findSelfIntersection(points: readonly RealPoint[]): Point | null {
-  return findRingIntersection(createSweepRing(points));
-}
-
-/**
+ * A point where two edges of `ring` cross, touch or overlap, or null for a simple polygon.
+ * Consecutive vertices must differ.
+ *
  * A line sweeps the vertices from left to right and keeps the edges that it cuts in bottom-to-top
  * order. Edges are straight, so that order holds throughout if and only if every vertex lies
  * strictly between the edges that are next to its own.
