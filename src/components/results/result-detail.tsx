@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import type { MathNode } from '../../geometry/notation/math-node';
-import { MathView } from '../math/math-view';
+import { MathGraphic } from '../math/math-graphic';
 import { DETAIL_FONT_SIZE } from './summary-layout';
 
 interface ResultDetailProps {
@@ -10,5 +10,5 @@ interface ResultDetailProps {
 
 /** A result's other number format, or a note on it. */
 export function ResultDetail(props: ResultDetailProps): ReactElement {
-  return <MathView {...props} fontSize={DETAIL_FONT_SIZE} font="sans" color="textMuted" />;
+  return <MathGraphic {...props} fontSize={DETAIL_FONT_SIZE} font="sans" color="textMuted" />;
 }

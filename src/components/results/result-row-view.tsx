@@ -4,7 +4,7 @@ import { memo, type ReactElement } from 'react';
 import { View } from 'react-native';
 import type { ResultRow, ValueDisplay } from '../../geometry/results/result-row';
 import { formatRowValueAsText } from '../../geometry/results/result-text';
-import { MathView } from '../math/math-view';
+import { MathGraphic } from '../math/math-graphic';
 import { AppText } from '../ui/app-text';
 import { Icon } from '../ui/icon';
 import { createThemedStyles } from '../ui/theme';
@@ -93,7 +93,7 @@ function RowContent({ row, display, width }: RowContentProps): ReactElement {
         </AppText>
         <View style={styles.values}>
           {display.secondary && <ResultDetail node={display.secondary} maxWidth={width} />}
-          <MathView
+          <MathGraphic
             node={display.primary}
             unitText={display.unitText}
             fontSize={20}

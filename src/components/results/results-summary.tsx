@@ -4,7 +4,7 @@ import { View } from 'react-native';
 import type { ResultRow } from '../../geometry/results/result-row';
 import { getSummaryRows } from '../../geometry/results/result-rows';
 import { useDisplayOptions, useEditor, useSelectedFigure } from '../canvas/editor-context';
-import { MathView } from '../math/math-view';
+import { MathGraphic } from '../math/math-graphic';
 import { usePainter } from '../shell/app-context';
 import { AppText } from '../ui/app-text';
 import { Icon } from '../ui/icon';
@@ -122,7 +122,7 @@ const SummaryCell = memo(function SummaryCell({
         <ResultReason display={display} />
       ) : (
         <View aria-hidden>
-          <MathView
+          <MathGraphic
             node={display.primary}
             unitText={display.unitText}
             fontSize={VALUE_FONT_SIZE}

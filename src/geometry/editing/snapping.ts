@@ -84,8 +84,7 @@ function toExactStep(baseScale: number): Real {
 }
 
 function getRealPowerOfTen(exponent: number): Real {
-  const power = Real.fromInteger(getPowerOfTen(Math.abs(exponent)));
-  return exponent < 0 ? Real.ONE.divide(power) : power;
+  return exponent < 0 ? Real.fromDecimal(1, -exponent) : Real.fromInteger(getPowerOfTen(exponent));
 }
 
 /** Lattice columns are √3/2 cells apart, and every other one is offset by half a cell. */

@@ -117,6 +117,7 @@ export function isNearDecimal(value: Real, decimalCount: number, digits?: number
 /** True when |value| is exactly digits · 10^−decimalCount. */
 function equalsDecimal(value: Real, digits: number, decimalCount: number): boolean {
   if (!isNearDecimal(value, decimalCount, digits)) return false;
+  if (value.decimalCount <= decimalCount) return true;
   // A binary fraction has as many decimal places as binary places.
   if (value.error === 0 && decimalCount >= 0) {
     return Number.isInteger(value.float * Math.pow(2, decimalCount));

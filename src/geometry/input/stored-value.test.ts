@@ -1,3 +1,7 @@
+import * as fc from 'fast-check';
+
+import { Real } from '../exact/real';
+import { formatExactAsText } from '../format/exact-form';
 import {
   convertStoredValue,
   formatStoredValue,
@@ -53,3 +57,12 @@ test.each([
     expect(convertStoredValue(value, dimension, 'in', 'cm')).toBe(expected);
   },
 );
+
+test('a sum of decimals is stored as the decimal that it equals', () => {
+  const digitsArbitrary = fc.integer({ min: -1e12, max: 1e12 });
+  const property = fc.property(digitsArbitrary, digitsArbitrary, fc.nat(8), (a, b, count) => {
+    const sum = Real.fromDecimal(a, count).add(Real.fromDecimal(b, count));
+    expect(toStoredValue(sum)).toBe(formatExactAsText(Real.fromRatio(a + b, 10 ** count)));
+  });
+  fc.assert(property, { seed: 1, numRuns: 1000 });
+});

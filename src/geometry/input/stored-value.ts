@@ -1,3 +1,5 @@
+import { getDecimalScale } from '../exact/decimal-scale';
+import { isDeterminedByFloat } from '../exact/evaluate-exact';
 import { Real } from '../exact/real';
 import { formatDecimal } from '../format/decimal';
 import { formatExactAsText } from '../format/exact-form';
@@ -19,6 +21,8 @@ const MAX_CACHE_SIZE = 30_000;
 const APPROXIMATE_FIELD_PRECISION = 10;
 /** The limit of `toFixed`. */
 const MAX_FIXED_DECIMAL_COUNT = 100;
+/** `String` writes a smaller number than 10⁻⁶ with an exponent. */
+const MAX_PLAIN_DECIMAL_COUNT = 6;
 const PLAIN_DECIMAL_PATTERN = /^-?\d{1,20}(?:\.\d{1,20})?$/;
 
 const valueCache = new Map<string, Real>();
@@ -51,6 +55,10 @@ export function isStoredValueValid(value: StoredValue): boolean {
 export function toStoredValue(value: Real): StoredValue {
   if (value.isApproximate) return value.toNumber();
   if (hasShortDecimal(value)) return String(value.float);
+  if (value.decimalCount <= MAX_PLAIN_DECIMAL_COUNT && isDeterminedByFloat(value)) {
+    const scale = getDecimalScale(value.decimalCount);
+    return String(Math.round(value.float * scale) / scale);
+  }
   const text = formatExactAsText(value);
   return text !== null && text.length <= MAX_EXPRESSION_LENGTH ? text : value.toNearestNumber();
 }

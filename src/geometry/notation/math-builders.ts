@@ -31,13 +31,22 @@ export function createOperator(symbol: OperatorSymbol): MathNode {
 
 /** Concatenates `nodes`, flattening nested rows. A single node is returned as it is. */
 export function createRow(...nodes: readonly MathNode[]): MathNode {
+  const children = nodes.some(isRow) ? flattenRows(nodes) : nodes;
+  const firstChild = children[0];
+  return firstChild && children.length === 1 ? firstChild : { kind: 'row', children };
+}
+
+function isRow(node: MathNode): boolean {
+  return node.kind === 'row';
+}
+
+function flattenRows(nodes: readonly MathNode[]): MathNode[] {
   const children: MathNode[] = [];
   for (const node of nodes) {
     if (node.kind === 'row') children.push(...node.children);
     else children.push(node);
   }
-  const [firstChild] = children;
-  return firstChild && children.length === 1 ? firstChild : { kind: 'row', children };
+  return children;
 }
 
 export function joinNodes(nodes: readonly MathNode[], symbol: OperatorSymbol): MathNode {

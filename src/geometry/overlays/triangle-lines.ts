@@ -1,5 +1,6 @@
 import { getCyclicItem } from '../figures/cyclic-list';
 import type { Figure, Point } from '../figures/figure';
+import { memoizeByIdentity } from '../figures/memoize';
 import {
   getDistance,
   getMidpoint,
@@ -103,13 +104,16 @@ function buildCevians(
   });
 }
 
+const listApexesAndBases = memoizeByIdentity((figure: Figure): readonly ApexAndBase[] =>
+  getCornerPoints(figure).map((apex, index, points) => ({
+    apex,
+    start: getCyclicItem(points, index + 1),
+    end: getCyclicItem(points, index + 2),
+  })),
+);
+
 function getApexAndBase(figure: Figure, cornerIndex: number): ApexAndBase {
-  const points = getCornerPoints(figure);
-  return {
-    apex: getCyclicItem(points, cornerIndex),
-    start: getCyclicItem(points, cornerIndex + 1),
-    end: getCyclicItem(points, cornerIndex + 2),
-  };
+  return getCyclicItem(listApexesAndBases(figure), cornerIndex);
 }
 
 /** The mark opens towards the farther end of the base and towards the apex. */

@@ -98,11 +98,12 @@ function formatExactForm(
   const node = createExactNode(value);
   if (node === null) return null;
   const exact = { node, isRounded: false };
-  const isShort = formatMathAsText(node).length <= MAX_REDUNDANT_FRACTION_LENGTH;
-  if (!decimal.isRounded) return isShort && !haveSameText(exact, decimal) ? exact : null;
-  if (isShort || options.numberFormat === 'fraction') return exact;
+  const isShort = (): boolean => formatMathAsText(node).length <= MAX_REDUNDANT_FRACTION_LENGTH;
+  if (!decimal.isRounded) return isShort() && !haveSameText(exact, decimal) ? exact : null;
+  if (options.numberFormat === 'fraction') return exact;
   // 7855.507632 is easier to read than 490969227/62500.
-  return { node: createDecimalNode(value, options.decimalSeparator) ?? node, isRounded: false };
+  const decimalNode = createDecimalNode(value, options.decimalSeparator);
+  return decimalNode && !isShort() ? { node: decimalNode, isRounded: false } : exact;
 }
 
 function haveSameText(a: FormattedValue, b: FormattedValue): boolean {

@@ -1,6 +1,6 @@
 import type { Point } from '../figures/figure';
 import { getPerpendicular, movePoint } from '../figures/vector';
-import { createCircleCommands, createPolylineCommands } from './path-commands';
+import { createCircleCommands } from './path-commands';
 import type { PathCommand, PathNode, Stroke } from './scene-node';
 
 export const RIGHT_ANGLE_SIZE = 10;
@@ -20,7 +20,12 @@ export function createRightAngleCommands(
 ): PathCommand[] {
   const first = movePoint(vertex, firstDirection, size);
   const second = movePoint(vertex, secondDirection, size);
-  return createPolylineCommands([first, movePoint(first, secondDirection, size), second]);
+  const corner = movePoint(first, secondDirection, size);
+  return [
+    ['M', first.x, first.y],
+    ['L', corner.x, corner.y],
+    ['L', second.x, second.y],
+  ];
 }
 
 /** `tickCount` short strokes across a side with the unit `direction`, centred on `center`. */

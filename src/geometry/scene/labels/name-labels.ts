@@ -1,6 +1,7 @@
 import { getBoundsCenter } from '../../figures/bounds';
 import { getCyclicItem } from '../../figures/cyclic-list';
 import type { Point } from '../../figures/figure';
+import { memoizeByText } from '../../figures/memoize';
 import {
   addPoints,
   getDistance,
@@ -40,6 +41,8 @@ const EXAMPLE_NOTE = 'Example figure';
 const EXAMPLE_NOTE_GAP = 34;
 /** The unit vectors of a straight angle's sides have a sum shorter than this. */
 const STRAIGHT_ANGLE_TOLERANCE = 1e-6;
+
+const getCenterContent = memoizeByText(createTypedContent);
 
 export function requestVertexNames(frame: LabelFrame): LabelRequest[] {
   const { figure, context } = frame;
@@ -111,7 +114,7 @@ export function requestCenterNames(frame: LabelFrame): LabelRequest[] {
       ({ name, position }) =>
         requestName(frame, {
           key: `center:${name}`,
-          content: createTypedContent(name),
+          content: getCenterContent(name),
           anchor: createPointAnchor(
             projectPoint(context.viewport, position),
             DOWN_LEFT,
