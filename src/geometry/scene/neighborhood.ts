@@ -5,10 +5,11 @@ import type { FigureBody } from './figure-body';
 import { LABEL_REACH } from './labels/label-layout';
 import type { Obstacle } from './labels/obstacles';
 import { expandRectangle } from './rectangle';
-import { getClipRectangle, getPage } from './scene-context';
+import { getClipRectangle } from './scene-context';
 import type { SceneContext } from './scene-context';
 import type { Rectangle } from './scene-node';
 import { SpatialIndex } from './spatial-index';
+import type { Viewport } from './viewport';
 
 /** The figures whose lines and labels the labels of one figure avoid. */
 export interface Neighbors {
@@ -26,7 +27,7 @@ interface IndexedBody {
 /** Bounds the cost of labelling a figure that many others overlap. */
 const MAX_NEIGHBOR_COUNT = 12;
 
-const latestNeighborhoods = new IdentityCache<SceneContext, Neighborhood>();
+const latestNeighborhoods = new IdentityCache<Viewport, Neighborhood>();
 
 /** Finds which of `bodies` lie near a figure. */
 export class Neighborhood {
@@ -62,14 +63,14 @@ export class Neighborhood {
   }
 }
 
-/** The page's latest neighbourhood while its `bodies` are the same, as they are between label stages. */
+/** The latest neighbourhood while its `bodies` are the same, as they are between label stages. */
 export function getNeighborhood(
   bodies: readonly FigureBody[],
   context: SceneContext,
 ): Neighborhood {
-  const latest = latestNeighborhoods.get(getPage(context));
+  const latest = latestNeighborhoods.get(context.viewport);
   if (latest && areListsEqual(latest.bodies, bodies)) return latest;
   const neighborhood = new Neighborhood(bodies, context);
-  latestNeighborhoods.set(getPage(context), neighborhood);
+  latestNeighborhoods.set(context.viewport, neighborhood);
   return neighborhood;
 }

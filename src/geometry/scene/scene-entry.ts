@@ -12,6 +12,7 @@ import { getRectangleSize } from './rectangle';
 import { getPage } from './scene-context';
 import type { SceneContext } from './scene-context';
 import type { SceneNode } from './scene-node';
+import type { Viewport } from './viewport';
 
 /** One figure as it is drawn, with its overlays and labels. */
 export interface FigureScene extends FigureLabels {
@@ -26,7 +27,7 @@ export interface FigureScene extends FigureLabels {
 const MAX_WHOLE_FIGURE_SIZE = 2;
 
 /** By shape id, so that each frame of a drag replaces the one before. */
-const getEntries = memoizeByIdentity<SceneContext, Map<string, SceneEntry>>(() => new Map());
+const getEntries = memoizeByIdentity<Viewport, Map<string, SceneEntry>>(() => new Map());
 
 /** The cached entry of `figure`, or null when the figure is out of reach of `context`. */
 export function getSceneEntry(
@@ -35,22 +36,36 @@ export function getSceneEntry(
   isRegionPart: boolean,
 ): SceneEntry | null {
   const page = getPage(context);
-  const entries = getEntries(page);
+  const entries = getEntries(context.viewport);
   const cachedEntry = entries.get(figure.shape.id);
-  if (
-    cachedEntry?.body.figure === figure &&
-    cachedEntry.isRegionPart === isRegionPart &&
-    (cachedEntry.context === page || cachedEntry.context === context)
-  ) {
+  const isSameFigure =
+    cachedEntry?.body.figure === figure && cachedEntry.isRegionPart === isRegionPart;
+  if (isSameFigure && (cachedEntry.context === page || cachedEntry.context === context)) {
     return cachedEntry;
   }
-  const size = getRectangleSize(getFigureReach(figure, context.viewport));
-  const entryContext = size <= MAX_WHOLE_FIGURE_SIZE * context.overscan ? page : context;
-  const body = buildFigureBody(figure, entryContext, isRegionPart);
-  if (!body) return null;
-  const entry = new SceneEntry(body, entryContext, isRegionPart);
-  entries.set(figure.shape.id, entry);
+  const entry =
+    isSameFigure && canShareBodies(cachedEntry.context, page)
+      ? new SceneEntry(cachedEntry.body, page, isRegionPart)
+      : createSceneEntry(figure, context, isRegionPart);
+  if (entry) entries.set(figure.shape.id, entry);
   return entry;
+}
+
+/** For two contexts of one viewport. A body has no labels, so the display options do not matter. */
+function canShareBodies(first: SceneContext, second: SceneContext): boolean {
+  return !first.window && first.overscan === second.overscan && first.scheme === second.scheme;
+}
+
+function createSceneEntry(
+  figure: Figure,
+  context: SceneContext,
+  isRegionPart: boolean,
+): SceneEntry | null {
+  const size = getRectangleSize(getFigureReach(figure, context.viewport));
+  const entryContext =
+    size <= MAX_WHOLE_FIGURE_SIZE * context.overscan ? getPage(context) : context;
+  const body = buildFigureBody(figure, entryContext, isRegionPart);
+  return body && new SceneEntry(body, entryContext, isRegionPart);
 }
 
 /** A figure's body with its latest scenes, which keep their identity until they look different. */

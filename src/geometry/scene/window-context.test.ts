@@ -8,11 +8,13 @@ import {
 } from '../../../test/geometry/figure-fixtures';
 import { createTestContext } from '../../../test/geometry/scene-fixtures';
 import type { Figure, Point } from '../figures/figure';
+import { DEFAULT_DISPLAY_OPTIONS } from '../model/display-options';
 import { OVERLAY_KEYS } from '../model/shape';
 import { createText } from '../notation/math-builders';
 import { buildBackgroundScene } from './background';
 import { buildFigureScenes, listNodeGroups } from './figure-scenes';
 import { buildInteractionScene } from './interaction';
+import { PALETTES } from './palette';
 import { isPointInRectangle } from './rectangle';
 import { getScreenRectangle } from './scene-context';
 import type { SceneContext } from './scene-context';
@@ -111,6 +113,32 @@ describe('after a pan', () => {
       listScreenTexts(buildInteractionScene({ readout }, context), context);
     expect(listReadout(panFromOrigin(center))).toEqual(listReadout(createViewContext(center)));
     expect(listReadout(panFromOrigin(center))).toHaveLength(1);
+  });
+});
+
+describe('after a pan and a change of options', () => {
+  const center = { x: 2, y: 1 };
+  const figures = [createPolygonFigure('0,0 4,0 0,4')];
+
+  function changeOptions(overrides: Partial<SceneContext>): SceneContext {
+    const context = panFromOrigin(center);
+    buildFigureScenes(figures, context);
+    return followContext(context, { ...createViewContext(center), ...overrides }, 1);
+  }
+
+  test('labels have the new number format', () => {
+    const displayOptions = { ...DEFAULT_DISPLAY_OPTIONS, numberFormat: 'fraction' } as const;
+    const [scene] = buildFigureScenes(figures, changeOptions({ displayOptions }));
+    expect(scene?.labelBoxes.map(({ text }) => text)).toContain('4√2');
+  });
+
+  test('outlines have the colour of the new theme', () => {
+    const [scene] = buildFigureScenes(figures, changeOptions({ scheme: 'dark' }));
+    expect(scene?.body.outlineNodes).toMatchObject([{ stroke: { color: PALETTES.dark.accent } }]);
+  });
+
+  test('the view stays where it is', () => {
+    expect(changeOptions({ scheme: 'dark' }).window?.offset).toEqual({ x: 64, y: -32 });
   });
 });
 

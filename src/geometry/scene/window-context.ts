@@ -29,7 +29,10 @@ export function createWindowContext(context: SceneContext, shapeCount: number): 
   return { ...context, window: { page, offset: NO_OFFSET, labelOverscan } };
 }
 
-/** Shows `target` on the page of `context` if they differ only by a pan, and else on a new page. */
+/**
+ * Shows `target` on the page of `context` if they differ only by a pan, and else on a new page.
+ * Without a zoom or a jump, the new page has the same coordinates, so figures keep their bodies.
+ */
 export function followContext(
   context: WindowContext,
   target: SceneContext,
@@ -39,13 +42,14 @@ export function followContext(
   const center = projectPoint(viewport, target.viewport.center);
   const offset = { x: center.x - viewport.width / 2, y: center.y - viewport.height / 2 };
   const isPan =
-    haveSameFields(target, context, 'viewport') &&
     haveSameFields(target.viewport, viewport, 'center') &&
     getDistance(offset, window.offset) <= overscan &&
     getDistance(offset, NO_OFFSET) <= MAX_SCROLL_DISTANCE;
-  return isPan
-    ? { ...context, window: { ...window, offset } }
-    : createWindowContext(target, shapeCount);
+  if (!isPan) return createWindowContext(target, shapeCount);
+  const pageContext = haveSameFields(target, context, 'viewport')
+    ? context
+    : createWindowContext({ ...target, viewport }, shapeCount);
+  return { ...pageContext, window: { ...pageContext.window, offset } };
 }
 
 export function isFullyLabeled({ window, overscan }: WindowContext): boolean {
