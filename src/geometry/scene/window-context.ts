@@ -17,7 +17,7 @@ const PAGE_MARGIN = 4;
 /** A drawing with more shapes is labelled on screen first, and in the overscan step by step. */
 const MAX_UNSTAGED_SHAPE_COUNT = 60;
 /** The width in points of the band that each stage adds. */
-const LABEL_STAGE_WIDTH = 128;
+const LABEL_STAGE_WIDTH = 176;
 const NO_OFFSET: Point = { x: 0, y: 0 };
 
 /** Starts a page at the viewport of `context`, for a drawing of `shapeCount` shapes. */

@@ -3,6 +3,7 @@ import { getFigureMarks } from '../../figures/marks';
 import {
   getDistanceToSegment,
   getMidpoint,
+  getPerpendicular,
   getUnitDirection,
   scalePoint,
 } from '../../figures/vector';
@@ -21,7 +22,7 @@ import {
 } from './anchors';
 import type { LabelAnchor } from './anchors';
 import { hasOwnLines, projectAngle } from './annotation-geometry';
-import { getLabelGap, isInsideFigure, isInward } from './label-frame';
+import { getLabelGap, getOutwardSign, isInsideFigure, isInward } from './label-frame';
 import type { LabelFrame } from './label-frame';
 
 const DIMENSION_GAP = 5;
@@ -57,10 +58,7 @@ export function createAnnotationAnchor(
 function createSideAnchor(annotation: LengthAnnotation, frame: LabelFrame): LabelAnchor {
   const start = projectRealPoint(frame.context.viewport, annotation.start);
   const end = projectRealPoint(frame.context.viewport, annotation.end);
-  const normal = getUpwardNormal(getUnitDirection(start, end));
-  const outward = isInward(frame, getMidpoint(start, end), normal)
-    ? scalePoint(normal, -1)
-    : normal;
+  const outward = getOutwardNormal(frame, start, end);
   const hasTicks = getFigureMarks(frame.figure).tickCounts.has(annotation.key);
   const gap = getLabelGap(frame) + (hasTicks ? TICK_CLEARANCE : 0);
   // Beyond the opposite side of a thin polygon, a label would seem to measure that side.
@@ -71,6 +69,15 @@ function createSideAnchor(annotation: LengthAnnotation, frame: LabelFrame): Labe
     gap,
     (center) => frame.figure.vertices.length < 3 || isInsideFigure(frame, center),
   );
+}
+
+/** Where neither side of the line is the figure's inside, the upward normal. */
+function getOutwardNormal(frame: LabelFrame, start: Point, end: Point): Point {
+  const direction = getUnitDirection(start, end);
+  const sign = getOutwardSign(frame.figure);
+  if (sign !== 0) return getPerpendicular(sign > 0 ? direction : scalePoint(direction, -1));
+  const normal = getUpwardNormal(direction);
+  return isInward(frame, getMidpoint(start, end), normal) ? scalePoint(normal, -1) : normal;
 }
 
 /** Beside the line and away from the other dimensions if it can be, and otherwise on the line. */

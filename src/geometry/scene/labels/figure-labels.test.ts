@@ -14,10 +14,10 @@ import {
 } from '../../../../test/geometry/scene-fixtures';
 import type { Figure } from '../../figures/figure';
 import { DEFAULT_DISPLAY_OPTIONS } from '../../model/display-options';
-import { DEFAULT_STYLE } from '../../model/shape';
+import { DEFAULT_STYLE, IDENTITY_TRANSFORM } from '../../model/shape';
 import { getAxisStrips } from '../axes';
 import { buildFigureScenes } from '../figure-scenes';
-import { doRectanglesIntersect } from '../rectangle';
+import { doRectanglesIntersect, projectBounds } from '../rectangle';
 import type { SceneContext } from '../scene-context';
 import type { LabelBox } from '../scene-node';
 import { findObstacle } from './obstacles';
@@ -206,6 +206,19 @@ describe('positioning', () => {
     expect(boxes.find(({ text }) => text === '10')?.top).toBeGreaterThan(
       CONTEXT.viewport.height / 2,
     );
+  });
+
+  test.each([
+    ['counterclockwise', '0,0 8,0 8,-6 0,-6', true],
+    ['clockwise', '0,0 8,0 8,6 0,6', true],
+    ['counterclockwise', '0,0 8,0 8,6 0,6', false],
+    ['clockwise', '0,0 8,0 8,-6 0,-6', false],
+  ])('the names and sides of a %s rectangle (%s) lie outside it', (_, points, isReflected) => {
+    const transform = { ...IDENTITY_TRANSFORM, isReflected };
+    const figure = createPolygonFigure(points, { transform });
+    const outline = projectBounds(CONTEXT.viewport, figure.bounds);
+    const outerBoxes = getLabelBoxes(figure).filter((box) => !doRectanglesIntersect(box, outline));
+    expect(outerBoxes).toHaveLength(8);
   });
 
   test('a thin triangle keeps its names and sides, and drops its angles', () => {

@@ -4,6 +4,7 @@ import type { Point } from '../../figures/figure';
 import { memoizeByText } from '../../figures/memoize';
 import {
   addPoints,
+  getCrossProduct,
   getDistance,
   getLength,
   getPerpendicular,
@@ -22,7 +23,7 @@ import { isPointInRectangle } from '../rectangle';
 import { projectPoint, projectRealPoint } from '../scene-context';
 import { createPointAnchor } from './anchors';
 import type { LabelAnchor } from './anchors';
-import { getLabelGap, isInward } from './label-frame';
+import { getLabelGap, getOutwardSign, isInward } from './label-frame';
 import type { LabelFrame } from './label-frame';
 import { getLabelArea } from './label-layout';
 import type { LabelRequest } from './label-layout';
@@ -101,7 +102,9 @@ function getOutwardDirection(
   const sum = addPoints(incoming, getUnitDirection(next, vertex));
   const bisector =
     getLength(sum) < STRAIGHT_ANGLE_TOLERANCE ? getPerpendicular(incoming) : normalizeVector(sum);
-  return isInward(frame, vertex, bisector) ? scalePoint(bisector, -1) : bisector;
+  const outwardness = getOutwardSign(frame.figure) * getCrossProduct(incoming, bisector);
+  const isBisectorInward = outwardness === 0 ? isInward(frame, vertex, bisector) : outwardness < 0;
+  return isBisectorInward ? scalePoint(bisector, -1) : bisector;
 }
 
 /** The names of the centres that the figure's overlays mark. */
