@@ -60,7 +60,7 @@ test('a pinch zooms in, and Reset view returns to 100%', async () => {
   await expect(resetButton).toHaveText('100%');
 });
 
-test('the Results panel keeps its height while fractions come and go in a drag', async ({
+test('the Results panel keeps its height when a drag changes the form of its values', async ({
   page,
 }) => {
   await page.getByRole('radio', { name: 'Fraction' }).tap();

@@ -32,7 +32,7 @@ test('an exact form that is recovered from the float is that of rational arithme
   fc.assert(property, { seed: 7, numRuns: 2000 });
 });
 
-test('a difference that the float has lost keeps its sign', () => {
+test('a difference below float precision keeps its sign', () => {
   const large = Real.fromDecimal(999_999_999_999, 6).square();
   expect(large.add(Real.fromDecimal(1, 12)).subtract(large).getSign()).toBe(1);
 });

@@ -1,5 +1,6 @@
 import type { Shape } from '../model/shape';
 import { getShapeDefinition } from '../shapes/definitions';
+import { areListsEqual } from './equality';
 import type { Figure, ShapeGeometry } from './figure';
 import { IdentityCache } from './identity-cache';
 
@@ -18,7 +19,11 @@ const entries = new IdentityCache<object, CacheEntry>();
 export function getLocalGeometry(shape: Shape, partFigures: readonly Figure[]): ShapeGeometry {
   const key = getCacheKey(shape);
   const entry = entries.get(key);
-  if (entry && haveSameInputs(entry.shape, shape) && areSameParts(entry.partFigures, partFigures)) {
+  if (
+    entry &&
+    haveSameInputs(entry.shape, shape) &&
+    areListsEqual(entry.partFigures, partFigures, isSamePart)
+  ) {
     return entry.geometry;
   }
   const geometry = getShapeDefinition(shape.type).buildGeometry(
@@ -47,14 +52,10 @@ function haveSameInputs(a: Shape, b: Shape): boolean {
   );
 }
 
-function areSameParts(a: readonly Figure[], b: readonly Figure[]): boolean {
-  return a.length === b.length && a.every((figure, index) => isSamePart(figure, b[index]));
-}
-
 /** A part's label appears in the region's steps. */
-function isSamePart(a: Figure, b: Figure | undefined): boolean {
+function isSamePart(a: Figure, b: Figure): boolean {
   return (
-    a.localGeometry === b?.localGeometry &&
+    a.localGeometry === b.localGeometry &&
     a.shape.transform === b.shape.transform &&
     a.shape.label === b.shape.label
   );

@@ -1,5 +1,5 @@
 import { getExactAsRational, squareNestedRoot, type Exact, type NestedRoot } from '../exact/exact';
-import { decomposeSquare, getAbsoluteInteger, getGcd } from '../exact/integer';
+import { decomposeSquare, getAbsoluteInteger, getGcd, getLcm } from '../exact/integer';
 import { RATIONAL_ONE, createRational, type Rational } from '../exact/rational';
 import type { Real } from '../exact/real';
 import { getSumSign, scaleSum, type Term, type TermSum } from '../exact/term-sum';
@@ -150,7 +150,7 @@ function getSquareFactorRoot(sum: TermSum): Rational {
   let denominatorLcm = 1n;
   for (const { coefficient } of sum) {
     numeratorGcd = getGcd(numeratorGcd, coefficient.numerator);
-    denominatorLcm *= coefficient.denominator / getGcd(denominatorLcm, coefficient.denominator);
+    denominatorLcm = getLcm(denominatorLcm, coefficient.denominator);
   }
   const { root, squareFree } = decomposeSquare(denominatorLcm);
   return createRational(decomposeSquare(numeratorGcd).root, root * squareFree);

@@ -1,6 +1,6 @@
 import type { Real } from '../exact/real';
 import { getCyclicItem } from '../figures/cyclic-list';
-import type { RealPoint, ShapeGeometry } from '../figures/figure';
+import type { Figure, RealPoint, ShapeGeometry } from '../figures/figure';
 import { memoizeByIdentity } from '../figures/memoize';
 import {
   getCosineSign,
@@ -33,6 +33,13 @@ export const getPolygonRing = memoizeByIdentity((geometry: ShapeGeometry): Polyg
     contour.edges.every((edge) => edge.kind === 'line');
   return isPolygon ? analyzeEditedPolygon(vertices.map(({ position }) => position)) : null;
 });
+
+/** For a simple polygon after its transform, 1 when counterclockwise and −1 when clockwise; otherwise 0. */
+export function getWorldWinding({ shape, localGeometry }: Figure): number {
+  const ring = getPolygonRing(localGeometry);
+  if (ring?.kind !== 'simple') return 0;
+  return shape.transform.isReflected ? -ring.winding : ring.winding;
+}
 
 /** The corners of a simple polygon in outline order; none for any other figure. */
 export const getCorners = memoizeByIdentity((geometry: ShapeGeometry): readonly Corner[] => {

@@ -14,7 +14,7 @@ import type {
 import { memoizeByIdentity } from '../figures/memoize';
 import { areRealPointsEqual } from '../figures/real-vector';
 import type { RegionOperation } from '../model/shape';
-import { getPolygonRing } from '../polygons/polygon-outline';
+import { getWorldWinding } from '../polygons/polygon-outline';
 
 export interface ResolvedPart {
   readonly figure: Figure;
@@ -86,9 +86,9 @@ function isProperCurve(edge: Edge): edge is Curve {
 }
 
 /** Every arc of a part's loop bulges outward, so it turns the same way as the loop. */
-function isCounterclockwise(loop: readonly Curve[], { localGeometry, shape }: Figure): boolean {
-  const ring = getPolygonRing(localGeometry);
-  if (ring?.kind === 'simple') return ring.winding > 0 !== shape.transform.isReflected;
+function isCounterclockwise(loop: readonly Curve[], figure: Figure): boolean {
+  const winding = getWorldWinding(figure);
+  if (winding !== 0) return winding > 0;
   return loop.some((curve) => getSweepSign(curve) > 0);
 }
 

@@ -36,7 +36,7 @@ export interface PageWindow {
   readonly labelOverscan: number;
 }
 
-/** The context that caches are keyed by: the page of a window, and otherwise `context` itself. */
+/** The page of a window, and otherwise `context` itself. */
 export function getPage(context: SceneContext): SceneContext {
   return context.window?.page ?? context;
 }

@@ -1,7 +1,7 @@
 import { isPointInsideContours } from '../../figures/containment';
 import type { Figure, Point, RealPoint } from '../../figures/figure';
 import { movePoint } from '../../figures/vector';
-import { getPolygonRing } from '../../polygons/polygon-outline';
+import { getWorldWinding } from '../../polygons/polygon-outline';
 import { isPointInRectangle } from '../rectangle';
 import { projectRealPoint, unprojectPoint } from '../scene-context';
 import type { SceneContext } from '../scene-context';
@@ -31,10 +31,8 @@ export function isInLabelReach({ context }: LabelFrame, point: RealPoint): boole
  * For a simple polygon from coordinates, 1 when `getPerpendicular` of each side's screen direction
  * points outward and −1 when it points inward. For any other figure it is 0, and `isInward` decides.
  */
-export function getOutwardSign({ shape, localGeometry }: Figure): number {
-  const ring = shape.vertices.length > 0 ? getPolygonRing(localGeometry) : null;
-  if (ring?.kind !== 'simple') return 0;
-  return shape.transform.isReflected ? -ring.winding : ring.winding;
+export function getOutwardSign(figure: Figure): number {
+  return figure.shape.vertices.length > 0 ? getWorldWinding(figure) : 0;
 }
 
 export function isInsideFigure({ figure, context }: LabelFrame, point: Point): boolean {

@@ -102,8 +102,9 @@ function getOutwardDirection(
   const sum = addPoints(incoming, getUnitDirection(next, vertex));
   const bisector =
     getLength(sum) < STRAIGHT_ANGLE_TOLERANCE ? getPerpendicular(incoming) : normalizeVector(sum);
-  const outwardness = getOutwardSign(frame.figure) * getCrossProduct(incoming, bisector);
-  const isBisectorInward = outwardness === 0 ? isInward(frame, vertex, bisector) : outwardness < 0;
+  const outwardProduct = getOutwardSign(frame.figure) * getCrossProduct(incoming, bisector);
+  const isBisectorInward =
+    outwardProduct === 0 ? isInward(frame, vertex, bisector) : outwardProduct < 0;
   return isBisectorInward ? scalePoint(bisector, -1) : bisector;
 }
 

@@ -143,7 +143,7 @@ export function findObstacle(
 }
 
 /**
- * `findObstacle` for every candidate position of every label. It allocates nothing, inlines its
+ * `findObstacle` for every candidate position of every label. It takes no rectangle, inlines its
  * comparisons, and avoids `for…of`, which keeps Hermes from optimizing a function.
  */
 export function findObstacleWithin(

@@ -1,7 +1,6 @@
 import { FillType, PaintStyle, Skia, StrokeCap, StrokeJoin } from '@shopify/react-native-skia';
 import type { SkCanvas, SkPaint, SkPath, SkRRect } from '@shopify/react-native-skia';
 
-import { memoizeByText } from '../../../geometry/figures/memoize';
 import type { Fill, PathCommand, PathNode, Stroke } from '../../../geometry/scene/scene-node';
 
 export interface PathPainter {
@@ -10,9 +9,6 @@ export interface PathPainter {
   /** Returns the shared fill paint, which is valid until the next call. */
   readonly getFillPaint: (fill: Fill) => SkPaint;
 }
-
-/** Users pick few colours, so the cache stays small. */
-const parseColor = memoizeByText((color) => Skia.Color(color));
 
 export function createPathPainter(): PathPainter {
   const fillPaint = Skia.Paint();
@@ -75,7 +71,7 @@ function createColorSetter(paint: SkPaint): (fill: Fill) => void {
   let currentOpacity = 1;
   return ({ color, opacity = 1 }) => {
     if (color === currentColor && opacity === currentOpacity) return;
-    paint.setColor(parseColor(color));
+    paint.setColor(Skia.Color(color));
     if (opacity !== 1) paint.setAlphaf(opacity);
     currentColor = color;
     currentOpacity = opacity;
