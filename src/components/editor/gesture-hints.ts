@@ -15,7 +15,8 @@ const GESTURE_HINTS: readonly GestureHintDefinition[] = [
   {
     key: 'dragHandle',
     message: 'Drag a handle to reshape',
-    isRelevant: (figure) => figure?.shape.mode === 'free' && figure.handles.length > 0,
+    isRelevant: (figure) =>
+      figure?.shape.mode === 'free' && figure.localGeometry.handles.length > 0,
     isPerformed: ({ drag }) => drag?.kind === 'handle',
   },
   {
@@ -39,7 +40,7 @@ const GESTURE_HINTS: readonly GestureHintDefinition[] = [
   {
     key: 'moveLabel',
     message: 'Tap a label to change it, drag to move it',
-    isRelevant: (figure) => figure !== null && figure.annotations.length > 0,
+    isRelevant: (figure) => figure !== null && figure.localGeometry.annotations.length > 0,
     isPerformed: ({ drag, selectedElement }) =>
       drag?.kind === 'label' || selectedElement?.kind === 'label',
   },

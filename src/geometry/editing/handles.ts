@@ -1,5 +1,5 @@
 import { isFullCircle } from '../figures/edges';
-import type { Figure, Handle, Point } from '../figures/figure';
+import type { Figure, Point } from '../figures/figure';
 import {
   expandRectangle,
   getRectangleCenter,
@@ -13,11 +13,10 @@ import { HANDLE_HIT_RADIUS } from './hit-testing';
 
 /** Points between the figure's bounds and its rotation handle, which clears the labels. */
 const ROTATION_HANDLE_DISTANCE = 54;
-const NO_HANDLES: readonly Handle[] = [];
 
 /** An example figure has no handles: a drag would turn its assumed values into givens. */
-export function getDraggableHandles(figure: Figure): readonly Handle[] {
-  return figure.shape.mode === 'free' && !figure.isExample ? figure.handles : NO_HANDLES;
+export function hasDraggableHandles({ shape, isExample }: Figure): boolean {
+  return shape.mode === 'free' && !isExample;
 }
 
 /**
@@ -50,6 +49,6 @@ export function getRotationHandle(
 }
 
 /** True for a point, a circle and an annulus. */
-function isRotationInvariant({ contours }: Figure): boolean {
-  return contours.every(({ edges }) => edges.every(isFullCircle));
+function isRotationInvariant({ localGeometry }: Figure): boolean {
+  return localGeometry.contours.every(({ edges }) => edges.every(isFullCircle));
 }

@@ -1,5 +1,7 @@
 import type { Annotation, Figure, RealPoint } from '../figures/figure';
+import { mapRealPoint, type Matrix } from '../figures/matrix';
 import { resolveFigure } from '../figures/resolve-figures';
+import { getWorldMatrix } from '../figures/transform';
 import { getVertexKey } from '../figures/vertex-names';
 import type { LabelOverride, Shape } from '../model/shape';
 
@@ -20,31 +22,39 @@ export function remapLabelOverrides(previousFigure: Figure, shape: Shape): Shape
   return { ...shape, labelOverrides };
 }
 
-function listLabelLocations({ annotations, vertices }: Figure): [location: string, key: string][] {
+function listLabelLocations({
+  localGeometry,
+  transform,
+}: Figure): [location: string, key: string][] {
+  const { annotations, vertices } = localGeometry;
+  const matrix = getWorldMatrix(transform);
   return [
     ...annotations.map((annotation): [string, string] => [
-      formatLocation(annotation),
+      formatLocation(matrix, annotation),
       annotation.key,
     ]),
     ...vertices.map(({ position }, index): [string, string] => [
-      formatPosition(position),
+      formatPosition(matrix, position),
       getVertexKey(index),
     ]),
   ];
 }
 
-function formatLocation(annotation: Annotation): string {
+function formatLocation(matrix: Matrix, annotation: Annotation): string {
   switch (annotation.kind) {
     case 'angle':
-      return `angle ${formatPosition(annotation.vertex)}`;
+      return `angle ${formatPosition(matrix, annotation.vertex)}`;
     case 'arc':
-      return `arc ${formatPosition(annotation.arc.start)}`;
-    default:
-      return `${annotation.kind} ${[annotation.start, annotation.end].map(formatPosition).sort().join()}`;
+      return `arc ${formatPosition(matrix, annotation.arc.start)}`;
+    default: {
+      const ends = [annotation.start, annotation.end].map((end) => formatPosition(matrix, end));
+      return `${annotation.kind} ${ends.sort().join()}`;
+    }
   }
 }
 
-/** Rounds away floating-point noise, so that equal positions give equal text. */
-function formatPosition({ x, y }: RealPoint): string {
-  return [x, y].map(({ float }) => Number(float.toFixed(8))).join();
+/** Rounds away floating-point noise, so that equal world positions give equal text. */
+function formatPosition(matrix: Matrix, localPoint: RealPoint): string {
+  const { x, y } = mapRealPoint(matrix, localPoint);
+  return [x, y].map((coordinate) => Number(coordinate.toFixed(8))).join();
 }

@@ -1,5 +1,5 @@
 import type { Real } from '../exact/real';
-import type { Shape } from '../model/shape';
+import type { Shape, ShapeTransform } from '../model/shape';
 import type { MathNode } from '../notation/math-node';
 import type { Measurement } from '../results/measurement';
 
@@ -110,14 +110,19 @@ export interface ShapeGeometry {
   readonly getMeasurements: () => readonly Measurement[];
 }
 
-/** A shape's geometry in world coordinates. Its members are lazy getters, so do not spread it. */
-export interface Figure extends ShapeGeometry {
+/**
+ * A shape's geometry in world coordinates. Its members are lazy getters, so do not spread it. Each
+ * world coordinate is a new `Real`, so the scene draws `localGeometry` through a float matrix instead.
+ */
+export interface Figure extends Omit<ShapeGeometry, 'annotations'> {
   readonly shape: Shape;
   /** The geometry before the transform. It keeps its identity when the shape moves. */
   readonly localGeometry: ShapeGeometry;
-  /** The offset from `localGeometry`, or null when the figure is also rotated or reflected. */
-  readonly translation: Point | null;
+  /** Maps `localGeometry` to the world. It is the shape's transform, except for a region. */
+  readonly transform: ShapeTransform;
   readonly bounds: Bounds;
+  /** For a region whose `transform` moves it during a drag: its measurements from the moved parts. */
+  readonly measureMovedRegion?: () => readonly Measurement[];
 }
 
 export interface Bounds {

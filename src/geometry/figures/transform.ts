@@ -2,10 +2,11 @@ import { Real } from '../exact/real';
 import { RIGHT_ANGLE, cosDegrees, sinDegrees } from '../exact/trigonometry';
 import { parseStoredValue } from '../input/stored-value';
 import type { ShapeTransform } from '../model/shape';
-import type { ArcEdge, Edge, LineEdge, Point, RealPoint } from './figure';
+import type { ArcEdge, Edge, RealPoint } from './figure';
 import { IdentityCache } from './identity-cache';
+import type { Matrix } from './matrix';
 import { memoizeByIdentity } from './memoize';
-import { addRealPoints, parseStoredPoint, subtractRealPoints, toPoint } from './real-vector';
+import { addRealPoints, parseStoredPoint, subtractRealPoints } from './real-vector';
 
 export type PointMapper = (point: RealPoint) => RealPoint;
 
@@ -39,11 +40,20 @@ export function isIdentityTransform(transform: ShapeTransform): boolean {
   return translation === null && rotation === null && !transform.isReflected;
 }
 
-/** The offset of a transform that neither rotates nor reflects; otherwise null. */
-export function findPureTranslation(transform: ShapeTransform): Point | null {
+/** `toWorldPoint` in floats. */
+export function getWorldMatrix(transform: ShapeTransform): Matrix {
   const { translation, rotation } = parseTransform(transform);
-  if (rotation !== null || transform.isReflected) return null;
-  return translation ? toPoint(translation) : { x: 0, y: 0 };
+  const cosine = rotation?.cosine.float ?? 1;
+  const sine = rotation?.sine.float ?? 0;
+  const reflection = transform.isReflected ? -1 : 1;
+  return {
+    xx: cosine,
+    xy: -sine * reflection,
+    yx: sine,
+    yy: cosine * reflection,
+    offsetX: translation?.x.float ?? 0,
+    offsetY: translation?.y.float ?? 0,
+  };
 }
 
 /** The number of right angles in `degrees`, or null when it is not a whole number. */
@@ -57,7 +67,7 @@ export function toWorldPoint(transform: ShapeTransform, localPoint: RealPoint): 
 }
 
 /**
- * `toWorldPoint` with a cache. A vertex is mapped once for its edges, annotations and handle, keeps
+ * `toWorldPoint` with a cache. A vertex is mapped once for its edges and its handle, keeps
  * its world point while another vertex is dragged, and is not rotated again while its shape moves.
  */
 export function createPointMapper(transform: ShapeTransform): PointMapper {
@@ -110,7 +120,7 @@ export function toWorldEdge(
 ): Edge {
   switch (edge.kind) {
     case 'line':
-      return toWorldLine(edge, mapPoint);
+      return { kind: 'line', start: mapPoint(edge.start), end: mapPoint(edge.end) };
     case 'arc':
       return toWorldArc(transform, edge, mapPoint);
     case 'ellipse':
@@ -124,15 +134,7 @@ export function toWorldEdge(
   }
 }
 
-export function toWorldLine(line: LineEdge, mapPoint: PointMapper): LineEdge {
-  return { kind: 'line', start: mapPoint(line.start), end: mapPoint(line.end) };
-}
-
-export function toWorldArc(
-  transform: ShapeTransform,
-  arc: ArcEdge,
-  mapPoint: PointMapper,
-): ArcEdge {
+function toWorldArc(transform: ShapeTransform, arc: ArcEdge, mapPoint: PointMapper): ArcEdge {
   return {
     kind: 'arc',
     start: mapPoint(arc.start),

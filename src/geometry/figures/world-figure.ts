@@ -1,8 +1,13 @@
 import type { Shape, ShapeTransform } from '../model/shape';
 import type { Measurement } from '../results/measurement';
-import { getContourBounds, getPointsBounds, mergeAllBounds, translateBounds } from './bounds';
+import {
+  getContourBounds,
+  getEdgeBounds,
+  getPointsBounds,
+  mergeAllBounds,
+  translateBounds,
+} from './bounds';
 import type {
-  Annotation,
   Bounds,
   Contour,
   Figure,
@@ -12,38 +17,38 @@ import type {
   ShapeGeometry,
   Vertex,
 } from './figure';
+import { mapRealPoint } from './matrix';
 import { memoizeByIdentity } from './memoize';
 import { toApproximatePoint, toPoint } from './real-vector';
 import {
   createPointMapper,
-  findPureTranslation,
+  getWorldMatrix,
   isIdentityTransform,
-  toWorldArc,
   toWorldEdge,
-  toWorldLine,
   toWorldPoint,
 } from './transform';
 import type { PointMapper } from './transform';
 
-const getLocalBounds = memoizeByIdentity(getGeometryBounds);
+const getLocalBounds = memoizeByIdentity(
+  ({ contours, vertices }: ShapeGeometry): Bounds =>
+    mergeAllBounds(contours.map(getContourBounds)) ?? getVertexBounds(vertices),
+);
 
 /** Maps each member of a local geometry to world coordinates when that member is first read. */
 export class WorldFigure implements Figure {
-  readonly translation: Point | null;
   private readonly isIdentity: boolean;
   private readonly mapPoint: PointMapper;
   private worldContours?: readonly Contour[];
   private worldVertices?: readonly Vertex[];
-  private worldAnnotations?: readonly Annotation[];
   private worldHandles?: readonly Handle[];
   private worldBounds?: Bounds;
 
   constructor(
     readonly shape: Shape,
     readonly localGeometry: ShapeGeometry,
-    private readonly transform: ShapeTransform,
+    readonly transform: ShapeTransform,
+    readonly measureMovedRegion?: () => readonly Measurement[],
   ) {
-    this.translation = findPureTranslation(transform);
     this.isIdentity = isIdentityTransform(transform);
     this.mapPoint = this.isIdentity ? (point) => point : createPointMapper(transform);
   }
@@ -73,13 +78,6 @@ export class WorldFigure implements Figure {
     return center && this.mapPoint(center);
   }
 
-  get annotations(): readonly Annotation[] {
-    if (this.isIdentity) return this.localGeometry.annotations;
-    return (this.worldAnnotations ??= this.localGeometry.annotations.map((annotation) =>
-      toWorldAnnotation(this.transform, annotation, this.mapPoint),
-    ));
-  }
-
   get handles(): readonly Handle[] {
     if (this.isIdentity) return this.localGeometry.handles;
     return (this.worldHandles ??= this.localGeometry.handles.map(({ key, kind, position }) => ({
@@ -96,44 +94,35 @@ export class WorldFigure implements Figure {
   }
 
   get bounds(): Bounds {
-    return (this.worldBounds ??= this.translation
-      ? translateBounds(getLocalBounds(this.localGeometry), this.translation)
-      : getGeometryBounds(this));
+    return (this.worldBounds ??= this.measureBounds());
   }
 
   readonly getMeasurements = (): readonly Measurement[] => this.localGeometry.getMeasurements();
-}
 
-function toWorldAnnotation(
-  transform: ShapeTransform,
-  annotation: Annotation,
-  mapPoint: PointMapper,
-): Annotation {
-  switch (annotation.kind) {
-    case 'side':
-    case 'dimension':
-      return {
-        ...annotation,
-        start: mapPoint(annotation.start),
-        end: mapPoint(annotation.end),
-        base: annotation.base && toWorldLine(annotation.base, mapPoint),
-      };
-    case 'angle':
-      // A reflection reverses orientation, so the rays swap to keep the angle counterclockwise.
-      return {
-        ...annotation,
-        vertex: mapPoint(annotation.vertex),
-        from: mapPoint(transform.isReflected ? annotation.to : annotation.from),
-        to: mapPoint(transform.isReflected ? annotation.from : annotation.to),
-      };
-    case 'arc':
-      return { ...annotation, arc: toWorldArc(transform, annotation.arc, mapPoint) };
+  private measureBounds(): Bounds {
+    const { localGeometry, transform } = this;
+    const matrix = getWorldMatrix(transform);
+    if (matrix.xx === 1 && matrix.yy === 1 && matrix.xy === 0) {
+      const offset = { x: matrix.offsetX, y: matrix.offsetY };
+      return translateBounds(getLocalBounds(localGeometry), offset);
+    }
+    const corners: Point[] = [];
+    const boundsList: Bounds[] = [];
+    for (const { edges, isClosed } of localGeometry.contours) {
+      for (const edge of edges) {
+        if (edge.kind !== 'line') {
+          boundsList.push(getEdgeBounds(toWorldEdge(transform, edge, this.mapPoint)));
+          continue;
+        }
+        corners.push(mapRealPoint(matrix, edge.start));
+        if (!isClosed) corners.push(mapRealPoint(matrix, edge.end));
+      }
+    }
+    if (corners.length > 0) boundsList.push(getPointsBounds(corners));
+    return mergeAllBounds(boundsList) ?? getVertexBounds(this.vertices);
   }
 }
 
-function getGeometryBounds({ contours, vertices }: ShapeGeometry): Bounds {
-  return (
-    mergeAllBounds(contours.map(getContourBounds)) ??
-    getPointsBounds(vertices.map(({ position }) => toPoint(position)))
-  );
+function getVertexBounds(vertices: readonly Vertex[]): Bounds {
+  return getPointsBounds(vertices.map(({ position }) => toPoint(position)));
 }

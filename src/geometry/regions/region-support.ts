@@ -9,7 +9,8 @@ export type RegionStatus = { readonly kind: 'ready' | 'empty' } | UnsupportedReg
 
 /** Why `figure` cannot be a part of any region, or null when it can. */
 export function getPartRejectionReason(figure: Figure): string | null {
-  const { shape, contours, isExample, localGeometry } = figure;
+  const { shape, isExample, localGeometry } = figure;
+  const { contours } = localGeometry;
   if (isRegion(shape)) return 'A region can’t be a part of another region';
   if (contours.length === 0 || contours.some(({ isClosed }) => !isClosed)) {
     return 'Only closed shapes can be combined';

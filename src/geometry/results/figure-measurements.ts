@@ -8,7 +8,7 @@ import { getShapeDefinition } from '../shapes/definitions';
 import { LazyMeasurement } from './lazy-measurement';
 import type { Measurement } from './measurement';
 import { getMeasurementsByKey } from './measurement-index';
-import { attachWorldSteps } from './world-steps';
+import { attachWorldSteps, replaceSteps } from './world-steps';
 
 /** The figure's own measurements, then its angle sum and those of its active overlays. */
 export const getFigureMeasurements = memoizeByIdentity((figure: Figure): readonly Measurement[] => {
@@ -28,6 +28,7 @@ export function findMeasurement(figure: Figure, key: string): Measurement | null
 function getTransformedMeasurements(figure: Figure): readonly Measurement[] {
   const measurements = figure.getMeasurements();
   const { measureVertices } = getShapeDefinition(figure.shape.type);
+  if (figure.measureMovedRegion) return replaceSteps(measurements, figure.measureMovedRegion);
   if (measureVertices === undefined) return measurements;
   return attachWorldSteps(figure, measurements, () => measureVertices(figure.vertices));
 }

@@ -18,9 +18,17 @@ export function attachWorldSteps(
   measureWorld: () => readonly Measurement[],
 ): readonly Measurement[] {
   if (isIdentityTransform(transform)) return localMeasurements;
-  const getWorldMeasurements = createLazy(() =>
+  return replaceSteps(localMeasurements, () =>
     keepsCoordinatesSimple(transform) ? measureWorld() : [],
   );
+}
+
+/** A result that `measureWorld` lacks keeps its steps, with a note about their coordinates. */
+export function replaceSteps(
+  localMeasurements: readonly Measurement[],
+  measureWorld: () => readonly Measurement[],
+): readonly Measurement[] {
+  const getWorldMeasurements = createLazy(measureWorld);
   const getSteps = (key: string, result: KnownResult, options: DisplayOptions): readonly Step[] => {
     const worldResult = getWorldMeasurements().find((candidate) => candidate.key === key)?.result;
     if (worldResult?.status === 'known') return worldResult.getSteps(options);

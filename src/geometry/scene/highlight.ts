@@ -6,6 +6,7 @@ import type { FigureScene } from './scene-entry';
 import { createAnnotationAnchor } from './labels/annotation-anchors';
 import { projectAnnotation, projectOwnLines } from './labels/annotation-geometry';
 import { buildAnnotationNodes } from './labels/annotation-nodes';
+import { createLabelFrame } from './labels/label-frame';
 import type { LabelFrame } from './labels/label-frame';
 import { buildLabelNodes, positionLabels } from './labels/label-layout';
 import { createLineObstacles, findObstacle } from './labels/obstacles';
@@ -30,7 +31,7 @@ export function buildHighlight(
   key: string,
   context: SceneContext,
 ): SceneNode[] {
-  const frame = { figure: scene.figure, context };
+  const frame = createLabelFrame(scene.figure, context);
   const color = PALETTES[context.scheme].overlay;
   return buildEmphasis(frame, key, color).concat(
     redrawCrossedLabels(scene, frame, key),

@@ -1,5 +1,4 @@
 import type { Figure, Point, RealPoint } from '../figures/figure';
-import { getDistance } from '../figures/vector';
 import type { RegionOperation } from '../model/shape';
 import type { MathNode } from '../notation/math-node';
 import type { Segment } from '../overlays/overlay';
@@ -13,6 +12,8 @@ import {
 } from './handle-nodes';
 import type { InteractionHandle } from './handle-nodes';
 import { GLOW_WIDTH, buildContourNodes, buildHighlight, createGlowStroke } from './highlight';
+import { createLabelFrame } from './labels/label-frame';
+import { decimateMarkers } from './marker-decimation';
 import { createDashedStroke, createDotNode } from './marks';
 import { buildOutlineNodes, projectSegment } from './outline';
 import { PALETTES } from './palette';
@@ -54,8 +55,6 @@ interface PickedPart {
 
 /** Keeps the handles and badges whose centres are just out of view. */
 const MARKER_MARGIN = 24;
-const MAX_UNDECIMATED_MARKER_COUNT = 64;
-const MIN_MARKER_SPACING = 18;
 
 /** The layer above the figures. Exports and thumbnails never contain it. */
 export function buildInteractionScene(
@@ -64,6 +63,7 @@ export function buildInteractionScene(
 ): SceneNode[] {
   const { readout, snapPoint, drawPoints = [], pickedPoints = [], handles = [] } = interaction;
   const markerArea = expandRectangle(getClipRectangle(context), MARKER_MARGIN);
+  const pickableMarkers = (interaction.pickablePoints ?? []).map((position) => ({ position }));
 
   function buildMarker(
     worldPoint: Point | null | undefined,
@@ -78,14 +78,10 @@ export function buildInteractionScene(
     buildSelection(interaction, context),
     buildDrawPreview(drawPoints, context),
     buildMarker(snapPoint, (center) => buildSnapIndicator(center, context)),
-    decimateMarkers(interaction.pickablePoints ?? [], (point) => point, context).flatMap((point) =>
-      buildMarker(point, (center) => buildPickablePoint(center, context)),
+    decimateMarkers(pickableMarkers, markerArea, context.viewport).flatMap(({ position }) =>
+      buildMarker(position, (center) => buildPickablePoint(center, context)),
     ),
-    decimateMarkers(
-      handles,
-      ({ position, isActive }) => (isActive ? null : position),
-      context,
-    ).flatMap((handle) =>
+    decimateMarkers(handles, markerArea, context.viewport).flatMap((handle) =>
       buildMarker(handle.position, (center) => buildHandle(handle, center, context)),
     ),
     buildPointPair(pickedPoints, interaction.labelBoxes ?? [], context),
@@ -96,31 +92,6 @@ export function buildInteractionScene(
       ? buildMarker(readout.position, (center) => buildReadout(readout.content, center, context))
       : [],
   ].flat();
-}
-
-/**
- * Of very many markers, those that do not overlap the one before, and at most one in each cell of a
- * grid. One without a position stays.
- */
-function decimateMarkers<Marker>(
-  markers: readonly Marker[],
-  getPosition: (marker: Marker) => Point | null,
-  { viewport }: SceneContext,
-): readonly Marker[] {
-  if (markers.length <= MAX_UNDECIMATED_MARKER_COUNT) return markers;
-  const spacing = MIN_MARKER_SPACING / viewport.pointsPerUnit;
-  const occupiedCells = new Set<string>();
-  let previousPosition: Point | null = null;
-  return markers.filter((marker) => {
-    const position = getPosition(marker);
-    if (!position) return true;
-    if (previousPosition && getDistance(position, previousPosition) < spacing) return false;
-    const cell = `${Math.floor(position.x / spacing)} ${Math.floor(position.y / spacing)}`;
-    if (occupiedCells.has(cell)) return false;
-    occupiedCells.add(cell);
-    previousPosition = position;
-    return true;
-  });
 }
 
 function buildSelection(interaction: Interaction, context: SceneContext): SceneNode[] {
@@ -172,7 +143,7 @@ function buildPickedPart({ figure, operation }: PickedPart, context: SceneContex
   const palette = PALETTES[context.scheme];
   const { strokeWidth } = figure.shape.style;
   const color = operation === 'subtract' ? palette.overlay : palette.accent;
-  const frame = { figure, context };
+  const frame = createLabelFrame(figure, context);
   const glow = createGlowStroke(color, strokeWidth);
   const nodes = buildContourNodes(frame, { stroke: glow });
   if (operation !== 'subtract') return nodes;

@@ -1,7 +1,10 @@
 import { RADIANS_PER_DEGREE } from '../exact/angle-units';
 import type { Contour, Edge, Figure, Point } from '../figures/figure';
 import { IdentityCache } from '../figures/identity-cache';
+import { getDeterminant, mapRealPoint, mapVector } from '../figures/matrix';
+import type { Matrix } from '../figures/matrix';
 import { memoizeByIdentity } from '../figures/memoize';
+import { toPoint } from '../figures/real-vector';
 import { rotateVector, subtractPoints } from '../figures/vector';
 import type { Segment } from '../overlays/overlay';
 import { clipPolygon, clipPolyline } from './clipping';
@@ -21,7 +24,7 @@ import {
   getSegmentRectangle,
   isRectangleInside,
 } from './rectangle';
-import { projectPoint, projectRealPoint } from './scene-context';
+import { getScreenMatrix, projectPoint } from './scene-context';
 import type { Fill, PathCommand, PathNode, Rectangle, Stroke } from './scene-node';
 import type { Viewport } from './viewport';
 
@@ -61,49 +64,46 @@ const screenContours = new IdentityCache<Figure, ProjectedFigure>();
 export function getScreenContours(figure: Figure, viewport: Viewport): readonly ScreenContour[] {
   const cached = screenContours.get(figure);
   if (cached?.viewport === viewport) return cached.contours;
-  // Shifting the view instead of a moving figure spares an exact sum for each of its coordinates.
-  const { translation } = figure;
-  const geometry = translation ? figure.localGeometry : figure;
-  const center = translation ? subtractPoints(viewport.center, translation) : viewport.center;
-  const contours = geometry.contours.map((contour) =>
-    projectContour({ ...viewport, center }, contour),
-  );
+  const matrix = getScreenMatrix(figure, viewport);
+  const contours = figure.localGeometry.contours.map((contour) => projectContour(matrix, contour));
   screenContours.set(figure, { viewport, contours });
   return contours;
 }
 
-function projectContour(viewport: Viewport, { edges, isClosed }: Contour): ScreenContour {
+function projectContour(matrix: Matrix, { edges, isClosed }: Contour): ScreenContour {
   const steps = edges.map((edge) =>
-    edge.kind === 'line' ? projectRealPoint(viewport, edge.end) : projectArc(viewport, edge),
+    edge.kind === 'line' ? mapRealPoint(matrix, edge.end) : projectArc(matrix, edge),
   );
   const [firstEdge] = edges;
   if (firstEdge === undefined) return { start: { x: 0, y: 0 }, steps, isClosed };
   const start =
     firstEdge.kind === 'line'
-      ? projectRealPoint(viewport, firstEdge.start)
-      : createArcContour(projectArc(viewport, firstEdge)).start;
+      ? mapRealPoint(matrix, firstEdge.start)
+      : createArcContour(projectArc(matrix, firstEdge)).start;
   return { start, steps, isClosed };
 }
 
-export function projectArc(viewport: Viewport, edge: Exclude<Edge, { kind: 'line' }>): ScreenArc {
-  const { pointsPerUnit } = viewport;
-  const center = projectRealPoint(viewport, edge.center);
-  // The y axis flips, so counterclockwise world angles become negative screen angles.
+/** `matrix` is the `getScreenMatrix` of the figure whose local geometry has `edge`. */
+export function projectArc(matrix: Matrix, edge: Exclude<Edge, { kind: 'line' }>): ScreenArc {
+  const center = mapRealPoint(matrix, edge.center);
+  const determinant = getDeterminant(matrix);
+  // The y axis flips, so counterclockwise angles become negative unless the figure is reflected.
+  const orientation = Math.sign(determinant);
   if (edge.kind === 'arc') {
-    const startX = edge.start.x.float - edge.center.x.float;
-    const startY = edge.start.y.float - edge.center.y.float;
+    const start = mapVector(matrix, subtractPoints(toPoint(edge.start), toPoint(edge.center)));
     return createCircularArc(
       center,
-      edge.radius.float * pointsPerUnit,
-      -Math.atan2(startY, startX),
-      -edge.sweepDegrees.float * RADIANS_PER_DEGREE,
+      edge.radius.float * Math.sqrt(Math.abs(determinant)),
+      Math.atan2(start.y, start.x),
+      orientation * edge.sweepDegrees.float * RADIANS_PER_DEGREE,
     );
   }
-  const rotationDegrees = -edge.rotationDegrees.float;
+  const mapAxis = (axis: Point): Point =>
+    mapVector(matrix, rotateVector(axis, edge.rotationDegrees.float));
   return {
     center,
-    xAxis: rotateVector({ x: edge.semiAxisX.float * pointsPerUnit, y: 0 }, rotationDegrees),
-    yAxis: rotateVector({ x: 0, y: edge.semiAxisY.float * pointsPerUnit }, rotationDegrees),
+    xAxis: mapAxis({ x: edge.semiAxisX.float, y: 0 }),
+    yAxis: mapAxis({ x: 0, y: orientation * edge.semiAxisY.float }),
     startRadians: 0,
     sweepRadians: FULL_TURN_RADIANS,
   };

@@ -8,6 +8,7 @@ import { buildEmphasis } from './highlight';
 import { createAnnotationAnchor } from './labels/annotation-anchors';
 import { includeAnnotations, projectOwnLines } from './labels/annotation-geometry';
 import { buildAnnotationNodes } from './labels/annotation-nodes';
+import { createLabelFrame } from './labels/label-frame';
 import type { LabelFrame } from './labels/label-frame';
 import { buildLabelNodes, positionLabels } from './labels/label-layout';
 import type { LabelRequest } from './labels/label-layout';
@@ -44,11 +45,11 @@ export function buildPreviewScene(figure: Figure, options: PreviewOptions): Scen
   const { size, scheme, focusedKey, invalidKeys } = options;
   const annotations = selectAnnotations(figure, options);
   // Every annotation counts, so that the figure stays still as the focus moves between fields.
-  const bounds = includeAnnotations(figure.bounds, figure.annotations);
+  const bounds = includeAnnotations(figure.bounds, figure, figure.localGeometry.annotations);
   const padding = figure.vertices.length > 0 ? LABELED_PADDING : UNLABELED_PADDING;
   const viewport = createFittedViewport(bounds, size, padding);
   const context = createPictureContext(viewport, scheme, options.measureText);
-  const frame = { figure: restyleFigure(figure, options.isMuted), context };
+  const frame = createLabelFrame(restyleFigure(figure, options.isMuted), context);
   const body = buildFigureBody(frame.figure, context, false);
   if (!body) return { ...size, nodes: [] };
 
@@ -107,7 +108,7 @@ function selectAnnotations(
   { focusedKey, invalidKeys }: PreviewOptions,
 ): Annotation[] {
   const isFromCoordinates = figure.shape.vertices.length > 0;
-  return figure.annotations.filter(
+  return figure.localGeometry.annotations.filter(
     ({ key, isPrimary }) =>
       (isPrimary && !isFromCoordinates) ||
       key in figure.shape.givens ||

@@ -1,5 +1,7 @@
-import type { Point, RealPoint } from '../figures/figure';
+import type { Figure, Point, RealPoint } from '../figures/figure';
+import type { Matrix } from '../figures/matrix';
 import { memoizeByIdentity } from '../figures/memoize';
+import { getWorldMatrix } from '../figures/transform';
 import type { DisplayOptions } from '../model/display-options';
 import type { LabelVisibility } from '../model/drawing';
 import type { ColorScheme } from './palette';
@@ -65,6 +67,21 @@ export function projectPoint(viewport: Viewport, { x, y }: Point): Point {
 
 export function projectRealPoint(viewport: Viewport, { x, y }: RealPoint): Point {
   return projectCoordinates(viewport, x.float, y.float);
+}
+
+/** Maps the local coordinates of `figure` to the screen. */
+export function getScreenMatrix({ transform }: Figure, viewport: Viewport): Matrix {
+  const { xx, xy, yx, yy, offsetX, offsetY } = getWorldMatrix(transform);
+  const scale = viewport.pointsPerUnit;
+  const origin = projectCoordinates(viewport, offsetX, offsetY);
+  return {
+    xx: scale * xx,
+    xy: scale * xy,
+    yx: -scale * yx,
+    yy: -scale * yy,
+    offsetX: origin.x,
+    offsetY: origin.y,
+  };
 }
 
 /** The inverse of `projectPoint`. */

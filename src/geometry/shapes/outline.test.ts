@@ -107,7 +107,9 @@ describe.each(SHAPE_KINDS)('the outline of a $name', (kind) => {
     fc.assert(
       fc.property(figureArbitrary, (figure) => {
         const values = getKnownValues(figure.getMeasurements());
-        for (const annotation of figure.annotations.filter(({ key }) => key in values)) {
+        for (const annotation of figure.localGeometry.annotations.filter(
+          ({ key }) => key in values,
+        )) {
           expect(measureAnnotation(annotation)).toBeCloseTo(values[annotation.key] ?? NaN, 7);
         }
       }),

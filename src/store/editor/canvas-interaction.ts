@@ -1,10 +1,11 @@
 import { getPickablePoints } from '../../geometry/coordinates/pickable-points';
 import type { DragFeedback } from '../../geometry/editing/drag-frame';
-import { getDraggableHandles } from '../../geometry/editing/handles';
+import { hasDraggableHandles } from '../../geometry/editing/handles';
 import { getSides } from '../../geometry/editing/setups';
 import type { Figure, RealPoint } from '../../geometry/figures/figure';
+import { mapRealPoint } from '../../geometry/figures/matrix';
 import { parseStoredPoint, toPoint } from '../../geometry/figures/real-vector';
-import { getDistance } from '../../geometry/figures/vector';
+import { getWorldMatrix } from '../../geometry/figures/transform';
 import { getVertexKey } from '../../geometry/figures/vertex-names';
 import type { DisplayOptions } from '../../geometry/model/display-options';
 import { formatLabelValue, formatPoint } from '../../geometry/results/value-format';
@@ -19,10 +20,8 @@ import { getCombineParts } from './combine-actions';
 import { getPickedPositions } from './coordinate-actions';
 import type { EditorState } from './editor-state';
 import { getSelectionRotationHandle } from './pointer-targets';
-import { getDisplayedViewport, getFigureById, getSelectedFigure } from './selectors';
+import { getFigureById, getSelectedFigure } from './selectors';
 
-/** The width of a handle, in points. */
-const MIN_HANDLE_SPACING = 13;
 const NO_NODES: readonly SceneNode[] = [];
 
 /** Everything that the live layer draws: `liveScenes`, and over them the handles and tools. */
@@ -72,27 +71,23 @@ function getSelectionInteraction(
     highlightedKey: state.highlightedKey,
     selectedLabelKey: element?.kind === 'label' ? element.key : draggedLabelKey,
     selectedEdge: edge && { start: toPoint(edge.start), end: toPoint(edge.end) },
-    handles: [...getShapeHandles(state, figure), ...getRotationHandles(state)],
+    handles: getShapeHandles(state, figure).concat(getRotationHandles(state)),
   };
 }
 
-/** A handle that would cover the previous one is not drawn, though it can still be grabbed. */
 function getShapeHandles(state: EditorState, figure: Figure): InteractionHandle[] {
+  if (!hasDraggableHandles(figure)) return [];
   const { dragFeedback, selectedElement } = state;
   const selectedKey =
     selectedElement?.kind === 'vertex' ? getVertexKey(selectedElement.index) : null;
   const activeKey =
     dragFeedback && 'handleKey' in dragFeedback ? dragFeedback.handleKey : selectedKey;
-  const minDistance = MIN_HANDLE_SPACING / getDisplayedViewport(state).pointsPerUnit;
-  const handles: InteractionHandle[] = [];
-  for (const handle of getDraggableHandles(figure)) {
-    const position = toPoint(handle.position);
-    const isActive = handle.key === activeKey;
-    const previous = handles[handles.length - 1];
-    const isOverlapping = previous && getDistance(previous.position, position) < minDistance;
-    if (isActive || !isOverlapping) handles.push({ kind: handle.kind, position, isActive });
-  }
-  return handles;
+  const matrix = getWorldMatrix(figure.transform);
+  return figure.localGeometry.handles.map(({ key, kind, position }) => ({
+    kind,
+    position: mapRealPoint(matrix, position),
+    isActive: key === activeKey,
+  }));
 }
 
 function getRotationHandles(state: EditorState): InteractionHandle[] {

@@ -24,7 +24,7 @@ export function describeLabel(figure: Figure, key: string): FigureLabel {
 export function getLabelKeys(figure: Figure): readonly string[] {
   const { givens, labelOverrides } = figure.shape;
   const annotationKeys = new Set(
-    figure.annotations
+    figure.localGeometry.annotations
       .filter(({ key, isPrimary }) => isPrimary || key in givens || key in labelOverrides)
       .map(({ key }) => key),
   );

@@ -1,4 +1,4 @@
-import { getDraggableHandles, getRotationHandle } from '../../geometry/editing/handles';
+import { getRotationHandle, hasDraggableHandles } from '../../geometry/editing/handles';
 import {
   HANDLE_HIT_RADIUS,
   OUTLINE_HIT_DISTANCE,
@@ -134,7 +134,8 @@ function findHandle(
   { point, pointsPerUnit }: Pointer,
   radius: number,
 ): Handle | null {
-  return findNearestItem(getDraggableHandles(figure), point, radius / pointsPerUnit);
+  if (!hasDraggableHandles(figure)) return null;
+  return findNearestItem(figure.handles, point, radius / pointsPerUnit);
 }
 
 function isLabelSelected({ selectedElement }: EditorState, key: string): boolean {

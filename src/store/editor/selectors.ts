@@ -1,11 +1,8 @@
 import { getVisibleRectangle } from '../../geometry/editing/insets';
+import { resolveDraftFigures } from '../../geometry/figures/draft-figures';
 import type { Figure } from '../../geometry/figures/figure';
 import { IdentityCache } from '../../geometry/figures/identity-cache';
-import {
-  findFigure,
-  resolveDraftFigures,
-  resolveFigures,
-} from '../../geometry/figures/resolve-figures';
+import { findFigure, resolveFigures } from '../../geometry/figures/resolve-figures';
 import type { View } from '../../geometry/model/drawing';
 import type { Shape, ShapeMode, ShapeStyle } from '../../geometry/model/shape';
 import type { Rectangle } from '../../geometry/scene/scene-node';

@@ -10,6 +10,7 @@ import { buildScene } from '../build-scene';
 import { buildFigureScenes, getRegionPartIds } from '../figure-scenes';
 import type { FigureScene } from '../scene-entry';
 import { includeAnnotations } from '../labels/annotation-geometry';
+import { createLabelFrame } from '../labels/label-frame';
 import { requestValueLabels } from '../labels/value-labels';
 import { hasCoordinateGrid, hasNumberedAxes } from '../background';
 import { createFittedViewport } from '../picture-context';
@@ -97,7 +98,8 @@ function getContentViewport(
     drawnFigures.map((figure) =>
       includeAnnotations(
         getOverlayBounds(figure),
-        requestValueLabels({ figure, context }).dimensions,
+        figure,
+        requestValueLabels(createLabelFrame(figure, context)).dimensions,
       ),
     ),
   );

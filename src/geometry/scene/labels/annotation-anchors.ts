@@ -1,5 +1,6 @@
 import type { AngleAnnotation, Annotation, LengthAnnotation, Point } from '../../figures/figure';
 import { getFigureMarks } from '../../figures/marks';
+import { mapRealPoint } from '../../figures/matrix';
 import {
   getDistanceToSegment,
   getMidpoint,
@@ -8,7 +9,6 @@ import {
   scalePoint,
 } from '../../figures/vector';
 import { projectArc } from '../outline';
-import { projectRealPoint } from '../scene-context';
 import {
   combineAnchors,
   createAngleAnchor,
@@ -48,16 +48,13 @@ export function createAnnotationAnchor(
     case 'angle':
       return createInteriorAngleAnchor(annotation, frame, isImportant);
     case 'arc':
-      return createArcAnchor(
-        projectArc(frame.context.viewport, annotation.arc),
-        getLabelGap(frame),
-      );
+      return createArcAnchor(projectArc(frame.matrix, annotation.arc), getLabelGap(frame));
   }
 }
 
 function createSideAnchor(annotation: LengthAnnotation, frame: LabelFrame): LabelAnchor {
-  const start = projectRealPoint(frame.context.viewport, annotation.start);
-  const end = projectRealPoint(frame.context.viewport, annotation.end);
+  const start = mapRealPoint(frame.matrix, annotation.start);
+  const end = mapRealPoint(frame.matrix, annotation.end);
   const outward = getOutwardNormal(frame, start, end);
   const hasTicks = getFigureMarks(frame.figure).tickCounts.has(annotation.key);
   const gap = getLabelGap(frame) + (hasTicks ? TICK_CLEARANCE : 0);
@@ -67,7 +64,7 @@ function createSideAnchor(annotation: LengthAnnotation, frame: LabelFrame): Labe
     end,
     outward,
     gap,
-    (center) => frame.figure.vertices.length < 3 || isInsideFigure(frame, center),
+    (center) => frame.figure.localGeometry.vertices.length < 3 || isInsideFigure(frame, center),
   );
 }
 
@@ -86,15 +83,14 @@ function createDimensionAnchor(
   frame: LabelFrame,
   drawnAnnotations: readonly Annotation[],
 ): LabelAnchor {
-  const { viewport } = frame.context;
-  const start = projectRealPoint(viewport, annotation.start);
-  const end = projectRealPoint(viewport, annotation.end);
+  const start = mapRealPoint(frame.matrix, annotation.start);
+  const end = mapRealPoint(frame.matrix, annotation.end);
   const direction = getUnitDirection(start, end);
   const measureDistance = (center: Point, line: LengthAnnotation): number =>
     getDistanceToSegment(
       center,
-      projectRealPoint(viewport, line.start),
-      projectRealPoint(viewport, line.end),
+      mapRealPoint(frame.matrix, line.start),
+      mapRealPoint(frame.matrix, line.end),
     );
   const isUnambiguous = (center: Point): boolean =>
     drawnAnnotations.every(
@@ -108,7 +104,7 @@ function createDimensionAnchor(
   const onLineAnchor = createOnLineAnchor(start, end);
   // On a polygon, the position past the end of a line belongs to the name of a vertex.
   const fallbackAnchors =
-    frame.figure.vertices.length === 0 ? [endAnchor, onLineAnchor] : [onLineAnchor];
+    frame.figure.localGeometry.vertices.length === 0 ? [endAnchor, onLineAnchor] : [onLineAnchor];
   return [restrictAnchor(sideAnchor, isUnambiguous), sideAnchor, ...fallbackAnchors].reduce(
     combineAnchors,
   );

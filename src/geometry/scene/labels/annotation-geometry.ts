@@ -2,13 +2,14 @@ import { getPointsBounds, mergeBounds } from '../../figures/bounds';
 import { clampNumber } from '../../figures/clamp';
 import type { AngleAnnotation, Annotation, Bounds, Figure, RealPoint } from '../../figures/figure';
 import { getFigureMarks } from '../../figures/marks';
+import { mapRealPoint } from '../../figures/matrix';
 import { getFloatDistance, toPoint } from '../../figures/real-vector';
+import { getWorldMatrix } from '../../figures/transform';
 import { getDistance, getDistanceToSegment, getUnitDirection } from '../../figures/vector';
 import { RIGHT_ANGLE_SIZE } from '../marks';
 import { createArcContour, createSegmentContour, projectArc } from '../outline';
 import type { ScreenContour } from '../outline';
 import { FULL_TURN_RADIANS, createCircularArc } from '../path-commands';
-import { projectRealPoint } from '../scene-context';
 import type { ScreenAngle } from './anchors';
 import type { LabelFrame } from './label-frame';
 
@@ -30,17 +31,19 @@ export function projectAnnotation(annotation: Annotation, frame: LabelFrame): Sc
     case 'angle':
       return createArcContour(projectAngle(annotation, frame).arc);
     case 'arc':
-      return createArcContour(projectArc(frame.context.viewport, annotation.arc));
+      return createArcContour(projectArc(frame.matrix, annotation.arc));
   }
 }
 
 export function projectAngle(
   annotation: AngleAnnotation,
-  { figure, context }: LabelFrame,
+  { figure, matrix }: LabelFrame,
 ): ScreenAngle {
-  const vertex = projectRealPoint(context.viewport, annotation.vertex);
-  const from = projectRealPoint(context.viewport, annotation.from);
-  const to = projectRealPoint(context.viewport, annotation.to);
+  // A reflection reverses orientation, so the rays swap to keep the angle counterclockwise.
+  const { isReflected } = figure.transform;
+  const vertex = mapRealPoint(matrix, annotation.vertex);
+  const from = mapRealPoint(matrix, isReflected ? annotation.to : annotation.from);
+  const to = mapRealPoint(matrix, isReflected ? annotation.from : annotation.to);
   const firstDirection = getUnitDirection(vertex, from);
   const secondDirection = getUnitDirection(vertex, to);
   const startRadians = Math.atan2(firstDirection.y, firstDirection.x);
@@ -82,7 +85,7 @@ export function projectOwnLines(annotation: Annotation, frame: LabelFrame): Scre
 function getOwnArmEnds({ vertex, from, to }: AngleAnnotation, figure: Figure): RealPoint[] {
   // Every angle of a polygon from coordinates lies between two of its sides.
   if (figure.shape.vertices.length > 0) return [];
-  const edges = figure.contours[0]?.edges ?? [];
+  const edges = figure.localGeometry.contours[0]?.edges ?? [];
   const tolerance = COINCIDENCE_TOLERANCE * getFloatDistance(vertex, from);
   const isNear = (a: RealPoint, b: RealPoint): boolean =>
     Math.abs(a.x.float - b.x.float) + Math.abs(a.y.float - b.y.float) <= tolerance;
@@ -96,18 +99,23 @@ function getOwnArmEnds({ vertex, from, to }: AngleAnnotation, figure: Figure): R
   return [from, to].filter((end) => !isSide(end));
 }
 
-function projectLine(start: RealPoint, end: RealPoint, { context }: LabelFrame): ScreenContour {
-  const { viewport } = context;
-  return createSegmentContour(projectRealPoint(viewport, start), projectRealPoint(viewport, end));
+function projectLine(start: RealPoint, end: RealPoint, { matrix }: LabelFrame): ScreenContour {
+  return createSegmentContour(mapRealPoint(matrix, start), mapRealPoint(matrix, end));
 }
 
-/** Extends `bounds` to the centres and feet that `annotations` draw outside the outline. */
-export function includeAnnotations(bounds: Bounds, annotations: readonly Annotation[]): Bounds {
+/** Extends the world `bounds` to the centres and feet that `annotations` of `figure` draw. */
+export function includeAnnotations(
+  bounds: Bounds,
+  figure: Figure,
+  annotations: readonly Annotation[],
+): Bounds {
+  const matrix = getWorldMatrix(figure.transform);
   const points = annotations.flatMap((annotation) => {
     if (annotation.kind === 'angle') return [annotation.vertex, annotation.from, annotation.to];
     return annotation.kind === 'dimension' ? [annotation.start, annotation.end] : [];
   });
-  return points.length > 0 ? mergeBounds(bounds, getPointsBounds(points.map(toPoint))) : bounds;
+  if (points.length === 0) return bounds;
+  return mergeBounds(bounds, getPointsBounds(points.map((point) => mapRealPoint(matrix, point))));
 }
 
 /** True for a right angle between two sides. */
@@ -120,7 +128,8 @@ export function isMarkedRightAngle(annotation: Annotation, figure: Figure): bool
 }
 
 /** True for a side through the point where the figure's outline crosses itself. */
-export function isCrossedSide(annotation: Annotation, { selfIntersection }: Figure): boolean {
+export function isCrossedSide(annotation: Annotation, { localGeometry }: Figure): boolean {
+  const { selfIntersection } = localGeometry;
   if (annotation.kind !== 'side' || selfIntersection === null) return false;
   const start = toPoint(annotation.start);
   const end = toPoint(annotation.end);

@@ -1,4 +1,5 @@
 import type { Annotation, LengthAnnotation } from '../../figures/figure';
+import { mapRealPoint } from '../../figures/matrix';
 import {
   getDistance,
   getDistanceToSegment,
@@ -16,8 +17,7 @@ import {
 import { buildOutlineNodes, createArcContour, createSegmentContour } from '../outline';
 import { createCircularArc } from '../path-commands';
 import { isPointInRectangle } from '../rectangle';
-import { getClipRectangle, projectRealPoint } from '../scene-context';
-import type { SceneContext } from '../scene-context';
+import { getClipRectangle } from '../scene-context';
 import type { SceneNode, Stroke } from '../scene-node';
 import { projectAnnotation, projectOwnLines } from './annotation-geometry';
 import type { LabelFrame } from './label-frame';
@@ -40,9 +40,9 @@ export function buildAnnotationNodes(
   );
   if (annotation.kind === 'dimension') {
     return nodes.concat(
-      buildFootNodes(annotation, frame.context, stroke),
+      buildFootNodes(annotation, frame, stroke),
       buildCenterDot(annotation, frame, stroke),
-      buildIncircle(annotation, frame.context, stroke),
+      buildIncircle(annotation, frame, stroke),
     );
   }
   const armStroke = createDashedStroke(
@@ -58,15 +58,12 @@ export function buildAnnotationNodes(
 /** The incircle, when the annotation is an inradius. */
 function buildIncircle(
   { key, start, end }: LengthAnnotation,
-  context: SceneContext,
+  { context, matrix }: LabelFrame,
   { color, width }: Stroke,
 ): SceneNode[] {
   if (key !== 'inradius') return [];
-  const center = projectRealPoint(context.viewport, start);
-  const circle = createCircularArc(
-    center,
-    getDistance(center, projectRealPoint(context.viewport, end)),
-  );
+  const center = mapRealPoint(matrix, start);
+  const circle = createCircularArc(center, getDistance(center, mapRealPoint(matrix, end)));
   const stroke = createDashedStroke(color, Math.min(width, MAX_MARK_WIDTH), EXTENSION_PATTERN);
   return buildOutlineNodes([createArcContour(circle, true)], { stroke }, getClipRectangle(context));
 }
@@ -74,16 +71,16 @@ function buildIncircle(
 /** The centre, on a radius, an apothem or a diameter. */
 function buildCenterDot(
   annotation: LengthAnnotation,
-  { figure, context }: LabelFrame,
+  { figure: { localGeometry }, context, matrix }: LabelFrame,
   { color, width }: Stroke,
 ): SceneNode[] {
-  if (!figure.center) return [];
-  const center = projectRealPoint(context.viewport, figure.center);
-  const start = projectRealPoint(context.viewport, annotation.start);
-  const end = projectRealPoint(context.viewport, annotation.end);
+  if (!localGeometry.center) return [];
+  const center = mapRealPoint(matrix, localGeometry.center);
+  const start = mapRealPoint(matrix, annotation.start);
+  const end = mapRealPoint(matrix, annotation.end);
   // A polygon's diagonal can pass through its centroid without being a diameter.
   const distance =
-    figure.vertices.length === 0
+    localGeometry.vertices.length === 0
       ? getDistanceToSegment(center, start, end)
       : getDistance(center, start);
   const isShown =
@@ -94,16 +91,15 @@ function buildCenterDot(
 /** The right-angle mark at the foot of a height, and the extension of its base to that foot. */
 function buildFootNodes(
   { base, start, end }: LengthAnnotation,
-  context: SceneContext,
+  { context, matrix }: LabelFrame,
   { color, width }: Stroke,
 ): SceneNode[] {
   if (!base) return [];
-  const { viewport } = context;
   const clip = getClipRectangle(context);
-  const apex = projectRealPoint(viewport, start);
-  const foot = projectRealPoint(viewport, end);
-  const baseStart = projectRealPoint(viewport, base.start);
-  const baseEnd = projectRealPoint(viewport, base.end);
+  const apex = mapRealPoint(matrix, start);
+  const foot = mapRealPoint(matrix, end);
+  const baseStart = mapRealPoint(matrix, base.start);
+  const baseEnd = mapRealPoint(matrix, base.end);
   const parameter = getProjectionParameter(foot, baseStart, baseEnd);
   const [nearEnd, farEnd] = isNearerToStart(foot, baseStart, baseEnd)
     ? [baseStart, baseEnd]

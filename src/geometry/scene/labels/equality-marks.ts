@@ -1,4 +1,5 @@
 import { getFigureMarks } from '../../figures/marks';
+import { mapRealPoint } from '../../figures/matrix';
 import {
   addPoints,
   getDistance,
@@ -9,7 +10,7 @@ import {
 import { resolveColor } from '../colors';
 import { createRightAngleCommands, createTickCommands } from '../marks';
 import { createCenteredRectangle, isPointInRectangle } from '../rectangle';
-import { getClipRectangle, projectRealPoint } from '../scene-context';
+import { getClipRectangle } from '../scene-context';
 import type { LabelBox, PathCommand, PathNode, SceneNode } from '../scene-node';
 import { isCrossedSide, isMarkedRightAngle, projectAngle } from './annotation-geometry';
 import type { LabelFrame } from './label-frame';
@@ -29,7 +30,7 @@ const NO_MARKS: EqualityMarks = { nodes: [], labelBoxes: [] };
 
 /** The figure's right-angle marks and equal-side ticks. */
 export function buildEqualityMarks(frame: LabelFrame): EqualityMarks {
-  const { figure, context } = frame;
+  const { figure, context, matrix } = frame;
   const { tickCounts, rightAngleKeys } = getFigureMarks(figure);
   if (tickCounts.size === 0 && rightAngleKeys.size === 0) return NO_MARKS;
   const { id: shapeId, style, labelOverrides } = figure.shape;
@@ -38,7 +39,7 @@ export function buildEqualityMarks(frame: LabelFrame): EqualityMarks {
   const tickCommands: PathCommand[] = [];
   const cornerCommands: PathCommand[] = [];
   const labelBoxes: LabelBox[] = [];
-  for (const annotation of figure.annotations) {
+  for (const annotation of figure.localGeometry.annotations) {
     const { key } = annotation;
     const tickCount = tickCounts.get(key);
     if (
@@ -46,8 +47,8 @@ export function buildEqualityMarks(frame: LabelFrame): EqualityMarks {
       tickCount !== undefined &&
       !isCrossedSide(annotation, figure)
     ) {
-      const start = projectRealPoint(context.viewport, annotation.start);
-      const end = projectRealPoint(context.viewport, annotation.end);
+      const start = mapRealPoint(matrix, annotation.start);
+      const end = mapRealPoint(matrix, annotation.end);
       const middle = getMidpoint(start, end);
       if (getDistance(start, end) < MIN_TICKED_LENGTH || !isPointInRectangle(middle, clip))
         continue;

@@ -283,3 +283,12 @@ describe('positioning', () => {
     expect(sideBoxes.filter((box) => !findObstacle(box, strips))).toHaveLength(3);
   });
 });
+
+test('a reflected polygon has its angles labelled where its mirror image has', () => {
+  const transform = { ...IDENTITY_TRANSFORM, isReflected: true };
+  const listAngleBoxes = (figure: Figure): LabelBox[] =>
+    getLabelBoxes(figure).filter(({ key }) => key.startsWith('angle'));
+  const boxes = listAngleBoxes(createPolygonFigure('0,1 9,1 3,8', { transform }));
+  const expected = listAngleBoxes(createPolygonFigure('0,-1 9,-1 3,-8'));
+  expect([boxes.length, boxes]).toEqual([3, expected]);
+});

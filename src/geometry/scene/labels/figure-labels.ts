@@ -6,6 +6,7 @@ import type { LabelBox, SceneNode } from '../scene-node';
 import { projectOwnLines } from './annotation-geometry';
 import { buildAnnotationNodes } from './annotation-nodes';
 import { buildEqualityMarks } from './equality-marks';
+import { createLabelFrame } from './label-frame';
 import { createLabelObstacle, getLabelArea, positionLabels } from './label-layout';
 import type { LabelRequest, PositionedLabel } from './label-layout';
 import { requestCenterNames, requestExampleNote, requestVertexNames } from './name-labels';
@@ -41,7 +42,7 @@ export const NO_LABELS: FigureLabels = {
 export function planLabels(body: FigureBody, context: SceneContext): LabelPlan {
   const { figure } = body;
   const { id: shapeId, style } = figure.shape;
-  const frame = { figure, context };
+  const frame = createLabelFrame(figure, context);
   const marks = buildEqualityMarks(frame);
   const { importantRequests, derivedRequests, dimensions } = requestValueLabels(frame);
   const dimensionLines = createLineObstacles(

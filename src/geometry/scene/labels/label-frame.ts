@@ -1,9 +1,11 @@
 import { isPointInsideContours } from '../../figures/containment';
 import type { Figure, Point, RealPoint } from '../../figures/figure';
+import { mapRealPoint, unmapPoint } from '../../figures/matrix';
+import type { Matrix } from '../../figures/matrix';
 import { movePoint } from '../../figures/vector';
 import { getWorldWinding } from '../../polygons/polygon-outline';
 import { isPointInRectangle } from '../rectangle';
-import { projectRealPoint, unprojectPoint } from '../scene-context';
+import { getScreenMatrix } from '../scene-context';
 import type { SceneContext } from '../scene-context';
 import { getLabelArea } from './label-layout';
 
@@ -11,6 +13,8 @@ import { getLabelArea } from './label-layout';
 export interface LabelFrame {
   readonly figure: Figure;
   readonly context: SceneContext;
+  /** Maps the figure's local geometry, and so its annotations, to the screen. */
+  readonly matrix: Matrix;
 }
 
 /** Points between a line's edge and its label. */
@@ -18,13 +22,17 @@ const LINE_GAP = 6;
 /** A step in points that leaves the outline without crossing even a thin figure. */
 const PROBE_DISTANCE = 0.01;
 
+export function createLabelFrame(figure: Figure, context: SceneContext): LabelFrame {
+  return { figure, context, matrix: getScreenMatrix(figure, context.viewport) };
+}
+
 export function getLabelGap({ figure }: LabelFrame): number {
   return LINE_GAP + figure.shape.style.strokeWidth / 2;
 }
 
-/** True when a label at `point` could reach into the clip rectangle. */
-export function isInLabelReach({ context }: LabelFrame, point: RealPoint): boolean {
-  return isPointInRectangle(projectRealPoint(context.viewport, point), getLabelArea(context));
+/** True when a label at `localPoint` could reach into the clip rectangle. */
+export function isInLabelReach({ context, matrix }: LabelFrame, localPoint: RealPoint): boolean {
+  return isPointInRectangle(mapRealPoint(matrix, localPoint), getLabelArea(context));
 }
 
 /**
@@ -35,8 +43,8 @@ export function getOutwardSign(figure: Figure): number {
   return figure.shape.vertices.length > 0 ? getWorldWinding(figure) : 0;
 }
 
-export function isInsideFigure({ figure, context }: LabelFrame, point: Point): boolean {
-  return isPointInsideContours(unprojectPoint(context.viewport, point), figure.contours);
+export function isInsideFigure({ figure, matrix }: LabelFrame, point: Point): boolean {
+  return isPointInsideContours(unmapPoint(matrix, point), figure.localGeometry.contours);
 }
 
 /** True when the unit `direction` leads from `outlinePoint` into the figure. */

@@ -1,6 +1,7 @@
 import { getBoundsCenter } from '../../figures/bounds';
 import { getCyclicItem } from '../../figures/cyclic-list';
 import type { Point } from '../../figures/figure';
+import { mapRealPoint } from '../../figures/matrix';
 import { memoizeByText } from '../../figures/memoize';
 import {
   addPoints,
@@ -20,7 +21,7 @@ import { getOverlayGeometry } from '../../overlays/overlay-geometry';
 import { resolveColor } from '../colors';
 import { PALETTES } from '../palette';
 import { isPointInRectangle } from '../rectangle';
-import { projectPoint, projectRealPoint } from '../scene-context';
+import { projectPoint } from '../scene-context';
 import { createPointAnchor } from './anchors';
 import type { LabelAnchor } from './anchors';
 import { getLabelGap, getOutwardSign, isInward } from './label-frame';
@@ -46,14 +47,15 @@ const STRAIGHT_ANGLE_TOLERANCE = 1e-6;
 const getCenterContent = memoizeByText(createTypedContent);
 
 export function requestVertexNames(frame: LabelFrame): LabelRequest[] {
-  const { figure, context } = frame;
-  const { vertices, shape } = figure;
+  const { figure, context, matrix } = frame;
+  const { shape } = figure;
+  const { vertices } = figure.localGeometry;
   const { annotationColor, annotationSize } = shape.style;
   const color = resolveColor(annotationColor, context.scheme);
   const isSimple = vertices.length <= MAX_SIMPLE_VERTEX_COUNT;
   const minSideLength = MIN_SIDE_LENGTH_EM * annotationSize;
   const gap = getLabelGap(frame) + HANDLE_CLEARANCE;
-  const positions = vertices.map(({ position }) => projectRealPoint(context.viewport, position));
+  const positions = vertices.map(({ position }) => mapRealPoint(matrix, position));
   const labelArea = getLabelArea(context);
   const requests: LabelRequest[] = [];
   positions.forEach((position, index) => {
@@ -68,7 +70,7 @@ export function requestVertexNames(frame: LabelFrame): LabelRequest[] {
     const direction = getOutwardDirection(frame, previous, position, next);
     const request = requestName(frame, {
       key: getVertexKey(index),
-      content: createNameContent(getCyclicItem(vertices, index).name),
+      content: createNameContent(shape.vertexNames?.[index] ?? getCyclicItem(vertices, index).name),
       anchor: createPointAnchor(
         position,
         direction,
@@ -90,11 +92,11 @@ function getOutwardDirection(
   vertex: Point,
   next: Point,
 ): Point {
-  const { vertices, contours, bounds } = frame.figure;
+  const { vertices, contours } = frame.figure.localGeometry;
   if (vertices.length < 3 || contours[0]?.edges.length !== vertices.length) {
     const offset = subtractPoints(
       vertex,
-      projectPoint(frame.context.viewport, getBoundsCenter(bounds)),
+      projectPoint(frame.context.viewport, getBoundsCenter(frame.figure.bounds)),
     );
     return getLength(offset) < 1 ? UP_RIGHT : normalizeVector(offset);
   }

@@ -32,7 +32,7 @@ export function requestValueLabels(frame: LabelFrame): ValueLabels {
   const angleRequests: LabelRequest[] = [];
   const dimensions: Annotation[] = [];
   const labeledKeys = new Set<string>();
-  for (const annotation of figure.annotations) {
+  for (const annotation of figure.localGeometry.annotations) {
     const { key } = annotation;
     const override = figure.shape.labelOverrides[key];
     const isGiven = labelVisibility !== 'none' && key in figure.shape.givens;
@@ -63,7 +63,7 @@ export function requestValueLabels(frame: LabelFrame): ValueLabels {
  */
 function canFitLabel(annotation: Annotation, frame: LabelFrame): boolean {
   const { figure } = frame;
-  const isSimple = figure.vertices.length <= MAX_SIMPLE_VERTEX_COUNT;
+  const isSimple = figure.localGeometry.vertices.length <= MAX_SIMPLE_VERTEX_COUNT;
   if (annotation.kind === 'angle') {
     const { vertex, from, to } = annotation;
     return (
