@@ -212,6 +212,11 @@ export class Real implements Expression {
     return this.getSign() === 0 && this.isDefined();
   }
 
+  /** True for zero, and for an approximate value that is only rounding noise. */
+  isDisplayedAsZero(): boolean {
+    return this.isApproximate ? abs(this.float) <= NOISE_FACTOR * this.error : this.isZero();
+  }
+
   compareTo(other: Real): Sign {
     const difference = this.float - other.float;
     const tolerance = APPROXIMATE_TOLERANCE * (abs(this.float) + abs(other.float));
@@ -234,7 +239,7 @@ export class Real implements Expression {
   /** The value to the last bit or two of a float. It is slower than `toNumber`. */
   toNearestNumber(): number {
     if (this.operation === 'constant' || !this.isDefined()) return this.float;
-    if (this.isApproximate ? abs(this.float) <= NOISE_FACTOR * this.error : this.isZero()) return 0;
+    if (this.isDisplayedAsZero()) return 0;
     const rational = getExactAsRational(this.exactCache ?? null);
     if (rational !== null) return convertRationalToFloat(rational);
     const precise = evaluatePrecise(this);

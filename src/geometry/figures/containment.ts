@@ -1,24 +1,41 @@
-import type { Contour, Point } from './figure';
+import { getContourBounds } from './bounds';
+import type { Bounds, Contour, Point } from './figure';
 import { toEllipseFrame, toFloatEdge } from './float-edge';
 import type { FloatArc, FloatEdge } from './float-edge';
-import { memoizeByIdentity } from './memoize';
+import { createLazy, memoizeByIdentity } from './memoize';
 import { getDistance } from './vector';
 
-/** The edges of the closed contours, in one list. */
-const getClosedEdges = memoizeByIdentity((contours: readonly Contour[]) =>
-  contours.flatMap(({ edges, isClosed }) => (isClosed ? edges.map(toFloatEdge) : [])),
-);
+/** Consecutive edges, which a ray that passes above or below their bounds need not test. */
+interface EdgeGroup {
+  readonly bounds: Bounds;
+  readonly getEdges: () => readonly FloatEdge[];
+}
+
+const GROUP_EDGE_COUNT = 32;
+
+const groupClosedEdges = memoizeByIdentity((contours: readonly Contour[]): EdgeGroup[] => {
+  const groups: EdgeGroup[] = [];
+  for (const contour of contours.filter(({ isClosed }) => isClosed)) {
+    for (let index = 0; index < contour.edges.length; index += GROUP_EDGE_COUNT) {
+      const edges = contour.edges.slice(index, index + GROUP_EDGE_COUNT);
+      const bounds = getContourBounds({ edges, isClosed: false });
+      groups.push({ bounds, getEdges: createLazy(() => edges.map(toFloatEdge)) });
+    }
+  }
+  return groups;
+});
 
 /** Applies the even-odd rule to the closed contours. A point on an edge may fall on either side. */
 export function isPointInsideContours(point: Point, contours: readonly Contour[]): boolean {
-  const edges = getClosedEdges(contours);
   const { y } = point;
   let isInside = false;
-  for (let index = 0; index < edges.length; index++) {
-    const edge = edges[index];
-    // Most lines lie wholly above or below the ray, which needs no call to find.
-    if (!edge || (edge.kind === 'line' && edge.start.y > y === edge.end.y > y)) continue;
-    if (doesEdgeToggleParity(point, edge)) isInside = !isInside;
+  for (const { bounds, getEdges } of groupClosedEdges(contours)) {
+    if (y < bounds.minY || y > bounds.maxY) continue;
+    for (const edge of getEdges()) {
+      // Most lines lie wholly above or below the ray, which needs no call to find.
+      if (edge.kind === 'line' && edge.start.y > y === edge.end.y > y) continue;
+      if (doesEdgeToggleParity(point, edge)) isInside = !isInside;
+    }
   }
   return isInside;
 }

@@ -60,6 +60,8 @@ interface AnnotationBase {
   readonly symbol: MathNode;
   /** A primary annotation is always labelled; another only when it is given or highlighted. */
   readonly isPrimary: boolean;
+  /** A measurement with the value of `key`, which spares creating all of a polygon's to find it. */
+  readonly measurement?: Measurement;
 }
 
 /** A straight length: a side on the outline, or a radius, height or diagonal with its own line. */
@@ -108,13 +110,19 @@ export interface ShapeGeometry {
   readonly selfIntersection: Point | null;
   /** Every measurement, most important first. Memoized, and independent of the transform. */
   readonly getMeasurements: () => readonly Measurement[];
+  /** Of a polygon, which can have thousands of measurements: the values of its two main ones. */
+  getSummaryMeasurements?(): readonly Measurement[];
+  /** Of a polygon: the annotations of the sides that start at the vertices `indexes`, and of their angles. */
+  annotateVertices?(indexes: readonly number[]): readonly Annotation[];
 }
+
+type LocalMember = 'annotations' | 'annotateVertices' | 'getSummaryMeasurements';
 
 /**
  * A shape's geometry in world coordinates. Its members are lazy getters, so do not spread it. Each
  * world coordinate is a new `Real`, so the scene draws `localGeometry` through a float matrix instead.
  */
-export interface Figure extends Omit<ShapeGeometry, 'annotations'> {
+export interface Figure extends Omit<ShapeGeometry, LocalMember> {
   readonly shape: Shape;
   /** The geometry before the transform. It keeps its identity when the shape moves. */
   readonly localGeometry: ShapeGeometry;

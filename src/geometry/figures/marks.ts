@@ -11,43 +11,42 @@ import { appendToGroup } from './groups';
 import { memoizeByIdentity } from './memoize';
 import { areRealPointsEqual, getCosineSign, getOrientation } from './real-vector';
 
-/** Both members refer to annotations by key. */
-export interface FigureMarks {
-  /** Sides of equal length share a number of ticks. A side that equals no other has no entry. */
-  readonly tickCounts: ReadonlyMap<string, number>;
-  readonly rightAngleKeys: ReadonlySet<string>;
-}
-
 /** More ticks on one side are hard to count. */
 const MAX_TICK_COUNT = 3;
 /** A polygon with more sides has no ticks. */
 const MAX_TICKED_SIDE_COUNT = 12;
 const NO_TICKS: ReadonlyMap<string, number> = new Map();
 
-const getLocalMarks = memoizeByIdentity((geometry: ShapeGeometry): FigureMarks => {
-  const annotations = geometry.isExample
-    ? geometry.annotations.filter(({ key }) => findKnownValue(geometry, key) !== null)
-    : geometry.annotations;
-  return {
-    tickCounts: getTickCounts(geometry.vertices.length > MAX_TICKED_SIDE_COUNT ? [] : annotations),
-    rightAngleKeys: new Set(
-      annotations
-        .filter((annotation) => annotation.kind === 'angle' && isRightAngle(annotation))
-        .map(({ key }) => key),
-    ),
-  };
-});
+const getLocalTickCounts = memoizeByIdentity((geometry: ShapeGeometry) =>
+  geometry.vertices.length > MAX_TICKED_SIDE_COUNT
+    ? NO_TICKS
+    : countTicks(geometry.annotations.filter((annotation) => isKnown(annotation, geometry))),
+);
 
-/** The marks that are true of `figure`. An assumed value never produces one. */
-export function getFigureMarks(figure: Figure): FigureMarks {
-  return getLocalMarks(figure.localGeometry);
+const isPerpendicular = memoizeByIdentity(
+  ({ vertex, from, to }: AngleAnnotation): boolean =>
+    getCosineSign(vertex, from, to) === 0 && getOrientation(vertex, from, to) > 0,
+);
+
+/** By annotation key. Sides of equal length share a number of ticks, and any other has no entry. */
+export function getTickCounts(figure: Figure): ReadonlyMap<string, number> {
+  return getLocalTickCounts(figure.localGeometry);
 }
 
-function isRightAngle({ vertex, from, to }: AngleAnnotation): boolean {
-  return getCosineSign(vertex, from, to) === 0 && getOrientation(vertex, from, to) > 0;
+export function isRightAngle(annotation: Annotation, figure: Figure): boolean {
+  return (
+    annotation.kind === 'angle' &&
+    isPerpendicular(annotation) &&
+    isKnown(annotation, figure.localGeometry)
+  );
 }
 
-function getTickCounts(annotations: readonly Annotation[]): ReadonlyMap<string, number> {
+/** An assumed value never produces a mark. */
+function isKnown({ key }: Annotation, geometry: ShapeGeometry): boolean {
+  return !geometry.isExample || findKnownValue(geometry, key) !== null;
+}
+
+function countTicks(annotations: readonly Annotation[]): ReadonlyMap<string, number> {
   const sides = annotations.filter(
     (annotation): annotation is LengthAnnotation =>
       annotation.kind === 'side' && !areRealPointsEqual(annotation.start, annotation.end),

@@ -17,8 +17,7 @@ const MAX_DENOMINATOR = 1000;
  * large value does not determine the nearest one.
  */
 export function findNearestFraction(value: Real): Fraction | null {
-  // `toNumber` recognizes an approximate value that is only rounding noise.
-  if (!value.isDefined() || value.toNumber() === 0) return null;
+  if (!value.isDefined() || value.isDisplayedAsZero()) return null;
   const magnitude = Math.abs(value.float);
   const floatPart = magnitude % 1;
   const lower = approximateFractionalPart(Math.max(0, floatPart - value.error));

@@ -1,34 +1,40 @@
 import { getCyclicItem } from '../figures/cyclic-list';
-import type { Annotation, Vertex } from '../figures/figure';
+import type { Annotation } from '../figures/figure';
 import { createSymbol } from '../notation/math-builders';
-import { getAngleKey, getSideKey } from './polygon-measurements';
-import type { PolygonRing } from './polygon-ring';
+import type { MeasuredPolygon } from './polygon-measurements';
 
-/** Every side, and every interior angle that is defined. */
-export function annotatePolygon(vertices: readonly Vertex[], ring: PolygonRing): Annotation[] {
-  const annotations = vertices.map((vertex, index): Annotation => {
+/** The side that starts at each vertex of `indexes`, and then the interior angles that are defined. */
+export function annotatePolygon(
+  polygon: MeasuredPolygon,
+  indexes: readonly number[],
+): Annotation[] {
+  const { vertices, ring } = polygon;
+  const sides: Annotation[] = [];
+  const angles: Annotation[] = [];
+  for (const index of indexes) {
+    const { name, position } = getCyclicItem(vertices, index);
     const next = getCyclicItem(vertices, index + 1);
-    return {
+    const { side, angle, angleKind } = polygon.measureVertex(index);
+    sides.push({
       kind: 'side',
-      key: getSideKey(index, vertices.length),
-      symbol: createSymbol(vertex.name + next.name),
+      key: side.key,
+      symbol: createSymbol(name + next.name),
       isPrimary: true,
-      start: vertex.position,
+      measurement: side,
+      start: position,
       end: next.position,
-    };
-  });
-  if (ring.kind !== 'simple') return annotations;
-  for (const { index, position, isMerged } of ring.vertices) {
-    if (isMerged) continue;
-    annotations.push({
+    });
+    if (ring.kind !== 'simple' || angleKind === undefined) continue;
+    angles.push({
       kind: 'angle',
-      key: getAngleKey(index),
-      symbol: createSymbol(getCyclicItem(vertices, index).name),
+      key: angle.key,
+      symbol: createSymbol(name),
       isPrimary: true,
+      measurement: angle,
       vertex: position,
       from: getCyclicItem(vertices, index + ring.winding).position,
       to: getCyclicItem(vertices, index - ring.winding).position,
     });
   }
-  return annotations;
+  return sides.concat(angles);
 }

@@ -13,7 +13,7 @@ import { createDeferredResult } from '../results/deferred-result';
 import { LazyMeasurement } from '../results/lazy-measurement';
 import type { KnownResult, Measurement } from '../results/measurement';
 import { createUnavailableResult } from '../results/unavailable-result';
-import { getMeasuredEdges } from './measured-edge';
+import { getMeasuredEdge, getMeasuredEdges } from './measured-edge';
 import type { MeasuredEdge } from './measured-edge';
 import { getRingLength, getRingShoelaceSum } from './path-sums';
 import {
@@ -61,34 +61,52 @@ export function getSideKey(index: number, vertexCount: number): string {
   return getInnerSideKey(index);
 }
 
-export function measurePolygon(
-  vertices: readonly Vertex[],
-  points: readonly RealPoint[] = vertices.map(({ position }) => position),
-  ring = analyzePolygon(points),
-): readonly Measurement[] {
-  const edges = getMeasuredEdges(vertices);
-  const area = new LazyMeasurement('area', 'Area', 'area', () =>
-    ring.kind === 'selfIntersecting' ? UNDEFINED_AREA : measureArea(edges, points),
-  );
-  const perimeter = new LazyMeasurement('perimeter', 'Perimeter', 'length', () =>
-    measurePerimeter(edges, points),
-  );
-  const angleKinds = findAngleKinds(ring, edges.length);
-  // The area and perimeter, then every side, then every angle.
-  const measurements = new Array<Measurement>(2 + 2 * edges.length);
-  measurements[0] = area;
-  measurements[1] = perimeter;
-  let incoming = getCyclicItem(edges, -1);
-  let index = 0;
-  for (const edge of edges) {
-    const { side, angle } = measureEdge(edge, index, edges.length, incoming, angleKinds[index]);
-    measurements[2 + index] = side;
-    measurements[2 + edges.length + index] = angle;
-    incoming = edge;
-    index++;
+/** The area and perimeter, then every side, then every angle. A triangle has all of its results. */
+export function measurePolygon(vertices: readonly Vertex[]): readonly Measurement[] {
+  const points = vertices.map(({ position }) => position);
+  return new MeasuredPolygon(vertices, points, analyzePolygon(points)).listMeasurements();
+}
+
+/** Creates a polygon's measurements one by one, so that a frame pays only for those that it shows. */
+export class MeasuredPolygon {
+  readonly area: Measurement;
+  readonly perimeter: Measurement;
+  private cachedAngleKinds?: readonly AngleKind[];
+
+  /** `points` are the positions of `vertices`. */
+  constructor(
+    readonly vertices: readonly Vertex[],
+    points: readonly RealPoint[],
+    readonly ring: PolygonRing,
+  ) {
+    this.area = new LazyMeasurement('area', 'Area', 'area', () =>
+      ring.kind === 'selfIntersecting' ? UNDEFINED_AREA : measureArea(vertices, points),
+    );
+    this.perimeter = new LazyMeasurement('perimeter', 'Perimeter', 'length', () =>
+      measurePerimeter(vertices, points),
+    );
   }
-  const isTriangle = edges.length === 3 && ring.kind === 'simple';
-  return isTriangle ? measureTriangle(edges, measurements) : measurements;
+
+  /** The side that starts at the vertex `index`, and the angle there. */
+  measureVertex(index: number): EdgeMeasurements {
+    const { vertices } = this;
+    const vertex = getCyclicItem(vertices, index);
+    const incoming = getMeasuredEdge(getCyclicItem(vertices, index - 1), vertex);
+    const edge = getMeasuredEdge(vertex, getCyclicItem(vertices, index + 1));
+    const angleKinds = (this.cachedAngleKinds ??= findAngleKinds(this.ring, vertices.length));
+    return measureEdge(edge, index, vertices.length, incoming, angleKinds[index]);
+  }
+
+  listMeasurements(): readonly Measurement[] {
+    const { vertices, ring } = this;
+    const entries = vertices.map((_, index) => this.measureVertex(index));
+    const measurements = [this.area, this.perimeter].concat(
+      entries.map(({ side }) => side),
+      entries.map(({ angle }) => angle),
+    );
+    const isTriangle = vertices.length === 3 && ring.kind === 'simple';
+    return isTriangle ? measureTriangle(getMeasuredEdges(vertices), measurements) : measurements;
+  }
 }
 
 function deferDerivation(value: Real, derive: () => Variable): KnownResult {
@@ -96,23 +114,25 @@ function deferDerivation(value: Real, derive: () => Variable): KnownResult {
 }
 
 function measureArea(
-  edges: readonly MeasuredEdge[],
+  vertices: readonly Vertex[],
   points: readonly RealPoint[],
 ): KnownResult | Variable {
-  if (edges.length > MAX_WRITTEN_TERM_COUNT) {
+  if (points.length > MAX_WRITTEN_TERM_COUNT) {
     return deriveLongShoelaceArea(getRingShoelaceSum(points));
   }
+  const edges = getMeasuredEdges(vertices);
   const area = getShoelaceSum(edges).abs().divide(Real.TWO);
   return deferDerivation(area, () => deriveShoelaceArea(edges));
 }
 
 function measurePerimeter(
-  edges: readonly MeasuredEdge[],
+  vertices: readonly Vertex[],
   points: readonly RealPoint[],
 ): KnownResult | Variable {
-  if (edges.length > MAX_WRITTEN_TERM_COUNT) {
-    return deriveLongPerimeter(edges.length, getRingLength(points));
+  if (points.length > MAX_WRITTEN_TERM_COUNT) {
+    return deriveLongPerimeter(points.length, getRingLength(points));
   }
+  const edges = getMeasuredEdges(vertices);
   return deferDerivation(Real.sum(edges.map(({ length }) => length)), () => derivePerimeter(edges));
 }
 

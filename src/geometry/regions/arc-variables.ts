@@ -1,4 +1,3 @@
-import type { Real } from '../exact/real';
 import type { ArcEdge, RealPoint } from '../figures/figure';
 import { createLazy, memoizeByIdentity } from '../figures/memoize';
 import { getRealSquaredDistance } from '../figures/real-vector';
@@ -82,16 +81,11 @@ export function deriveLength(
 ): Variable {
   const run = end.x.subtract(start.x).abs();
   const rise = end.y.subtract(start.y).abs();
-  if (isDisplayedAsZero(rise)) return createGivenVariable(symbol, 'length', run);
-  if (isDisplayedAsZero(run)) return createGivenVariable(symbol, 'length', rise);
+  if (rise.isDisplayedAsZero()) return createGivenVariable(symbol, 'length', run);
+  if (run.isDisplayedAsZero()) return createGivenVariable(symbol, 'length', rise);
   const inputs = {
     x: createGivenVariable(createSymbol('Δx'), 'length', run),
     y: createGivenVariable(createSymbol('Δy'), 'length', rise),
   };
   return deriveVariable({ title, symbol, dimension: 'length', formula: '√(x² + y²)', inputs });
-}
-
-/** The sign of an exact value is cheaper than its digits. */
-function isDisplayedAsZero(value: Real): boolean {
-  return value.isApproximate ? value.toNumber() === 0 : value.isZero();
 }

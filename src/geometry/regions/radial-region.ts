@@ -34,7 +34,7 @@ export function findRadialBoundary({ arcs, sides, parts }: Region): RadialBounda
 }
 
 function isCenteredAt(arc: ArcEdge, center: RealPoint): boolean {
-  return getRealDistance(arc.center, center).toNumber() === 0;
+  return getRealDistance(arc.center, center).isDisplayedAsZero();
 }
 
 /** Replaces a sweep that was measured between corners with the equal angle of a part. */

@@ -122,7 +122,7 @@ function createRectangleSummand(points: readonly RealPoint[], isSubtracted: bool
       'Find a side',
     );
   const inputs = { a: deriveSide(0, 'a'), b: deriveSide(1, 'b') };
-  const name = inputs.a.value.subtract(inputs.b.value).toNumber() === 0 ? 'square' : 'rectangle';
+  const name = inputs.a.value.subtract(inputs.b.value).isDisplayedAsZero() ? 'square' : 'rectangle';
   return createSummand(name, derivePiece(name, inputs), isSubtracted);
 }
 

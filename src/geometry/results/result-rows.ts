@@ -36,7 +36,7 @@ export function getResultRows(
  * user knows the givens, so they come last.
  */
 export function getSummaryRows(figure: Figure, options: DisplayOptions): readonly ResultRow[] {
-  const measurements = figure.getMeasurements();
+  const measurements = figure.localGeometry.getSummaryMeasurements?.() ?? figure.getMeasurements();
   const summary: Measurement[] = [];
   for (const isGiven of [false, true]) {
     for (const measurement of measurements) {

@@ -8,6 +8,10 @@ type Interval = readonly [startFraction: number, endFraction: number];
 
 /** The part of the segment that lies in `clip` (Liang–Barsky), or null when none does. */
 export function clipSegment(start: Point, end: Point, clip: Rectangle): Interval | null {
+  if (start.x < clip.left ? end.x < clip.left : start.x > clip.right && end.x > clip.right)
+    return null;
+  if (start.y < clip.top ? end.y < clip.top : start.y > clip.bottom && end.y > clip.bottom)
+    return null;
   let startFraction = 0;
   let endFraction = 1;
   const deltaX = end.x - start.x;
@@ -17,16 +21,12 @@ export function clipSegment(start: Point, end: Point, clip: Rectangle): Interval
     const rightFraction = (clip.right - start.x) / deltaX;
     startFraction = Math.max(startFraction, Math.min(leftFraction, rightFraction));
     endFraction = Math.min(endFraction, Math.max(leftFraction, rightFraction));
-  } else if (start.x < clip.left || start.x > clip.right) {
-    return null;
   }
   if (deltaY !== 0) {
     const topFraction = (clip.top - start.y) / deltaY;
     const bottomFraction = (clip.bottom - start.y) / deltaY;
     startFraction = Math.max(startFraction, Math.min(topFraction, bottomFraction));
     endFraction = Math.min(endFraction, Math.max(topFraction, bottomFraction));
-  } else if (start.y < clip.top || start.y > clip.bottom) {
-    return null;
   }
   return startFraction <= endFraction ? [startFraction, endFraction] : null;
 }
@@ -45,10 +45,10 @@ export function clipPolyline(
   let precedingLength = 0;
   forEachSegment(points, (start, end) => {
     const interval = clipSegment(start, end, clip);
-    const length = getDistance(start, end);
+    const length = dashPeriod > 0 ? getDistance(start, end) : 0;
     if (interval && !isConnected) {
       const phase = dashPeriod > 0 ? (precedingLength + interval[0] * length) % dashPeriod : 0;
-      const entry = interpolatePoints(start, end, length > 0 ? interval[0] - phase / length : 0);
+      const entry = interpolatePoints(start, end, interval[0] - (length > 0 ? phase / length : 0));
       commands.push(['M', entry.x, entry.y]);
     }
     if (interval) {

@@ -108,7 +108,7 @@ function buildMissingLabel(
 
 /** Draws the figure's contours in another `style`. */
 export function buildContourNodes(
-  { figure, context }: LabelFrame,
+  { figure, context }: Pick<LabelFrame, 'figure' | 'context'>,
   style: OutlineStyle,
 ): SceneNode[] {
   return buildOutlineNodes(

@@ -12,7 +12,6 @@ import {
 } from './handle-nodes';
 import type { InteractionHandle } from './handle-nodes';
 import { GLOW_WIDTH, buildContourNodes, buildHighlight, createGlowStroke } from './highlight';
-import { createLabelFrame } from './labels/label-frame';
 import { decimateMarkers } from './marker-decimation';
 import { createDashedStroke, createDotNode } from './marks';
 import { buildOutlineNodes, projectSegment } from './outline';
@@ -143,7 +142,7 @@ function buildPickedPart({ figure, operation }: PickedPart, context: SceneContex
   const palette = PALETTES[context.scheme];
   const { strokeWidth } = figure.shape.style;
   const color = operation === 'subtract' ? palette.overlay : palette.accent;
-  const frame = createLabelFrame(figure, context);
+  const frame = { figure, context };
   const glow = createGlowStroke(color, strokeWidth);
   const nodes = buildContourNodes(frame, { stroke: glow });
   if (operation !== 'subtract') return nodes;

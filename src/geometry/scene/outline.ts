@@ -58,6 +58,12 @@ const getContourPath = memoizeByIdentity((contours: readonly ScreenContour[]) =>
   return { commands, rectangle: getCommandsRectangle(commands) };
 });
 
+/** The points of a contour that has no arc. Its fill, stroke, glow and obstacles all need them. */
+const findPolyline = memoizeByIdentity(
+  ({ start, steps }: ScreenContour): readonly Point[] | null =>
+    steps.every(isPoint) ? [start].concat(steps) : null,
+);
+
 const screenContours = new IdentityCache<Figure, ProjectedFigure>();
 
 /** The same array for the figure's body and for its highlights, so that they share one path. */
@@ -173,7 +179,9 @@ export function flattenContour(
   contour: ScreenContour,
   area: Rectangle,
   tolerance: number,
-): Point[] {
+): readonly Point[] {
+  const polyline = findPolyline(contour);
+  if (polyline) return polyline;
   const points = [contour.start];
   for (const step of contour.steps) {
     if (isArc(step)) flattenArc(points, step, area, tolerance);
@@ -198,6 +206,10 @@ function flattenArc(points: Point[], arc: ScreenArc, area: Rectangle, tolerance:
   }
 
   appendPart(getArcPoint(arc, arc.startRadians), arc.startRadians, arc.sweepRadians, 0);
+}
+
+function isPoint(step: Point | ScreenArc): step is Point {
+  return 'x' in step;
 }
 
 export function isArc(step: Point | ScreenArc): step is ScreenArc {

@@ -12,7 +12,7 @@ import type {
 import { areRealPointsEqual } from '../figures/real-vector';
 import { getPolygonCentroid } from '../polygons/centroid';
 import { annotatePolygon } from '../polygons/polygon-annotations';
-import { measurePolygon } from '../polygons/polygon-measurements';
+import { MeasuredPolygon, measurePolygon } from '../polygons/polygon-measurements';
 import { getPolygonRing } from '../polygons/polygon-outline';
 import type { PolygonRing } from '../polygons/polygon-ring';
 import type { Measurement } from '../results/measurement';
@@ -34,6 +34,7 @@ class PolygonGeometry implements ShapeGeometry {
   private cachedCenter?: RealPoint;
   private cachedAnnotations?: readonly Annotation[];
   private cachedHandles?: readonly Handle[];
+  private cachedPolygon?: MeasuredPolygon;
   private cachedMeasurements?: readonly Measurement[];
 
   constructor(private readonly storedVertices: readonly Vertex[]) {
@@ -47,7 +48,9 @@ class PolygonGeometry implements ShapeGeometry {
   }
 
   get annotations(): readonly Annotation[] {
-    return (this.cachedAnnotations ??= annotatePolygon(this.vertices, this.ring));
+    return (this.cachedAnnotations ??= this.annotateVertices(
+      this.vertices.map((_, index) => index),
+    ));
   }
 
   /** A repeated closing vertex keeps its handle, so that it can be dragged away again. */
@@ -61,7 +64,19 @@ class PolygonGeometry implements ShapeGeometry {
   }
 
   readonly getMeasurements = (): readonly Measurement[] =>
-    (this.cachedMeasurements ??= measurePolygon(this.vertices, this.points, this.ring));
+    (this.cachedMeasurements ??= this.polygon.listMeasurements());
+
+  getSummaryMeasurements(): readonly Measurement[] {
+    return [this.polygon.area, this.polygon.perimeter];
+  }
+
+  annotateVertices(indexes: readonly number[]): readonly Annotation[] {
+    return annotatePolygon(this.polygon, indexes);
+  }
+
+  private get polygon(): MeasuredPolygon {
+    return (this.cachedPolygon ??= new MeasuredPolygon(this.vertices, this.points, this.ring));
+  }
 
   private get ring(): PolygonRing {
     return getPolygonRing(this) ?? { kind: 'collinear' };

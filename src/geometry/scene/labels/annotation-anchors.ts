@@ -1,5 +1,5 @@
 import type { AngleAnnotation, Annotation, LengthAnnotation, Point } from '../../figures/figure';
-import { getFigureMarks } from '../../figures/marks';
+import { getTickCounts } from '../../figures/marks';
 import { mapRealPoint } from '../../figures/matrix';
 import {
   getDistanceToSegment,
@@ -56,7 +56,7 @@ function createSideAnchor(annotation: LengthAnnotation, frame: LabelFrame): Labe
   const start = mapRealPoint(frame.matrix, annotation.start);
   const end = mapRealPoint(frame.matrix, annotation.end);
   const outward = getOutwardNormal(frame, start, end);
-  const hasTicks = getFigureMarks(frame.figure).tickCounts.has(annotation.key);
+  const hasTicks = getTickCounts(frame.figure).has(annotation.key);
   const gap = getLabelGap(frame) + (hasTicks ? TICK_CLEARANCE : 0);
   // Beyond the opposite side of a thin polygon, a label would seem to measure that side.
   return createSegmentAnchor(

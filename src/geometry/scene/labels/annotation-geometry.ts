@@ -1,7 +1,7 @@
 import { getPointsBounds, mergeBounds } from '../../figures/bounds';
 import { clampNumber } from '../../figures/clamp';
 import type { AngleAnnotation, Annotation, Bounds, Figure, RealPoint } from '../../figures/figure';
-import { getFigureMarks } from '../../figures/marks';
+import { isRightAngle } from '../../figures/marks';
 import { mapRealPoint } from '../../figures/matrix';
 import { getFloatDistance, toPoint } from '../../figures/real-vector';
 import { getWorldMatrix } from '../../figures/transform';
@@ -120,11 +120,7 @@ export function includeAnnotations(
 
 /** True for a right angle between two sides. */
 export function isMarkedRightAngle(annotation: Annotation, figure: Figure): boolean {
-  return (
-    annotation.kind === 'angle' &&
-    getFigureMarks(figure).rightAngleKeys.has(annotation.key) &&
-    !hasOwnLines(annotation, figure)
-  );
+  return isRightAngle(annotation, figure) && !hasOwnLines(annotation, figure);
 }
 
 /** True for a side through the point where the figure's outline crosses itself. */

@@ -1,4 +1,4 @@
-import { getFigureMarks } from '../../figures/marks';
+import { getTickCounts } from '../../figures/marks';
 import { mapRealPoint } from '../../figures/matrix';
 import {
   addPoints,
@@ -31,15 +31,20 @@ const NO_MARKS: EqualityMarks = { nodes: [], labelBoxes: [] };
 /** The figure's right-angle marks and equal-side ticks. */
 export function buildEqualityMarks(frame: LabelFrame): EqualityMarks {
   const { figure, context, matrix } = frame;
-  const { tickCounts, rightAngleKeys } = getFigureMarks(figure);
-  if (tickCounts.size === 0 && rightAngleKeys.size === 0) return NO_MARKS;
+  const tickCounts = getTickCounts(figure);
+  const annotations = frame
+    .getAnnotations()
+    .filter(
+      (annotation) => tickCounts.has(annotation.key) || isMarkedRightAngle(annotation, figure),
+    );
+  if (annotations.length === 0) return NO_MARKS;
   const { id: shapeId, style, labelOverrides } = figure.shape;
   const clip = getClipRectangle(context);
   const tickWidth = Math.max(style.annotationWidth, 0.6 * style.strokeWidth);
   const tickCommands: PathCommand[] = [];
   const cornerCommands: PathCommand[] = [];
   const labelBoxes: LabelBox[] = [];
-  for (const annotation of figure.localGeometry.annotations) {
+  for (const annotation of annotations) {
     const { key } = annotation;
     const tickCount = tickCounts.get(key);
     if (
@@ -54,7 +59,7 @@ export function buildEqualityMarks(frame: LabelFrame): EqualityMarks {
         continue;
       const direction = getUnitDirection(start, end);
       tickCommands.push(...createTickCommands(middle, direction, tickCount, tickWidth));
-    } else if (annotation.kind === 'angle' && isMarkedRightAngle(annotation, figure)) {
+    } else if (annotation.kind === 'angle') {
       const override = labelOverrides[key];
       if (override?.isHidden || override?.text !== undefined) continue;
       const {

@@ -1,12 +1,16 @@
+import { getPointsBounds, isPointInBounds } from '../../figures/bounds';
 import { isPointInsideContours } from '../../figures/containment';
-import type { Figure, Point, RealPoint } from '../../figures/figure';
+import type { Annotation, Bounds, Figure, Point, RealPoint, Vertex } from '../../figures/figure';
 import { mapRealPoint, unmapPoint } from '../../figures/matrix';
 import type { Matrix } from '../../figures/matrix';
+import { createLazy } from '../../figures/memoize';
+import { toPoint } from '../../figures/real-vector';
 import { movePoint } from '../../figures/vector';
 import { getWorldWinding } from '../../polygons/polygon-outline';
 import { isPointInRectangle } from '../rectangle';
 import { getScreenMatrix } from '../scene-context';
 import type { SceneContext } from '../scene-context';
+import type { Rectangle } from '../scene-node';
 import { getLabelArea } from './label-layout';
 
 /** A figure and the context in which it is labelled. */
@@ -15,15 +19,53 @@ export interface LabelFrame {
   readonly context: SceneContext;
   /** Maps the figure's local geometry, and so its annotations, to the screen. */
   readonly matrix: Matrix;
+  /** The ascending indexes of the vertices that start a side whose labels can be in view. */
+  readonly getVertexIndexes: () => readonly number[];
+  /** The annotations at those vertices, or more. */
+  readonly getAnnotations: () => readonly Annotation[];
 }
 
+/** A polygon with more vertices is annotated only where it is in view. */
+const MAX_UNFILTERED_VERTEX_COUNT = 64;
 /** Points between a line's edge and its label. */
 const LINE_GAP = 6;
 /** A step in points that leaves the outline without crossing even a thin figure. */
 const PROBE_DISTANCE = 0.01;
 
 export function createLabelFrame(figure: Figure, context: SceneContext): LabelFrame {
-  return { figure, context, matrix: getScreenMatrix(figure, context.viewport) };
+  const { localGeometry, shape } = figure;
+  const { vertices } = localGeometry;
+  const matrix = getScreenMatrix(figure, context.viewport);
+  const isLong = vertices.length > MAX_UNFILTERED_VERTEX_COUNT;
+  const getVertexIndexes = createLazy(() =>
+    isLong
+      ? findSidesWithEndIn(unprojectRectangle(matrix, getLabelArea(context)), vertices)
+      : vertices.map((_, index) => index),
+  );
+  const getAnnotations = createLazy(() => {
+    // The user can move a label into view from any side.
+    const isFiltered = isLong && Object.keys(shape.labelOverrides).length === 0;
+    const annotations = isFiltered ? localGeometry.annotateVertices?.(getVertexIndexes()) : null;
+    return annotations ?? localGeometry.annotations;
+  });
+  return { figure, context, matrix, getVertexIndexes, getAnnotations };
+}
+
+/** Encloses the local points that `matrix` maps into `rectangle`. */
+function unprojectRectangle(matrix: Matrix, { left, top, right, bottom }: Rectangle): Bounds {
+  return getPointsBounds(
+    [left, right].flatMap((x) => [top, bottom].map((y) => unmapPoint(matrix, { x, y }))),
+  );
+}
+
+/** The index of the first vertex of each side that has an end within `bounds`. */
+function findSidesWithEndIn(bounds: Bounds, vertices: readonly Vertex[]): number[] {
+  const isInside = vertices.map(({ position }) => isPointInBounds(toPoint(position), bounds));
+  const indexes: number[] = [];
+  isInside.forEach((isStartInside, index) => {
+    if (isStartInside || isInside[(index + 1) % isInside.length]) indexes.push(index);
+  });
+  return indexes;
 }
 
 export function getLabelGap({ figure }: LabelFrame): number {

@@ -55,13 +55,15 @@ export function requestVertexNames(frame: LabelFrame): LabelRequest[] {
   const isSimple = vertices.length <= MAX_SIMPLE_VERTEX_COUNT;
   const minSideLength = MIN_SIDE_LENGTH_EM * annotationSize;
   const gap = getLabelGap(frame) + HANDLE_CLEARANCE;
-  const positions = vertices.map(({ position }) => mapRealPoint(matrix, position));
+  const projectVertex = (index: number): Point =>
+    mapRealPoint(matrix, getCyclicItem(vertices, index).position);
   const labelArea = getLabelArea(context);
   const requests: LabelRequest[] = [];
-  positions.forEach((position, index) => {
+  frame.getVertexIndexes().forEach((index) => {
+    const position = projectVertex(index);
     if (!isSimple && !isPointInRectangle(position, labelArea)) return;
-    const previous = getCyclicItem(positions, index - 1);
-    const next = getCyclicItem(positions, index + 1);
+    const previous = projectVertex(index - 1);
+    const next = projectVertex(index + 1);
     if (
       !isSimple &&
       Math.min(getDistance(position, previous), getDistance(position, next)) < minSideLength

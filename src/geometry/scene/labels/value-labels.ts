@@ -32,7 +32,7 @@ export function requestValueLabels(frame: LabelFrame): ValueLabels {
   const angleRequests: LabelRequest[] = [];
   const dimensions: Annotation[] = [];
   const labeledKeys = new Set<string>();
-  for (const annotation of figure.localGeometry.annotations) {
+  for (const annotation of frame.getAnnotations()) {
     const { key } = annotation;
     const override = figure.shape.labelOverrides[key];
     const isGiven = labelVisibility !== 'none' && key in figure.shape.givens;

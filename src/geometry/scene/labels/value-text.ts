@@ -1,4 +1,4 @@
-import type { Annotation } from '../../figures/figure';
+import type { Annotation, Figure } from '../../figures/figure';
 import { IdentityCache } from '../../figures/identity-cache';
 import type { DisplayOptions } from '../../model/display-options';
 import { findMeasurement } from '../../results/figure-measurements';
@@ -40,7 +40,7 @@ export function typesetMeasurement(
   annotation: Annotation,
   { figure, context }: LabelFrame,
 ): LabelText | null {
-  const measurement = findMeasurement(figure, annotation.key);
+  const measurement = findAnnotatedMeasurement(annotation, figure);
   const result = measurement?.result;
   if (!measurement || result?.status !== 'known') return null;
   const { displayOptions, measureText } = context;
@@ -67,17 +67,21 @@ export function typesetMeasurement(
 /** "`text` = value". Null outside an answer key, and for an unknown value. */
 function typesetAnswer(
   text: string,
-  { key }: Annotation,
+  annotation: Annotation,
   { figure, context }: LabelFrame,
 ): LabelText | null {
   if (context.labelVisibility !== 'answers') return null;
-  const measurement = findMeasurement(figure, key);
+  const measurement = findAnnotatedMeasurement(annotation, figure);
   if (measurement?.result.status !== 'known') return null;
   const { displayOptions, measureText } = context;
   const value = measurement.result.getDisplayedValue(displayOptions);
   const symbol = createTypedContent(text);
   const content = createValueContent(value, measurement.dimension, displayOptions, symbol);
   return typesetLabel(content, 'sansMedium', figure.shape.style.annotationSize, measureText);
+}
+
+function findAnnotatedMeasurement(annotation: Annotation, figure: Figure): Measurement | null {
+  return annotation.measurement ?? findMeasurement(figure, annotation.key);
 }
 
 /** Algebra such as "2x + 1" is set in the serif of variables, and other text like a value. */
