@@ -23,8 +23,10 @@ export function LiveLayer({ camera, context, labelBoxesRef }: LiveLayerProps): R
     const nodes = buildLiveNodes(state, context, scenes);
     return nodes.length > 0 ? painter.recordPicture(nodes, getClipRectangle(context)) : null;
   }, [painter, state, context, scenes]);
+  // No touch is tested against the labels during a drag.
+  const idleScenes = state.drag === null ? scenes : null;
   useEffect(() => {
-    labelBoxesRef.current = getScreenLabelBoxes(scenes, context);
-  }, [labelBoxesRef, scenes, context]);
+    if (idleScenes) labelBoxesRef.current = getScreenLabelBoxes(idleScenes, context);
+  }, [labelBoxesRef, idleScenes, context]);
   return <SceneSurface camera={camera} viewport={context.viewport} recordPicture={recordPicture} />;
 }

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import type { MathNode } from '../../geometry/notation/math-node';
 import { MathGraphic } from '../math/math-graphic';
-import { DETAIL_FONT_SIZE } from './summary-layout';
+import { DETAIL_STYLE } from './summary-layout';
 
 interface ResultDetailProps {
   readonly node: MathNode;
@@ -10,5 +10,5 @@ interface ResultDetailProps {
 
 /** A result's other number format, or a note on it. */
 export function ResultDetail(props: ResultDetailProps): ReactElement {
-  return <MathGraphic {...props} fontSize={DETAIL_FONT_SIZE} font="sans" color="textMuted" />;
+  return <MathGraphic {...props} {...DETAIL_STYLE} />;
 }

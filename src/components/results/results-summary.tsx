@@ -1,10 +1,8 @@
 import ChevronUp from 'lucide-react-native/icons/chevron-up';
 import { Fragment, memo, type ReactElement } from 'react';
 import { View } from 'react-native';
-import type { ResultRow } from '../../geometry/results/result-row';
 import { getSummaryRows } from '../../geometry/results/result-rows';
 import { useDisplayOptions, useEditor, useSelectedFigure } from '../canvas/editor-context';
-import { MathGraphic } from '../math/math-graphic';
 import { usePainter } from '../shell/app-context';
 import { AppText } from '../ui/app-text';
 import { Icon } from '../ui/icon';
@@ -13,10 +11,8 @@ import { MAX_BAR_FONT_SCALE, MIN_TOUCH_SIZE, SPACING } from '../ui/tokens';
 import { Touchable } from '../ui/touchable';
 import { useFontScale } from '../ui/use-font-scale';
 import { useLayoutWidth } from '../ui/use-layout-width';
-import { ResultDetail } from './result-detail';
-import { ResultReason } from './result-reason';
-import { formatRowAsSpeech } from './row-speech';
-import { measureCell, MIN_VALUE_FONT_SIZE, splitWidth, VALUE_FONT_SIZE } from './summary-layout';
+import { SummaryCell } from './summary-cell';
+import { measureCell, splitWidth } from './summary-layout';
 
 const MIN_CELLS_WIDTH = 228;
 const CELL_GAP = SPACING.md;
@@ -26,6 +22,8 @@ const MIN_SIDE_BY_SIDE_WIDTH = 180;
 const MIN_CELL_HEIGHT = 80;
 /** The same for the fraction format, whose taller cells are reserved only while a shape changes. */
 const FRACTION_CELL_HEIGHT = 94;
+/** A cell's label and the gap below it. */
+const CAPTION_HEIGHT = 20;
 
 interface ResultsSummaryProps {
   /** Receives the key of the result whose steps to show. */
@@ -51,6 +49,7 @@ export function ResultsSummary({ onExpand }: ResultsSummaryProps): ReactElement 
   const cellWidths = isSideBySide
     ? splitWidth(width - 2 * CELL_GAP - 1, firstWidth, secondWidth)
     : [];
+  const minValueHeight = isSideBySide ? minHeight - CAPTION_HEIGHT * Math.max(1, fontScale) : 0;
   return (
     <View style={styles.summary}>
       <View
@@ -60,7 +59,12 @@ export function ResultsSummary({ onExpand }: ResultsSummaryProps): ReactElement 
         {rows.map((row, index) => (
           <Fragment key={row.key}>
             {isSideBySide && index > 0 && <View style={styles.divider} />}
-            <SummaryCell row={row} width={cellWidths[index] ?? width} onPress={onExpand} />
+            <SummaryCell
+              row={row}
+              width={cellWidths[index] ?? width}
+              minValueHeight={minValueHeight}
+              onPress={onExpand}
+            />
           </Fragment>
         ))}
       </View>
@@ -96,58 +100,6 @@ const ExpandButton = memo(function ExpandButton({
   );
 });
 
-interface SummaryCellProps {
-  readonly row: ResultRow;
-  readonly width: number;
-  readonly onPress: (key: string) => void;
-}
-
-const SummaryCell = memo(function SummaryCell({
-  row,
-  width,
-  onPress,
-}: SummaryCellProps): ReactElement {
-  const styles = useStyles();
-  const display = row.getDisplay();
-
-  return (
-    <Touchable
-      label={formatRowAsSpeech(row.label, display)}
-      accessibilityHint="Shows the steps"
-      onPress={() => onPress(row.key)}
-      style={[styles.cell, { width }]}
-    >
-      <CellCaption text={row.label} />
-      {display.kind === 'reason' ? (
-        <ResultReason display={display} />
-      ) : (
-        <View aria-hidden>
-          <MathGraphic
-            node={display.primary}
-            unitText={display.unitText}
-            fontSize={VALUE_FONT_SIZE}
-            minFontSize={MIN_VALUE_FONT_SIZE}
-            maxWidth={width}
-          />
-          {display.secondary && <ResultDetail node={display.secondary} maxWidth={width} />}
-          {display.notes.map((note, index) => (
-            <ResultDetail key={index} node={note} maxWidth={width} />
-          ))}
-        </View>
-      )}
-    </Touchable>
-  );
-});
-
-/** A drag frame changes the value beside it, but not the caption. */
-const CellCaption = memo(function CellCaption({ text }: { readonly text: string }): ReactElement {
-  return (
-    <AppText variant="caption" color="textMuted">
-      {text}
-    </AppText>
-  );
-});
-
 const useStyles = createThemedStyles((colors) => ({
   summary: {
     flexDirection: 'row',
@@ -159,7 +111,6 @@ const useStyles = createThemedStyles((colors) => ({
   cells: { flex: 1, gap: CELL_GAP },
   sideBySide: { flexDirection: 'row' },
   divider: { width: 1, marginVertical: SPACING.xs, backgroundColor: colors.border },
-  cell: { flexShrink: 1, justifyContent: 'flex-start', gap: 2 },
   expandButton: {
     alignSelf: 'flex-start',
     minHeight: MIN_CELL_HEIGHT,

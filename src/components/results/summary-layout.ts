@@ -5,7 +5,7 @@ import type { MeasureText } from '../../geometry/scene/text-metrics';
 
 export const VALUE_FONT_SIZE = 26;
 export const MIN_VALUE_FONT_SIZE = 16;
-export const DETAIL_FONT_SIZE = 13;
+export const DETAIL_STYLE = { fontSize: 13, font: 'sans', color: 'textMuted' } as const;
 
 /** Fits a label and a short value. */
 const MIN_CELL_WIDTH = 76;
@@ -18,7 +18,7 @@ export function measureCell(row: ResultRow, measureText: MeasureText): number {
   if (display.kind === 'reason') return display.isWarning ? WARNING_WIDTH : MIN_CELL_WIDTH;
   const value = appendUnit(display.primary, display.unitText);
   const valueBox = layoutMath(value, { fontSize: MIN_VALUE_FONT_SIZE, measureText });
-  const detailStyle = { fontSize: DETAIL_FONT_SIZE, font: 'sans', measureText } as const;
+  const detailStyle = { ...DETAIL_STYLE, measureText };
   const detailWidth = display.secondary ? layoutMath(display.secondary, detailStyle).width : 0;
   return Math.max(valueBox.width, detailWidth) + 8;
 }

@@ -6,7 +6,7 @@ import Svg, { Path, Text } from 'react-native-svg';
 import { formatPathData } from '../../geometry/scene/scene-node';
 import type { PathNode, Scene, TextNode } from '../../geometry/scene/scene-node';
 import { FONT_FAMILIES } from '../ui/fonts';
-import { createSvgTranslation } from '../ui/svg-translation';
+import { createSvgMatrix } from '../ui/svg-matrix';
 
 interface SceneViewProps {
   readonly scene: Scene;
@@ -47,7 +47,7 @@ function renderText({ text, x, y, font, fontSize, color }: TextNode, index: numb
   return (
     <Text
       key={index}
-      transform={createSvgTranslation(x, y)}
+      transform={createSvgMatrix(x, y)}
       fontFamily={FONT_FAMILIES[font]}
       fontSize={fontSize}
       fill={color}
