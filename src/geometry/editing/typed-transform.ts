@@ -1,15 +1,13 @@
 import { Real } from '../exact/real';
-import { getBoundsCenter } from '../figures/bounds';
-import type { Figure, RealPoint } from '../figures/figure';
-import {
-  areRealPointsEqual,
-  parseStoredPoint,
-  subtractRealPoints,
-  toApproximatePoint,
-} from '../figures/real-vector';
-import { parseStoredValue } from '../input/stored-value';
+import { getBoundsCenter, getBoundsSize } from '../figures/bounds';
+import type { Bounds, Figure, RealPoint } from '../figures/figure';
+import { areRealPointsEqual, parseStoredPoint, subtractRealPoints } from '../figures/real-vector';
+import { parseStoredValue, roundToStoredValue } from '../input/stored-value';
 import type { Shape, StoredPoint, StoredValue } from '../model/shape';
 import { reflectShape, rotateShape, scaleShape, translateShape } from './shape-transforms';
+
+/** The decimal places of the anchor of a region whose size is between 1 and 10. */
+const ANCHOR_DIGIT_COUNT = 6;
 
 /** A null coordinate puts the axis through the figure's anchor. */
 export type ReflectionAxis =
@@ -25,13 +23,19 @@ export type TypedTransform =
   | { readonly kind: 'reflect'; readonly axis: ReflectionAxis }
   | { readonly kind: 'scale'; readonly factor: StoredValue; readonly center: StoredPoint | null };
 
-/** The point that stands for the figure's position: its centre, else its first vertex. */
+/** The point that stands for the figure's position: its centre, first vertex, or the middle of a region. */
 export function getAnchor(figure: Figure): RealPoint {
-  return (
-    figure.center ??
-    figure.vertices[0]?.position ??
-    toApproximatePoint(getBoundsCenter(figure.bounds))
-  );
+  return figure.center ?? figure.vertices[0]?.position ?? roundBoundsCenter(figure.bounds);
+}
+
+/** A decimal, because an approximate anchor would make every part that turns about it approximate. */
+function roundBoundsCenter(bounds: Bounds): RealPoint {
+  const decimalCount = ANCHOR_DIGIT_COUNT - Math.floor(Math.log10(getBoundsSize(bounds) || 1));
+  const { x, y } = getBoundsCenter(bounds);
+  return parseStoredPoint({
+    x: roundToStoredValue(x, decimalCount),
+    y: roundToStoredValue(y, decimalCount),
+  });
 }
 
 /** The message for a transform that would collapse the figure or has no axis, else null. */

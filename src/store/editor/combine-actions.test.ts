@@ -4,6 +4,7 @@ import {
   createFreePolygon,
   createParametricShape,
 } from '../../../test/store/test-editor';
+import type { TypedTransform } from '../../geometry/editing/typed-transform';
 import { DEFAULT_VIEW } from '../../geometry/model/drawing';
 import type { Shape } from '../../geometry/model/shape';
 import { addShape, duplicateShape } from './add-actions';
@@ -229,4 +230,16 @@ describe('while a whole region is dragged', () => {
   test('its area stays the same', () => {
     expect(dragSquareWithHole().results.area).toBe('64 − π');
   });
+});
+
+test.each<TypedTransform>([
+  { kind: 'rotate', degrees: '90', center: null },
+  { kind: 'rotate', degrees: '30', center: null },
+  { kind: 'reflect', axis: { kind: 'vertical', x: null } },
+  { kind: 'position', point: { x: '1', y: '2' } },
+])('a region stays exact after the transform %j about its middle', (transform) => {
+  const editor = openCombine(SQUARE, createParametricShape('circle', { radius: '2' }, '4', '4'));
+  toggleRegionPart(editor.store, 'circle');
+  transformShape(editor.store, editor.figure.shape.id, transform, { keepOriginal: false });
+  expect(editor.results.area).toBe('64 + 3π');
 });
