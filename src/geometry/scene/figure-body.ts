@@ -59,10 +59,10 @@ export function buildFigureBody(
   figure: Figure,
   context: SceneContext,
   isRegionPart: boolean,
+  reach = getFigureReach(figure, context.viewport),
 ): FigureBody | null {
   const { viewport } = context;
   const clip = getClipRectangle(context);
-  const reach = getFigureReach(figure, viewport);
   if (!doRectanglesIntersect(reach, clip)) return null;
 
   const labelArea = getLabelArea(context);

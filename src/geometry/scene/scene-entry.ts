@@ -61,10 +61,10 @@ function createSceneEntry(
   context: SceneContext,
   isRegionPart: boolean,
 ): SceneEntry | null {
-  const size = getRectangleSize(getFigureReach(figure, context.viewport));
-  const entryContext =
-    size <= MAX_WHOLE_FIGURE_SIZE * context.overscan ? getPage(context) : context;
-  const body = buildFigureBody(figure, entryContext, isRegionPart);
+  const reach = getFigureReach(figure, context.viewport);
+  const isWhole = getRectangleSize(reach) <= MAX_WHOLE_FIGURE_SIZE * context.overscan;
+  const entryContext = isWhole ? getPage(context) : context;
+  const body = buildFigureBody(figure, entryContext, isRegionPart, reach);
   return body && new SceneEntry(body, entryContext, isRegionPart);
 }
 
