@@ -1,9 +1,9 @@
 import { useCallback, useEffect, useRef } from 'react';
 import type { ReactElement } from 'react';
-import { FlatList, StyleSheet } from 'react-native';
+import { FlatList, StyleSheet, type ListRenderItemInfo } from 'react-native';
 
 import type { ResultRow } from '../../geometry/results/result-row';
-import { getResultRows } from '../../geometry/results/result-rows';
+import { getListedRows } from '../../geometry/results/result-rows';
 import { setHighlightedKey } from '../../store/editor/selection-actions';
 import {
   useDisplayOptions,
@@ -28,12 +28,23 @@ export function ResultsList(): ReactElement {
   const expandedKey = useEditor((state) => state.highlightedKey);
   const [width, handleLayout] = useLayoutWidth(MIN_ROW_WIDTH + SIDE_PADDING);
   const listRef = useRef<FlatList<ResultRow>>(null);
-  const rows = figure ? getResultRows(figure, options, background) : [];
+  const rows = figure ? getListedRows(figure, options, background, expandedKey) : [];
   const expandedIndex = rows.findIndex((row) => row.key === expandedKey);
 
   const setExpandedKey = useCallback(
     (key: string | null) => setHighlightedKey(store, key),
     [store],
+  );
+  const renderRow = useCallback(
+    ({ item }: ListRenderItemInfo<ResultRow>) => (
+      <ResultRowView
+        row={item}
+        width={width - SIDE_PADDING}
+        isExpanded={item.key === expandedKey}
+        onExpandedKeyChange={setExpandedKey}
+      />
+    ),
+    [width, expandedKey, setExpandedKey],
   );
   function revealExpandedRow(): void {
     if (expandedIndex >= 0) listRef.current?.scrollToIndex({ index: expandedIndex });
@@ -49,14 +60,9 @@ export function ResultsList(): ReactElement {
       ref={listRef}
       data={rows}
       keyExtractor={getRowKey}
-      renderItem={({ item }) => (
-        <ResultRowView
-          row={item}
-          width={width - SIDE_PADDING}
-          isExpanded={item.key === expandedKey}
-          onExpandedKeyChange={setExpandedKey}
-        />
-      )}
+      renderItem={renderRow}
+      // Without it, the list wraps `renderItem` anew on each render, and so renders every cell.
+      strictMode
       ItemSeparatorComponent={Divider}
       ListFooterComponent={PiValueRow}
       windowSize={3}

@@ -14,10 +14,12 @@ import { appendSignedTerm } from './equation-terms';
 import type { ValueFormatter } from './value-format';
 
 /** The equation of a circle, or of an ellipse whose axes are parallel to the coordinate axes. */
-export function findConicEquation({ contours, isExample }: Figure): Equation | null {
+export function findConicEquation(figure: Figure): Equation | null {
+  const { contours, isExample } = figure.localGeometry;
   const [contour] = contours;
-  const edge = contours.length === 1 && contour?.edges.length === 1 ? contour.edges[0] : undefined;
-  if (isExample || !contour?.isClosed) return null;
+  if (isExample || contours.length > 1 || !contour?.isClosed || contour.edges.length > 1)
+    return null;
+  const edge = figure.contours[0]?.edges[0];
   if (edge?.kind === 'arc') return createCircleEquation(edge);
   return edge?.kind === 'ellipse' ? createEllipseEquation(edge) : null;
 }

@@ -11,10 +11,14 @@ import { getMeasurementsByKey } from './measurement-index';
 import { attachWorldSteps, replaceSteps } from './world-steps';
 
 /** The figure's own measurements, then its angle sum and those of its active overlays. */
-export const getFigureMeasurements = memoizeByIdentity((figure: Figure): readonly Measurement[] => {
-  const measurements = getTransformedMeasurements(figure);
-  return insertAngleSum(figure, measurements).concat(measureOverlays(figure, measurements));
-});
+export const getFigureMeasurements = memoizeByIdentity((figure: Figure): readonly Measurement[] =>
+  extendMeasurements(figure, getTransformedMeasurements(figure)),
+);
+
+/** `getFigureMeasurements` with steps in local coordinates. A move keeps the figure's own ones. */
+export function listLocalMeasurements(figure: Figure): readonly Measurement[] {
+  return extendMeasurements(figure, figure.getMeasurements());
+}
 
 /** For the value of a measurement. Its steps are those of `getFigureMeasurements`. */
 export function findMeasurement(figure: Figure, key: string): Measurement | null {
@@ -23,6 +27,10 @@ export function findMeasurement(figure: Figure, key: string): Measurement | null
     getFigureMeasurements(figure).find((measurement) => measurement.key === key) ??
     null
   );
+}
+
+function extendMeasurements(figure: Figure, measurements: readonly Measurement[]): Measurement[] {
+  return insertAngleSum(figure, measurements).concat(measureOverlays(figure, measurements));
 }
 
 function getTransformedMeasurements(figure: Figure): readonly Measurement[] {

@@ -18,6 +18,8 @@ import type { Dimension, KnownResult, Measurement } from './measurement';
 import type { ReasonDisplay, ResultRow, ValueDisplay } from './result-row';
 import { appendDegreeSign, createRelation, formatPi, markRounding } from './value-format';
 
+export type NoteGetter = (measurement: Measurement) => readonly MathNode[];
+
 interface Forms {
   readonly primary: FormattedValue;
   readonly secondary: FormattedValue | null;
@@ -33,7 +35,7 @@ const MIN_SIXTEENTHS_LENGTH = 1 / 32;
 export function createMeasurementRow(
   measurement: Measurement,
   options: DisplayOptions,
-  getExtraNotes?: (measurement: Measurement) => readonly MathNode[],
+  getExtraNotes?: NoteGetter,
 ): ResultRow {
   const { key, label, isGiven, dimension } = measurement;
   const getDisplay = (): ValueDisplay | ReasonDisplay => {

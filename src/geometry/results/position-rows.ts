@@ -9,12 +9,10 @@ import { LazyMeasurement } from './lazy-measurement';
 import type { ResultRow } from './result-row';
 
 /** The rows of a point or a line segment that depend on where it is. */
-export function getVertexRows(
-  { vertices, contours }: Figure,
-  options: DisplayOptions,
-): ResultRow[] {
-  const [first, second] = vertices;
-  if (first === undefined || vertices.length > 2) return [];
+export function getVertexRows(figure: Figure, options: DisplayOptions): ResultRow[] {
+  const { vertices, contours } = figure.localGeometry;
+  const [first, second] = vertices.length > 2 ? [] : figure.vertices;
+  if (first === undefined) return [];
   if (second === undefined) {
     const getDisplay: ResultRow['getDisplay'] = () =>
       createPointDisplay(first.position, options, () => []);

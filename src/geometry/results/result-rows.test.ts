@@ -5,15 +5,17 @@ import {
   createTransform,
   getResultTexts,
   getRowTexts,
+  getStepTexts,
   getValueDisplay,
 } from '../../../test/geometry/figure-fixtures';
 import type { Figure } from '../figures/figure';
+import { resolveFigure } from '../figures/resolve-figures';
 import { DEFAULT_DISPLAY_OPTIONS } from '../model/display-options';
 import type { DisplayOptions } from '../model/display-options';
 import { OVERLAY_KEYS } from '../model/shape';
 import { formatMathAsText } from '../notation/plain-text';
 import type { ResultRow } from './result-row';
-import { getResultRows, getSummaryRows } from './result-rows';
+import { getListedRows, getResultRows, getSummaryRows } from './result-rows';
 import { formatRowAsText, formatWorkedSolution } from './result-text';
 
 const hexagon = createSolvedFigure('regularPolygon', { sideCount: '6', side: '2' });
@@ -216,5 +218,37 @@ describe('text', () => {
   test('a worked solution derives each side once', () => {
     const solution = formatWorkedSolution(rightTriangle, FRACTION_OPTIONS, 'grid');
     expect(solution.match(/Use the distance formula/g)).toHaveLength(3);
+  });
+});
+
+describe('getListedRows', () => {
+  const movedTriangle = resolveFigure({
+    ...rightTriangle.shape,
+    transform: createTransform('7', '2'),
+  });
+  const listRows = (figure: Figure, expandedKey: string | null = null): readonly ResultRow[] =>
+    getListedRows(figure, FRACTION_OPTIONS, 'cartesian', expandedKey);
+
+  test('has the values of all result rows', () => {
+    const figure = resolveFigure({ ...movedTriangle.shape, overlays: OVERLAY_KEYS });
+    expect(getRowTexts(listRows(figure))).toEqual(getResultTexts(figure));
+  });
+
+  test('keeps a collapsed row when its figure moves', () => {
+    expect(listRows(movedTriangle)[0]).toBe(listRows(rightTriangle)[0]);
+  });
+
+  test('gives the expanded row the steps of the moved coordinates', () => {
+    listRows(rightTriangle, 'area');
+    const steps = getValueDisplay(listRows(movedTriangle, 'area'), 'area').getSteps();
+    expect(steps.map(({ equation }) => formatMathAsText(equation))).toEqual(
+      getStepTexts(createPolygonFigure('7,2 11,2 7,5'), 'area'),
+    );
+  });
+
+  test('follows a change of the display options', () => {
+    listRows(rightTriangle);
+    const rows = getListedRows(rightTriangle, DEFAULT_DISPLAY_OPTIONS, 'cartesian', null);
+    expect(getRowTexts(rows)).toEqual(getResultTexts(rightTriangle, DEFAULT_DISPLAY_OPTIONS));
   });
 });
