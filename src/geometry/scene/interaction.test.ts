@@ -89,6 +89,12 @@ describe.each<[string, Point]>([
     expect(Math.min(...points.map((point) => getDistance(point, touch)))).toBeGreaterThan(40);
   });
 
+  test('is clear of a side panel', () => {
+    const nodes = buildInteractionScene({ readout, rightInset: 100 }, CONTEXT);
+    const right = Math.max(...getPathPoints(nodes).map(({ x }) => x));
+    expect(right).toBeLessThan(CONTEXT.viewport.width - 100);
+  });
+
   test('is in view', () => {
     expect(points.filter((point) => !isPointInRectangle(point, getClipRectangle(CONTEXT)))).toEqual(
       [],

@@ -35,6 +35,8 @@ export interface Interaction {
   readonly snapPoint?: Point | null;
   /** Coordinates or an angle, offset from the touch at `position`. */
   readonly readout?: { readonly position: Point; readonly content: MathNode } | null;
+  /** The points of the canvas's width that a side panel covers. */
+  readonly rightInset?: number;
   /** Where polygons cross themselves. */
   readonly warningPoints?: readonly Point[];
   /** The Draw tool's polyline. */
@@ -88,7 +90,9 @@ export function buildInteractionScene(
       buildMarker(point, (center) => buildWarningBadge(center, context)),
     ),
     readout
-      ? buildMarker(readout.position, (center) => buildReadout(readout.content, center, context))
+      ? buildMarker(readout.position, (center) =>
+          buildReadout(readout.content, center, context, interaction.rightInset ?? 0),
+        )
       : [],
   ].flat();
 }

@@ -17,10 +17,16 @@ const READOUT_MARGIN = 8;
 /** The floating controls cover this many points at the top of the canvas. */
 const READOUT_TOP_MARGIN = 64;
 
-/** A rounded label above `touch`, or beside it when it does not fit above. */
-export function buildReadout(content: MathNode, touch: Point, context: SceneContext): SceneNode[] {
+/** A rounded label above `touch`, or beside it when it does not fit above. A side panel covers `rightInset` points. */
+export function buildReadout(
+  content: MathNode,
+  touch: Point,
+  context: SceneContext,
+  rightInset: number,
+): SceneNode[] {
   const { scheme, measureText } = context;
   const screen = getScreenRectangle(context);
+  const right = screen.right - rightInset;
   const label = typesetLabel(content, 'sansMedium', READOUT_FONT_SIZE, measureText);
   const size = {
     width: label.width + 2 * READOUT_PADDING.x,
@@ -28,11 +34,11 @@ export function buildReadout(content: MathNode, touch: Point, context: SceneCont
   };
   const minY = screen.top + READOUT_TOP_MARGIN + size.height / 2;
   const isAbove = touch.y - READOUT_DISTANCE >= minY;
-  const side = touch.x > (screen.left + screen.right) / 2 ? -1 : 1;
+  const side = touch.x > (screen.left + right) / 2 ? -1 : 1;
   const x = isAbove ? touch.x : touch.x + side * (READOUT_DISTANCE / 1.5 + size.width / 2);
   const inset = READOUT_MARGIN + size.width / 2;
   const center = {
-    x: Math.max(screen.left + inset, Math.min(screen.right - inset, x)),
+    x: Math.max(screen.left + inset, Math.min(right - inset, x)),
     y: isAbove ? touch.y - READOUT_DISTANCE : Math.max(touch.y, minY),
   };
   const rectangle = createCenteredRectangle(center, size);

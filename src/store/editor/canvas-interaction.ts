@@ -35,6 +35,7 @@ export function buildLiveNodes(
     ...getSelectionInteraction(state, liveScenes),
     ...getDragInteraction(state.dragFeedback, context.displayOptions),
     ...getPanelInteraction(state),
+    rightInset: state.coveredInsets.right,
     labelBoxes:
       state.panel === 'coordinates'
         ? getStaticScenes(state, context)
