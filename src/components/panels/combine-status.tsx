@@ -5,7 +5,7 @@ import { useMemo } from 'react';
 import type { ReactElement } from 'react';
 
 import { getPartRejectionReason, getRegionStatus } from '../../geometry/regions/region-support';
-import { getSummaryRows } from '../../geometry/results/result-rows';
+import { getResultRows } from '../../geometry/results/result-rows';
 import { useDisplayOptions, useSelectedFigure } from '../canvas/editor-context';
 import { ResultRowList } from '../results/result-row-list';
 import { PanelMessage } from './panel-message';
@@ -47,5 +47,6 @@ export function CombineStatus({ parts }: { readonly parts: readonly PartFigure[]
 function LiveArea(): ReactElement {
   const figure = useSelectedFigure();
   const options = useDisplayOptions();
-  return <ResultRowList rows={figure ? getSummaryRows(figure, options).slice(0, 1) : []} />;
+  const rows = figure ? getResultRows(figure, options, 'plain') : [];
+  return <ResultRowList rows={rows.filter(({ key }) => key === 'area')} />;
 }

@@ -70,7 +70,7 @@ function getPositionRows(
 
 /**
  * The most important rows that have a value or a warning, or else those that say why none has. The
- * user knows the givens, so they come last.
+ * user knows the givens, so they come last. Their steps are in local coordinates.
  */
 export function getSummaryRows(figure: Figure, options: DisplayOptions): readonly ResultRow[] {
   const measurements = figure.localGeometry.getSummaryMeasurements?.() ?? figure.getMeasurements();
