@@ -55,7 +55,7 @@ const getInnerSideKey = memoizeByIndex(
 );
 
 /** The key of the side that starts at `index`. A triangle's is named after the opposite vertex. */
-export function getSideKey(index: number, vertexCount: number): string {
+function getSideKey(index: number, vertexCount: number): string {
   if (vertexCount === 3) return `side${getDefaultVertexName((index + 2) % 3)}`;
   if (index === vertexCount - 1) return `side${getDefaultVertexName(index)}A`;
   return getInnerSideKey(index);
