@@ -34,9 +34,9 @@ export function resolveDraftFigures(
 }
 
 /**
- * Resolves `region` with its part of the most vertices where that was committed, and gives the result
- * that part's motion. When all parts move together, the committed region serves. Null unless they do
- * or that part is a long polygon.
+ * Resolves `region` as seen from its reference part, the one with the most vertices: that part stays
+ * where it was committed, the others move relative to it, and the result gets its motion. Parts that
+ * all move together thus keep the committed region. Null when only short parts move, or none rigidly.
  */
 function resolveMovedRegion(
   region: Shape,

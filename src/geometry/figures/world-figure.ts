@@ -1,12 +1,5 @@
 import type { Shape, ShapeTransform } from '../model/shape';
 import type { Measurement } from '../results/measurement';
-import {
-  getContourBounds,
-  getEdgeBounds,
-  getPointsBounds,
-  mergeAllBounds,
-  translateBounds,
-} from './bounds';
 import type {
   Bounds,
   Contour,
@@ -17,22 +10,10 @@ import type {
   ShapeGeometry,
   Vertex,
 } from './figure';
-import { mapRealPoint } from './matrix';
-import { memoizeByIdentity } from './memoize';
 import { toApproximatePoint, toPoint } from './real-vector';
-import {
-  createPointMapper,
-  getWorldMatrix,
-  isIdentityTransform,
-  toWorldEdge,
-  toWorldPoint,
-} from './transform';
+import { createPointMapper, isIdentityTransform, toWorldEdge, toWorldPoint } from './transform';
 import type { PointMapper } from './transform';
-
-const getLocalBounds = memoizeByIdentity(
-  ({ contours, vertices }: ShapeGeometry): Bounds =>
-    mergeAllBounds(contours.map(getContourBounds)) ?? getVertexBounds(vertices),
-);
+import { getWorldBounds } from './world-bounds';
 
 /** Maps each member of a local geometry to world coordinates when that member is first read. */
 export class WorldFigure implements Figure {
@@ -94,35 +75,8 @@ export class WorldFigure implements Figure {
   }
 
   get bounds(): Bounds {
-    return (this.worldBounds ??= this.measureBounds());
+    return (this.worldBounds ??= getWorldBounds(this.localGeometry, this.transform));
   }
 
   readonly getMeasurements = (): readonly Measurement[] => this.localGeometry.getMeasurements();
-
-  private measureBounds(): Bounds {
-    const { localGeometry, transform } = this;
-    const matrix = getWorldMatrix(transform);
-    if (matrix.xx === 1 && matrix.yy === 1 && matrix.xy === 0) {
-      const offset = { x: matrix.offsetX, y: matrix.offsetY };
-      return translateBounds(getLocalBounds(localGeometry), offset);
-    }
-    const corners: Point[] = [];
-    const boundsList: Bounds[] = [];
-    for (const { edges, isClosed } of localGeometry.contours) {
-      for (const edge of edges) {
-        if (edge.kind !== 'line') {
-          boundsList.push(getEdgeBounds(toWorldEdge(transform, edge, this.mapPoint)));
-          continue;
-        }
-        corners.push(mapRealPoint(matrix, edge.start));
-        if (!isClosed) corners.push(mapRealPoint(matrix, edge.end));
-      }
-    }
-    if (corners.length > 0) boundsList.push(getPointsBounds(corners));
-    return mergeAllBounds(boundsList) ?? getVertexBounds(this.vertices);
-  }
-}
-
-function getVertexBounds(vertices: readonly Vertex[]): Bounds {
-  return getPointsBounds(vertices.map(({ position }) => toPoint(position)));
 }

@@ -1,17 +1,15 @@
-import { getPointsBounds, isPointInBounds } from '../../figures/bounds';
 import { isPointInsideContours } from '../../figures/containment';
-import type { Annotation, Bounds, Figure, Point, RealPoint, Vertex } from '../../figures/figure';
+import type { Annotation, Figure, Point, RealPoint } from '../../figures/figure';
 import { mapRealPoint, unmapPoint } from '../../figures/matrix';
 import type { Matrix } from '../../figures/matrix';
 import { createLazy } from '../../figures/memoize';
-import { toPoint } from '../../figures/real-vector';
 import { movePoint } from '../../figures/vector';
 import { getWorldWinding } from '../../polygons/polygon-outline';
 import { isPointInRectangle } from '../rectangle';
 import { getScreenMatrix } from '../scene-context';
 import type { SceneContext } from '../scene-context';
-import type { Rectangle } from '../scene-node';
 import { getLabelArea } from './label-layout';
+import { findVisibleSides } from './visible-sides';
 
 /** A figure and the context in which it is labelled. */
 export interface LabelFrame {
@@ -39,7 +37,7 @@ export function createLabelFrame(figure: Figure, context: SceneContext): LabelFr
   const isLong = vertices.length > MAX_UNFILTERED_VERTEX_COUNT;
   const getVertexIndexes = createLazy(() =>
     isLong
-      ? findSidesWithEndIn(unprojectRectangle(matrix, getLabelArea(context)), vertices)
+      ? findVisibleSides(vertices, matrix, getLabelArea(context))
       : vertices.map((_, index) => index),
   );
   const getAnnotations = createLazy(() => {
@@ -49,23 +47,6 @@ export function createLabelFrame(figure: Figure, context: SceneContext): LabelFr
     return annotations ?? localGeometry.annotations;
   });
   return { figure, context, matrix, getVertexIndexes, getAnnotations };
-}
-
-/** Encloses the local points that `matrix` maps into `rectangle`. */
-function unprojectRectangle(matrix: Matrix, { left, top, right, bottom }: Rectangle): Bounds {
-  return getPointsBounds(
-    [left, right].flatMap((x) => [top, bottom].map((y) => unmapPoint(matrix, { x, y }))),
-  );
-}
-
-/** The index of the first vertex of each side that has an end within `bounds`. */
-function findSidesWithEndIn(bounds: Bounds, vertices: readonly Vertex[]): number[] {
-  const isInside = vertices.map(({ position }) => isPointInBounds(toPoint(position), bounds));
-  const indexes: number[] = [];
-  isInside.forEach((isStartInside, index) => {
-    if (isStartInside || isInside[(index + 1) % isInside.length]) indexes.push(index);
-  });
-  return indexes;
 }
 
 export function getLabelGap({ figure }: LabelFrame): number {
