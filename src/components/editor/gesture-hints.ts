@@ -34,13 +34,13 @@ const GESTURE_HINTS: readonly GestureHintDefinition[] = [
   {
     key: 'rotateShape',
     message: 'Drag the round arrow to rotate',
-    isRelevant: (figure) => figure !== null && figure.vertices.length > 1,
+    isRelevant: (figure) => figure !== null && figure.localGeometry.vertices.length > 1,
     isPerformed: ({ drag }) => drag?.kind === 'rotation',
   },
   {
     key: 'moveLabel',
     message: 'Tap a label to change it, drag to move it',
-    isRelevant: (figure) => figure !== null && figure.localGeometry.annotations.length > 0,
+    isRelevant: (figure) => figure !== null && hasValueLabels(figure),
     isPerformed: ({ drag, selectedElement }) =>
       drag?.kind === 'label' || selectedElement?.kind === 'label',
   },
@@ -58,6 +58,11 @@ const GESTURE_HINTS: readonly GestureHintDefinition[] = [
       drawing.view.zoom !== previousState.drawing.view.zoom,
   },
 ];
+
+/** A polygon's annotations are created when they are first read, so its vertices are tested first. */
+function hasValueLabels({ localGeometry }: Figure): boolean {
+  return localGeometry.vertices.length > 1 || localGeometry.annotations.length > 0;
+}
 
 export function findGestureHint(
   selectedFigure: Figure | null,

@@ -45,7 +45,7 @@ export function buildPreviewScene(figure: Figure, options: PreviewOptions): Scen
   const { size, scheme, focusedKey, invalidKeys } = options;
   const annotations = selectAnnotations(figure, options);
   // Every annotation counts, so that the figure stays still as the focus moves between fields.
-  const bounds = includeAnnotations(figure.bounds, figure, figure.localGeometry.annotations);
+  const bounds = includeAnnotations(figure.bounds, figure, listFieldAnnotations(figure));
   const padding = figure.vertices.length > 0 ? LABELED_PADDING : UNLABELED_PADDING;
   const viewport = createFittedViewport(bounds, size, padding);
   const context = createPictureContext(viewport, scheme, options.measureText);
@@ -102,18 +102,19 @@ function buildSymbolLabels(
   return buildLabelNodes(positionLabels(requests, obstacles, context), context);
 }
 
+/** A shape from coordinates has no fields for its sides and angles, which can be thousands. */
+function listFieldAnnotations({ shape, localGeometry }: Figure): readonly Annotation[] {
+  return shape.vertices.length > 0 ? [] : localGeometry.annotations;
+}
+
 /** The annotations of the form's fields that are prominent, filled in, focused or invalid. */
 function selectAnnotations(
   figure: Figure,
   { focusedKey, invalidKeys }: PreviewOptions,
 ): Annotation[] {
-  const isFromCoordinates = figure.shape.vertices.length > 0;
-  return figure.localGeometry.annotations.filter(
+  return listFieldAnnotations(figure).filter(
     ({ key, isPrimary }) =>
-      (isPrimary && !isFromCoordinates) ||
-      key in figure.shape.givens ||
-      key === focusedKey ||
-      invalidKeys.includes(key),
+      isPrimary || key in figure.shape.givens || key === focusedKey || invalidKeys.includes(key),
   );
 }
 
