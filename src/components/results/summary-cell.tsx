@@ -1,6 +1,6 @@
 import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import type { ResultRow, ValueDisplay } from '../../geometry/results/result-row';
+import { listDetails, type ResultRow, type ValueDisplay } from '../../geometry/results/result-row';
 import { layoutMathBlock, type MathContent } from '../math/math-block';
 import { MathBlocksGraphic } from '../math/math-blocks-graphic';
 import { usePainter } from '../shell/app-context';
@@ -54,11 +54,11 @@ export const SummaryCell = memo(function SummaryCell({
   );
 });
 
-function listContents({ primary, secondary, notes, unitText }: ValueDisplay): MathContent[] {
-  const details = secondary ? [secondary, ...notes] : notes;
+function listContents(display: ValueDisplay): MathContent[] {
+  const { primary, unitText } = display;
   return [
     { node: primary, unitText, fontSize: VALUE_FONT_SIZE, minFontSize: MIN_VALUE_FONT_SIZE },
-    ...details.map((node) => ({ ...DETAIL_STYLE, node })),
+    ...listDetails(display).map((node) => ({ ...DETAIL_STYLE, node })),
   ];
 }
 

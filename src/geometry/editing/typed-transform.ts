@@ -7,7 +7,7 @@ import type { Shape, StoredPoint, StoredValue } from '../model/shape';
 import { reflectShape, rotateShape, scaleShape, translateShape } from './shape-transforms';
 
 /** The decimal places of the anchor of a region whose size is between 1 and 10. */
-const ANCHOR_DIGIT_COUNT = 6;
+const ANCHOR_DECIMAL_COUNT = 6;
 
 /** A null coordinate puts the axis through the figure's anchor. */
 export type ReflectionAxis =
@@ -23,14 +23,14 @@ export type TypedTransform =
   | { readonly kind: 'reflect'; readonly axis: ReflectionAxis }
   | { readonly kind: 'scale'; readonly factor: StoredValue; readonly center: StoredPoint | null };
 
-/** The point that stands for the figure's position: its centre, first vertex, or the middle of a region. */
+/** The point that stands for the figure's position: its centre, first vertex, or a region’s bounds centre. */
 export function getAnchor(figure: Figure): RealPoint {
   return figure.center ?? figure.vertices[0]?.position ?? roundBoundsCenter(figure.bounds);
 }
 
-/** A decimal, because an approximate anchor would make every part that turns about it approximate. */
+/** A decimal, because an approximate anchor would make every part that rotates about it approximate. */
 function roundBoundsCenter(bounds: Bounds): RealPoint {
-  const decimalCount = ANCHOR_DIGIT_COUNT - Math.floor(Math.log10(getBoundsSize(bounds) || 1));
+  const decimalCount = ANCHOR_DECIMAL_COUNT - Math.floor(Math.log10(getBoundsSize(bounds) || 1));
   const { x, y } = getBoundsCenter(bounds);
   return parseStoredPoint({
     x: roundToStoredValue(x, decimalCount),

@@ -1,7 +1,7 @@
 import { getPolygonRing } from '../polygons/polygon-outline';
 import { annotateTriangleDimensions } from '../shapes/triangle';
-import { getCyclicItem } from './cyclic-list';
 import type { Annotation, Figure } from './figure';
+import { getVertexName } from './vertex-names';
 
 /** The local annotations of the measurement `key`, including a free triangle's heights and radii. */
 export function findAnnotations(figure: Figure, key: string): Annotation[] {
@@ -11,12 +11,13 @@ export function findAnnotations(figure: Figure, key: string): Annotation[] {
 }
 
 /** These are never labelled unless highlighted, so a drag frame does not build them. */
-function annotateDimensions({ vertices, localGeometry }: Figure): Annotation[] {
-  const [a, b, c] = vertices.map(({ name }, index) => ({
-    name,
-    position: getCyclicItem(localGeometry.vertices, index).position,
-  }));
+function annotateDimensions({ shape, localGeometry }: Figure): Annotation[] {
+  const { vertices } = localGeometry;
+  const [a, b, c] = vertices;
   const isTriangle = vertices.length === 3 && getPolygonRing(localGeometry)?.kind === 'simple';
   if (!isTriangle || !a || !b || !c) return [];
-  return annotateTriangleDimensions([a.position, b.position, c.position], [a.name, b.name, c.name]);
+  return annotateTriangleDimensions(
+    [a.position, b.position, c.position],
+    [getVertexName(shape, 0), getVertexName(shape, 1), getVertexName(shape, 2)],
+  );
 }

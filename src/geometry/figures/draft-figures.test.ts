@@ -23,8 +23,10 @@ import type { Figure } from './figure';
 import { parseStoredPoint } from './real-vector';
 import { findFigure, resolveFigure } from './resolve-figures';
 
-const TEETH = Array.from({ length: 40 }, (_, index) => `${index / 4},${2 + (index % 2)}`);
-const saw = createPolygonFigure([...TEETH, '10,0', '0,0'].join(' '), { id: 'saw' }).shape;
+const TOP_VERTICES = Array.from({ length: 40 }, (_, index) => `${index / 4},${2 + (index % 2)}`);
+const longPolygon = createPolygonFigure([...TOP_VERTICES, '10,0', '0,0'].join(' '), {
+  id: 'longPolygon',
+}).shape;
 const triangle = createPolygonFigure('1,-1 6,1 2,5', { id: 'triangle' }).shape;
 const circle = createSolvedFigure('circle', { radius: '2.6' }).shape;
 const square = createSolvedFigure('square', { side: '8' }).shape;
@@ -64,7 +66,7 @@ function resolveCommittedRegion(shapes: readonly Shape[], draftShapes: readonly 
   return resolveFigure(getCyclicItem(shapes, -1), shapes, draftShapes);
 }
 
-function listRegionNumbers(figure: Figure): number[] {
+function listMeasurementsAndBounds(figure: Figure): number[] {
   const values = ['area', 'perimeter'].map((key) => getKnownResult(figure, key).value.toNumber());
   const { minX, minY, maxX, maxY } = figure.bounds;
   return [...values, minX, minY, maxX, maxY];
@@ -77,9 +79,9 @@ function listEquations(steps: readonly Step[]): string[] {
   ]);
 }
 
-function expectCommittedNumbers(shapes: readonly Shape[], draftShapes: readonly Shape[]): void {
-  const actual = listRegionNumbers(resolveDraftRegion(shapes, draftShapes));
-  const expected = listRegionNumbers(resolveCommittedRegion(shapes, draftShapes));
+function expectCommittedValues(shapes: readonly Shape[], draftShapes: readonly Shape[]): void {
+  const actual = listMeasurementsAndBounds(resolveDraftRegion(shapes, draftShapes));
+  const expected = listMeasurementsAndBounds(resolveCommittedRegion(shapes, draftShapes));
   expect(actual).toEqual(expected.map((value): unknown => expect.closeTo(value, 6)));
 }
 
@@ -103,42 +105,45 @@ test('a region whose parts move together is not built again', () => {
   fc.assert(property, { seed: 1, numRuns: 20 });
 });
 
-test('a region whose parts move together has the measurements and bounds of its release', () => {
+test('a region whose parts move together has the measurements and bounds of the committed region', () => {
   const property = fc.property(transformArbitrary, moveArbitrary, (transform, move) => {
     const parts = [
       { ...square, transform },
       { ...circle, transform },
     ] as const;
-    expectCommittedNumbers(createDifference(...parts), parts.map(move));
+    expectCommittedValues(createDifference(...parts), parts.map(move));
   });
   fc.assert(property, { seed: 2, numRuns: 40 });
 });
 
-test('a region whose parts move apart has the measurements and bounds of its release', () => {
+test('a region whose parts move apart has the measurements and bounds of the committed region', () => {
   const property = fc.property(moveArbitrary, moveArbitrary, (moveSquare, moveCircle) => {
     const shapes = createDifference(square, circle);
-    expectCommittedNumbers(shapes, [moveSquare(square), moveCircle(circle)]);
+    expectCommittedValues(shapes, [moveSquare(square), moveCircle(circle)]);
   });
   fc.assert(property, { seed: 3, numRuns: 40 });
 });
 
-test('a region whose long polygon moves has the measurements and bounds of its release', () => {
+test('a region whose long polygon moves has the measurements and bounds of the committed region', () => {
   const otherArbitrary = fc.constantFrom(circle, triangle);
   const property = fc.property(
     otherArbitrary,
     fc.boolean(),
     moveArbitrary,
     (other, isReflected, move) => {
-      const part = { ...saw, transform: { ...createTransform('-1', '0.25', '30'), isReflected } };
-      expectCommittedNumbers(createDifference(part, other), [move(part)]);
+      const part = {
+        ...longPolygon,
+        transform: { ...createTransform('-1', '0.25', '30'), isReflected },
+      };
+      expectCommittedValues(createDifference(part, other), [move(part)]);
     },
   );
   fc.assert(property, { seed: 4, numRuns: 40 });
 });
 
-test('a region whose long polygon moves has the exact results of its release', () => {
-  const shapes = createDifference(saw, triangle);
-  const draftShapes = [translateShape(saw, parseStoredPoint({ x: '0.5', y: '-0.25' }))];
+test('a region whose long polygon moves has the exact results of the committed region', () => {
+  const shapes = createDifference(longPolygon, triangle);
+  const draftShapes = [translateShape(longPolygon, parseStoredPoint({ x: '0.5', y: '-0.25' }))];
   expect(getResultTexts(resolveDraftRegion(shapes, draftShapes))).toEqual(
     getResultTexts(resolveCommittedRegion(shapes, draftShapes)),
   );

@@ -56,14 +56,14 @@ function resolveMovedRegion(
   if (motion === null) return null;
 
   const tolerance = MOTION_TOLERANCE * getBoundsSize(figure.bounds);
-  const unmovedParts = parts.map((part) =>
+  const relativeParts = parts.map((part) =>
     part === reference || isMovedBy(motion, part.shape, getDraft(part), tolerance)
       ? part
       : resolveFigure(undoMotion(motion, getDraft(part))),
   );
-  const geometry = unmovedParts.every((part, index) => part === parts[index])
+  const geometry = relativeParts.every((part, index) => part === parts[index])
     ? figure.localGeometry
-    : getLocalGeometry(region, unmovedParts);
+    : getLocalGeometry(region, relativeParts);
   return new WorldFigure(region, geometry, motion, () => resolveInWorld(region).getMeasurements());
 }
 

@@ -23,7 +23,7 @@ const getLocalTickCounts = memoizeByIdentity((geometry: ShapeGeometry) =>
     : countTicks(geometry.annotations.filter((annotation) => isKnown(annotation, geometry))),
 );
 
-const isPerpendicular = memoizeByIdentity(
+const isCounterclockwiseRightAngle = memoizeByIdentity(
   ({ vertex, from, to }: AngleAnnotation): boolean =>
     getCosineSign(vertex, from, to) === 0 && getOrientation(vertex, from, to) > 0,
 );
@@ -36,7 +36,7 @@ export function getTickCounts(figure: Figure): ReadonlyMap<string, number> {
 export function isRightAngle(annotation: Annotation, figure: Figure): boolean {
   return (
     annotation.kind === 'angle' &&
-    isPerpendicular(annotation) &&
+    isCounterclockwiseRightAngle(annotation) &&
     isKnown(annotation, figure.localGeometry)
   );
 }

@@ -14,13 +14,16 @@ const ROTATION_TOLERANCE_DEGREES = 1e-9;
 /** The motion from `shape` to `draft`, or null when they differ in more than position and rotation. */
 export function findMotion(shape: Shape, draft: Shape): ShapeTransform | null {
   if (!isMovedCopy(shape, draft)) return null;
-  const turn = {
+  const rotationTransform = {
     ...IDENTITY_TRANSFORM,
     rotation: subtractRotation(draft.transform, shape.transform),
   };
-  const turnedPosition = toWorldPoint(turn, parseStoredPoint(shape.transform.position));
-  const offset = subtractRealPoints(parseStoredPoint(draft.transform.position), turnedPosition);
-  return { ...turn, position: toStoredPoint(offset) };
+  const rotatedPosition = toWorldPoint(
+    rotationTransform,
+    parseStoredPoint(shape.transform.position),
+  );
+  const offset = subtractRealPoints(parseStoredPoint(draft.transform.position), rotatedPosition);
+  return { ...rotationTransform, position: toStoredPoint(offset) };
 }
 
 /** True when `motion` takes `shape` to within the distance `tolerance` of `draft`. */

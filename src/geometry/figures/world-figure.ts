@@ -13,6 +13,7 @@ import type {
 import { toApproximatePoint, toPoint } from './real-vector';
 import { createPointMapper, isIdentityTransform, toWorldEdge, toWorldPoint } from './transform';
 import type { PointMapper } from './transform';
+import { getVertexName } from './vertex-names';
 import { getWorldBounds } from './world-bounds';
 
 /** Maps each member of a local geometry to world coordinates when that member is first read. */
@@ -49,7 +50,7 @@ export class WorldFigure implements Figure {
   get vertices(): readonly Vertex[] {
     if (this.isIdentity && this.shape.vertexNames === null) return this.localGeometry.vertices;
     return (this.worldVertices ??= this.localGeometry.vertices.map((vertex, index) => ({
-      name: this.shape.vertexNames?.[index] ?? vertex.name,
+      name: getVertexName(this.shape, index),
       position: this.mapPoint(vertex.position),
     })));
   }

@@ -22,6 +22,11 @@ export interface ReasonDisplay {
   readonly isWarning: boolean;
 }
 
+/** What follows the primary value: its other number format, then its notes. */
+export function listDetails({ secondary, notes }: ValueDisplay): readonly MathNode[] {
+  return secondary ? [secondary, ...notes] : notes;
+}
+
 /** One row of the Results or Coordinates panel, ready to typeset. */
 export interface ResultRow {
   readonly key: string;

@@ -80,10 +80,10 @@ export function buildInteractionScene(
     buildDrawPreview(drawPoints, context),
     buildMarker(snapPoint, (center) => buildSnapIndicator(center, context)),
     decimateMarkers(pickableMarkers, markerArea, context.viewport).flatMap(({ position }) =>
-      buildMarker(position, (center) => buildPickablePoint(center, context)),
+      buildPickablePoint(projectPoint(context.viewport, position), context),
     ),
     decimateMarkers(handles, markerArea, context.viewport).flatMap((handle) =>
-      buildMarker(handle.position, (center) => buildHandle(handle, center, context)),
+      buildHandle(handle, projectPoint(context.viewport, handle.position), context),
     ),
     buildPointPair(pickedPoints, interaction.labelBoxes ?? [], context),
     (interaction.warningPoints ?? []).flatMap((point) =>

@@ -61,7 +61,7 @@ const getContourPath = memoizeByIdentity((contours: readonly ScreenContour[]) =>
 /** The points of a contour that has no arc. Its fill, stroke, glow and obstacles all need them. */
 const findPolyline = memoizeByIdentity(
   ({ start, steps }: ScreenContour): readonly Point[] | null =>
-    steps.every(isPoint) ? [start].concat(steps) : null,
+    steps.every((step): step is Point => !isArc(step)) ? [start].concat(steps) : null,
 );
 
 const screenContours = new IdentityCache<Figure, ProjectedFigure>();
@@ -206,10 +206,6 @@ function flattenArc(points: Point[], arc: ScreenArc, area: Rectangle, tolerance:
   }
 
   appendPart(getArcPoint(arc, arc.startRadians), arc.startRadians, arc.sweepRadians, 0);
-}
-
-function isPoint(step: Point | ScreenArc): step is Point {
-  return 'x' in step;
 }
 
 export function isArc(step: Point | ScreenArc): step is ScreenArc {

@@ -237,7 +237,7 @@ test.each<TypedTransform>([
   { kind: 'rotate', degrees: '30', center: null },
   { kind: 'reflect', axis: { kind: 'vertical', x: null } },
   { kind: 'position', point: { x: '1', y: '2' } },
-])('a region stays exact after the transform %j about its middle', (transform) => {
+])('a region stays exact after the transform %j about its anchor', (transform) => {
   const editor = openCombine(SQUARE, createParametricShape('circle', { radius: '2' }, '4', '4'));
   toggleRegionPart(editor.store, 'circle');
   transformShape(editor.store, editor.figure.shape.id, transform, { keepOriginal: false });

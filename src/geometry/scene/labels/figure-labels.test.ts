@@ -290,12 +290,13 @@ test('a reflected polygon has its angles labelled where its mirror image has', (
     getLabelBoxes(figure).filter(({ key }) => key.startsWith('angle'));
   const boxes = listAngleBoxes(createPolygonFigure('0,1 9,1 3,8', { transform }));
   const expected = listAngleBoxes(createPolygonFigure('0,-1 9,-1 3,-8'));
-  expect([boxes.length, boxes]).toEqual([3, expected]);
+  expect(boxes).toHaveLength(3);
+  expect(boxes).toEqual(expected);
 });
 
 describe('a long polygon that is partly in view', () => {
-  const steps = Array.from({ length: 100 }, (_, index) => `${4 * index},${3 * (index % 2)}`);
-  const coordinates = [...steps, '396,-40', '0,-40'].join(' ');
+  const topVertices = Array.from({ length: 100 }, (_, index) => `${4 * index},${3 * (index % 2)}`);
+  const coordinates = [...topVertices, '396,-40', '0,-40'].join(' ');
 
   test('has the labels that it has when all of it is annotated', () => {
     const transform = createTransform('-150', '-110', '37');
@@ -303,7 +304,8 @@ describe('a long polygon that is partly in view', () => {
     const labelOverrides = { sideAB: { isHidden: true } };
     const boxes = getLabelBoxes(createPolygonFigure(coordinates, { transform }));
     const expected = getLabelBoxes(createPolygonFigure(coordinates, { transform, labelOverrides }));
-    expect([boxes.length > 10, boxes]).toEqual([true, expected]);
+    expect(boxes.length).toBeGreaterThan(10);
+    expect(boxes).toEqual(expected);
   });
 
   test('shows a label that was moved into view from a side out of view', () => {

@@ -14,7 +14,7 @@ import {
   scalePoint,
   subtractPoints,
 } from '../../figures/vector';
-import { getVertexKey } from '../../figures/vertex-names';
+import { getVertexKey, getVertexName } from '../../figures/vertex-names';
 import { createText } from '../../notation/math-builders';
 import type { MathNode } from '../../notation/math-node';
 import { getOverlayGeometry } from '../../overlays/overlay-geometry';
@@ -72,7 +72,7 @@ export function requestVertexNames(frame: LabelFrame): LabelRequest[] {
     const direction = getOutwardDirection(frame, previous, position, next);
     const request = requestName(frame, {
       key: getVertexKey(index),
-      content: createNameContent(shape.vertexNames?.[index] ?? getCyclicItem(vertices, index).name),
+      content: createNameContent(getVertexName(shape, index)),
       anchor: createPointAnchor(
         position,
         direction,

@@ -14,10 +14,10 @@ export function findVisibleSides(
   area: Rectangle,
 ): number[] {
   const bounds = unprojectRectangle(matrix, area);
-  const isInside = vertices.map(({ position }) => isPointInBounds(toPoint(position), bounds));
+  const insideFlags = vertices.map(({ position }) => isPointInBounds(toPoint(position), bounds));
   const indexes: number[] = [];
-  isInside.forEach((isStartInside, index) => {
-    if (isStartInside || isInside[(index + 1) % isInside.length]) indexes.push(index);
+  insideFlags.forEach((isStartInside, index) => {
+    if (isStartInside || insideFlags[(index + 1) % insideFlags.length]) indexes.push(index);
   });
   return indexes;
 }
