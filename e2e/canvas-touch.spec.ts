@@ -25,6 +25,12 @@ test('one Undo reverts a whole drag', async () => {
   await expect(canvas.getButton('Area, 6')).toBeVisible();
 });
 
+test('a button responds to a tap that directly follows a fast swipe', async () => {
+  await canvas.touchscreen.drag(canvas.toTouchPoint(-6, 5), canvas.toTouchPoint(6, 5));
+  await canvas.getButton('Undo').tap();
+  await expect(canvas.getButton('Redo')).toBeEnabled();
+});
+
 test('a second finger cancels a drag', async () => {
   await canvas.touchscreen.press(canvas.toTouchPoint(4, 0));
   await canvas.touchscreen.moveTo(canvas.toTouchPoint(2, 0));
