@@ -160,3 +160,10 @@ test('the steps of a dragged region quote the moved coordinates', () => {
     listSteps(resolveCommittedRegion(shapes, draftShapes)),
   );
 });
+
+test('the steps of a dragged region with a long part say that their coordinates are earlier ones', () => {
+  const shapes = createDifference(longPolygon, triangle);
+  const figure = resolveDraftRegion(shapes, [moveShape(longPolygon), moveShape(triangle)]);
+  const rows = getResultRows(figure, FRACTION_OPTIONS, 'cartesian');
+  expect(getValueDisplay(rows, 'area').getSteps()[0]?.title).toContain('before the shape moved');
+});

@@ -13,6 +13,8 @@ import { WorldFigure } from './world-figure';
 
 /** A part with fewer vertices is mapped to the world about as quickly as the other parts to it. */
 const MIN_REFERENCE_VERTEX_COUNT = 32;
+/** With more parts, or a long one, the steps of a moving region keep their earlier coordinates and say so. */
+const MAX_REMEASURED_PART_COUNT = 6;
 /** Relative to a region's size, the distance within which its parts count as moving together. */
 const MOTION_TOLERANCE = 1e-9;
 
@@ -64,7 +66,10 @@ function resolveMovedRegion(
   const geometry = relativeParts.every((part, index) => part === parts[index])
     ? figure.localGeometry
     : getLocalGeometry(region, relativeParts);
-  return new WorldFigure(region, geometry, motion, () => resolveInWorld(region).getMeasurements());
+  const isRemeasured = !isLong && parts.length <= MAX_REMEASURED_PART_COUNT;
+  return new WorldFigure(region, geometry, motion, () =>
+    isRemeasured ? resolveInWorld(region).getMeasurements() : [],
+  );
 }
 
 function countVertices({ localGeometry }: Figure): number {

@@ -15,6 +15,8 @@ export interface RealPoint {
   readonly y: Real;
 }
 
+export type PointMapper = (point: RealPoint) => RealPoint;
+
 export interface LineEdge {
   readonly kind: 'line';
   readonly start: RealPoint;
@@ -114,9 +116,11 @@ export interface ShapeGeometry {
   getSummaryMeasurements?(): readonly Measurement[];
   /** Of a polygon: the annotations of the sides that start at the vertices `indexes`, and of their angles. */
   annotateVertices?(indexes: readonly number[]): readonly Annotation[];
+  /** Of a shape that is measured from coordinates: the measurement `key` after the rigid motion `mapPoint`. */
+  measureMapped?(key: string, mapPoint: PointMapper): Measurement | undefined;
 }
 
-type LocalMember = 'annotations' | 'annotateVertices' | 'getSummaryMeasurements';
+type LocalMember = 'annotations' | 'annotateVertices' | 'getSummaryMeasurements' | 'measureMapped';
 
 /**
  * A shape's geometry in world coordinates. Its members are lazy getters, so do not spread it. Each
@@ -129,7 +133,7 @@ export interface Figure extends Omit<ShapeGeometry, LocalMember> {
   /** Maps `localGeometry` to the world. It is the shape's transform, except for a region. */
   readonly transform: ShapeTransform;
   readonly bounds: Bounds;
-  /** For a region whose `transform` moves it during a drag: its measurements from the moved parts. */
+  /** For a region whose `transform` moves it during a drag: its measurements from the moved parts, or none. */
   readonly measureMovedRegion?: () => readonly Measurement[];
 }
 

@@ -10,6 +10,11 @@ export const getDefaultVertexName = memoizeByIndex((index): string => {
   return index < LETTERS.length ? letter : `${letter}${Math.floor(index / LETTERS.length)}`;
 });
 
+/** The index for which `getDefaultVertexName` returns `name`. */
+export function parseDefaultVertexName(name: string): number {
+  return LETTERS.indexOf(name.charAt(0)) + LETTERS.length * Number(name.slice(1));
+}
+
 export function getVertexName(shape: Pick<Shape, 'vertexNames'>, index: number): string {
   return shape.vertexNames?.[index] ?? getDefaultVertexName(index);
 }

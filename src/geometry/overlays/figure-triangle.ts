@@ -1,7 +1,9 @@
 import { getCyclicItem } from '../figures/cyclic-list';
 import type { Figure, Point, Vertex } from '../figures/figure';
+import { mapRealPoint } from '../figures/matrix';
 import { memoizeByIdentity } from '../figures/memoize';
-import { toPoint } from '../figures/real-vector';
+import { getWorldMatrix, toWorldPoint } from '../figures/transform';
+import { getVertexName } from '../figures/vertex-names';
 import { isRegion } from '../model/shape';
 import type { OverlayKey } from '../model/shape';
 import { getCorners } from '../polygons/polygon-outline';
@@ -35,9 +37,19 @@ export const getCornerVertices = memoizeByIdentity((figure: Figure): readonly Ve
   getFigureCorners(figure).map(({ vertexIndex }) => getCyclicItem(figure.vertices, vertexIndex)),
 );
 
-export const getCornerPoints = memoizeByIdentity((figure: Figure): readonly Point[] =>
-  getCornerVertices(figure).map(({ position }) => toPoint(position)),
-);
+/** One of `getCornerVertices`, without mapping the others. `cornerIndex` wraps around. */
+export function getCornerVertex(figure: Figure, cornerIndex: number): Vertex {
+  const { vertexIndex, position } = getCyclicItem(getFigureCorners(figure), cornerIndex);
+  return {
+    name: getVertexName(figure.shape, vertexIndex),
+    position: toWorldPoint(figure.transform, position),
+  };
+}
+
+export const getCornerPoints = memoizeByIdentity((figure: Figure): readonly Point[] => {
+  const matrix = getWorldMatrix(figure.transform);
+  return getFigureCorners(figure).map(({ position }) => mapRealPoint(matrix, position));
+});
 
 export const getTriangleCenters = memoizeByIdentity((figure: Figure) =>
   deriveTriangleCenters(getCornerVertices(figure)),

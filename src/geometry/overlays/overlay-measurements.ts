@@ -17,6 +17,7 @@ import { attachWorldSteps } from '../results/world-steps';
 import { getTriangleSideSymbol } from '../shapes/triangle';
 import { getActiveOverlayKeys } from './availability';
 import {
+  getCornerVertex,
   getCornerVertices,
   getFigureCorners,
   getOverlayCornerIndexes,
@@ -26,7 +27,7 @@ import {
   CIRCUMRADIUS_KEYS,
   INRADIUS_KEYS,
   findCircumcircle,
-  selectSpreadVertices,
+  getSpreadIndexes,
 } from './polygon-circles';
 import { getCevianKey } from './triangle-lines';
 import type { CevianName } from './triangle-lines';
@@ -159,13 +160,14 @@ function measureThreePointRadius(figure: Figure): Measurement['result'] {
 
 /** Measures the triangle of three corners of `figure`; of a triangle, those are all its corners. */
 function measureCornerTriangle(figure: Figure): readonly Measurement[] {
-  const worldVertices = getCornerVertices(figure);
-  const localVertices = getFigureCorners(figure).map(({ position }, index) => ({
+  const indexes = getSpreadIndexes(figure);
+  const worldVertices = indexes.map((index) => getCornerVertex(figure, index));
+  const localVertices = indexes.map((cornerIndex, index) => ({
     name: getCyclicItem(worldVertices, index).name,
-    position,
+    position: getCyclicItem(getFigureCorners(figure), cornerIndex).position,
   }));
-  return attachWorldSteps(figure, measurePolygon(selectSpreadVertices(localVertices)), () =>
-    measurePolygon(selectSpreadVertices(worldVertices)),
+  return attachWorldSteps(figure, measurePolygon(localVertices), (key) =>
+    findByKeys(measurePolygon(worldVertices), [key]),
   );
 }
 

@@ -1,12 +1,11 @@
 import { Real } from '../exact/real';
 import { getCyclicItem } from '../figures/cyclic-list';
-import type { Figure, RealPoint, Vertex } from '../figures/figure';
+import type { Figure, RealPoint } from '../figures/figure';
 import { memoizeByIdentity } from '../figures/memoize';
 import {
   addRealPoints,
   areRealPointsEqual,
   getRealCrossProduct,
-  getFloatDistance,
   getRealDistance,
   getRealUnitDirection,
   scaleRealPoint,
@@ -17,7 +16,13 @@ import { getDistance, projectOntoLine } from '../figures/vector';
 import { WorldFigure } from '../figures/world-figure';
 import { IDENTITY_TRANSFORM } from '../model/shape';
 import { getMeasurementsByKey } from '../results/measurement-index';
-import { getCornerVertices, getFigureCorners, getTriangleCenters } from './figure-triangle';
+import {
+  getCornerPoints,
+  getCornerVertex,
+  getFigureCorners,
+  getTriangleCenters,
+  isTriangle,
+} from './figure-triangle';
 import { deriveTriangleCenters, toRealPoint } from './triangle-centers';
 
 /** In world coordinates. */
@@ -34,35 +39,37 @@ export const CIRCUMRADIUS_KEYS = ['circumradius'];
 
 /** The circle through all corners of the outline as drawn, or null when it is not cyclic. */
 export const findCircumcircle = memoizeByIdentity((figure: Figure): RealCircle | null => {
-  const vertices = getCornerVertices(figure);
   if (!isConvexPolygon(figure)) return null;
-  const centers =
-    vertices.length === 3
-      ? getTriangleCenters(figure)
-      : deriveTriangleCenters(selectSpreadVertices(vertices));
+  const centers = isTriangle(figure)
+    ? getTriangleCenters(figure)
+    : deriveTriangleCenters(
+        getSpreadIndexes(figure).map((index) => getCornerVertex(figure, index)),
+      );
   const center = toRealPoint(centers.O());
-  const radius = getRealDistance(center, getCyclicItem(vertices, 0).position);
+  const radius = getRealDistance(center, getCornerVertex(figure, 0).position);
+  const floatCenter = toPoint(center);
   const isCyclic =
-    vertices.length === 3 ||
-    vertices.every(({ position }) => isWithinTolerance(getFloatDistance(center, position), radius));
+    isTriangle(figure) ||
+    getCornerPoints(figure).every((point) =>
+      isWithinTolerance(getDistance(floatCenter, point), radius),
+    );
   return isCyclic ? { center, radius } : null;
 });
 
 /** The circle that touches all sides of the outline as drawn, or null when it is not tangential. */
 export const findIncircle = memoizeByIdentity((figure: Figure): RealCircle | null => {
-  const points = getCornerVertices(figure).map(({ position }) => position);
   if (!isConvexPolygon(figure)) return null;
-  const center =
-    points.length === 3 ? toRealPoint(getTriangleCenters(figure).I()) : intersectBisectors(points);
-  const start = getCyclicItem(points, 0);
-  const direction = getRealUnitDirection(start, getCyclicItem(points, 1));
+  const center = isTriangle(figure)
+    ? toRealPoint(getTriangleCenters(figure).I())
+    : intersectBisectors(figure);
+  const start = getCornerVertex(figure, 0).position;
+  const direction = getRealUnitDirection(start, getCornerVertex(figure, 1).position);
   const radius = getRealCrossProduct(direction, subtractRealPoints(center, start)).abs();
   const floatCenter = toPoint(center);
   const isTangential =
-    points.length === 3 ||
-    points.every((point, index) => {
-      const next = getCyclicItem(points, index + 1);
-      const foot = projectOntoLine(floatCenter, toPoint(point), toPoint(next));
+    isTriangle(figure) ||
+    getCornerPoints(figure).every((point, index, points) => {
+      const foot = projectOntoLine(floatCenter, point, getCyclicItem(points, index + 1));
       return isWithinTolerance(getDistance(floatCenter, foot), radius);
     });
   return isTangential ? { center, radius } : null;
@@ -78,11 +85,10 @@ export function getCircumcircle(figure: Figure): RealCircle | null {
   return simplifyCircle(figure, findCircumcircle, CIRCUMRADIUS_KEYS);
 }
 
-/** Three vertices that are far apart, and so determine a circle accurately. */
-export function selectSpreadVertices(vertices: readonly Vertex[]): Vertex[] {
-  return [0, 1, 2].map((third) =>
-    getCyclicItem(vertices, Math.floor((third * vertices.length) / 3)),
-  );
+/** The indexes of three corners that are far apart, and so determine a circle accurately. */
+export function getSpreadIndexes(figure: Figure): number[] {
+  const cornerCount = getFigureCorners(figure).length;
+  return [0, 1, 2].map((third) => Math.floor((third * cornerCount) / 3));
 }
 
 /** The centre and radius can be exact where the vertices are not: in a heptagon, or once rotated. */
@@ -114,17 +120,18 @@ function isWithinTolerance(distance: number, radius: Real): boolean {
 }
 
 /** Where the angle bisectors at the first two corners of a convex polygon meet. */
-function intersectBisectors(points: readonly RealPoint[]): RealPoint {
+function intersectBisectors(figure: Figure): RealPoint {
+  const getPosition = (index: number): RealPoint => getCornerVertex(figure, index).position;
   const getBisector = (index: number): RealPoint => {
-    const corner = getCyclicItem(points, index);
+    const corner = getPosition(index);
     return addRealPoints(
-      getRealUnitDirection(corner, getCyclicItem(points, index - 1)),
-      getRealUnitDirection(corner, getCyclicItem(points, index + 1)),
+      getRealUnitDirection(corner, getPosition(index - 1)),
+      getRealUnitDirection(corner, getPosition(index + 1)),
     );
   };
-  const start = getCyclicItem(points, 0);
+  const start = getPosition(0);
   const [first, second] = [getBisector(0), getBisector(1)];
-  const side = subtractRealPoints(getCyclicItem(points, 1), start);
+  const side = subtractRealPoints(getPosition(1), start);
   const parameter = getRealCrossProduct(side, second).divide(getRealCrossProduct(first, second));
   return addRealPoints(start, scaleRealPoint(first, parameter));
 }

@@ -2,12 +2,19 @@ import { getCyclicItem } from '../figures/cyclic-list';
 import { isFullCircle } from '../figures/edges';
 import type { Figure, Point, ShapeGeometry } from '../figures/figure';
 import { getEdgePoint, toFloatEdge } from '../figures/float-edge';
+import { mapRealPoint } from '../figures/matrix';
 import { memoizeByIdentity } from '../figures/memoize';
-import { toPoint } from '../figures/real-vector';
+import { getFloatDistance, toPoint } from '../figures/real-vector';
+import { getWorldMatrix } from '../figures/transform';
 import { getMidpoint, getPerpendicular, getUnitDirection, rotateVector } from '../figures/vector';
-import { getEqualityClasses } from '../polygons/equality-classes';
-import { getCornerDotProduct, getCorners, getSideClasses } from '../polygons/polygon-outline';
-import { getCornerPoints } from './figure-triangle';
+import { areLengthsDistinct, getEqualityClasses } from '../polygons/equality-classes';
+import {
+  getCornerDotProduct,
+  getCorners,
+  getSideClasses,
+  type Corner,
+} from '../polygons/polygon-outline';
+import { getFigureCorners } from './figure-triangle';
 import type { Line } from './overlay';
 
 export interface Symmetry {
@@ -22,9 +29,9 @@ export interface Symmetry {
  */
 const findMirrorIndexes = memoizeByIdentity((geometry: ShapeGeometry): readonly number[] => {
   const corners = getCorners(geometry);
+  const candidates = findCandidateIndexes(corners);
+  if (candidates.length === 0) return [];
   const sideClasses = getSideClasses(geometry);
-  // Every axis maps some side to another.
-  if (new Set(sideClasses).size === corners.length) return [];
   const angleClasses = getEqualityClasses(corners.map(getCornerDotProduct));
   const sequence = corners.flatMap(({ isReflex }, index) => [
     2 * getCyclicItem(angleClasses, index) + Number(isReflex),
@@ -35,20 +42,31 @@ const findMirrorIndexes = memoizeByIdentity((geometry: ShapeGeometry): readonly 
       (_, offset) =>
         getCyclicItem(sequence, index + offset) === getCyclicItem(sequence, index - offset),
     );
-  return corners.map((_, index) => index).filter(isMirrorIndex);
+  return candidates.filter(isMirrorIndex);
 });
+
+/** The outline indexes that the float lengths of the sides do not rule out. */
+function findCandidateIndexes(corners: readonly Corner[]): number[] {
+  const lengths = corners.map(({ position, next }) => getFloatDistance(position, next));
+  const mirrorsSide = (outlineIndex: number, length: number, sideIndex: number): boolean =>
+    !areLengthsDistinct(length, getCyclicItem(lengths, outlineIndex - 1 - sideIndex));
+  return corners
+    .map((_, index) => index)
+    .filter((index) => lengths.every((length, sideIndex) => mirrorsSide(index, length, sideIndex)));
+}
 
 /** The axes of a simple polygon or of a curved shape, in world coordinates. */
 export const findSymmetry = memoizeByIdentity((figure: Figure): Symmetry => {
-  const points = getCornerPoints(figure);
-  if (points.length === 0) return findCurveSymmetry(figure);
+  const corners = getFigureCorners(figure);
+  if (corners.length === 0) return findCurveSymmetry(figure);
+  const matrix = getWorldMatrix(figure.transform);
   const getOutlinePoint = (outlineIndex: number): Point =>
     getMidpoint(
-      getCyclicItem(points, Math.floor(outlineIndex / 2)),
-      getCyclicItem(points, Math.ceil(outlineIndex / 2)),
+      mapRealPoint(matrix, getCyclicItem(corners, Math.floor(outlineIndex / 2)).position),
+      mapRealPoint(matrix, getCyclicItem(corners, Math.ceil(outlineIndex / 2)).position),
     );
   const axes = findMirrorIndexes(figure.localGeometry).map((index) =>
-    createLine(getOutlinePoint(index), getOutlinePoint(index + points.length)),
+    createLine(getOutlinePoint(index), getOutlinePoint(index + corners.length)),
   );
   return { axes, isInfinite: false };
 });

@@ -5,14 +5,18 @@ import { getFloatDistance, getRealSquaredDistance } from '../figures/real-vector
 /** Far above the float error of a length between coordinates within the limits. */
 const NEAR_EQUALITY_TOLERANCE = 1e-6;
 
+/** True when the floats `a` and `b` prove that the exact lengths differ. */
+export function areLengthsDistinct(a: number, b: number): boolean {
+  return Math.abs(a - b) > NEAR_EQUALITY_TOLERANCE * (1 + a);
+}
+
 /** `getEqualityClasses` of the lengths. Where the floats all differ, no exact value is needed. */
 export function getLengthClasses(segments: readonly Pick<LineEdge, 'start' | 'end'>[]): number[] {
   const lengths = segments
     .map(({ start, end }) => getFloatDistance(start, end))
     .sort((a, b) => a - b);
   const areDistinct = lengths.every(
-    (length, index) =>
-      index === 0 || length - (lengths[index - 1] ?? 0) > NEAR_EQUALITY_TOLERANCE * (1 + length),
+    (length, index) => index === 0 || areLengthsDistinct(length, lengths[index - 1] ?? 0),
   );
   return areDistinct
     ? segments.map((_, index) => index)

@@ -1,11 +1,9 @@
 import { Real } from '../exact/real';
 import { FULL_ANGLE, arctan2Degrees } from '../exact/trigonometry';
 import { getCyclicItem } from '../figures/cyclic-list';
-import type { RealPoint, Vertex } from '../figures/figure';
+import type { PointMapper, RealPoint, Vertex } from '../figures/figure';
 import { IdentityCache } from '../figures/identity-cache';
-import { memoizeByIndex } from '../figures/memoize';
 import { getRealCrossProduct, getRealDotProduct } from '../figures/real-vector';
-import { getDefaultVertexName } from '../figures/vertex-names';
 import { MAX_WRITTEN_TERM_COUNT } from '../formulas/expression';
 import { createKnownResult } from '../formulas/known-result';
 import type { Variable } from '../formulas/variable';
@@ -24,6 +22,7 @@ import {
   deriveShoelaceArea,
   getShoelaceSum,
 } from './polygon-formulas';
+import { findKeyIndex, getAngleKey, getSideKey } from './polygon-keys';
 import { analyzePolygon } from './polygon-ring';
 import type { PolygonRing } from './polygon-ring';
 import { measureTriangle } from './triangle-measurements';
@@ -47,19 +46,6 @@ interface EdgeMeasurements {
 }
 
 const measurementsByEdge = new IdentityCache<MeasuredEdge, EdgeMeasurements>();
-
-export const getAngleKey = memoizeByIndex((index) => `angle${getDefaultVertexName(index)}`);
-
-const getInnerSideKey = memoizeByIndex(
-  (index) => `side${getDefaultVertexName(index)}${getDefaultVertexName(index + 1)}`,
-);
-
-/** The key of the side that starts at `index`. A triangle's is named after the opposite vertex. */
-function getSideKey(index: number, vertexCount: number): string {
-  if (vertexCount === 3) return `side${getDefaultVertexName((index + 2) % 3)}`;
-  if (index === vertexCount - 1) return `side${getDefaultVertexName(index)}A`;
-  return getInnerSideKey(index);
-}
 
 /** The area and perimeter, then every side, then every angle. A triangle has all of its results. */
 export function measurePolygon(vertices: readonly Vertex[]): readonly Measurement[] {
@@ -90,11 +76,34 @@ export class MeasuredPolygon {
   /** The side that starts at the vertex `index`, and the angle there. */
   measureVertex(index: number): EdgeMeasurements {
     const { vertices } = this;
-    const vertex = getCyclicItem(vertices, index);
-    const incoming = getMeasuredEdge(getCyclicItem(vertices, index - 1), vertex);
-    const edge = getMeasuredEdge(vertex, getCyclicItem(vertices, index + 1));
-    const angleKinds = (this.cachedAngleKinds ??= findAngleKinds(this.ring, vertices.length));
-    return measureEdge(edge, index, vertices.length, incoming, angleKinds[index]);
+    return this.measureCorner(
+      index,
+      getCyclicItem(vertices, index - 1),
+      getCyclicItem(vertices, index),
+      getCyclicItem(vertices, index + 1),
+    );
+  }
+
+  /** The measurement `key` after the rigid motion `mapPoint`, for which it maps only the vertices that the steps quote. */
+  measureMapped(key: string, mapPoint: PointMapper): Measurement | undefined {
+    const { vertices } = this;
+    const mapVertex = (index: number): Vertex => {
+      const { name, position } = getCyclicItem(vertices, index);
+      return { name, position: mapPoint(position) };
+    };
+    const hasKey = (measurement: Measurement): boolean => measurement.key === key;
+    if (vertices.length <= MAX_WRITTEN_TERM_COUNT) {
+      return measurePolygon(vertices.map((_, index) => mapVertex(index))).find(hasKey);
+    }
+    const index = findKeyIndex(key, vertices.length);
+    if (index === null) return [this.area, this.perimeter].find(hasKey);
+    const { side, angle } = this.measureCorner(
+      index,
+      mapVertex(index - 1),
+      mapVertex(index),
+      mapVertex(index + 1),
+    );
+    return [side, angle].find(hasKey);
   }
 
   listMeasurements(): readonly Measurement[] {
@@ -106,6 +115,24 @@ export class MeasuredPolygon {
     );
     const isTriangle = vertices.length === 3 && ring.kind === 'simple';
     return isTriangle ? measureTriangle(getMeasuredEdges(vertices), measurements) : measurements;
+  }
+
+  private measureCorner(
+    index: number,
+    previous: Vertex,
+    vertex: Vertex,
+    next: Vertex,
+  ): EdgeMeasurements {
+    const vertexCount = this.vertices.length;
+    const incoming = getMeasuredEdge(previous, vertex);
+    const angleKinds = (this.cachedAngleKinds ??= findAngleKinds(this.ring, vertexCount));
+    return measureEdge(
+      getMeasuredEdge(vertex, next),
+      index,
+      vertexCount,
+      incoming,
+      angleKinds[index],
+    );
   }
 }
 

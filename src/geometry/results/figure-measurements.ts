@@ -1,10 +1,10 @@
 import type { Figure } from '../figures/figure';
 import { memoizeByIdentity } from '../figures/memoize';
+import { createPointMapper } from '../figures/transform';
 import { measureOverlays } from '../overlays/overlay-measurements';
 import { deriveAngleSum } from '../polygons/polygon-formulas';
-import { getAngleKey } from '../polygons/polygon-measurements';
+import { getAngleKey } from '../polygons/polygon-keys';
 import { getPolygonRing } from '../polygons/polygon-outline';
-import { getShapeDefinition } from '../shapes/definitions';
 import { LazyMeasurement } from './lazy-measurement';
 import type { Measurement } from './measurement';
 import { getMeasurementsByKey } from './measurement-index';
@@ -12,7 +12,7 @@ import { attachWorldSteps, replaceSteps } from './world-steps';
 
 /** The figure's own measurements, then its angle sum and those of its active overlays. */
 export const getFigureMeasurements = memoizeByIdentity((figure: Figure): readonly Measurement[] =>
-  extendMeasurements(figure, getTransformedMeasurements(figure)),
+  extendMeasurements(figure, transformSteps(figure, figure.getMeasurements())),
 );
 
 /** `getFigureMeasurements` with steps in local coordinates. A move keeps the figure's own ones. */
@@ -29,16 +29,33 @@ export function findMeasurement(figure: Figure, key: string): Measurement | null
   );
 }
 
+/** The entry of `getFigureMeasurements` for one of `listLocalMeasurements`, without creating the others. */
+export function toWorldMeasurement(figure: Figure, measurement: Measurement): Measurement {
+  const candidates = figure.getMeasurements().includes(measurement)
+    ? transformSteps(figure, [measurement])
+    : getFigureMeasurements(figure);
+  return candidates.find(({ key }) => key === measurement.key) ?? measurement;
+}
+
 function extendMeasurements(figure: Figure, measurements: readonly Measurement[]): Measurement[] {
   return insertAngleSum(figure, measurements).concat(measureOverlays(figure, measurements));
 }
 
-function getTransformedMeasurements(figure: Figure): readonly Measurement[] {
-  const measurements = figure.getMeasurements();
-  const { measureVertices } = getShapeDefinition(figure.shape.type);
-  if (figure.measureMovedRegion) return replaceSteps(measurements, figure.measureMovedRegion);
-  if (measureVertices === undefined) return measurements;
-  return attachWorldSteps(figure, measurements, () => measureVertices(figure.vertices));
+/** Gives the figure's own `measurements` steps in world coordinates. */
+function transformSteps(
+  figure: Figure,
+  measurements: readonly Measurement[],
+): readonly Measurement[] {
+  const { localGeometry, transform, measureMovedRegion } = figure;
+  if (measureMovedRegion) {
+    return replaceSteps(measurements, (key) =>
+      measureMovedRegion().find((entry) => entry.key === key),
+    );
+  }
+  if (localGeometry.measureMapped === undefined) return measurements;
+  return attachWorldSteps(figure, measurements, (key) =>
+    localGeometry.measureMapped?.(key, createPointMapper(transform)),
+  );
 }
 
 /** A polygon that lists the angle at each vertex lists their exact sum after them. */

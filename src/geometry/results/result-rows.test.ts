@@ -246,6 +246,23 @@ describe('getListedRows', () => {
     );
   });
 
+  test.each(['area', 'perimeter', 'sideBC', 'angleB', 'angleC', 'sideF1A'])(
+    'gives %s of a long polygon the steps of the moved coordinates',
+    (key) => {
+      const createZigzag = (x: number, y: number): string => {
+        const top = Array.from({ length: 30 }, (_, index) => `${x + index},${y + 2 + (index % 2)}`);
+        return [...top, `${x + 29},${y}`, `${x},${y}`].join(' ');
+      };
+      const figure = createPolygonFigure(createZigzag(0, 0), {
+        transform: createTransform('7', '2'),
+      });
+      const steps = getValueDisplay(listRows(figure, key), key).getSteps();
+      expect(steps.map(({ equation }) => formatMathAsText(equation))).toEqual(
+        getStepTexts(createPolygonFigure(createZigzag(7, 2)), key),
+      );
+    },
+  );
+
   test('follows a change of the display options', () => {
     listRows(rightTriangle);
     const rows = getListedRows(rightTriangle, DEFAULT_DISPLAY_OPTIONS, 'cartesian', null);

@@ -1,9 +1,12 @@
-import { getCyclicItem } from '../figures/cyclic-list';
 import type { Figure } from '../figures/figure';
 import { IdentityCache } from '../figures/identity-cache';
 import type { DisplayOptions } from '../model/display-options';
 import type { Background } from '../model/drawing';
-import { getFigureMeasurements, listLocalMeasurements } from './figure-measurements';
+import {
+  getFigureMeasurements,
+  listLocalMeasurements,
+  toWorldMeasurement,
+} from './figure-measurements';
 import type { Measurement } from './measurement';
 import { createMeasurementRow, createReasonDisplay, type NoteGetter } from './measurement-row';
 import { getCenterRows, getEquationRows, getVertexRows } from './position-rows';
@@ -41,13 +44,9 @@ export function getListedRows(
 ): readonly ResultRow[] {
   const getNotes = createNoteGetter(figure, options);
   return listLocalMeasurements(figure)
-    .map((measurement, index) =>
+    .map((measurement) =>
       measurement.key === expandedKey
-        ? createMeasurementRow(
-            getCyclicItem(getFigureMeasurements(figure), index),
-            options,
-            getNotes,
-          )
+        ? createMeasurementRow(toWorldMeasurement(figure, measurement), options, getNotes)
         : getCachedRow(collapsedRows, measurement, options, getNotes),
     )
     .concat(getPositionRows(figure, options, background));

@@ -5,7 +5,7 @@ import { getDefaultVertexName, getVertexName } from '../figures/vertex-names';
 import type { DisplayOptions } from '../model/display-options';
 import { createRow, createSymbol, createText } from '../notation/math-builders';
 import type { MathNode } from '../notation/math-node';
-import { getAngleKey } from '../polygons/polygon-measurements';
+import { getAngleKey } from '../polygons/polygon-keys';
 import { findKnownValue } from './measurement-index';
 import { createRelation, formatExactOrDecimal } from './value-format';
 

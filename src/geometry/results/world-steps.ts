@@ -1,5 +1,4 @@
 import type { Figure } from '../figures/figure';
-import { createLazy } from '../figures/memoize';
 import { parseStoredPoint } from '../figures/real-vector';
 import { countQuarterTurns, isIdentityTransform } from '../figures/transform';
 import { parseStoredValue } from '../input/stored-value';
@@ -8,6 +7,9 @@ import type { ShapeTransform } from '../model/shape';
 import { LazyMeasurement } from './lazy-measurement';
 import type { KnownResult, Measurement, Step } from './measurement';
 
+/** Returns the measurement `key` in world coordinates, if there is one. */
+type WorldMeasurer = (key: string) => Measurement | undefined;
+
 /**
  * Keeps the values of `localMeasurements`, which no transform can make inexact, and takes their
  * steps from `measureWorld`, so that the steps quote the coordinates that the user sees.
@@ -15,22 +17,21 @@ import type { KnownResult, Measurement, Step } from './measurement';
 export function attachWorldSteps(
   { shape: { transform } }: Figure,
   localMeasurements: readonly Measurement[],
-  measureWorld: () => readonly Measurement[],
+  measureWorld: WorldMeasurer,
 ): readonly Measurement[] {
   if (isIdentityTransform(transform)) return localMeasurements;
-  return replaceSteps(localMeasurements, () =>
-    keepsCoordinatesSimple(transform) ? measureWorld() : [],
+  return replaceSteps(localMeasurements, (key) =>
+    keepsCoordinatesSimple(transform) ? measureWorld(key) : undefined,
   );
 }
 
 /** A result that `measureWorld` lacks keeps its steps, with a note about their coordinates. */
 export function replaceSteps(
   localMeasurements: readonly Measurement[],
-  measureWorld: () => readonly Measurement[],
+  measureWorld: WorldMeasurer,
 ): readonly Measurement[] {
-  const getWorldMeasurements = createLazy(measureWorld);
   const getSteps = (key: string, result: KnownResult, options: DisplayOptions): readonly Step[] => {
-    const worldResult = getWorldMeasurements().find((candidate) => candidate.key === key)?.result;
+    const worldResult = measureWorld(key)?.result;
     if (worldResult?.status === 'known') return worldResult.getSteps(options);
     return appendCoordinatesNote(result.getSteps(options));
   };

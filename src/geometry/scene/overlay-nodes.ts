@@ -1,7 +1,9 @@
-import type { Figure, Point } from '../figures/figure';
+import type { Figure, Point, ShapeGeometry } from '../figures/figure';
 import { sampleEdge, toFloatEdge } from '../figures/float-edge';
+import { unmapPoint } from '../figures/matrix';
 import { memoizeByIdentity } from '../figures/memoize';
 import { toPoint } from '../figures/real-vector';
+import { getWorldMatrix } from '../figures/transform';
 import { getDotProduct, interpolatePoints, movePoint, subtractPoints } from '../figures/vector';
 import type { OverlayKey, ShapeStyle } from '../model/shape';
 import type { Line, OverlayGeometry, Segment } from '../overlays/overlay';
@@ -49,7 +51,7 @@ const CROSSING_TOLERANCE = 1e-6;
 
 const EMPTY_OVERLAY_SCENE: OverlayScene = { lineNodes: [], markNodes: [], contours: [] };
 
-const sampleOutline = memoizeByIdentity(({ contours }: Figure): Point[][] =>
+const sampleOutline = memoizeByIdentity(({ contours }: ShapeGeometry): Point[][] =>
   contours.flatMap(({ edges }) =>
     edges.map((edge) =>
       edge.kind === 'line'
@@ -117,16 +119,30 @@ function trimLine(
   figure: Figure,
   extensionLength: number,
 ): Segment {
-  const distances = findCrossings(line, sampleOutline(figure))
+  const localLine = toLocalLine(line, figure);
+  const distances = findCrossings(localLine, sampleOutline(figure.localGeometry))
+    .map((point) => getDistanceAlong(localLine, point))
     .concat(
-      line.point,
-      overlay.centers.map(({ position }) => position),
-    )
-    .map((point) => getDotProduct(subtractPoints(point, line.point), line.direction));
+      0,
+      overlay.centers.map(({ position }) => getDistanceAlong(line, position)),
+    );
   return {
     start: movePoint(line.point, line.direction, Math.min(...distances) - extensionLength),
     end: movePoint(line.point, line.direction, Math.max(...distances) + extensionLength),
   };
+}
+
+function toLocalLine({ point, direction }: Line, { transform }: Figure): Line {
+  const matrix = getWorldMatrix(transform);
+  return {
+    point: unmapPoint(matrix, point),
+    direction: unmapPoint({ ...matrix, offsetX: 0, offsetY: 0 }, direction),
+  };
+}
+
+/** The signed distance from the line's point to the foot of `position`. */
+function getDistanceAlong({ point, direction }: Line, position: Point): number {
+  return getDotProduct(subtractPoints(position, point), direction);
 }
 
 /** Where `polylines` meet the line. */

@@ -14,7 +14,6 @@ const LENGTH_KEY = 'distance';
 
 export const lineSegmentDefinition: ShapeDefinition = {
   title: 'Line segment',
-  measureVertices: measureLineSegment,
   buildGeometry: (shape) => {
     const vertices = parseVertices(shape);
     const first = getCyclicItem(vertices, 0);
@@ -29,16 +28,18 @@ export const lineSegmentDefinition: ShapeDefinition = {
       handles: createVertexHandles(vertices),
       isExample: false,
       selfIntersection: null,
-      getMeasurements: createLazy(() => measureLineSegment(vertices)),
+      getMeasurements: createLazy(() => [measureLength(vertices)]),
+      measureMapped: (_key, mapPoint) =>
+        measureLength(
+          vertices.map(({ name, position }) => ({ name, position: mapPoint(position) })),
+        ),
     };
   },
 };
 
-function measureLineSegment(vertices: readonly Vertex[]): Measurement[] {
+function measureLength(vertices: readonly Vertex[]): Measurement {
   const points = vertices.map(createPointVariables);
-  return [
-    new LazyMeasurement(LENGTH_KEY, 'Length', 'length', () =>
-      deriveDistance(getCyclicItem(points, 0), getCyclicItem(points, -1)),
-    ),
-  ];
+  return new LazyMeasurement(LENGTH_KEY, 'Length', 'length', () =>
+    deriveDistance(getCyclicItem(points, 0), getCyclicItem(points, -1)),
+  );
 }

@@ -5,6 +5,7 @@ import type {
   Contour,
   Handle,
   Point,
+  PointMapper,
   RealPoint,
   ShapeGeometry,
   Vertex,
@@ -12,7 +13,7 @@ import type {
 import { areRealPointsEqual } from '../figures/real-vector';
 import { getPolygonCentroid } from '../polygons/centroid';
 import { annotatePolygon } from '../polygons/polygon-annotations';
-import { MeasuredPolygon, measurePolygon } from '../polygons/polygon-measurements';
+import { MeasuredPolygon } from '../polygons/polygon-measurements';
 import { getPolygonRing } from '../polygons/polygon-outline';
 import type { PolygonRing } from '../polygons/polygon-ring';
 import type { Measurement } from '../results/measurement';
@@ -21,7 +22,6 @@ import { createVertexHandles, parseVertices } from './stored-vertices';
 
 export const polygonDefinition: ShapeDefinition = {
   title: 'Polygon',
-  measureVertices: measurePolygon,
   buildGeometry: (shape) => new PolygonGeometry(parseVertices(shape)),
 };
 
@@ -72,6 +72,10 @@ class PolygonGeometry implements ShapeGeometry {
 
   annotateVertices(indexes: readonly number[]): readonly Annotation[] {
     return annotatePolygon(this.polygon, indexes);
+  }
+
+  measureMapped(key: string, mapPoint: PointMapper): Measurement | undefined {
+    return this.polygon.measureMapped(key, mapPoint);
   }
 
   private get polygon(): MeasuredPolygon {

@@ -1,7 +1,6 @@
-import type { Figure, Point, ShapeGeometry, Vertex } from '../figures/figure';
+import type { Figure, Point, ShapeGeometry } from '../figures/figure';
 import type { ShapeParameters } from '../formulas/shape-parameters';
 import type { Shape } from '../model/shape';
-import type { Measurement } from '../results/measurement';
 
 export interface HandleDrag {
   /** The pointer in the shape's local coordinates. */
@@ -21,8 +20,6 @@ export interface ShapeDefinition {
   readonly buildGeometry: (shape: Shape, partFigures: readonly Figure[]) => ShapeGeometry;
   /** Applies a drag of a radius or angle handle. The result is always within the limits. */
   readonly moveHandle?: (shape: Shape, handleKey: string, drag: HandleDrag) => Shape;
-  /** Present for a type that is measured from coordinates: its measurements at other `vertices`. */
-  readonly measureVertices?: (vertices: readonly Vertex[]) => readonly Measurement[];
   /** True when the outline is a regular polygon whatever the givens are. */
   readonly isRegular?: boolean;
   /** Present for a type that is solved from givens. */

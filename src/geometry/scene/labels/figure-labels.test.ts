@@ -13,6 +13,7 @@ import {
   getSceneTexts,
 } from '../../../../test/geometry/scene-fixtures';
 import type { Figure } from '../../figures/figure';
+import { WorldFigure } from '../../figures/world-figure';
 import { DEFAULT_DISPLAY_OPTIONS } from '../../model/display-options';
 import { DEFAULT_STYLE, IDENTITY_TRANSFORM } from '../../model/shape';
 import { getAxisStrips } from '../axes';
@@ -294,16 +295,27 @@ test('a reflected polygon has its angles labelled where its mirror image has', (
   expect(boxes).toEqual(expected);
 });
 
+/** The same figure on a geometry without `annotateVertices`. */
+function annotateAllVertices({ shape, localGeometry, transform }: Figure): Figure {
+  const { contours, vertices, center, annotations, handles, getMeasurements } = localGeometry;
+  const geometry = { contours, vertices, center, annotations, handles, getMeasurements };
+  return new WorldFigure(
+    shape,
+    { ...geometry, isExample: false, selfIntersection: null },
+    transform,
+  );
+}
+
 describe('a long polygon that is partly in view', () => {
   const topVertices = Array.from({ length: 100 }, (_, index) => `${4 * index},${3 * (index % 2)}`);
   const coordinates = [...topVertices, '396,-40', '0,-40'].join(' ');
 
   test('has the labels that it has when all of it is annotated', () => {
-    const transform = createTransform('-150', '-110', '37');
-    // An override makes the polygon annotate every vertex.
-    const labelOverrides = { sideAB: { isHidden: true } };
-    const boxes = getLabelBoxes(createPolygonFigure(coordinates, { transform }));
-    const expected = getLabelBoxes(createPolygonFigure(coordinates, { transform, labelOverrides }));
+    const figure = createPolygonFigure(coordinates, {
+      transform: createTransform('-150', '-110', '37'),
+    });
+    const boxes = getLabelBoxes(figure);
+    const expected = getLabelBoxes(annotateAllVertices(figure));
     expect(boxes.length).toBeGreaterThan(10);
     expect(boxes).toEqual(expected);
   });

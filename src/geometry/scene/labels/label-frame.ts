@@ -1,3 +1,4 @@
+import { MAX_UNFILTERED_VERTEX_COUNT, listAnnotations } from '../../figures/annotation-lookup';
 import { isPointInsideContours } from '../../figures/containment';
 import type { Annotation, Figure, Point, RealPoint } from '../../figures/figure';
 import { mapRealPoint, unmapPoint } from '../../figures/matrix';
@@ -23,8 +24,6 @@ export interface LabelFrame {
   readonly getAnnotations: () => readonly Annotation[];
 }
 
-/** A polygon with more vertices is annotated only where it is in view. */
-const MAX_UNFILTERED_VERTEX_COUNT = 64;
 /** Points between a line's edge and its label. */
 const LINE_GAP = 6;
 /** A step in points that leaves the outline without crossing even a thin figure. */
@@ -40,12 +39,10 @@ export function createLabelFrame(figure: Figure, context: SceneContext): LabelFr
       ? findVisibleSides(vertices, matrix, getLabelArea(context))
       : vertices.map((_, index) => index),
   );
-  const getAnnotations = createLazy(() => {
-    // The user can move a label into view from any side.
-    const isFiltered = isLong && Object.keys(shape.labelOverrides).length === 0;
-    const annotations = isFiltered ? localGeometry.annotateVertices?.(getVertexIndexes()) : null;
-    return annotations ?? localGeometry.annotations;
-  });
+  // The user can move a label into view from any side.
+  const getAnnotations = createLazy(() =>
+    listAnnotations(figure, getVertexIndexes(), Object.keys(shape.labelOverrides)),
+  );
   return { figure, context, matrix, getVertexIndexes, getAnnotations };
 }
 
