@@ -45,6 +45,18 @@ test('skips a drawing that the library already has', async () => {
   expect(result).toEqual({ status: 'imported', addedIds: ['second'], existingIds: ['first'] });
 });
 
+test('lets other tasks run while it validates a large backup', async () => {
+  const { library } = await launchLibrary();
+  const shapes = Array.from({ length: 500 }, (_, index) => ({ ...CIRCLE, id: `circle-${index}` }));
+  const drawings = ['a', 'b', 'c'].map((id) => createTestDrawing({ id, shapes }));
+  const otherTask = jest.fn();
+  setTimeout(otherTask, 0);
+
+  await importFile(library, createPickedFile(createFileText(...drawings)));
+
+  expect(otherTask).toHaveBeenCalled();
+});
+
 test('does not overwrite a corrupt record with the same id', async () => {
   const storage = new FakeStorage([[getRecordKey(FIRST.id), 'corrupt']]);
   const { library } = await launchLibrary([], storage);

@@ -31,7 +31,7 @@ export async function importFile(library: Library, file: PickedFile): Promise<Im
     const message = 'This file couldn’t be read. Check that it is an Apothem drawing or backup.';
     return { status: 'invalid', message };
   }
-  const parsedFile = parseDrawingFile(text);
+  const parsedFile = await parseDrawingFile(text);
   if (parsedFile.status === 'invalid') return parsedFile;
   try {
     return await library.enqueue(() => storeDrawings(library, parsedFile.drawings));

@@ -7,6 +7,8 @@ import { parseJson } from './json';
 
 export const MAX_FILE_BYTE_COUNT = 50_000_000;
 
+/** Touches are handled between batches of drawings that have about this many shapes. */
+const BATCH_SHAPE_COUNT = 1000;
 const FORMAT_NAME = 'apothem';
 const NEWER_VERSION_MESSAGE =
   'This file was made by a newer version of Apothem. Update the app to open it.';
@@ -29,7 +31,7 @@ export function serializeDrawingFile(records: readonly string[]): string {
 }
 
 /** One invalid drawing makes the whole file invalid. */
-export function parseDrawingFile(text: string): ParsedFile {
+export async function parseDrawingFile(text: string): Promise<ParsedFile> {
   // `trim` also removes a byte order mark.
   const value = parseJson(text.trim());
   const isTruncated = value === undefined && text.includes(`"${FORMAT_NAME}"`);
@@ -43,9 +45,14 @@ export function parseDrawingFile(text: string): ParsedFile {
   return parseRecords(records);
 }
 
-function parseRecords(records: readonly unknown[]): ParsedFile {
+async function parseRecords(records: readonly unknown[]): Promise<ParsedFile> {
   const drawings: Drawing[] = [];
+  let batchShapeCount = 0;
   for (const [index, record] of records.entries()) {
+    if (batchShapeCount >= BATCH_SHAPE_COUNT) {
+      await yieldToEventLoop();
+      batchShapeCount = 0;
+    }
     const result = parseDrawing(record);
     if (result.status === 'unknownVersion') return createFailure(NEWER_VERSION_MESSAGE);
     if (result.status === 'corrupt') {
@@ -56,8 +63,13 @@ function parseRecords(records: readonly unknown[]): ParsedFile {
       return createFailure(`${describeRecord(record, index)} is over a drawing’s limit of 1.5 MB.`);
     }
     drawings.push(result.drawing);
+    batchShapeCount += result.drawing.shapes.length;
   }
   return { status: 'valid', drawings };
+}
+
+function yieldToEventLoop(): Promise<void> {
+  return new Promise((resolve) => setTimeout(resolve, 0));
 }
 
 function describeRecord(record: unknown, index: number): string {
