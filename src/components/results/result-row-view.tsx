@@ -21,6 +21,7 @@ const CARD_PADDING = SPACING.md;
 
 /** The row width on the narrowest supported screen, used until the first layout. */
 export const MIN_ROW_WIDTH = 280;
+export const MIN_ROW_HEIGHT = 52;
 
 interface ResultRowViewProps {
   readonly row: ResultRow;
@@ -118,7 +119,7 @@ const useStyles = createThemedStyles((colors) => ({
     flexDirection: 'row',
     alignItems: 'center',
     gap: SPACING.sm,
-    minHeight: 52,
+    minHeight: MIN_ROW_HEIGHT,
     paddingVertical: SPACING.xs + 2,
   },
   reasonRow: { flexWrap: 'wrap', alignContent: 'center', justifyContent: 'space-between' },

@@ -1,6 +1,6 @@
-import { useCallback, useEffect, useRef } from 'react';
+import { useCallback, useEffect, useRef, useState } from 'react';
 import type { ReactElement } from 'react';
-import { FlatList, StyleSheet, type ListRenderItemInfo } from 'react-native';
+import { FlatList, StyleSheet, View, type ListRenderItemInfo } from 'react-native';
 
 import type { ResultRow } from '../../geometry/results/result-row';
 import { getListedRows } from '../../geometry/results/result-rows';
@@ -12,10 +12,11 @@ import {
   useSelectedFigure,
 } from '../canvas/editor-context';
 import { Divider } from '../ui/list';
+import { RowLayout } from '../ui/row-layout';
 import { SPACING } from '../ui/tokens';
 import { useLayoutWidth } from '../ui/use-layout-width';
 import { PiValueRow } from './pi-value-row';
-import { MIN_ROW_WIDTH, ResultRowView } from './result-row-view';
+import { MIN_ROW_HEIGHT, MIN_ROW_WIDTH, ResultRowView } from './result-row-view';
 
 const SIDE_PADDING = 2 * SPACING.screen;
 
@@ -28,7 +29,9 @@ export function ResultsList(): ReactElement {
   const expandedKey = useEditor((state) => state.highlightedKey);
   const [width, handleLayout] = useLayoutWidth(MIN_ROW_WIDTH + SIDE_PADDING);
   const listRef = useRef<FlatList<ResultRow>>(null);
+  const [rowLayout] = useState(() => new RowLayout<ResultRow>(MIN_ROW_HEIGHT));
   const rows = figure ? getListedRows(figure, options, background, expandedKey) : [];
+  const lastIndex = rows.length - 1;
   const expandedIndex = rows.findIndex((row) => row.key === expandedKey);
 
   const setExpandedKey = useCallback(
@@ -36,15 +39,18 @@ export function ResultsList(): ReactElement {
     [store],
   );
   const renderRow = useCallback(
-    ({ item }: ListRenderItemInfo<ResultRow>) => (
-      <ResultRowView
-        row={item}
-        width={width - SIDE_PADDING}
-        isExpanded={item.key === expandedKey}
-        onExpandedKeyChange={setExpandedKey}
-      />
+    ({ item, index }: ListRenderItemInfo<ResultRow>) => (
+      <View onLayout={(event) => rowLayout.setHeight(item.key, event.nativeEvent.layout.height)}>
+        <ResultRowView
+          row={item}
+          width={width - SIDE_PADDING}
+          isExpanded={item.key === expandedKey}
+          onExpandedKeyChange={setExpandedKey}
+        />
+        {index < lastIndex && <Divider />}
+      </View>
     ),
-    [width, expandedKey, setExpandedKey],
+    [rowLayout, lastIndex, width, expandedKey, setExpandedKey],
   );
   function revealExpandedRow(): void {
     if (expandedIndex >= 0) listRef.current?.scrollToIndex({ index: expandedIndex });
@@ -63,7 +69,7 @@ export function ResultsList(): ReactElement {
       renderItem={renderRow}
       // Without it, the list wraps `renderItem` anew on each render, and so renders every cell.
       strictMode
-      ItemSeparatorComponent={Divider}
+      getItemLayout={rowLayout.getItemLayout}
       ListFooterComponent={PiValueRow}
       windowSize={3}
       onLayout={handleLayout}
@@ -71,9 +77,6 @@ export function ResultsList(): ReactElement {
         if (isRevealPending.current) requestAnimationFrame(revealExpandedRow);
         isRevealPending.current = false;
       }}
-      onScrollToIndexFailed={({ index, averageItemLength }) =>
-        listRef.current?.scrollToOffset({ offset: index * averageItemLength })
-      }
       style={styles.list}
       contentContainerStyle={styles.content}
     />
