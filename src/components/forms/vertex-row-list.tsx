@@ -68,7 +68,9 @@ export function VertexRowList({
     const bottom = focusedTop + rowHeight;
     const offset = getRevealOffset(scrollOffset.current, viewportHeight, focusedTop, bottom);
     if (viewportHeight === 0 || offset === scrollOffset.current) return;
-    listRef.current?.scrollToOffset({ offset });
+    // A long animated scroll renders every row that it passes.
+    const animated = Math.abs(offset - scrollOffset.current) < 2 * viewportHeight;
+    listRef.current?.scrollToOffset({ offset, animated });
   }
   useEffect(revealFocusedRow, [focusedTop, rowHeight, viewportHeight, focus.requestedSelection]);
 

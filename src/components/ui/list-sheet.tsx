@@ -39,6 +39,7 @@ export function ListSheet<Item>({
           keyExtractor={getKey}
           renderItem={({ item, index }) => renderRow(item, index)}
           initialNumToRender={16}
+          windowSize={5}
           ItemSeparatorComponent={Divider}
           ListHeaderComponent={header}
           ListFooterComponent={footer}
