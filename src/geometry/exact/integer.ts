@@ -20,6 +20,8 @@ const GUARD_BIT_COUNT = 4;
 /** A float's 53 bits determine the quotients of Euclid's algorithm until it has shrunk this much. */
 const MAX_LEHMER_FACTOR = 2 ** 25;
 
+const powersOfTen: bigint[] = [];
+
 export function isSafeInteger(value: bigint): boolean {
   return value <= MAX_SAFE_INTEGER && value >= MIN_SAFE_INTEGER;
 }
@@ -44,7 +46,7 @@ export function convertIntegerToFloat(value: bigint): number {
 }
 
 export function getPowerOfTen(exponent: number): bigint {
-  return BigInt(`1${'0'.repeat(exponent)}`);
+  return (powersOfTen[exponent] ??= BigInt(`1${'0'.repeat(exponent)}`));
 }
 
 export function getGcd(first: bigint, second: bigint): bigint {

@@ -2,7 +2,7 @@ import * as fc from 'fast-check';
 
 import { Real } from '../exact/real';
 import { parseStoredValue } from '../input/stored-value';
-import { formatDecimal } from './decimal';
+import { formatDecimal, formatTerminatingDecimal } from './decimal';
 
 test.each([
   ['1.005', 2, '1.01', true],
@@ -63,4 +63,29 @@ test('a tie always rounds away from zero', () => {
     ),
     { seed: 3, numRuns: 500 },
   );
+});
+
+describe('formatTerminatingDecimal', () => {
+  const exponentArbitrary = fc.bigInt(0n, 120n);
+
+  test('writes all digits of 1/(2ᵃ · 5ᵇ), and no trailing zero', () => {
+    fc.assert(
+      fc.property(exponentArbitrary, exponentArbitrary, (twoCount, fiveCount) => {
+        const denominator = 2n ** twoCount * 5n ** fiveCount;
+        const text = formatTerminatingDecimal({ numerator: 1n, denominator }, '.');
+        const [whole = '', decimals = ''] = text?.split('.') ?? [];
+        expect(BigInt(whole + decimals) * denominator).toBe(10n ** BigInt(decimals.length));
+        expect(decimals).not.toMatch(/0$/);
+      }),
+    );
+  });
+
+  test('returns null when the denominator has another prime factor', () => {
+    fc.assert(
+      fc.property(exponentArbitrary, fc.constantFrom(3n, 7n, 999_983n), (exponent, prime) => {
+        const denominator = 10n ** exponent * prime;
+        expect(formatTerminatingDecimal({ numerator: 1n, denominator }, '.')).toBeNull();
+      }),
+    );
+  });
 });

@@ -54,13 +54,11 @@ export function formatTerminatingDecimal(
   { numerator, denominator }: Rational,
   separator: DecimalSeparator,
 ): string | null {
-  let cofactor = denominator;
-  let decimalCount = 0;
-  for (; cofactor !== 1n; decimalCount++) {
-    const factor = [10n, 5n, 2n].find((candidate) => cofactor % candidate === 0n);
-    if (factor === undefined) return null;
-    cofactor /= factor;
-  }
+  const digitCount = denominator.toString().length;
+  // 2⁴ exceeds 10, so the denominator has fewer than four factors 2 or 5 for each of its digits.
+  if (getPowerOfTen(4 * digitCount) % denominator !== 0n) return null;
+  let decimalCount = digitCount - 1;
+  while (getPowerOfTen(decimalCount) % denominator !== 0n) decimalCount++;
   const digits = (getAbsoluteInteger(numerator) * getPowerOfTen(decimalCount)) / denominator;
   const text = insertSeparator(digits.toString(), decimalCount, separator);
   return numerator < 0n ? `−${text}` : text;
