@@ -1,6 +1,7 @@
 import CircleMinus from 'lucide-react-native/icons/circle-minus';
 import { useEffect, useRef, useState, type ReactElement } from 'react';
 import { FlatList, StyleSheet, View } from 'react-native';
+import { getDefaultVertexName } from '../../geometry/figures/vertex-names';
 import type { FormError } from '../../store/forms/field-value';
 import {
   AXES,
@@ -21,6 +22,8 @@ import { getRevealOffset } from './reveal-offset';
 
 const LINE_HEIGHT = 28;
 const ROW_PADDING = 24;
+const MIN_NAME_WIDTH = 24;
+const NAME_CHARACTER_WIDTH = 13;
 
 interface VertexRowListProps {
   readonly rows: readonly VertexRow[];
@@ -61,6 +64,8 @@ export function VertexRowList({
   const { focus } = useMathForm();
   const fontScale = useFontScale();
   const rowHeight = Math.ceil(LINE_HEIGHT * Math.max(1, fontScale)) + ROW_PADDING;
+  const nameLength = getDefaultVertexName(Math.max(0, rows.length - 1)).length;
+  const nameWidth = Math.max(MIN_NAME_WIDTH, nameLength * NAME_CHARACTER_WIDTH * fontScale);
   const focusedTop = headerHeight + parseFieldName(focus.name).index * rowHeight;
   const invalidNames = new Set(errors.flatMap((error) => error.fieldNames));
 
@@ -86,7 +91,7 @@ export function VertexRowList({
       })}
       renderItem={({ item: row, index }) => (
         <View style={[styles.row, { height: rowHeight }]}>
-          <AppText aria-hidden numberOfLines={1} style={styles.name}>
+          <AppText aria-hidden numberOfLines={1} style={[styles.name, { minWidth: nameWidth }]}>
             {getRowName(row, index)}
           </AppText>
           {AXES.map((axis) => {
@@ -130,7 +135,6 @@ const styles = StyleSheet.create({
   row: { flexDirection: 'row', gap: SPACING.sm, paddingBottom: SPACING.sm },
   name: {
     alignSelf: 'center',
-    minWidth: 24,
     maxWidth: '25%',
     fontFamily: FONT_FAMILIES.serifItalic,
     fontSize: 19,
