@@ -74,8 +74,8 @@ export function VertexRowList({
     const offset = getRevealOffset(scrollOffset.current, viewportHeight, focusedTop, bottom);
     if (viewportHeight === 0 || offset === scrollOffset.current) return;
     // A long animated scroll renders every row that it passes.
-    const animated = Math.abs(offset - scrollOffset.current) < 2 * viewportHeight;
-    listRef.current?.scrollToOffset({ offset, animated });
+    const isAnimated = Math.abs(offset - scrollOffset.current) < 2 * viewportHeight;
+    listRef.current?.scrollToOffset({ offset, animated: isAnimated });
   }
   useEffect(revealFocusedRow, [focusedTop, rowHeight, viewportHeight, focus.requestedSelection]);
 

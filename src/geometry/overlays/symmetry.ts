@@ -48,11 +48,13 @@ const findMirrorIndexes = memoizeByIdentity((geometry: ShapeGeometry): readonly 
 /** The outline indexes that the float lengths of the sides do not rule out. */
 function findCandidateIndexes(corners: readonly Corner[]): number[] {
   const lengths = corners.map(({ position, next }) => getFloatDistance(position, next));
-  const mirrorsSide = (outlineIndex: number, length: number, sideIndex: number): boolean =>
+  const mayMirrorSide = (outlineIndex: number, length: number, sideIndex: number): boolean =>
     !areLengthsDistinct(length, getCyclicItem(lengths, outlineIndex - 1 - sideIndex));
   return corners
     .map((_, index) => index)
-    .filter((index) => lengths.every((length, sideIndex) => mirrorsSide(index, length, sideIndex)));
+    .filter((index) =>
+      lengths.every((length, sideIndex) => mayMirrorSide(index, length, sideIndex)),
+    );
 }
 
 /** The axes of a simple polygon or of a curved shape, in world coordinates. */

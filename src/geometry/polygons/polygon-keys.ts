@@ -20,7 +20,8 @@ export function getSideKey(index: number, vertexCount: number): string {
 /** The inverse of `getAngleKey` and `getSideKey` for a `vertexCount` above 3; null for any other `key`. */
 export function findKeyIndex(key: string, vertexCount: number): number | null {
   const name = VERTEX_NAME_PATTERN.exec(key)?.[1];
-  const index = name === undefined ? vertexCount : parseDefaultVertexName(name);
+  if (name === undefined) return null;
+  const index = parseDefaultVertexName(name);
   if (index >= vertexCount) return null;
   return key === getAngleKey(index) || key === getSideKey(index, vertexCount) ? index : null;
 }
