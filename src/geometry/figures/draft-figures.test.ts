@@ -161,7 +161,7 @@ test('the steps of a dragged region quote the moved coordinates', () => {
   );
 });
 
-test('the steps of a dragged region with a long part say that their coordinates are earlier ones', () => {
+test('the steps of a dragged region with a long part have a note that their coordinates precede the move', () => {
   const shapes = createDifference(longPolygon, triangle);
   const figure = resolveDraftRegion(shapes, [moveShape(longPolygon), moveShape(triangle)]);
   const rows = getResultRows(figure, FRACTION_OPTIONS, 'cartesian');

@@ -13,7 +13,7 @@ import { WorldFigure } from './world-figure';
 
 /** A part with fewer vertices is mapped to the world about as quickly as the other parts to it. */
 const MIN_REFERENCE_VERTEX_COUNT = 32;
-/** With more parts, or a long one, the steps of a moving region keep their earlier coordinates and say so. */
+/** With more parts, or a long one, the steps of a moving region keep their committed coordinates, with a note. */
 const MAX_REMEASURED_PART_COUNT = 6;
 /** Relative to a region's size, the distance within which its parts count as moving together. */
 const MOTION_TOLERANCE = 1e-9;

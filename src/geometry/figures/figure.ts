@@ -1,7 +1,7 @@
 import type { Real } from '../exact/real';
 import type { Shape, ShapeTransform } from '../model/shape';
 import type { MathNode } from '../notation/math-node';
-import type { Measurement } from '../results/measurement';
+import type { Measurement, MeasurementLookup } from '../results/measurement';
 
 /** Floating-point coordinates with the y axis up. */
 export interface Point {
@@ -14,8 +14,6 @@ export interface RealPoint {
   readonly x: Real;
   readonly y: Real;
 }
-
-export type PointMapper = (point: RealPoint) => RealPoint;
 
 export interface LineEdge {
   readonly kind: 'line';
@@ -54,6 +52,8 @@ export interface Vertex {
   readonly name: string;
   readonly position: RealPoint;
 }
+
+export type VertexMapper = (vertex: Vertex) => Vertex;
 
 interface AnnotationBase {
   /** The key of the measurement that this annotation shows; also its label key. */
@@ -116,8 +116,8 @@ export interface ShapeGeometry {
   getSummaryMeasurements?(): readonly Measurement[];
   /** Of a polygon: the annotations of the sides that start at the vertices `indexes`, and of their angles. */
   annotateVertices?(indexes: readonly number[]): readonly Annotation[];
-  /** Of a shape that is measured from coordinates: the measurement `key` after the rigid motion `mapPoint`. */
-  measureMapped?(key: string, mapPoint: PointMapper): Measurement | undefined;
+  /** Of a shape that is measured from coordinates: its measurements after the rigid motion `mapVertex`. */
+  measureMapped?(mapVertex: VertexMapper): MeasurementLookup;
 }
 
 type LocalMember = 'annotations' | 'annotateVertices' | 'getSummaryMeasurements' | 'measureMapped';

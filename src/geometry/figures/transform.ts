@@ -2,11 +2,13 @@ import { Real } from '../exact/real';
 import { RIGHT_ANGLE, cosDegrees, sinDegrees } from '../exact/trigonometry';
 import { parseStoredValue } from '../input/stored-value';
 import type { ShapeTransform } from '../model/shape';
-import type { ArcEdge, Edge, PointMapper, RealPoint } from './figure';
+import type { ArcEdge, Edge, RealPoint } from './figure';
 import { IdentityCache } from './identity-cache';
 import type { Matrix } from './matrix';
 import { memoizeByIdentity } from './memoize';
 import { addRealPoints, parseStoredPoint, subtractRealPoints } from './real-vector';
+
+export type PointMapper = (point: RealPoint) => RealPoint;
 
 /** A parsed transform. A null member is the identity, and costs no arithmetic. */
 interface ParsedTransform {

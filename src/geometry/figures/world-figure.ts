@@ -6,13 +6,13 @@ import type {
   Figure,
   Handle,
   Point,
-  PointMapper,
   RealPoint,
   ShapeGeometry,
   Vertex,
 } from './figure';
 import { toApproximatePoint, toPoint } from './real-vector';
 import { createPointMapper, isIdentityTransform, toWorldEdge, toWorldPoint } from './transform';
+import type { PointMapper } from './transform';
 import { getVertexName } from './vertex-names';
 import { getWorldBounds } from './world-bounds';
 

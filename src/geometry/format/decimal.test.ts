@@ -73,8 +73,8 @@ describe('formatTerminatingDecimal', () => {
       fc.property(exponentArbitrary, exponentArbitrary, (twoCount, fiveCount) => {
         const denominator = 2n ** twoCount * 5n ** fiveCount;
         const text = formatTerminatingDecimal({ numerator: 1n, denominator }, '.');
-        const [whole = '', decimals = ''] = text?.split('.') ?? [];
-        expect(BigInt(whole + decimals) * denominator).toBe(10n ** BigInt(decimals.length));
+        const [integerPart = '', decimals = ''] = text?.split('.') ?? [];
+        expect(BigInt(integerPart + decimals) * denominator).toBe(10n ** BigInt(decimals.length));
         expect(decimals).not.toMatch(/0$/);
       }),
     );

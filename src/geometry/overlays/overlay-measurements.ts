@@ -12,6 +12,7 @@ import type { MathNode } from '../notation/math-node';
 import { measurePolygon } from '../polygons/polygon-measurements';
 import { LazyMeasurement } from '../results/lazy-measurement';
 import type { Measurement, UnavailableResult } from '../results/measurement';
+import { createLookup } from '../results/measurement-lookup';
 import { UNDETERMINED_RESULT } from '../results/unavailable-result';
 import { attachWorldSteps } from '../results/world-steps';
 import { getTriangleSideSymbol } from '../shapes/triangle';
@@ -166,8 +167,10 @@ function measureCornerTriangle(figure: Figure): readonly Measurement[] {
     name: getCyclicItem(worldVertices, index).name,
     position: getCyclicItem(getFigureCorners(figure), cornerIndex).position,
   }));
-  return attachWorldSteps(figure, measurePolygon(localVertices), (key) =>
-    findByKeys(measurePolygon(worldVertices), [key]),
+  return attachWorldSteps(
+    figure,
+    measurePolygon(localVertices),
+    createLookup(() => measurePolygon(worldVertices)),
   );
 }
 

@@ -2,10 +2,8 @@ import { getCyclicItem } from '../figures/cyclic-list';
 import { isFullCircle } from '../figures/edges';
 import type { Figure, Point, ShapeGeometry } from '../figures/figure';
 import { getEdgePoint, toFloatEdge } from '../figures/float-edge';
-import { mapRealPoint } from '../figures/matrix';
 import { memoizeByIdentity } from '../figures/memoize';
 import { getFloatDistance, toPoint } from '../figures/real-vector';
-import { getWorldMatrix } from '../figures/transform';
 import { getMidpoint, getPerpendicular, getUnitDirection, rotateVector } from '../figures/vector';
 import { areLengthsDistinct, getEqualityClasses } from '../polygons/equality-classes';
 import {
@@ -14,7 +12,7 @@ import {
   getSideClasses,
   type Corner,
 } from '../polygons/polygon-outline';
-import { getFigureCorners } from './figure-triangle';
+import { getCornerPoints, getFigureCorners } from './figure-triangle';
 import type { Line } from './overlay';
 
 export interface Symmetry {
@@ -61,11 +59,10 @@ function findCandidateIndexes(corners: readonly Corner[]): number[] {
 export const findSymmetry = memoizeByIdentity((figure: Figure): Symmetry => {
   const corners = getFigureCorners(figure);
   if (corners.length === 0) return findCurveSymmetry(figure);
-  const matrix = getWorldMatrix(figure.transform);
   const getOutlinePoint = (outlineIndex: number): Point =>
     getMidpoint(
-      mapRealPoint(matrix, getCyclicItem(corners, Math.floor(outlineIndex / 2)).position),
-      mapRealPoint(matrix, getCyclicItem(corners, Math.ceil(outlineIndex / 2)).position),
+      getCyclicItem(getCornerPoints(figure), Math.floor(outlineIndex / 2)),
+      getCyclicItem(getCornerPoints(figure), Math.ceil(outlineIndex / 2)),
     );
   const axes = findMirrorIndexes(figure.localGeometry).map((index) =>
     createLine(getOutlinePoint(index), getOutlinePoint(index + corners.length)),

@@ -1,7 +1,7 @@
 import { Real } from '../exact/real';
 import { FULL_ANGLE, arctan2Degrees } from '../exact/trigonometry';
 import { getCyclicItem } from '../figures/cyclic-list';
-import type { PointMapper, RealPoint, Vertex } from '../figures/figure';
+import type { RealPoint, Vertex, VertexMapper } from '../figures/figure';
 import { IdentityCache } from '../figures/identity-cache';
 import { getRealCrossProduct, getRealDotProduct } from '../figures/real-vector';
 import { MAX_WRITTEN_TERM_COUNT } from '../formulas/expression';
@@ -9,7 +9,8 @@ import { createKnownResult } from '../formulas/known-result';
 import type { Variable } from '../formulas/variable';
 import { createDeferredResult } from '../results/deferred-result';
 import { LazyMeasurement } from '../results/lazy-measurement';
-import type { KnownResult, Measurement } from '../results/measurement';
+import type { KnownResult, Measurement, MeasurementLookup } from '../results/measurement';
+import { createLookup } from '../results/measurement-lookup';
 import { createUnavailableResult } from '../results/unavailable-result';
 import { getMeasuredEdge, getMeasuredEdges } from './measured-edge';
 import type { MeasuredEdge } from './measured-edge';
@@ -53,7 +54,7 @@ export function measurePolygon(vertices: readonly Vertex[]): readonly Measuremen
   return new MeasuredPolygon(vertices, points, analyzePolygon(points)).listMeasurements();
 }
 
-/** Creates a polygon's measurements one by one, so that a frame pays only for those that it shows. */
+/** Creates a polygon's measurements one by one, so that a frame computes only those that it shows. */
 export class MeasuredPolygon {
   readonly area: Measurement;
   readonly perimeter: Measurement;
@@ -84,26 +85,24 @@ export class MeasuredPolygon {
     );
   }
 
-  /** The measurement `key` after the rigid motion `mapPoint`, for which it maps only the vertices that the steps quote. */
-  measureMapped(key: string, mapPoint: PointMapper): Measurement | undefined {
+  /** The measurements after the rigid motion `mapVertex`. A long polygon maps only the vertices that the steps quote. */
+  measureMapped(mapVertex: VertexMapper): MeasurementLookup {
     const { vertices } = this;
-    const mapVertex = (index: number): Vertex => {
-      const { name, position } = getCyclicItem(vertices, index);
-      return { name, position: mapPoint(position) };
-    };
-    const hasKey = (measurement: Measurement): boolean => measurement.key === key;
     if (vertices.length <= MAX_WRITTEN_TERM_COUNT) {
-      return measurePolygon(vertices.map((_, index) => mapVertex(index))).find(hasKey);
+      return createLookup(() => measurePolygon(vertices.map(mapVertex)));
     }
-    const index = findKeyIndex(key, vertices.length);
-    if (index === null) return [this.area, this.perimeter].find(hasKey);
-    const { side, angle } = this.measureCorner(
-      index,
-      mapVertex(index - 1),
-      mapVertex(index),
-      mapVertex(index + 1),
-    );
-    return [side, angle].find(hasKey);
+    return (key) => {
+      const hasKey = (measurement: Measurement): boolean => measurement.key === key;
+      const index = findKeyIndex(key, vertices.length);
+      if (index === null) return [this.area, this.perimeter].find(hasKey);
+      const { side, angle } = this.measureCorner(
+        index,
+        mapVertex(getCyclicItem(vertices, index - 1)),
+        mapVertex(getCyclicItem(vertices, index)),
+        mapVertex(getCyclicItem(vertices, index + 1)),
+      );
+      return [side, angle].find(hasKey);
+    };
   }
 
   listMeasurements(): readonly Measurement[] {

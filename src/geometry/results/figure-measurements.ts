@@ -8,6 +8,7 @@ import { getPolygonRing } from '../polygons/polygon-outline';
 import { LazyMeasurement } from './lazy-measurement';
 import type { Measurement } from './measurement';
 import { getMeasurementsByKey } from './measurement-index';
+import { createLookup } from './measurement-lookup';
 import { attachWorldSteps, replaceSteps } from './world-steps';
 
 /** The figure's own measurements, then its angle sum and those of its active overlays. */
@@ -47,15 +48,13 @@ function transformSteps(
   measurements: readonly Measurement[],
 ): readonly Measurement[] {
   const { localGeometry, transform, measureMovedRegion } = figure;
-  if (measureMovedRegion) {
-    return replaceSteps(measurements, (key) =>
-      measureMovedRegion().find((entry) => entry.key === key),
-    );
-  }
-  if (localGeometry.measureMapped === undefined) return measurements;
-  return attachWorldSteps(figure, measurements, (key) =>
-    localGeometry.measureMapped?.(key, createPointMapper(transform)),
-  );
+  if (measureMovedRegion) return replaceSteps(measurements, createLookup(measureMovedRegion));
+  const mapPoint = createPointMapper(transform);
+  const lookup = localGeometry.measureMapped?.(({ name, position }) => ({
+    name,
+    position: mapPoint(position),
+  }));
+  return lookup ? attachWorldSteps(figure, measurements, lookup) : measurements;
 }
 
 /** A polygon that lists the angle at each vertex lists their exact sum after them. */

@@ -31,6 +31,8 @@ export interface UnavailableResult {
   readonly reason: string;
 }
 
+export type MeasurementLookup = (key: string) => Measurement | undefined;
+
 export interface Measurement {
   /** Unique within a figure. An annotation with the same key shows it on the canvas. */
   readonly key: string;

@@ -5,10 +5,7 @@ import { parseStoredValue } from '../input/stored-value';
 import type { DisplayOptions } from '../model/display-options';
 import type { ShapeTransform } from '../model/shape';
 import { LazyMeasurement } from './lazy-measurement';
-import type { KnownResult, Measurement, Step } from './measurement';
-
-/** Returns the measurement `key` in world coordinates, if there is one. */
-type WorldMeasurer = (key: string) => Measurement | undefined;
+import type { KnownResult, Measurement, MeasurementLookup, Step } from './measurement';
 
 /**
  * Keeps the values of `localMeasurements`, which no transform can make inexact, and takes their
@@ -17,7 +14,7 @@ type WorldMeasurer = (key: string) => Measurement | undefined;
 export function attachWorldSteps(
   { shape: { transform } }: Figure,
   localMeasurements: readonly Measurement[],
-  measureWorld: WorldMeasurer,
+  measureWorld: MeasurementLookup,
 ): readonly Measurement[] {
   if (isIdentityTransform(transform)) return localMeasurements;
   return replaceSteps(localMeasurements, (key) =>
@@ -28,7 +25,7 @@ export function attachWorldSteps(
 /** A result that `measureWorld` lacks keeps its steps, with a note about their coordinates. */
 export function replaceSteps(
   localMeasurements: readonly Measurement[],
-  measureWorld: WorldMeasurer,
+  measureWorld: MeasurementLookup,
 ): readonly Measurement[] {
   const getSteps = (key: string, result: KnownResult, options: DisplayOptions): readonly Step[] => {
     const worldResult = measureWorld(key)?.result;

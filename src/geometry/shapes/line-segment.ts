@@ -7,6 +7,7 @@ import { getRealMidpoint } from '../figures/real-vector';
 import { createSymbol } from '../notation/math-builders';
 import { LazyMeasurement } from '../results/lazy-measurement';
 import type { Measurement } from '../results/measurement';
+import { createLookup } from '../results/measurement-lookup';
 import type { ShapeDefinition } from './shape-definition';
 import { createVertexHandles, parseVertices } from './stored-vertices';
 
@@ -29,10 +30,7 @@ export const lineSegmentDefinition: ShapeDefinition = {
       isExample: false,
       selfIntersection: null,
       getMeasurements: createLazy(() => [measureLength(vertices)]),
-      measureMapped: (_key, mapPoint) =>
-        measureLength(
-          vertices.map(({ name, position }) => ({ name, position: mapPoint(position) })),
-        ),
+      measureMapped: (mapVertex) => createLookup(() => [measureLength(vertices.map(mapVertex))]),
     };
   },
 };

@@ -5,10 +5,10 @@ import type {
   Contour,
   Handle,
   Point,
-  PointMapper,
   RealPoint,
   ShapeGeometry,
   Vertex,
+  VertexMapper,
 } from '../figures/figure';
 import { areRealPointsEqual } from '../figures/real-vector';
 import { getPolygonCentroid } from '../polygons/centroid';
@@ -16,7 +16,7 @@ import { annotatePolygon } from '../polygons/polygon-annotations';
 import { MeasuredPolygon } from '../polygons/polygon-measurements';
 import { getPolygonRing } from '../polygons/polygon-outline';
 import type { PolygonRing } from '../polygons/polygon-ring';
-import type { Measurement } from '../results/measurement';
+import type { Measurement, MeasurementLookup } from '../results/measurement';
 import type { ShapeDefinition } from './shape-definition';
 import { createVertexHandles, parseVertices } from './stored-vertices';
 
@@ -74,8 +74,8 @@ class PolygonGeometry implements ShapeGeometry {
     return annotatePolygon(this.polygon, indexes);
   }
 
-  measureMapped(key: string, mapPoint: PointMapper): Measurement | undefined {
-    return this.polygon.measureMapped(key, mapPoint);
+  measureMapped(mapVertex: VertexMapper): MeasurementLookup {
+    return this.polygon.measureMapped(mapVertex);
   }
 
   private get polygon(): MeasuredPolygon {
